@@ -1,0 +1,55 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import { SERVER_TIME_HEADER } from '@fuel-fleet/domain/http';
+import Fastify from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Dependencies } from './dependencies.ts';
+import { registerAccessControl } from './http/access-control.ts';
+import type { App } from './http/app-type.ts';
+import { registerErrorHandlers } from './http/error-handlers.ts';
+import { registerApprovalRoutes } from './modules/approvals/approvals.routes.ts';
+import { registerAuthRoutes } from './modules/auth/auth.routes.ts';
+import { registerFileRoutes } from './modules/files/files.routes.ts';
+import { registerFleetRoutes } from './modules/fleet/fleet.routes.ts';
+import { registerInviteRoutes } from './modules/invites/invites.routes.ts';
+import { registerLoadRoutes } from './modules/loads/loads.routes.ts';
+import { registerPayrollRoutes } from './modules/payroll/payroll.routes.ts';
+import { registerRateRoutes } from './modules/rates/rates.routes.ts';
+import { registerSocketRoutes } from './modules/sockets/sockets.routes.ts';
+import { registerStatusRoutes } from './modules/status/status.routes.ts';
+import { registerSyncRoutes } from './modules/sync/sync.routes.ts';
+
+const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
+
+export async function buildApp(dependencies: Dependencies): Promise<App> {
+  const app = Fastify({
+    loggerInstance: dependencies.logger,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+
+  await app.register(helmet);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers({ [SERVER_TIME_HEADER]: dependencies.clock.getNow(), 'cache-control': 'no-store' });
+    done();
+  });
+  registerErrorHandlers(app);
+  registerAccessControl(app, dependencies);
+
+  registerApprovalRoutes(app, dependencies);
+  registerAuthRoutes(app, dependencies);
+  registerFileRoutes(app, dependencies);
+  registerFleetRoutes(app, dependencies);
+  registerInviteRoutes(app, dependencies);
+  registerLoadRoutes(app, dependencies);
+  registerPayrollRoutes(app, dependencies);
+  registerRateRoutes(app, dependencies);
+  registerSocketRoutes(app, dependencies);
+  registerStatusRoutes(app, dependencies);
+  registerSyncRoutes(app, dependencies);
+  return app;
+}

@@ -1,0 +1,99 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
+import { EventBus } from './event-bus.ts';
+import { createPool } from './pool.ts';
+import type { Tables } from './tables.ts';
+
+export interface SystemScope {
+  transaction: Transaction<Tables>;
+}
+
+/** Repositories filter by `orgId`; row-level security applies the same filter as a second line of isolation. */
+export interface TenantScope extends SystemScope {
+  orgId: string;
+}
+
+async function assumeTenantRole({ transaction, orgId }: TenantScope): Promise<void> {
+  await sql`select set_config('role', 'fuel_fleet_tenant', true), set_config('app.org_id', ${orgId}, true)`.execute(
+    transaction,
+  );
+}
+
+export async function lockOrganisation({ transaction, orgId }: TenantScope): Promise<void> {
+  await transaction.selectFrom('organisations').select('id').where('id', '=', orgId).forNoKeyUpdate().execute();
+}
+
+/** A trigger on `sync_changes` collects the channels in this transaction-local setting. */
+async function listChangedChannels({ transaction }: SystemScope): Promise<string[]> {
+  const { rows } = await sql<{ channel: string }>`
+    select distinct unnest(string_to_array(current_setting('app.changed_channels', true), ',')) as channel
+  `.execute(transaction);
+  return rows.map((row) => row.channel);
+}
+
+export class Database {
+  readonly connectionString: string;
+  readonly events: EventBus;
+  private readonly kysely: Kysely<Tables>;
+
+  constructor(connectionString: string, logger: FastifyBaseLogger) {
+    const pool = createPool(connectionString, logger);
+    this.connectionString = connectionString;
+    this.events = new EventBus(pool, connectionString, logger);
+    this.kysely = new Kysely<Tables>({
+      dialect: new PostgresDialect({ pool }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+  }
+
+  /**
+   * Runs a write under the organisation's row lock. An organisation's writes therefore run one at a time, and its
+   * sync sequence numbers commit in order. Do no SMTP, file or hashing work in `operation`.
+   */
+  runTenantTransaction<Result>(orgId: string, operation: (scope: TenantScope) => Promise<Result>): Promise<Result> {
+    return this.runSystemTransaction(async ({ transaction }) => {
+      const scope = { transaction, orgId };
+      await assumeTenantRole(scope);
+      await lockOrganisation(scope);
+      return operation(scope);
+    });
+  }
+
+  /** Reads one consistent snapshot of an organisation, without its lock. */
+  runTenantQuery<Result>(orgId: string, operation: (scope: TenantScope) => Promise<Result>): Promise<Result> {
+    return this.kysely
+      .transaction()
+      .setAccessMode('read only')
+      .setIsolationLevel('repeatable read')
+      .execute(async (transaction) => {
+        const scope = { transaction, orgId };
+        await assumeTenantRole(scope);
+        return operation(scope);
+      });
+  }
+
+  /**
+   * Bypasses row-level security. Only for authentication, invite redemption, push-token reassignment, operator
+   * commands and listing organisations.
+   */
+  async runSystemTransaction<Result>(operation: (scope: SystemScope) => Promise<Result>): Promise<Result> {
+    const { result, channels } = await this.kysely.transaction().execute(async (transaction) => ({
+      result: await operation({ transaction }),
+      channels: await listChangedChannels({ transaction }),
+    }));
+    await this.events.publishChanges(channels);
+    return result;
+  }
+
+  /** The read-only form of `runSystemTransaction`. */
+  runSystemQuery<Result>(operation: (scope: SystemScope) => Promise<Result>): Promise<Result> {
+    return this.kysely
+      .transaction()
+      .setAccessMode('read only')
+      .execute((transaction) => operation({ transaction }));
+  }
+
+  close(): Promise<void> {
+    return this.kysely.destroy();
+  }
+}

@@ -1,0 +1,48 @@
+import type { Instant, LocalDate } from '@fuel-fleet/domain/calendar';
+import type { LoadStatus, Product, ProductLine, ReviewFlag } from '@fuel-fleet/domain/loads';
+import type { Decimal, Money } from '@fuel-fleet/domain/money';
+import type { PayBreakdown } from '@fuel-fleet/domain/pay';
+import type { ColumnType, Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+export interface LoadTables {
+  loads: {
+    orgId: string;
+    id: string;
+    driverId: string;
+    truckId: string;
+    terminalId: string;
+    stationId: string;
+    bolNumber: string;
+    normalizedBolNumber: GeneratedAlways<string>;
+    product: Product;
+    litres: ColumnType<Decimal, number, number>;
+    productLines: JSONColumnType<ProductLine[]>;
+    loadedAt: Instant;
+    localDate: LocalDate;
+    payWeekStart: LocalDate;
+    notes: string | null;
+    photoPaths: string[];
+    status: LoadStatus;
+    rejectReason: string | null;
+    payAmount: Money | null;
+    payBreakdown: JSONColumnType<PayBreakdown | null, string | null, string | null>;
+    entryFlags: ReviewFlag[];
+    isDuplicateBol: Generated<boolean>;
+    version: number;
+    editSeriesId: string | null;
+    editNumber: number;
+    editedAt: Instant;
+    updatedAt: Instant;
+    isDeleted: boolean;
+  };
+  auditEntries: {
+    id: GeneratedAlways<string>;
+    orgId: string;
+    actorId: string;
+    recordType: string;
+    recordId: string;
+    action: string;
+    details: JSONColumnType<object>;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,21 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './database/database.ts';
+import type { Clock } from './services/clock.ts';
+import type { FileStorage } from './services/file-storage.ts';
+import type { Mailer } from './services/mailer.ts';
+
+export interface Settings {
+  publicUrl: string;
+  jwtSecret: string;
+  mechanicsEnabled: boolean;
+}
+
+/** What an entry point passes in: real adapters in production, fakes in development and tests. */
+export interface Dependencies {
+  settings: Settings;
+  logger: FastifyBaseLogger;
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  fileStorage: FileStorage;
+}

@@ -1,0 +1,20 @@
+import { approveLoadSchema, rejectLoadSchema } from '@fuel-fleet/domain/approvals';
+import { idParamsSchema } from '@fuel-fleet/domain/fields';
+import type { Dependencies } from '../../dependencies.ts';
+import { BROKERS } from '../../http/access-rules.ts';
+import type { App } from '../../http/app-type.ts';
+import { approveLoad, rejectLoad } from './approvals.service.ts';
+
+export function registerApprovalRoutes(app: App, dependencies: Dependencies): void {
+  app.post(
+    '/loads/:id/approve',
+    { config: { access: BROKERS }, schema: { params: idParamsSchema, body: approveLoadSchema } },
+    (request) => approveLoad(dependencies, request.caller, request.params.id, request.body),
+  );
+
+  app.post(
+    '/loads/:id/reject',
+    { config: { access: BROKERS }, schema: { params: idParamsSchema, body: rejectLoadSchema } },
+    (request) => rejectLoad(dependencies, request.caller, request.params.id, request.body),
+  );
+}

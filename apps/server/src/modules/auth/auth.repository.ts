@@ -1,0 +1,32 @@
+import type { Insertable } from 'kysely';
+import type { SystemScope } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
+
+export interface Credentials {
+  id: string;
+  orgId: string;
+  passwordHash: string | null;
+}
+
+export function findActiveCredentials({ transaction }: SystemScope, email: string): Promise<Credentials | undefined> {
+  return transaction
+    .selectFrom('users')
+    .select(['id', 'orgId', 'passwordHash'])
+    .where('email', '=', email)
+    .where((builder) => builder.ref('active'))
+    .executeTakeFirst();
+}
+
+/** Returns the new id, or undefined when an active user has the same e-mail address. */
+export async function insertUser(
+  { transaction }: SystemScope,
+  values: Insertable<Tables['users']>,
+): Promise<string | undefined> {
+  const row = await transaction
+    .insertInto('users')
+    .values(values)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row?.id;
+}

@@ -1,0 +1,43 @@
+import { hash, randomBytes } from 'node:crypto';
+import { MINUTE_MS, type Instant } from '@fuel-fleet/domain/calendar';
+import { errors, jwtVerify, SignJWT } from 'jose';
+import type { Caller } from '../../http/caller.ts';
+import { UnauthorizedError } from '../../http/errors.ts';
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_AUDIENCE = 'api';
+
+export function generateSecretToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** A fast hash is enough for a token with 256 random bits. */
+export function hashSecretToken(token: string): string {
+  return hash('sha256', token);
+}
+
+export function signAccessToken(caller: Caller, jwtSecret: string, now: Instant): Promise<string> {
+  return new SignJWT({ orgId: caller.orgId, role: caller.role, sessionId: caller.sessionId })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(caller.userId)
+    .setAudience(ACCESS_TOKEN_AUDIENCE)
+    .setExpirationTime(new Date(Date.parse(now) + ACCESS_TOKEN_LIFETIME_MS))
+    .sign(Buffer.from(jwtSecret));
+}
+
+/** Returns the token's session id. */
+export async function verifyAccessToken(accessToken: string, jwtSecret: string, now: Instant): Promise<string> {
+  try {
+    const { payload } = await jwtVerify<{ sessionId: string }>(accessToken, Buffer.from(jwtSecret), {
+      algorithms: ['HS256'],
+      audience: ACCESS_TOKEN_AUDIENCE,
+      currentDate: new Date(now),
+    });
+    return payload.sessionId;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) {
+      throw new UnauthorizedError('UNAUTHENTICATED', `Access token rejected (${error.code})`);
+    }
+    throw error;
+  }
+}

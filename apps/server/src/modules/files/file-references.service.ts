@@ -1,0 +1,49 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
+import { buildFilePath, getFileId } from '@fuel-fleet/domain/files';
+import type { RecordType } from '@fuel-fleet/domain/records';
+import type { TenantScope } from '../../database/database.ts';
+import { ForbiddenError } from '../../http/errors.ts';
+import { deleteFileReferences, insertFileClaims, insertFileReferences, listFiles } from './files.repository.ts';
+
+/** A file id belongs to the first user who names it. Returns those of `filePaths` that `userId` owns. */
+export async function claimFiles(
+  scope: TenantScope,
+  userId: string,
+  filePaths: string[],
+  now: Instant,
+): Promise<Set<string>> {
+  if (filePaths.length === 0) {
+    return new Set();
+  }
+  const fileIds = filePaths.map(getFileId);
+  await insertFileClaims(scope, userId, fileIds, now);
+  const files = await listFiles(scope, fileIds);
+  return new Set(files.filter((file) => file.ownerId === userId).map((file) => buildFilePath(file.id)));
+}
+
+export function assertFilesOwned(filePaths: string[], ownedFilePaths: Set<string>): void {
+  const foreignPath = filePaths.find((filePath) => !ownedFilePaths.has(filePath));
+  if (foreignPath !== undefined) {
+    throw new ForbiddenError(`path=${foreignPath} belongs to another user`);
+  }
+}
+
+/** Gives claimed files the access rules of their records, in place of the files that those records had before. */
+export async function replaceFileReferences(
+  scope: TenantScope,
+  recordType: RecordType,
+  records: { id: string; filePaths: string[] }[],
+): Promise<void> {
+  const recordIds = records.map((record) => record.id);
+  const references = records.flatMap(({ id, filePaths }) =>
+    filePaths.map((filePath) => ({ recordType, recordId: id, fileId: getFileId(filePath) })),
+  );
+  await deleteFileReferences(scope, recordType, recordIds);
+  await insertFileReferences(scope, references);
+}
+
+/** Returns the ids of those `filePaths` whose bytes have not arrived. */
+export async function findMissingFileIds(scope: TenantScope, filePaths: string[]): Promise<Set<string>> {
+  const files = await listFiles(scope, filePaths.map(getFileId));
+  return new Set(files.filter((file) => file.uploadedAt === null).map((file) => file.id));
+}

@@ -1,0 +1,73 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
+import type { RecordReference, RecordType } from '@fuel-fleet/domain/records';
+import { sql, type Selectable } from 'kysely';
+import type { TenantScope } from '../../database/database.ts';
+import { matchAny } from '../../database/expressions.ts';
+import type { Tables } from '../../database/tables.ts';
+
+export type StoredFile = Selectable<Tables['files']>;
+
+export async function listFiles({ transaction, orgId }: TenantScope, ids: string[]): Promise<StoredFile[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  return transaction.selectFrom('files').selectAll().where('orgId', '=', orgId).where(matchAny('id', ids)).execute();
+}
+
+/** Leaves an id that already has an owner, in any organisation, unchanged. */
+export async function insertFileClaims(
+  { transaction, orgId }: TenantScope,
+  ownerId: string,
+  ids: string[],
+  now: Instant,
+): Promise<void> {
+  await sql`
+    insert into files (id, org_id, owner_id, claimed_at)
+    select unnest(${ids}::uuid[]), ${orgId}, ${ownerId}, ${now}
+    on conflict do nothing
+  `.execute(transaction);
+}
+
+export async function markFileUploaded(
+  { transaction, orgId }: TenantScope,
+  id: string,
+  values: Pick<StoredFile, 'uploadedAt' | 'contentHash' | 'contentType'>,
+): Promise<void> {
+  await transaction.updateTable('files').set(values).where('orgId', '=', orgId).where('id', '=', id).execute();
+}
+
+export function listFileReferences({ transaction, orgId }: TenantScope, fileId: string): Promise<RecordReference[]> {
+  return transaction
+    .selectFrom('fileReferences')
+    .select(['recordType as type', 'recordId as id'])
+    .where('orgId', '=', orgId)
+    .where('fileId', '=', fileId)
+    .execute();
+}
+
+export async function deleteFileReferences(
+  { transaction, orgId }: TenantScope,
+  recordType: RecordType,
+  recordIds: string[],
+): Promise<void> {
+  await transaction
+    .deleteFrom('fileReferences')
+    .where('orgId', '=', orgId)
+    .where('recordType', '=', recordType)
+    .where(matchAny('recordId', recordIds))
+    .execute();
+}
+
+export async function insertFileReferences(
+  { transaction, orgId }: TenantScope,
+  references: { recordType: RecordType; recordId: string; fileId: string }[],
+): Promise<void> {
+  if (references.length === 0) {
+    return;
+  }
+  await transaction
+    .insertInto('fileReferences')
+    .values(references.map((reference) => ({ ...reference, orgId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

@@ -1,0 +1,58 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
+import type { InviteRecord } from '@fuel-fleet/domain/invites';
+import type { SystemScope, TenantScope } from '../../database/database.ts';
+import { matchAny } from '../../database/expressions.ts';
+
+/** Returns undefined when `values.code` is taken. */
+export async function insertInvite(
+  { transaction, orgId }: TenantScope,
+  values: Pick<InviteRecord, 'code' | 'role' | 'label' | 'expiresAt'>,
+): Promise<InviteRecord | undefined> {
+  const row = await transaction
+    .insertInto('invites')
+    .values({ ...values, orgId })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return row && { type: 'invite', ...row };
+}
+
+export async function listInvites({ transaction, orgId }: TenantScope, ids: string[]): Promise<InviteRecord[]> {
+  const rows = await transaction
+    .selectFrom('invites')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where(matchAny('id', ids))
+    .execute();
+  return rows.map((row) => ({ type: 'invite', ...row }));
+}
+
+export function findUsableInvite(
+  { transaction }: SystemScope,
+  code: string,
+  now: Instant,
+): Promise<Pick<InviteRecord, 'id' | 'orgId' | 'role'> | undefined> {
+  return transaction
+    .selectFrom('invites')
+    .select(['id', 'orgId', 'role'])
+    .where('code', '=', code)
+    .where('usedBy', 'is', null)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+}
+
+/** Returns false when a concurrent transaction used or revoked the invite first. */
+export async function markInviteUsed(
+  { transaction, orgId }: TenantScope,
+  id: string,
+  usedBy: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('invites')
+    .set({ usedBy })
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .where('usedBy', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}

@@ -1,0 +1,11 @@
+import { inviteInputSchema } from '@fuel-fleet/domain/invites';
+import type { Dependencies } from '../../dependencies.ts';
+import { BROKERS } from '../../http/access-rules.ts';
+import type { App } from '../../http/app-type.ts';
+import { createInvite } from './invites.service.ts';
+
+export function registerInviteRoutes(app: App, dependencies: Dependencies): void {
+  app.post('/invites', { config: { access: BROKERS }, schema: { body: inviteInputSchema } }, (request) =>
+    createInvite(dependencies, request.caller, request.body),
+  );
+}

@@ -1,0 +1,112 @@
+import { addMilliseconds, getLocalDate, getWeekStart, MINUTE_MS, type Instant } from '@fuel-fleet/domain/calendar';
+import { listUniqueValues } from '@fuel-fleet/domain/collections';
+import { areLoadInputsEqual, isTooFarInFuture, type LoadInput, type ReviewFlag } from '@fuel-fleet/domain/loads';
+import { ConflictError, ForbiddenError, UnprocessableError } from '../../http/errors.ts';
+import { assertFilesOwned } from '../files/file-references.service.ts';
+import { isEditNewer, isEditReplayed, type EditStamp } from '../sync/edit-order.ts';
+import type { PushContext, PushedEdit } from '../sync/record-writer.ts';
+import { checkLoadReferences, type LoadReferences } from './load-references.ts';
+import type { StoredLoad } from './loads.repository.ts';
+
+const CLOCK_SKEW_TOLERANCE_MS = 10 * MINUTE_MS;
+
+export interface LoadEditContext extends Omit<PushContext, 'scope'> {
+  timeZone: string;
+  references: LoadReferences;
+  ownedFilePaths: Set<string>;
+}
+
+export interface LoadEdit {
+  edit: PushedEdit;
+  /** Null for a deletion. */
+  input: LoadInput | null;
+}
+
+function hasClockSkew(edit: PushedEdit): boolean {
+  return Math.abs(edit.clockSkewMs) > CLOCK_SKEW_TOLERANCE_MS;
+}
+
+/** A future time that a fast phone clock explains is corrected; any other future time is refused. */
+function resolveLoadedAt(input: LoadInput, edit: PushedEdit, now: Instant): Instant {
+  const needsCorrection = hasClockSkew(edit) && isTooFarInFuture(input.loadedAt, now);
+  const loadedAt = needsCorrection ? addMilliseconds(input.loadedAt, edit.clockSkewMs) : input.loadedAt;
+  if (isTooFarInFuture(loadedAt, now)) {
+    throw new UnprocessableError('LOADED_AT_IN_FUTURE', `loadedAt=${input.loadedAt} is over 1 hour after now=${now}`, {
+      loadedAt: 'LOADED_AT_IN_FUTURE',
+    });
+  }
+  return loadedAt;
+}
+
+/** These flags describe how the load arrived, so a later edit does not clear them. */
+function listArrivalFlags(edit: PushedEdit, stored: StoredLoad | undefined): ReviewFlag[] {
+  const flags = stored?.entryFlags.filter((flag) => flag === 'clock_skew' || flag === 'restored') ?? [];
+  if (hasClockSkew(edit)) {
+    flags.push('clock_skew');
+  }
+  if (edit.isRestored) {
+    flags.push('restored');
+  }
+  return listUniqueValues(flags);
+}
+
+function buildEditStamp(edit: PushedEdit, stored: StoredLoad | undefined): EditStamp {
+  const { editSeriesId, editNumber, editedAt } = edit;
+  return { editSeriesId, editNumber, editedAt, version: (stored?.version ?? 0) + 1 };
+}
+
+function shouldReplaceLoad({ edit, input }: LoadEdit, stored: StoredLoad): boolean {
+  const isUnchanged = input === null ? stored.isDeleted : !stored.isDeleted && areLoadInputsEqual(input, stored);
+  // Sending a rejected load again without a change resubmits it.
+  const isResubmission = input !== null && stored.status === 'rejected' && !edit.isRestored;
+  if ((isUnchanged && !isResubmission) || isEditReplayed(edit, stored)) {
+    return false;
+  }
+  if (stored.status === 'approved') {
+    throw new ConflictError('LOAD_APPROVED', `Load id=${stored.id} is approved and keeps the server copy`);
+  }
+  return isEditNewer(edit, stored);
+}
+
+/** Returns the load as the edit leaves it, or undefined when the edit changes nothing. Throws to refuse the edit. */
+export function resolveLoadEdit(
+  context: LoadEditContext,
+  loadEdit: LoadEdit,
+  stored: StoredLoad | undefined,
+): StoredLoad | undefined {
+  const { caller, now } = context;
+  const { edit, input } = loadEdit;
+  if (stored !== undefined && stored.driverId !== caller.userId) {
+    throw new ForbiddenError(`Load id=${edit.id} belongs to another driver`);
+  }
+  if (stored !== undefined && !shouldReplaceLoad(loadEdit, stored)) {
+    return undefined;
+  }
+  if (input === null) {
+    return stored && { ...stored, ...buildEditStamp(edit, stored), updatedAt: now, isDeleted: true };
+  }
+
+  const addedPhotoPaths = input.photoPaths.filter((path) => !stored?.photoPaths.includes(path));
+  assertFilesOwned(addedPhotoPaths, context.ownedFilePaths);
+  const referenceFlags = checkLoadReferences(input, context.references, edit.editedAt);
+  const loadedAt = resolveLoadedAt(input, edit, now);
+  const localDate = getLocalDate(loadedAt, context.timeZone);
+  return {
+    ...input,
+    ...buildEditStamp(edit, stored),
+    id: edit.id,
+    orgId: caller.orgId,
+    driverId: caller.userId,
+    loadedAt,
+    localDate,
+    payWeekStart: getWeekStart(localDate),
+    status: 'submitted',
+    rejectReason: null,
+    payAmount: null,
+    payBreakdown: null,
+    entryFlags: [...referenceFlags, ...listArrivalFlags(edit, stored)],
+    isDuplicateBol: stored?.isDuplicateBol ?? false,
+    updatedAt: now,
+    isDeleted: false,
+  };
+}

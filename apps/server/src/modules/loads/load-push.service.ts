@@ -1,0 +1,105 @@
+import { indexById } from '@fuel-fleet/domain/collections';
+import { loadInputSchema, pickLoadInput } from '@fuel-fleet/domain/loads';
+import type { Caller } from '../../http/caller.ts';
+import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
+import { insertAuditEntries, type NewAuditEntry } from '../audit/audit.repository.ts';
+import { claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
+import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { toRefusal, type PushContext, type PushedEdit } from '../sync/record-writer.ts';
+import { resolveLoadEdit, type LoadEdit, type LoadEditContext } from './load-edits.ts';
+import { fetchLoadReferences } from './load-references.ts';
+import { listStoredLoads, refreshDuplicateFlags, upsertLoads, type StoredLoad } from './loads.repository.ts';
+
+interface LoadChange {
+  previous: StoredLoad | undefined;
+  next: StoredLoad;
+}
+
+function parseLoadEdit(edit: PushedEdit, caller: Caller): LoadEdit {
+  const { status = 'submitted', payAmount = null, driverId = caller.userId } = edit.fields;
+  if (status === 'approved' || status === 'rejected' || payAmount !== null || driverId !== caller.userId) {
+    throw new ForbiddenError('A driver may not set status, payAmount or driverId');
+  }
+  return { edit, input: edit.deleted ? null : parseInput(loadInputSchema, edit.fields) };
+}
+
+async function fetchEditContext({ scope, caller, now }: PushContext, loadEdits: LoadEdit[]): Promise<LoadEditContext> {
+  const inputs = loadEdits.flatMap(({ input }) => input ?? []);
+  const photoPaths = inputs.flatMap((input) => input.photoPaths);
+  return {
+    caller,
+    now,
+    timeZone: (await getOrganisation(scope)).timeZone,
+    references: await fetchLoadReferences(scope, inputs),
+    ownedFilePaths: await claimFiles(scope, caller.userId, photoPaths, now),
+  };
+}
+
+function getAuditAction({ previous, next }: LoadChange): string {
+  if (previous === undefined) {
+    return 'created';
+  }
+  if (next.isDeleted) {
+    return 'deleted';
+  }
+  return previous.status === 'rejected' ? 'resubmitted' : 'edited';
+}
+
+async function saveLoadChanges({ scope, caller, now }: PushContext, changes: LoadChange[]): Promise<void> {
+  // A batch can edit one load several times; its last state is stored.
+  const loads = [...indexById(changes.map((change) => change.next)).values()];
+  const bolNumbers = changes.flatMap(({ previous, next }) =>
+    previous ? [previous.bolNumber, next.bolNumber] : next.bolNumber,
+  );
+  const photoReferences = loads.map((load) => ({ id: load.id, filePaths: load.isDeleted ? [] : load.photoPaths }));
+  const auditEntries = changes.map((change): NewAuditEntry => ({
+    actorId: caller.userId,
+    recordType: 'load',
+    recordId: change.next.id,
+    action: getAuditAction(change),
+    details: pickLoadInput(change.next),
+    createdAt: now,
+  }));
+
+  await upsertLoads(scope, loads);
+  await refreshDuplicateFlags(scope, bolNumbers);
+  await replaceFileReferences(scope, 'load', photoReferences);
+  await insertAuditEntries(scope, auditEntries);
+}
+
+/** Uses a fixed number of queries for any batch size: it fetches once, decides in memory and writes once. */
+export async function applyLoadEdits(context: PushContext, edits: PushedEdit[]): Promise<Map<PushedEdit, HttpError>> {
+  const refusals = new Map<PushedEdit, HttpError>();
+  const loadEdits: LoadEdit[] = [];
+  for (const edit of edits) {
+    try {
+      loadEdits.push(parseLoadEdit(edit, context.caller));
+    } catch (error) {
+      refusals.set(edit, toRefusal(error));
+    }
+  }
+
+  const editContext = await fetchEditContext(context, loadEdits);
+  const loadsById = indexById(
+    await listStoredLoads(
+      context.scope,
+      edits.map((edit) => edit.id),
+    ),
+  );
+  const changes: LoadChange[] = [];
+  for (const loadEdit of loadEdits) {
+    try {
+      const previous = loadsById.get(loadEdit.edit.id);
+      const next = resolveLoadEdit(editContext, loadEdit, previous);
+      if (next !== undefined) {
+        loadsById.set(next.id, next);
+        changes.push({ previous, next });
+      }
+    } catch (error) {
+      refusals.set(loadEdit.edit, toRefusal(error));
+    }
+  }
+
+  await saveLoadChanges(context, changes);
+  return refusals;
+}

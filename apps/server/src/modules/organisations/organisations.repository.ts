@@ -1,0 +1,30 @@
+import type { OrganisationRecord } from '@fuel-fleet/domain/organisation';
+import type { Insertable } from 'kysely';
+import type { SystemScope, TenantScope } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
+
+export async function insertOrganisation(
+  { transaction }: SystemScope,
+  values: Insertable<Tables['organisations']>,
+): Promise<string> {
+  const { id } = await transaction.insertInto('organisations').values(values).returning('id').executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function getOrganisation({ transaction, orgId }: TenantScope): Promise<OrganisationRecord> {
+  const row = await transaction
+    .selectFrom('organisations')
+    .innerJoin('taxRates', 'taxRates.orgId', 'organisations.id')
+    .select(['organisations.id', 'name', 'province', 'timeZone', 'hstRate', 'firstOpenWeekStart'])
+    .select(['subscriptionStatus', 'trialEndsAt', 'createdAt'])
+    .where('organisations.id', '=', orgId)
+    .orderBy('taxRates.effectiveFrom', (order) => order.desc().nullsLast())
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  return { type: 'organisation', ...row };
+}
+
+export async function listOrganisationIds({ transaction }: SystemScope): Promise<string[]> {
+  const rows = await transaction.selectFrom('organisations').select('id').execute();
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,14 @@
+import type { Caller } from '../../http/caller.ts';
+
+/** The migrations' `track_sync_changes` calls assign each row to these channels. */
+export function listCallerChannels({ role, orgId, userId }: Caller): string[] {
+  const memberChannels = [`broadcast::${orgId}`, `user::${userId}`];
+  switch (role) {
+    case 'broker':
+      return [...memberChannels, `reference::${orgId}`, `org::${orgId}`];
+    case 'driver':
+      return [...memberChannels, `reference::${orgId}`, `drivers::${orgId}`, `driver::${userId}`];
+    case 'mechanic':
+      return [...memberChannels, `mechanics::${orgId}`];
+  }
+}

@@ -1,0 +1,63 @@
+import { addWeeks, getLocalDate, type Instant } from '@fuel-fleet/domain/calendar';
+import { buildRecordKey } from '@fuel-fleet/domain/records';
+import { collectionSchema, type PullQuery, type PullResponse } from '@fuel-fleet/domain/sync';
+import type { TenantScope } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Caller } from '../../http/caller.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { listCallerChannels } from './channels.ts';
+import { decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
+import { readVisibleRecords } from './record-readers.ts';
+import { getLatestSequence, getSyncEpoch, listChanges, type ChangeFeed } from './sync.repository.ts';
+
+const BROKER_HISTORY_WEEKS = 13;
+
+async function createInitialCursor(
+  scope: TenantScope,
+  caller: Caller,
+  feed: ChangeFeed,
+  now: Instant,
+): Promise<Cursor> {
+  const { timeZone } = await getOrganisation(scope);
+  return {
+    epoch: await getSyncEpoch(scope),
+    sequence: '0',
+    historySequence: caller.role === 'broker' ? await getLatestSequence(scope, feed) : '0',
+    historyStart: addWeeks(getLocalDate(now, timeZone), -BROKER_HISTORY_WEEKS),
+  };
+}
+
+async function resumeCursor(scope: TenantScope, encodedCursor: string): Promise<Cursor> {
+  const cursor = decodeCursor(encodedCursor);
+  if (cursor.epoch !== (await getSyncEpoch(scope))) {
+    throw new ConflictError('CURSOR_EPOCH_CHANGED', `Cursor epoch=${cursor.epoch} is not current; pull without since`);
+  }
+  return cursor;
+}
+
+export function pullChanges(
+  { database, clock }: Dependencies,
+  caller: Caller,
+  query: PullQuery,
+): Promise<PullResponse> {
+  const feed = {
+    channels: listCallerChannels(caller),
+    collections: query.collection === undefined ? collectionSchema.options : [query.collection],
+  };
+  return database.runTenantQuery(caller.orgId, async (scope) => {
+    const cursor = query.since
+      ? await resumeCursor(scope, query.since)
+      : await createInitialCursor(scope, caller, feed, clock.getNow());
+    const changes = await listChanges(scope, feed, cursor, query.limit);
+    const visibleRecords = await readVisibleRecords(scope, caller, changes);
+
+    // A record that moved between two of the caller's channels has a change in each.
+    const changesByKey = new Map(changes.map((change) => [buildRecordKey(change), change]));
+    return {
+      records: [...changesByKey].map(([key, { type, id }]) => visibleRecords.get(key) ?? { type, id, deleted: true }),
+      cursor: encodeCursor({ ...cursor, sequence: changes.at(-1)?.sequence ?? cursor.sequence }),
+      hasMore: changes.length === query.limit,
+    };
+  });
+}

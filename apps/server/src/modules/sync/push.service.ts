@@ -1,0 +1,88 @@
+import { addMilliseconds, countMillisecondsBetween, HOUR_MS, type Instant } from '@fuel-fleet/domain/calendar';
+import { groupItems } from '@fuel-fleet/domain/collections';
+import { buildRecordKey, type RecordType } from '@fuel-fleet/domain/records';
+import { pushEnvelopeSchema, type PushRequest, type PushResponse, type PushResult } from '@fuel-fleet/domain/sync';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Caller } from '../../http/caller.ts';
+import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
+import { readVisibleRecords } from './record-readers.ts';
+import { toRefusal, type PushContext, type PushedEdit } from './record-writer.ts';
+import { RECORD_WRITERS } from './record-writers.ts';
+
+interface BatchEdit extends PushedEdit {
+  type: RecordType;
+  batchIndex: number;
+}
+
+function parseWritableType(type: unknown, caller: Caller): RecordType {
+  const isKnownType = typeof type === 'string' && Object.hasOwn(RECORD_WRITERS, type);
+  if (!isKnownType || !RECORD_WRITERS[type as RecordType]?.roles.includes(caller.role)) {
+    throw new ForbiddenError(`role=${caller.role} may not push type=${JSON.stringify(type)}`);
+  }
+  return type as RecordType;
+}
+
+/** `deviceOffsetMs` is the server's clock less the phone's uncorrected clock. */
+function parseEdit(fields: Record<string, unknown>, deviceOffsetMs: number, now: Instant): PushedEdit {
+  const { updatedAt, clockOffsetMs, ...envelope } = parseInput(pushEnvelopeSchema, fields);
+  const correctedAt = addMilliseconds(updatedAt, deviceOffsetMs);
+  // A time far in the future would win against every later edit.
+  const editedAt = countMillisecondsBetween(now, correctedAt) > HOUR_MS ? now : correctedAt;
+  return { ...envelope, fields, editedAt, clockSkewMs: deviceOffsetMs - clockOffsetMs };
+}
+
+function toRefusedResult(id: string, error: HttpError): PushResult {
+  return { id, statusCode: error.statusCode, ...error.toResponse() };
+}
+
+/** Returns the result of each edit by its `batchIndex`. */
+async function applyBatch(context: PushContext, edits: BatchEdit[]): Promise<Map<number, PushResult>> {
+  const results = new Map<number, PushResult>();
+  for (const [type, editsOfType] of groupItems(edits, (edit) => edit.type)) {
+    const refusals = await RECORD_WRITERS[type]?.applyEdits(context, editsOfType);
+    const records = await readVisibleRecords(context.scope, context.caller, editsOfType);
+    for (const edit of editsOfType) {
+      const { id, batchIndex } = edit;
+      const refusal = refusals?.get(edit);
+      const record = records.get(buildRecordKey(edit));
+      results.set(
+        batchIndex,
+        refusal === undefined
+          ? { id, statusCode: 200, record: record ?? { type, id, deleted: true } }
+          : { ...toRefusedResult(id, refusal), record },
+      );
+    }
+  }
+  return results;
+}
+
+export async function pushRecords(
+  { database, clock }: Dependencies,
+  caller: Caller,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const now = clock.getNow();
+  const deviceOffsetMs = countMillisecondsBetween(request.sentAt ?? now, now);
+  const results: PushResult[] = [];
+
+  const edits: BatchEdit[] = [];
+  for (const [batchIndex, fields] of request.records.entries()) {
+    try {
+      edits.push({
+        type: parseWritableType(fields.type, caller),
+        batchIndex,
+        ...parseEdit(fields, deviceOffsetMs, now),
+      });
+    } catch (error) {
+      results[batchIndex] = toRefusedResult(fields.id, toRefusal(error));
+    }
+  }
+
+  const appliedResults = await database.runTenantTransaction(caller.orgId, (scope) =>
+    applyBatch({ scope, caller, now }, edits),
+  );
+  for (const [batchIndex, result] of appliedResults) {
+    results[batchIndex] = result;
+  }
+  return { results };
+}

@@ -1,0 +1,34 @@
+import { groupItems } from '@fuel-fleet/domain/collections';
+import { buildRecordKey, type RecordReference, type RecordType, type SyncRecord } from '@fuel-fleet/domain/records';
+import type { TenantScope } from '../../database/database.ts';
+import type { Caller } from '../../http/caller.ts';
+import { FLEET_READERS } from '../fleet/fleet.sync.ts';
+import { LOAD_READERS } from '../loads/loads.sync.ts';
+import { USER_READERS } from '../users/users.sync.ts';
+import type { RecordReaders } from './record-reader.ts';
+
+const RECORD_READERS: RecordReaders<RecordType> = {
+  ...USER_READERS,
+  ...FLEET_READERS,
+  ...LOAD_READERS,
+};
+
+/** Returns the referenced records that `caller` may read, by `buildRecordKey`. */
+export async function readVisibleRecords(
+  scope: TenantScope,
+  caller: Caller,
+  references: RecordReference[],
+): Promise<Map<string, SyncRecord>> {
+  const recordsByKey = new Map<string, SyncRecord>();
+  for (const [type, referencesOfType] of groupItems(references, (reference) => reference.type)) {
+    const reader = RECORD_READERS[type];
+    if (!reader.roles.includes(caller.role)) {
+      continue;
+    }
+    const ids = referencesOfType.map((reference) => reference.id);
+    for (const record of await reader.listVisibleRecords(scope, ids, caller)) {
+      recordsByKey.set(buildRecordKey(record), record);
+    }
+  }
+  return recordsByKey;
+}

@@ -1,0 +1,8 @@
+import type { RecordType } from '@fuel-fleet/domain/records';
+import { LOAD_WRITERS } from '../loads/loads.sync.ts';
+import type { RecordWriter } from './record-writer.ts';
+
+/** The record types that `POST /sync/push` accepts. Every other type changes through a REST command. */
+export const RECORD_WRITERS: Partial<Record<RecordType, RecordWriter>> = {
+  ...LOAD_WRITERS,
+};

@@ -1,0 +1,67 @@
+import type { RecordReference } from '@fuel-fleet/domain/records';
+import type { CollectionName } from '@fuel-fleet/domain/sync';
+import { sql } from 'kysely';
+import type { TenantScope } from '../../database/database.ts';
+import type { Cursor } from './cursor.ts';
+
+export interface Change extends RecordReference {
+  sequence: string;
+}
+
+export interface ChangeFeed {
+  channels: string[];
+  collections: CollectionName[];
+}
+
+export async function getSyncEpoch({ transaction, orgId }: TenantScope): Promise<string> {
+  const { syncEpoch } = await transaction
+    .selectFrom('organisations')
+    .select('syncEpoch')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return syncEpoch;
+}
+
+export async function getLatestSequence({ transaction, orgId }: TenantScope, feed: ChangeFeed): Promise<string> {
+  const { rows } = await sql<{ sequence: string | null }>`
+    select max((
+      select max(sequence) from sync_changes
+      where org_id = ${orgId} and channel = feed_channel and collection = feed_collection
+    )) as sequence
+    from unnest(${feed.channels}::text[]) as feed_channel, unnest(${feed.collections}::text[]) as feed_collection
+  `.execute(transaction);
+  return rows[0]?.sequence ?? '0';
+}
+
+/** The lateral join reads at most `limit` rows of each channel, in index order. */
+export async function listChanges(
+  { transaction, orgId }: TenantScope,
+  feed: ChangeFeed,
+  cursor: Cursor,
+  limit: number,
+): Promise<Change[]> {
+  const { rows } = await sql<Change>`
+    select changes.*
+    from unnest(${feed.channels}::text[]) as feed_channel, unnest(${feed.collections}::text[]) as feed_collection,
+    lateral (
+      select record_type as type, record_id as id, sequence from sync_changes
+      where org_id = ${orgId} and channel = feed_channel and collection = feed_collection
+        and sequence > ${cursor.sequence}
+        and (sequence > ${cursor.historySequence} or history_date is null or history_date >= ${cursor.historyStart})
+      order by sequence limit ${limit}
+    ) as changes
+    order by sequence limit ${limit}
+  `.execute(transaction);
+  return rows;
+}
+
+/** Makes phones pull a record again after a change to a field that is derived from another table. */
+export async function markRecordChanged({ transaction, orgId }: TenantScope, record: RecordReference): Promise<void> {
+  await transaction
+    .updateTable('syncChanges')
+    .set({ sequence: sql`nextval('sync_sequence')` })
+    .where('orgId', '=', orgId)
+    .where('recordId', '=', record.id)
+    .where('recordType', '=', record.type)
+    .execute();
+}

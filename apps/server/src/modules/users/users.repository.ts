@@ -1,0 +1,32 @@
+import type { UserRecord } from '@fuel-fleet/domain/users';
+import type { TenantScope } from '../../database/database.ts';
+import { matchAny } from '../../database/expressions.ts';
+import { NotFoundError } from '../../http/errors.ts';
+
+/** Lists the whole organisation when `ids` is omitted. */
+export async function listUsers({ transaction, orgId }: TenantScope, ids?: string[]): Promise<UserRecord[]> {
+  const query = transaction
+    .selectFrom('users')
+    .select(['id', 'orgId', 'role', 'fullName', 'email', 'phone', 'zoneIds', 'active'])
+    .select((builder) =>
+      builder
+        .selectFrom('driverTaxSettings')
+        .select('hstRegistered')
+        .where('driverTaxSettings.orgId', '=', orgId)
+        .whereRef('driverId', '=', 'users.id')
+        .orderBy('effectiveFrom', 'desc')
+        .limit(1)
+        .as('hstRegistered'),
+    )
+    .where('orgId', '=', orgId);
+  const rows = await (ids === undefined ? query : query.where(matchAny('id', ids))).execute();
+  return rows.map((row) => ({ type: 'user', ...row, hstRegistered: row.hstRegistered ?? false }));
+}
+
+export async function getUser(scope: TenantScope, userId: string): Promise<UserRecord> {
+  const [user] = await listUsers(scope, [userId]);
+  if (user === undefined) {
+    throw new NotFoundError(`No user with id=${userId}`);
+  }
+  return user;
+}

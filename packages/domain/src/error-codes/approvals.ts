@@ -1,0 +1,1 @@
+export type ApprovalErrorCode = 'RATE_NOT_FOUND' | 'LOAD_CHANGED';

@@ -1,0 +1,1 @@
+export type FleetErrorCode = 'RECORD_IN_USE';

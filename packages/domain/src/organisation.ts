@@ -1,0 +1,28 @@
+import type { Instant, LocalDate } from './calendar.ts';
+import type { Decimal } from './money.ts';
+import type { Province } from './provinces.ts';
+
+export const TRIAL_DAYS = 30;
+
+export type SubscriptionStatus = 'trial' | 'active' | 'past_due' | 'canceled';
+
+export interface OrganisationRecord {
+  type: 'organisation';
+  id: string;
+  name: string;
+  province: Province;
+  timeZone: string;
+  /** The newest rate. Pay uses the `tax_rate` record that is effective in its week. */
+  hstRate: Decimal;
+  /** Every earlier pay week is closed. Null until a week has been closed. */
+  firstOpenWeekStart: LocalDate | null;
+  subscriptionStatus: SubscriptionStatus;
+  trialEndsAt: Instant;
+  createdAt: Instant;
+}
+
+export type Subscription = Pick<OrganisationRecord, 'subscriptionStatus' | 'trialEndsAt'>;
+
+export function isSubscriptionReadOnly(subscription: Subscription, now: Instant): boolean {
+  return subscription.subscriptionStatus !== 'active' && now >= subscription.trialEndsAt;
+}

@@ -1,0 +1,42 @@
+import type { FleetRecord } from './fleet.ts';
+import type { InviteRecord } from './invites.ts';
+import type { LoadRecord } from './loads.ts';
+import type { OrganisationRecord } from './organisation.ts';
+import type { RateRecord } from './rates.ts';
+import type { DriverTaxSettingRecord, TaxRateRecord } from './tax.ts';
+import type { BrokerContactRecord, ColleagueRecord, UserRecord } from './users.ts';
+
+/** Every record that `GET /sync/changes` can send. */
+export type SyncRecord =
+  | OrganisationRecord
+  | UserRecord
+  | ColleagueRecord
+  | BrokerContactRecord
+  | InviteRecord
+  | FleetRecord
+  | RateRecord
+  | TaxRateRecord
+  | DriverTaxSettingRecord
+  | LoadRecord;
+
+export type RecordType = SyncRecord['type'];
+export type RecordOfType<Type extends RecordType> = Extract<SyncRecord, { type: Type }>;
+
+export interface RecordReference {
+  type: RecordType;
+  id: string;
+}
+
+/** Stands for a record that is deleted or no longer visible to the caller. */
+export interface Tombstone extends RecordReference {
+  deleted: true;
+}
+
+export function isTombstone(record: SyncRecord | Tombstone): record is Tombstone {
+  return 'deleted' in record;
+}
+
+/** Ids are unique within a type only: a `user` and its `colleague` record share one. */
+export function buildRecordKey(reference: { type: string; id: string }): string {
+  return `${reference.type}:${reference.id}`;
+}
