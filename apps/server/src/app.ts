@@ -19,6 +19,16 @@ import { registerRateRoutes } from './modules/rates/rates.routes.ts';
 import { registerSocketRoutes } from './modules/sockets/sockets.routes.ts';
 import { registerStatusRoutes } from './modules/status/status.routes.ts';
 import { registerSyncRoutes } from './modules/sync/sync.routes.ts';
+import { registerDocumentRoutes } from './modules/documents/documents.routes.ts';
+import { registerAlertRoutes } from './modules/alerts/alerts.routes.ts';
+import { registerScheduleRoutes } from './modules/schedule/schedule.routes.ts';
+import { registerChatRoutes } from './modules/chat/chat.routes.ts';
+import { registerRepairRoutes } from './modules/repairs/repairs.routes.ts';
+import { registerPushRoutes } from './modules/push/push.routes.ts';
+import { registerUserRoutes } from './modules/users/users.routes.ts';
+import { registerTaxRoutes } from './modules/tax/tax.routes.ts';
+import { registerAccountRoutes } from './modules/account/account.routes.ts';
+import { registerAuditRoutes } from './modules/audit/audit.routes.ts';
 
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
@@ -51,5 +61,15 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerSocketRoutes(app, dependencies);
   registerStatusRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);
+  registerDocumentRoutes(app, dependencies);
+  registerAlertRoutes(app, dependencies);
+  registerScheduleRoutes(app, dependencies);
+  registerChatRoutes(app, dependencies);
+  registerRepairRoutes(app, dependencies);
+  registerPushRoutes(app, dependencies);
+  registerUserRoutes(app, dependencies);
+  registerTaxRoutes(app, dependencies);
+  registerAccountRoutes(app, dependencies);
+  registerAuditRoutes(app, dependencies);
   return app;
 }

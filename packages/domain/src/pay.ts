@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import { getWeekStart, type LocalDate } from './calendar.ts';
 import { negateMoney, roundToCents, subtractMoney, sumMoney, ZERO_MONEY, type Decimal, type Money } from './money.ts';
-import type { RateTerms } from './rates.ts';
+import type { RateRecord, RateTerms } from './rates.ts';
+import { findEffectiveVersion } from './effective-dates.ts';
 
 /** The terms that produced a load's pay. Approval stores them, so later rate changes never reprice the load. */
 export interface PayBreakdown extends RateTerms {
@@ -21,6 +22,16 @@ export function calculateLoadPay({ basis, amount, adjustments }: RateTerms, litr
   const adjustmentTotal = sumMoney(adjustments.map(getSignedAmount));
   const payAmount = roundToCents(exactBaseAmount.plus(adjustmentTotal));
   return { basis, amount, adjustments, litres, baseAmount: subtractMoney(payAmount, adjustmentTotal), payAmount };
+}
+
+/** `routeRates` holds every version of the route's rate. Returns undefined when none is effective on `localDate`. */
+export function estimateLoadPay(
+  routeRates: readonly RateRecord[],
+  localDate: LocalDate,
+  litres: number,
+): PayBreakdown | undefined {
+  const rate = findEffectiveVersion(routeRates, localDate);
+  return rate && calculateLoadPay(rate, litres);
 }
 
 export interface WeeklyPayInput {

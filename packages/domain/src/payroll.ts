@@ -20,3 +20,5 @@ export interface Payroll {
   drivers: DriverPayroll[];
   totals: WeeklyPay;
 }
+
+export type PayrollSyncRecord = never;

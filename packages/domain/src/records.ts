@@ -5,6 +5,12 @@ import type { OrganisationRecord } from './organisation.ts';
 import type { RateRecord } from './rates.ts';
 import type { DriverTaxSettingRecord, TaxRateRecord } from './tax.ts';
 import type { BrokerContactRecord, ColleagueRecord, UserRecord } from './users.ts';
+import type { PayrollSyncRecord } from './payroll.ts';
+import type { DocumentSyncRecord } from './documents.ts';
+import type { AlertSyncRecord } from './alerts.ts';
+import type { ScheduleSyncRecord } from './schedule.ts';
+import type { ChatSyncRecord } from './chat.ts';
+import type { RepairSyncRecord } from './repairs.ts';
 
 /** Every record that `GET /sync/changes` can send. */
 export type SyncRecord =
@@ -17,7 +23,13 @@ export type SyncRecord =
   | RateRecord
   | TaxRateRecord
   | DriverTaxSettingRecord
-  | LoadRecord;
+  | LoadRecord
+  | PayrollSyncRecord
+  | DocumentSyncRecord
+  | AlertSyncRecord
+  | ScheduleSyncRecord
+  | ChatSyncRecord
+  | RepairSyncRecord;
 
 export type RecordType = SyncRecord['type'];
 export type RecordOfType<Type extends RecordType> = Extract<SyncRecord, { type: Type }>;

@@ -6,6 +6,11 @@ import type { SeedContext } from './seed-context.ts';
 import { seedFleet } from './seed-fleet.ts';
 import { seedLoads } from './seed-loads.ts';
 import { seedBroker, seedDrivers } from './seed-members.ts';
+import { seedPayroll } from './seed-payroll.ts';
+import { seedDocuments } from './seed-documents.ts';
+import { seedAlerts } from './seed-alerts.ts';
+import { seedSchedule } from './seed-schedule.ts';
+import { seedChat } from './seed-chat.ts';
 
 const HISTORY_WEEK_COUNT = 12;
 
@@ -28,5 +33,10 @@ export async function seedDemoFleet(dependencies: Dependencies): Promise<SeedCon
   const context: SeedContext = { dependencies, now, today, broker, drivers, ...fleet };
 
   await seedLoads(context, firstWeekStart);
+  await seedPayroll(context);
+  await seedDocuments(context);
+  await seedAlerts(context);
+  await seedSchedule(context);
+  await seedChat(context);
   return context;
 }

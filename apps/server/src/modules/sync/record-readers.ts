@@ -6,11 +6,23 @@ import { FLEET_READERS } from '../fleet/fleet.sync.ts';
 import { LOAD_READERS } from '../loads/loads.sync.ts';
 import { USER_READERS } from '../users/users.sync.ts';
 import type { RecordReaders } from './record-reader.ts';
+import { PAYROLL_READERS } from '../payroll/payroll.sync.ts';
+import { DOCUMENT_READERS } from '../documents/documents.sync.ts';
+import { ALERT_READERS } from '../alerts/alerts.sync.ts';
+import { SCHEDULE_READERS } from '../schedule/schedule.sync.ts';
+import { CHAT_READERS } from '../chat/chat.sync.ts';
+import { REPAIR_READERS } from '../repairs/repairs.sync.ts';
 
 const RECORD_READERS: RecordReaders<RecordType> = {
   ...USER_READERS,
   ...FLEET_READERS,
   ...LOAD_READERS,
+  ...REPAIR_READERS,
+  ...CHAT_READERS,
+  ...SCHEDULE_READERS,
+  ...ALERT_READERS,
+  ...DOCUMENT_READERS,
+  ...PAYROLL_READERS,
 };
 
 /** Returns the referenced records that `caller` may read, by `buildRecordKey`. */

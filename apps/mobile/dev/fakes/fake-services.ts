@@ -1,0 +1,33 @@
+import { systemTransport } from '../../src/adapters/system-transport.ts';
+import type { Services } from '../../src/services/services.ts';
+import { FakeAppLifecycle } from './fake-app-lifecycle.ts';
+import { FakeFileStorage, type BlobStore } from './fake-file-storage.ts';
+import { FakeKeyValueStorage } from './fake-key-value-storage.ts';
+import { FakeNetwork } from './fake-network.ts';
+import { FakePermissionService } from './fake-permission-service.ts';
+import { FakeDocumentPicker, FakePhotoPicker } from './fake-pickers.ts';
+import { FakeDocumentViewer, FakeShareSheet } from './fake-share-sheet.ts';
+
+export interface FakeDeviceServices extends Omit<Services, 'apiUrl' | 'clock' | 'databaseStorage' | 'dateTimePicker'> {
+  permissions: FakePermissionService;
+  transport: FakeNetwork;
+}
+
+/** The fakes that the preview and the tests share. This module does not import React Native. */
+export function createFakeDeviceServices(blobs: BlobStore, createPhotoUri: () => Promise<string>): FakeDeviceServices {
+  const network = new FakeNetwork(systemTransport);
+  return {
+    appLifecycle: new FakeAppLifecycle(),
+    documentPicker: new FakeDocumentPicker(),
+    documentViewer: new FakeDocumentViewer(),
+    fileStorage: new FakeFileStorage(blobs, network),
+    haptics: { playFeedback: () => undefined },
+    networkMonitor: network,
+    permissions: new FakePermissionService(),
+    photoPicker: new FakePhotoPicker(createPhotoUri),
+    preferences: new FakeKeyValueStorage(),
+    secureStorage: new FakeKeyValueStorage(),
+    shareSheet: new FakeShareSheet(),
+    transport: network,
+  };
+}

@@ -1,0 +1,39 @@
+import { Dimensions } from 'react-native';
+
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+const FIBER_SEARCH_DEPTH = 5;
+
+/** react-native-web drops the scaling props before they reach the DOM, so they are read from the React tree. */
+function getMaxFontScale(element: Element): number {
+  let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as Fiber | null | undefined;
+  for (let depth = 0; fiber && depth < FIBER_SEARCH_DEPTH; depth += 1, fiber = fiber.return) {
+    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    if (allowFontScaling === false || maxFontSizeMultiplier !== undefined) {
+      return allowFontScaling === false ? 1 : Number(maxFontSizeMultiplier);
+    }
+  }
+  return Infinity;
+}
+
+/** Imitates the system's text size setting, which a browser does not have. */
+export function simulateFontScale(fontScale: number): void {
+  const reportFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
+
+  const scaledElements = new WeakSet<Element>();
+  new MutationObserver(() => {
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto]')];
+    for (const element of elements.filter((candidate) => !scaledElements.has(candidate))) {
+      const scale = Math.min(fontScale, getMaxFontScale(element));
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      scaledElements.add(element);
+    }
+  }).observe(document.body, { childList: true, subtree: true });
+}

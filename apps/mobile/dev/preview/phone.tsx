@@ -1,0 +1,57 @@
+import { createRoot } from 'react-dom/client';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
+import { systemClock } from '../../src/adapters/system-clock.ts';
+import { App } from '../../src/App.tsx';
+import type { Services } from '../../src/services/services.ts';
+import { createFakeDeviceServices } from '../fakes/fake-services.ts';
+import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog.tsx';
+import {
+  browserDocumentPicker,
+  createTabStorage,
+  downloadDocument,
+  drawSamplePhoto,
+  openBlobStore,
+} from './browser-services.ts';
+import { simulateFontScale } from './font-scale.ts';
+import { isSwitchOn } from './switches.ts';
+
+const PHONE_INSETS = { top: 47, bottom: 28, left: 0, right: 0 };
+
+const fakes = createFakeDeviceServices(await openBlobStore(), drawSamplePhoto);
+const services: Services = {
+  ...fakes,
+  apiUrl: `${location.origin}/api`,
+  clock: systemClock,
+  databaseStorage: getRxStorageDexie(),
+  dateTimePicker: { Dialog: FakeDateTimeDialog },
+  documentPicker: browserDocumentPicker,
+  documentViewer: { viewDocument: async ({ uri }) => void window.open(uri) },
+  preferences: createTabStorage('preferences'),
+  secureStorage: createTabStorage('secure'),
+  shareSheet: { shareText: async (text) => void window.prompt('Share', text), shareDocument: downloadDocument },
+};
+
+function applySwitches(): void {
+  fakes.transport.setAirplaneMode(isSwitchOn('airplaneMode'));
+  for (const permission of ['camera', 'photos', 'notifications'] as const) {
+    const status = isSwitchOn(permission) ? 'blocked' : 'granted';
+    fakes.permissions.statuses[permission] = status;
+    fakes.permissions.requestResults[permission] = status;
+  }
+}
+applySwitches();
+window.addEventListener('storage', applySwitches);
+
+const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
+if (fontScale !== 1) {
+  simulateFontScale(fontScale);
+}
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <SafeAreaFrameContext value={{ x: 0, y: 0, width: innerWidth, height: innerHeight }}>
+    <SafeAreaInsetsContext value={PHONE_INSETS}>
+      <App services={services} />
+    </SafeAreaInsetsContext>
+  </SafeAreaFrameContext>,
+);

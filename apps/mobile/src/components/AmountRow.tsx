@@ -1,0 +1,55 @@
+import { isNegativeAmount, type Money } from '@fuel-fleet/domain/money';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormatter } from '../i18n/formatter-context.ts';
+import { Row } from '../ui/layout.tsx';
+import { Text } from '../ui/Text.tsx';
+import { useIsCompactLayout } from '../ui/theme.ts';
+import type { ColorName } from '../ui/tokens.ts';
+
+type AmountKind = 'line' | 'adjustment' | 'total';
+
+interface AmountRowProps {
+  label: string;
+  amount: Money;
+  /** An adjustment shows its sign. A negative total is highlighted. */
+  kind?: AmountKind;
+}
+
+function getAmountColor(amount: Money, kind: AmountKind): ColorName {
+  if (isNegativeAmount(amount)) {
+    return kind === 'total' ? 'danger' : 'text';
+  }
+  return kind === 'adjustment' ? 'success' : 'text';
+}
+
+/** One line of a calculation. */
+export function AmountRow({ label, amount, kind = 'line' }: AmountRowProps): ReactNode {
+  const formatter = useFormatter();
+  const isCompactLayout = useIsCompactLayout();
+  const isTotal = kind === 'total';
+  const amountText = kind === 'adjustment' ? formatter.formatSignedMoney(amount) : formatter.formatMoney(amount);
+  return (
+    <Row
+      gap="md"
+      align="flex-start"
+      canWrap={isCompactLayout}
+      accessible
+      aria-label={`${label}: ${amountText}`}
+      style={styles.row}
+    >
+      <Text weight={isTotal ? 'semibold' : 'regular'} color={isTotal ? 'text' : 'textSecondary'} style={styles.label}>
+        {label}
+      </Text>
+      <Text weight="semibold" isTabular color={getAmountColor(amount, kind)} style={styles.amount}>
+        {amountText}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  label: { flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
+});

@@ -1,0 +1,37 @@
+import { Mutex } from 'async-mutex';
+import { clone, type RxCollection } from 'rxdb/plugins/core';
+import { map, type Observable } from 'rxjs';
+
+type LocalDocumentOwner = Pick<RxCollection, 'getLocal' | 'getLocal$' | 'upsertLocal'>;
+
+/** A key-value store in a collection's local documents, which never sync. */
+export class LocalValues {
+  private readonly collection: LocalDocumentOwner;
+  /** Concurrent first writes of one key conflict in RxDB. */
+  private readonly mutex = new Mutex();
+
+  constructor(collection: LocalDocumentOwner) {
+    this.collection = collection;
+  }
+
+  async findValue<Value>(key: string): Promise<Value | undefined> {
+    const document = await this.mutex.runExclusive(() => this.collection.getLocal<{ value?: Value }>(key));
+    return document?.toMutableJSON().data.value;
+  }
+
+  observeValue<Value>(key: string): Observable<Value | undefined> {
+    return this.collection
+      .getLocal$<{ value?: Value }>(key)
+      .pipe(map((document) => document?.toMutableJSON().data.value));
+  }
+
+  async setValue(key: string, value: unknown): Promise<void> {
+    // RxDB caches the object that it is given, and the caller may go on to mutate `value`.
+    const data = clone({ value });
+    await this.mutex.runExclusive(() => this.collection.upsertLocal(key, data));
+  }
+
+  deleteValue(key: string): Promise<void> {
+    return this.setValue(key, undefined);
+  }
+}

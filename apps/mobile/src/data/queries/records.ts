@@ -1,0 +1,50 @@
+import { buildRecordKey, type RecordOfType, type RecordType } from '@fuel-fleet/domain/records';
+import { useMemo } from 'react';
+import { map, type Observable } from 'rxjs';
+import type { LocalDatabase } from '../database/local-database.ts';
+import { useAccount } from '../session/session-context.ts';
+import { useObservable } from './use-observable.ts';
+
+/** A condition on `RecordDocument.lookupKey`. */
+export type LookupCondition = string | { $in: string[] } | { $gte: string; $lte?: string };
+
+/** `toJSON` does not copy nested objects, so an unchanged record keeps its identity between results. */
+export function unwrapRecords<Type extends RecordType>(
+  documents: { toJSON(): { record: unknown } }[],
+): RecordOfType<Type>[] {
+  return documents.map((document) => document.toJSON().record as RecordOfType<Type>);
+}
+
+/** Observes one type in the `records` collection. Pass `lookupKey` for a type that grows with history. */
+export function observeRecords<Type extends RecordType>(
+  database: LocalDatabase,
+  type: Type,
+  lookupKey?: LookupCondition,
+): Observable<RecordOfType<Type>[]> {
+  const selector = lookupKey === undefined ? { type } : { type, lookupKey };
+  return database.records
+    .find({ selector, sort: [{ lookupKey: 'asc' }] })
+    .$.pipe(map((documents) => unwrapRecords<Type>(documents)));
+}
+
+/** Emits null while the record does not exist. */
+export function observeRecord<Type extends RecordType>(
+  database: LocalDatabase,
+  type: Type,
+  id: string,
+): Observable<RecordOfType<Type> | null> {
+  const query = database.records.find({ selector: { key: buildRecordKey({ type, id }) } });
+  return query.$.pipe(map((documents) => unwrapRecords<Type>(documents)[0] ?? null));
+}
+
+/** Returns undefined while reading. */
+export function useRecords<Type extends RecordType>(type: Type, lookupKey?: string): RecordOfType<Type>[] | undefined {
+  const { database } = useAccount();
+  return useObservable(useMemo(() => observeRecords(database, type, lookupKey), [database, type, lookupKey]));
+}
+
+/** Returns undefined while reading, and null when the record does not exist. */
+export function useRecord<Type extends RecordType>(type: Type, id: string): RecordOfType<Type> | null | undefined {
+  const { database } = useAccount();
+  return useObservable(useMemo(() => observeRecord(database, type, id), [database, type, id]));
+}

@@ -1,0 +1,79 @@
+import type { AuthResponse } from '@fuel-fleet/domain/auth';
+import { getFileId } from '@fuel-fleet/domain/files';
+import type { Role } from '@fuel-fleet/domain/users';
+import type { Services } from '../../services/services.ts';
+import { ApiClient } from '../api/api-client.ts';
+import type { HttpClient } from '../api/http-client.ts';
+import type { ServerClock } from '../api/server-clock.ts';
+import { openLocalDatabase } from '../database/local-database.ts';
+import { LocalValues } from '../database/local-values.ts';
+import { removeReplica } from '../database/replica.ts';
+import { findLoadDraft } from '../mutations/load-draft.ts';
+import { Outbox } from '../sync/outbox.ts';
+import type { SyncContext } from '../sync/sync-context.ts';
+import { SyncEngine } from '../sync/sync-engine.ts';
+import { FileStore } from '../uploads/file-store.ts';
+
+/** Everything that belongs to the signed-in user on this phone. */
+export interface Account extends SyncContext {
+  orgId: string;
+  role: Role;
+  /** Unfinished forms. Sign-out keeps them, like the outbox. */
+  drafts: LocalValues;
+  syncEngine: SyncEngine;
+}
+
+async function listUnsentFileIds({ outbox, drafts }: Account): Promise<Set<string>> {
+  const draft = await findLoadDraft(drafts);
+  return new Set([...(await outbox.listFileIds()), ...(draft?.values.photoPaths.map(getFileId) ?? [])]);
+}
+
+/** Needs no network: the stored session is enough. */
+export async function openAccount(
+  services: Services,
+  http: HttpClient,
+  clock: ServerClock,
+  session: AuthResponse,
+): Promise<Account> {
+  const { id: userId, orgId, role } = session.user;
+  const database = await openLocalDatabase(services.databaseStorage, userId);
+  const api = new ApiClient(http, services.fileStorage, session);
+  const cache = new LocalValues(database.records);
+  const fileStore = new FileStore({ userId, storage: services.fileStorage, api, cache, clock });
+  const context = { userId, api, clock, database, cache, fileStore, outbox: new Outbox(database, fileStore, clock) };
+  const account = {
+    ...context,
+    orgId,
+    role,
+    drafts: new LocalValues(database.outbox),
+    syncEngine: new SyncEngine(context, services),
+  };
+
+  // A failed clean-up must not keep a driver from their loads. The next start repeats it.
+  await fileStore.deleteExpiredFiles(await listUnsentFileIds(account)).catch(() => undefined);
+  await account.syncEngine.start();
+  return account;
+}
+
+async function stopAccount(account: Account): Promise<void> {
+  account.api.close();
+  await account.syncEngine.stop();
+}
+
+export async function closeAccount(account: Account): Promise<void> {
+  await stopAccount(account);
+  await account.database.close();
+}
+
+/** Closes the account and erases its data, except unsent work, which waits for the same user's return. */
+export async function clearAccount(account: Account): Promise<void> {
+  await stopAccount(account);
+  try {
+    await removeReplica(account.database);
+    // RxDB keeps the content of a removed document, here of sent entries, until a clean-up.
+    await account.database.outbox.storageInstance.cleanup(0);
+    await account.fileStore.deleteUnusedFiles(await listUnsentFileIds(account));
+  } finally {
+    await account.database.close();
+  }
+}

@@ -1,0 +1,64 @@
+import { MAX_LOAD_PHOTOS, type LoadInput } from '@fuel-fleet/domain/loads';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { ErrorBanner } from '../../components/ErrorState.tsx';
+import type { Submission } from '../../components/forms/use-submittable-form.ts';
+import { PhotoField } from '../../components/photos/PhotoField.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { ButtonPair } from '../../ui/ButtonPair.tsx';
+import { FormContent } from '../../ui/FormContent.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { BolFields } from './BolFields.tsx';
+import type { LoadFormHandle } from './load-form-schema.ts';
+import { PayPreview } from './PayPreview.tsx';
+import { RouteFields } from './RouteFields.tsx';
+import { TripFields } from './TripFields.tsx';
+
+/** How many of the newest loads supply the recent choices. */
+export const RECENT_LOAD_COUNT = 50;
+
+interface LoadFormLayoutProps {
+  title: string;
+  submitLabel: string;
+  loadId: string;
+  form: LoadFormHandle;
+  submission: Submission;
+  recentLoads: LoadInput[];
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+export function LoadFormLayout({
+  title,
+  submitLabel,
+  loadId,
+  form,
+  submission,
+  recentLoads,
+  children,
+}: LoadFormLayoutProps): ReactNode {
+  const { field: photoField } = useController({ control: form.control, name: 'photoPaths' });
+  return (
+    <Screen
+      header={<ScreenHeader title={title} isForm />}
+      footer={
+        <>
+          <ErrorBanner error={submission.submitError} />
+          <ButtonPair
+            secondary={<PayPreview form={form} />}
+            primary={<Button label={submitLabel} isBusy={submission.isSubmitting} onPress={submission.submitForm} />}
+          />
+        </>
+      }
+    >
+      <FormContent submitCount={submission.submitCount}>
+        {children}
+        <RouteFields form={form} recentLoads={recentLoads} />
+        <BolFields form={form} loadId={loadId} />
+        <PhotoField photoPaths={photoField.value} maxCount={MAX_LOAD_PHOTOS} onChange={photoField.onChange} />
+        <TripFields form={form} recentLoads={recentLoads} />
+      </FormContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,137 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
+import type { TruckRecord } from '@fuel-fleet/domain/fleet';
+import type { LoadInput } from '@fuel-fleet/domain/loads';
+import History from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { defer } from 'rxjs';
+import { v4 as generateUuid } from 'uuid';
+import {
+  deleteLoadDraft,
+  findUnsavedLoadDraft,
+  saveLoadDraft,
+  type LoadDraft,
+} from '../../data/mutations/load-draft.ts';
+import { useLoads } from '../../data/queries/loads.ts';
+import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { useObservable } from '../../data/queries/use-observable.ts';
+import { useAccount } from '../../data/session/session-context.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { useConfirm } from '../../ui/ConfirmDialog.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { LoadFormLayout, RECENT_LOAD_COUNT } from './LoadFormLayout.tsx';
+import { RecentRoutes } from './RouteFields.tsx';
+import { useLoadForm } from './use-load-form.ts';
+
+/** The truck defaults to the last one used, or to the fleet's only one. */
+function createEmptyDraft(trucks: Map<string, TruckRecord>, recentLoads: LoadInput[], now: Instant): LoadDraft {
+  const activeTrucks = [...trucks.values()].filter((truck) => truck.active);
+  const truck = activeTrucks.find(({ id }) => id === recentLoads[0]?.truckId || activeTrucks.length === 1);
+  return {
+    loadId: generateUuid(),
+    values: {
+      terminalId: '',
+      stationId: '',
+      truckId: truck?.id ?? '',
+      bolNumber: '',
+      productLines: [{ product: 'regular', litres: '' }],
+      loadedAt: now,
+      notes: '',
+      photoPaths: [],
+    },
+  };
+}
+
+interface NewLoadFormProps {
+  restoredDraft: LoadDraft | null;
+  recentLoads: LoadInput[];
+  onStartOver: () => void;
+}
+
+function NewLoadForm({ restoredDraft, recentLoads, onStartOver }: NewLoadFormProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { clock, drafts } = useAccount();
+  const { trucks } = useReferenceData();
+  const [{ loadId, values: defaultValues }] = useState(
+    () => restoredDraft ?? createEmptyDraft(trucks, recentLoads, clock.getNow()),
+  );
+  const { form, submission } = useLoadForm({ loadId, defaultValues, isNew: true });
+
+  // Every change is written at once, because Android can kill the app while the camera is open.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void saveLoadDraft(drafts, { loadId, values }),
+      }),
+    [drafts, form, loadId],
+  );
+
+  return (
+    <LoadFormLayout
+      title={t('loads.newLoad')}
+      submitLabel={t('loads.form.save')}
+      loadId={loadId}
+      form={form}
+      submission={submission}
+      recentLoads={recentLoads}
+    >
+      {restoredDraft && (
+        <Banner
+          tone="info"
+          icon={History}
+          title={t('loads.form.draftRestored')}
+          message={formatter.formatDateTime(defaultValues.loadedAt)}
+          actionLabel={t('loads.form.startOver')}
+          onPress={onStartOver}
+        />
+      )}
+      <RecentRoutes form={form} recentLoads={recentLoads} />
+    </LoadFormLayout>
+  );
+}
+
+export function NewLoadScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const requestConfirmation = useConfirm();
+  const recentLoads = useLoads({ limit: RECENT_LOAD_COUNT });
+  const draft = useObservable(useMemo(() => defer(() => findUnsavedLoadDraft(account)), [account]));
+  const [isDraftDiscarded, setIsDraftDiscarded] = useState(false);
+
+  async function discardDraft(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('loads.form.startOverTitle'),
+      message: t('loads.form.startOverMessage'),
+      confirmLabel: t('loads.form.startOver'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteLoadDraft(account.drafts);
+      setIsDraftDiscarded(true);
+    }
+  }
+
+  if (draft === undefined || recentLoads === undefined) {
+    return (
+      <Screen header={<ScreenHeader title={t('loads.newLoad')} isForm />}>
+        <ScrollContent>
+          <ListSkeleton heroHeight={130} rowCount={4} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <NewLoadForm
+      key={String(isDraftDiscarded)}
+      restoredDraft={isDraftDiscarded ? null : draft}
+      recentLoads={recentLoads}
+      onStartOver={() => void discardDraft()}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { groupItems } from '@fuel-fleet/domain/collections';
+import { sumLitres } from '@fuel-fleet/domain/money';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertBanner } from '../../components/AlertBanner.tsx';
+import { LoadAmount, LoadRow } from '../../components/LoadRow.tsx';
+import { LoadStatusBadge } from '../../components/LoadStatusBadge.tsx';
+import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { SyncBadge } from '../../components/SyncBadge.tsx';
+import { TabHeader } from '../../components/TabHeader.tsx';
+import { useLoads, type LoadView } from '../../data/queries/loads.ts';
+import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { useAccount } from '../../data/session/session-context.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
+import { joinDetails } from '../../i18n/formatter.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { FloatingButton } from '../../ui/FloatingButton.tsx';
+import { GroupedList, type ListGroup } from '../../ui/GroupedList.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { WeekSummaryCard } from './WeekSummaryCard.tsx';
+
+const PAGE_SIZE = 50;
+
+function DriverLoadRow({ load }: { load: LoadView }): ReactNode {
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const { terminals } = useReferenceData();
+  return (
+    <LoadRow
+      load={load}
+      details={joinDetails(terminals.get(load.terminalId)?.name, load.bolNumber, formatter.formatTime(load.loadedAt))}
+      amount={<LoadAmount load={load} />}
+      badge={<LoadStatusBadge status={load.status} />}
+      note={<SyncBadge syncState={load.syncState} />}
+      onPress={() => navigation.navigate('LoadDetail', { loadId: load.id })}
+    />
+  );
+}
+
+function useDayGroups(loads: LoadView[], hasMore: boolean): ListGroup<LoadView>[] {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const partialDate = hasMore ? loads.at(-1)?.localDate : undefined;
+  return [...groupItems(loads, (load) => load.localDate)].map(([date, items]) => {
+    const totals = joinDetails(t('loads.count', { count: items.length }), formatter.formatLitres(sumLitres(items)));
+    return {
+      key: date,
+      title: formatter.formatRelativeDay(date),
+      detail: date === partialDate ? undefined : totals,
+      items,
+    };
+  });
+}
+
+export function LoadListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { syncEngine } = useAccount();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const loads = useLoads({ limit });
+  const hasMore = loads?.length === limit;
+  const groups = useDayGroups(loads ?? [], hasMore);
+
+  return (
+    <Screen
+      header={<TabHeader title={t('tabs.Loads')} />}
+      floatingButton={<FloatingButton label={t('loads.newLoad')} onPress={() => navigation.navigate('NewLoad')} />}
+    >
+      <GroupedList
+        groups={groups}
+        getItemKey={(load) => load.id}
+        renderItem={(load) => <DriverLoadRow load={load} />}
+        header={
+          <>
+            <StatusBanner />
+            <AlertBanner />
+            <WeekSummaryCard />
+          </>
+        }
+        empty={
+          loads === undefined ? (
+            <ListSkeleton />
+          ) : (
+            <EmptyState icon={Truck} title={t('loads.emptyTitle')} message={t('loads.emptyMessage')} />
+          )
+        }
+        onRefresh={() => syncEngine.synchronize()}
+        onEndReached={hasMore ? () => setLimit(limit + PAGE_SIZE) : undefined}
+      />
+    </Screen>
+  );
+}

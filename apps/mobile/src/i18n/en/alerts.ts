@@ -1,0 +1,5 @@
+export const alerts = {};
+
+export const alertsErrors = {};
+
+export const alertsValidation = {};

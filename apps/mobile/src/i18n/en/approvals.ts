@@ -1,0 +1,5 @@
+export const approvals = {};
+
+export const approvalsErrors = { RATE_NOT_FOUND: 'Set a rate first', LOAD_CHANGED: 'Load changed, review again' };
+
+export const approvalsValidation = {};

@@ -1,0 +1,5 @@
+export const chat = {};
+
+export const chatErrors = {};
+
+export const chatValidation = {};

@@ -1,0 +1,5 @@
+export const documents = {};
+
+export const documentsErrors = {};
+
+export const documentsValidation = {};

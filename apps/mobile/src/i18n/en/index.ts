@@ -1,0 +1,57 @@
+import type { AppErrorCode } from '../../data/api/api-error.ts';
+import { common, commonErrors, commonValidation, format, photos, status, tabs } from './common.ts';
+import { dashboard } from './dashboard.ts';
+import { sync } from './sync.ts';
+import { loads, loadsErrors, loadsValidation } from './loads.ts';
+import { accounts, accountsErrors, accountsValidation } from './accounts.ts';
+import { approvals, approvalsErrors, approvalsValidation } from './approvals.ts';
+import { fleet, fleetErrors, fleetValidation } from './fleet.ts';
+import { payroll, payrollErrors, payrollValidation } from './payroll.ts';
+import { documents, documentsErrors, documentsValidation } from './documents.ts';
+import { alerts, alertsErrors, alertsValidation } from './alerts.ts';
+import { schedule, scheduleErrors, scheduleValidation } from './schedule.ts';
+import { chat, chatErrors, chatValidation } from './chat.ts';
+
+/** Every text that the app shows. `errors` is keyed by API error code, and `validation` by schema message code. */
+export const en = {
+  common,
+  tabs,
+  format,
+  status,
+  photos,
+  sync,
+  dashboard,
+  loads,
+  accounts,
+  approvals,
+  fleet,
+  payroll,
+  documents,
+  alerts,
+  schedule,
+  chat,
+  errors: {
+    ...commonErrors,
+    ...chatErrors,
+    ...scheduleErrors,
+    ...alertsErrors,
+    ...documentsErrors,
+    ...payrollErrors,
+    ...fleetErrors,
+    ...approvalsErrors,
+    ...accountsErrors,
+    ...loadsErrors,
+  } satisfies Record<AppErrorCode, string>,
+  validation: {
+    ...commonValidation,
+    ...chatValidation,
+    ...scheduleValidation,
+    ...alertsValidation,
+    ...documentsValidation,
+    ...payrollValidation,
+    ...fleetValidation,
+    ...approvalsValidation,
+    ...accountsValidation,
+    ...loadsValidation,
+  },
+};

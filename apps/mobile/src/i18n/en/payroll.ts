@@ -1,0 +1,5 @@
+export const payroll = {};
+
+export const payrollErrors = {};
+
+export const payrollValidation = {};

@@ -1,0 +1,5 @@
+export const schedule = {};
+
+export const scheduleErrors = {};
+
+export const scheduleValidation = {};

@@ -1,0 +1,150 @@
+import { addDays, getLocalDate, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
+import { isNegativeAmount, isZeroAmount, shiftDecimalPoint, type Decimal, type Money } from '@fuel-fleet/domain/money';
+import type { TFunction } from 'i18next';
+import { DateTime } from 'luxon';
+
+const CURRENCY_OPTIONS = { style: 'currency', currency: 'CAD' } as const;
+
+/** Formats values in the user's language and the organisation's time zone. Date patterns are in the catalogue. */
+export class Formatter {
+  private readonly t: TFunction;
+  private readonly locale: string;
+  private readonly timeZone: string;
+  private readonly today: LocalDate;
+  private readonly numberFormat: Intl.NumberFormat;
+  private readonly moneyFormat: Intl.NumberFormat;
+  private readonly wholeDollarFormat: Intl.NumberFormat;
+  private readonly collator: Intl.Collator;
+
+  constructor(t: TFunction, locale: string, timeZone: string, today: LocalDate) {
+    this.t = t;
+    this.locale = locale;
+    this.timeZone = timeZone;
+    this.today = today;
+    this.numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
+    this.moneyFormat = new Intl.NumberFormat(locale, {
+      ...CURRENCY_OPTIONS,
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 6,
+    });
+    this.wholeDollarFormat = new Intl.NumberFormat(locale, {
+      ...CURRENCY_OPTIONS,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    });
+    this.collator = new Intl.Collator(locale, { numeric: true, sensitivity: 'base' });
+  }
+
+  /** "$1,510.00", "−$75.00", or a rate such as "$0.0055". A double holds these 15 digits or fewer exactly. */
+  formatMoney(amount: Decimal): string {
+    return this.moneyFormat.format(Number(amount)).replace('-', '−');
+  }
+
+  /** "+$150.00" */
+  formatSignedMoney(amount: Money): string {
+    return `${isNegativeAmount(amount) || isZeroAmount(amount) ? '' : '+'}${this.formatMoney(amount)}`;
+  }
+
+  /** "$84,310", for summaries that nobody pays from. */
+  formatWholeDollars(amount: Decimal): string {
+    // `|| 0` turns negative zero into zero.
+    return this.wholeDollarFormat.format(Math.round(Number(amount)) || 0).replace('-', '−');
+  }
+
+  formatNumber(value: number): string {
+    return this.numberFormat.format(value);
+  }
+
+  /** "48,200 L" */
+  formatLitres(litres: number): string {
+    return this.t('format.litres', { value: this.formatNumber(litres) });
+  }
+
+  /** "0.13" gives "13%". */
+  formatPercentage(fraction: Decimal): string {
+    return this.t('format.percentage', { value: this.formatNumber(Number(shiftDecimalPoint(fraction, 2))) });
+  }
+
+  /** "6:42 a.m." */
+  formatTime(instant: Instant): string {
+    return this.formatPattern(instant, this.t('format.timePattern'));
+  }
+
+  /** "Jan 8", with the year when it is not the current one. */
+  formatDate(date: LocalDate): string {
+    return this.formatPattern(
+      date,
+      this.t(this.isCurrentYear(date) ? 'format.datePattern' : 'format.dateWithYearPattern'),
+    );
+  }
+
+  /** "Friday, Jan 8" */
+  formatWeekdayAndDate(date: LocalDate): string {
+    return this.t('format.weekdayAndDate', { weekday: this.formatPattern(date, 'cccc'), date: this.formatDate(date) });
+  }
+
+  /** "Today", "Yesterday", "Tomorrow" or "Friday, Jan 8" */
+  formatRelativeDay(date: LocalDate): string {
+    return this.findDayName(date) ?? this.formatWeekdayAndDate(date);
+  }
+
+  /** "Today, 6:42 a.m." or "Jan 5, 6:42 a.m." */
+  formatDateTime(instant: Instant): string {
+    const date = getLocalDate(instant, this.timeZone);
+    return this.t('format.dateAndTime', {
+      date: this.findDayName(date) ?? this.formatDate(date),
+      time: this.formatTime(instant),
+    });
+  }
+
+  /** "Jan 4 – 10" or "Dec 28 – Jan 3" */
+  formatWeek(weekStart: LocalDate): string {
+    const weekEnd = addDays(weekStart, 6);
+    const isOneMonth = weekStart.slice(0, 7) === weekEnd.slice(0, 7);
+    const start = this.formatPattern(weekStart, this.t(isOneMonth ? 'format.weekStartPattern' : 'format.datePattern'));
+    const end = this.formatPattern(weekEnd, this.t(isOneMonth ? 'format.weekEndPattern' : 'format.datePattern'));
+    return this.t(this.isCurrentYear(weekEnd) ? 'format.week' : 'format.weekWithYear', {
+      start,
+      end,
+      year: weekEnd.slice(0, 4),
+    });
+  }
+
+  /** Formats a date, an instant or a time of day with a Luxon pattern. */
+  formatPattern(isoText: string, pattern: string): string {
+    return DateTime.fromISO(isoText, { zone: this.timeZone, locale: this.locale }).toFormat(pattern);
+  }
+
+  /** "A, B and C". Hermes has no `Intl.ListFormat`. */
+  formatList(items: string[]): string {
+    const last = items.at(-1) ?? '';
+    return items.length < 2 ? last : this.t('format.list', { first: items.slice(0, -1).join(', '), last });
+  }
+
+  /** Sorts a copy as people expect: without regard to case or accents, and with "9" before "10". */
+  sortByName<Item>(items: Iterable<Item>, getName: (item: Item) => string): Item[] {
+    return [...items].sort((first, second) => this.collator.compare(getName(first), getName(second)));
+  }
+
+  private isCurrentYear(date: LocalDate): boolean {
+    return date.slice(0, 4) === this.today.slice(0, 4);
+  }
+
+  private findDayName(date: LocalDate): string | undefined {
+    switch (date) {
+      case addDays(this.today, -1):
+        return this.t('format.yesterday');
+      case this.today:
+        return this.t('format.today');
+      case addDays(this.today, 1):
+        return this.t('format.tomorrow');
+      default:
+        return undefined;
+    }
+  }
+}
+
+/** Joins the non-empty parts of a detail line: "Oakville · BL-20931 · 6:42 a.m." */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

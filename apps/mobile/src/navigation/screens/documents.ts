@@ -1,0 +1,11 @@
+import { ComplianceScreen } from '../../features/documents/ComplianceScreen.tsx';
+import { DocumentDetailScreen } from '../../features/documents/DocumentDetailScreen.tsx';
+import { OwnerDocumentsScreen } from '../../features/documents/OwnerDocumentsScreen.tsx';
+import type { DocumentRoutes } from '../../routes/documents.ts';
+import type { ScreenDefinitions } from '../screen-definition.ts';
+
+export const DOCUMENT_SCREENS: ScreenDefinitions<DocumentRoutes> = {
+  Compliance: { component: ComplianceScreen, audience: ['broker'] },
+  DocumentDetail: { component: DocumentDetailScreen, audience: ['broker', 'driver'] },
+  OwnerDocuments: { component: OwnerDocumentsScreen, audience: ['broker'] },
+};

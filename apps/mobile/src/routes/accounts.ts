@@ -1,0 +1,1 @@
+export type AccountRoutes = { Welcome: undefined; Reauthenticate: undefined; Settings: undefined };

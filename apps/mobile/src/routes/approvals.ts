@@ -1,0 +1,6 @@
+export type ApprovalRoutes = {
+  Approvals: undefined;
+  LoadReview: { loadId: string };
+  LoadSearch: undefined;
+  AuditLog: undefined;
+};

@@ -1,0 +1,1 @@
+export type ChatRoutes = { Conversation: { conversationId: string } | { userId: string }; RepairRequests: undefined };

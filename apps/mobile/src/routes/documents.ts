@@ -1,0 +1,5 @@
+export type DocumentRoutes = {
+  Compliance: undefined;
+  DocumentDetail: { documentId: string };
+  OwnerDocuments: { userId: string } | { truckId: string };
+};

@@ -1,0 +1,6 @@
+export type LoadRoutes = {
+  NewLoad: undefined;
+  EditLoad: { loadId: string };
+  LoadDetail: { loadId: string };
+  PhotoViewer: { photoPaths: string[]; initialIndex: number };
+};

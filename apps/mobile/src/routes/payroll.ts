@@ -1,0 +1,1 @@
+export type PayrollRoutes = { Statement: { statementId: string } };

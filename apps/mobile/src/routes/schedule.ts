@@ -1,0 +1,5 @@
+export type ScheduleRoutes = {
+  ScheduleBuilder: undefined;
+  RequestInbox: undefined;
+  ScheduleRequest: { requestId: string };
+};

@@ -1,0 +1,6 @@
+import type { Observable } from 'rxjs';
+
+export interface AppLifecycle {
+  /** Emits true when the app returns to the foreground, and false when it leaves. */
+  observeIsForeground(): Observable<boolean>;
+}

@@ -1,0 +1,5 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
+
+export interface Clock {
+  getNow(): Instant;
+}

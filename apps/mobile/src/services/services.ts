@@ -1,0 +1,35 @@
+import type { RxStorage } from 'rxdb/plugins/core';
+import type { AppLifecycle } from './app-lifecycle.ts';
+import type { Clock } from './clock.ts';
+import type { DateTimePicker } from './date-time-picker.ts';
+import type { DocumentPicker, DocumentViewer } from './documents.ts';
+import type { FileStorage } from './file-storage.ts';
+import type { Haptics } from './haptics.ts';
+import type { KeyValueStorage } from './key-value-storage.ts';
+import type { NetworkMonitor, Transport } from './network.ts';
+import type { PermissionService } from './permission-service.ts';
+import type { PhotoPicker } from './photo-picker.ts';
+import type { ShareSheet } from './share-sheet.ts';
+
+/** What an entry point passes to the app: native adapters on a phone, fakes in the preview and in tests. */
+export interface Services {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  databaseStorage: RxStorage<unknown, unknown>;
+  dateTimePicker: DateTimePicker;
+  documentPicker: DocumentPicker;
+  documentViewer: DocumentViewer;
+  fileStorage: FileStorage;
+  haptics: Haptics;
+  networkMonitor: NetworkMonitor;
+  permissions: PermissionService;
+  photoPicker: PhotoPicker;
+  /** Device settings that are not secret. Removed with the app. */
+  preferences: KeyValueStorage;
+  /** The keychain or keystore. */
+  secureStorage: KeyValueStorage;
+  shareSheet: ShareSheet;
+  transport: Transport;
+}

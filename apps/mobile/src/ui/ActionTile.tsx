@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Icon, type IconComponent } from './Icon.tsx';
+import { Text } from './Text.tsx';
+import { createStyles } from './theme.ts';
+import { RADIUS, SPACING, type ColorName } from './tokens.ts';
+import { Touchable } from './Touchable.tsx';
+
+interface ActionTileProps {
+  icon: IconComponent;
+  label: string;
+  labelColor?: ColorName;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** An icon above a label. Put two or three in `EqualColumns`. */
+export function ActionTile({ icon, label, labelColor, isDisabled, onPress }: ActionTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.tile}>
+      <Icon icon={icon} color="primary" size={22} />
+      <Text variant="secondary" weight="semibold" align="center" color={labelColor}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 14,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,58 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconComponent } from './Icon.tsx';
+import { Column, Row } from './layout.tsx';
+import { Text } from './Text.tsx';
+import { useColors, useIsCompactLayout } from './theme.ts';
+import { RADIUS, SPACING, TONE_COLORS, TOUCH_TARGET_SIZE, type Tone } from './tokens.ts';
+import { Touchable } from './Touchable.tsx';
+
+export interface BannerProps {
+  tone?: Tone;
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  onPress?: () => void;
+  /** Replaces the chevron of a pressable banner. */
+  actionLabel?: string;
+}
+
+export function Banner({ tone = 'neutral', icon, title, message, onPress, actionLabel }: BannerProps): ReactNode {
+  const colors = useColors();
+  const isCompactLayout = useIsCompactLayout();
+  const { foreground, background } = TONE_COLORS[tone];
+  const action = actionLabel !== undefined && (
+    <Text variant="secondary" weight="bold" color={foreground}>
+      {actionLabel}
+    </Text>
+  );
+  const content = (
+    <Row gap="md" aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon icon={icon} color={foreground} />
+      <Column isFlexible>
+        <Text variant="secondary" weight="semibold" color={foreground}>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant="secondary" color={foreground}>
+            {message}
+          </Text>
+        )}
+        {isCompactLayout && action}
+      </Column>
+      {!isCompactLayout && action}
+      {onPress && !action && <Icon icon={ChevronRight} color={foreground} />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.field,
+  },
+});

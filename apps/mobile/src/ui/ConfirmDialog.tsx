@@ -1,0 +1,106 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { createRequiredContext } from '../required-context.ts';
+import { Button } from './Button.tsx';
+import { IconTile, type IconComponent } from './Icon.tsx';
+import { Column } from './layout.tsx';
+import { Text } from './Text.tsx';
+import { createStyles } from './theme.ts';
+import { FLOATING_SHADOW, SPACING } from './tokens.ts';
+
+export interface Confirmation {
+  /** Names the object of the action. */
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: IconComponent;
+  isDestructive?: boolean;
+}
+
+interface DialogProps extends Confirmation {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+const [ConfirmContext, useConfirm] =
+  createRequiredContext<(confirmation: Confirmation) => Promise<boolean>>('ConfirmContext');
+export { useConfirm };
+
+/** Drawn in the app's own view tree: iOS cannot present the camera or a share sheet while a modal is closing. */
+function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive, onAnswer }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onAnswer(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onAnswer]);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      onAccessibilityEscape={() => onAnswer(false)}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} bounces={false}>
+        {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />}
+        <Column gap="sm">
+          <Text variant="figure" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </Column>
+        <Column gap="sm">
+          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
+          <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={() => onAnswer(false)} />
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}
+
+export function ConfirmDialogProvider({ children }: { children: ReactNode }): ReactNode {
+  const [dialog, setDialog] = useState<DialogProps>();
+
+  const requestConfirmation = useCallback((confirmation: Confirmation) => {
+    Keyboard.dismiss();
+    return new Promise<boolean>((resolve) => {
+      setDialog({
+        ...confirmation,
+        onAnswer(isConfirmed) {
+          setDialog(undefined);
+          resolve(isConfirmed);
+        },
+      });
+    });
+  }, []);
+
+  return (
+    <ConfirmContext value={requestConfirmation}>
+      <Column isFlexible collapsable={false} aria-hidden={dialog !== undefined}>
+        {children}
+      </Column>
+      {dialog && <Dialog {...dialog} />}
+    </ConfirmContext>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  scrim: { justifyContent: 'center', padding: SPACING.xl, backgroundColor: colors.scrim },
+  dialog: {
+    flexGrow: 0,
+    maxHeight: '88%',
+    borderRadius: SPACING.xl,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  content: { gap: SPACING.lg, padding: SPACING.xl },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Column, type LayoutProps } from './layout.tsx';
+import { Text } from './Text.tsx';
+import { createStyles } from './theme.ts';
+import { RADIUS, SPACING } from './tokens.ts';
+
+/** The longest text that the display size fits at a width of 320 dp. */
+const MAX_DISPLAY_LENGTH = 10;
+
+/** The dark card that holds the figure a screen leads with. */
+export function HeroCard({ gap = 'md', style, ...props }: LayoutProps): ReactNode {
+  const styles = useStyles();
+  return <Column {...props} gap={gap} style={[styles.card, style]} />;
+}
+
+interface HeroFigureProps {
+  label: string;
+  value: string;
+  size?: 'display' | 'figure' | 'body';
+  isNegative?: boolean;
+}
+
+export function HeroFigure({ label, value, size = 'figure', isNegative }: HeroFigureProps): ReactNode {
+  const variant = size === 'display' && value.length > MAX_DISPLAY_LENGTH ? 'title' : size;
+  return (
+    <Column accessible aria-label={`${label}: ${value}`}>
+      <Text variant="secondary" color="onHeroSecondary">
+        {label}
+      </Text>
+      <Text
+        variant={variant}
+        weight={size === 'body' ? 'semibold' : 'bold'}
+        color={isNegative ? 'onHeroDanger' : 'onHero'}
+      >
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { paddingHorizontal: 20, paddingVertical: SPACING.lg, borderRadius: RADIUS.hero, backgroundColor: colors.hero },
+}));

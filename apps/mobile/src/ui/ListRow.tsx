@@ -1,0 +1,100 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+import { FieldError } from './FieldFrame.tsx';
+import { Icon, type IconComponent } from './Icon.tsx';
+import { Column, Row } from './layout.tsx';
+import { Text } from './Text.tsx';
+import { useColors, useIsCompactLayout } from './theme.ts';
+import { PRIMARY_ACTION_HEIGHT, SPACING, type ColorName } from './tokens.ts';
+import { Touchable } from './Touchable.tsx';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A small glyph, for a row of a form or of settings. Such a row has a regular title. */
+  icon?: IconComponent;
+  /** An `Avatar` or `IconTile`. */
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  color?: ColorName;
+  error?: string;
+  /** Adds a chevron unless `hasChevron` is false. */
+  onPress?: () => void;
+  hasChevron?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, subtitle, icon, leading, value, trailing, color, error, onPress, hasChevron = true } = props;
+  const isCompactLayout = useIsCompactLayout();
+  const accessory = (value !== undefined || Boolean(trailing)) && (
+    <Row style={!isCompactLayout && styles.accessory}>
+      {value !== undefined && (
+        <Text weight="semibold" align={isCompactLayout ? undefined : 'right'} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </Row>
+  );
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon ? <Icon icon={icon} color={color} /> : leading}
+      <Column isFlexible>
+        <Text weight={icon ? 'regular' : 'semibold'} color={color}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+        {isCompactLayout && accessory}
+        <FieldError message={error} />
+      </Column>
+      {!isCompactLayout && accessory}
+      {onPress && hasChevron && <Icon icon={ChevronRight} />}
+    </Row>
+  );
+  if (onPress === undefined) {
+    return content;
+  }
+  return (
+    <Touchable onPress={() => onPress()} aria-label={props.accessibilityLabel}>
+      {content}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ false: colors.productOther, true: colors.primary }}
+          thumbColor={colors.onHero}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: PRIMARY_ACTION_HEIGHT - SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  accessory: { maxWidth: '55%' },
+  value: { flexShrink: 1 },
+});
