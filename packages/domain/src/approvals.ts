@@ -7,8 +7,9 @@ import type { PayBreakdown } from './pay.ts';
 export const approveLoadSchema = z.object({ version: z.int32(), expectedPayAmount: signedMoneySchema.optional() });
 export type ApproveLoadInput = z.infer<typeof approveLoadSchema>;
 
-export const rejectLoadSchema = z.object({ version: z.int32(), reason: createTextSchema(500) });
-export type RejectLoadInput = z.infer<typeof rejectLoadSchema>;
+/** The body of a rejection or a reopening. */
+export const reasonedDecisionSchema = z.object({ version: z.int32(), reason: createTextSchema(500) });
+export type ReasonedDecision = z.infer<typeof reasonedDecisionSchema>;
 
 /** `estimatedPay` is undefined when the load's route has no rate. */
 export function listReviewFlags(

@@ -1,9 +1,9 @@
-import { approveLoadSchema, rejectLoadSchema } from '@fuel-fleet/domain/approvals';
+import { approveLoadSchema, reasonedDecisionSchema } from '@fuel-fleet/domain/approvals';
 import { idParamsSchema } from '@fuel-fleet/domain/fields';
 import type { Dependencies } from '../../dependencies.ts';
 import { BROKERS } from '../../http/access-rules.ts';
 import type { App } from '../../http/app-type.ts';
-import { approveLoad, rejectLoad } from './approvals.service.ts';
+import { approveLoad, rejectLoad, reopenLoad } from './approvals.service.ts';
 
 export function registerApprovalRoutes(app: App, dependencies: Dependencies): void {
   app.post(
@@ -14,7 +14,13 @@ export function registerApprovalRoutes(app: App, dependencies: Dependencies): vo
 
   app.post(
     '/loads/:id/reject',
-    { config: { access: BROKERS }, schema: { params: idParamsSchema, body: rejectLoadSchema } },
+    { config: { access: BROKERS }, schema: { params: idParamsSchema, body: reasonedDecisionSchema } },
     (request) => rejectLoad(dependencies, request.caller, request.params.id, request.body),
+  );
+
+  app.post(
+    '/loads/:id/reopen',
+    { config: { access: BROKERS }, schema: { params: idParamsSchema, body: reasonedDecisionSchema } },
+    (request) => reopenLoad(dependencies, request.caller, request.params.id, request.body),
   );
 }

@@ -1,7 +1,8 @@
-import type { ApproveLoadInput, RejectLoadInput } from '@fuel-fleet/domain/approvals';
+import type { ApproveLoadInput, ReasonedDecision } from '@fuel-fleet/domain/approvals';
+import { getWeekStart } from '@fuel-fleet/domain/calendar';
 import { findEffectiveVersion } from '@fuel-fleet/domain/effective-dates';
 import type { LoadRecord } from '@fuel-fleet/domain/loads';
-import { calculateLoadPay, getPayWeekStart } from '@fuel-fleet/domain/pay';
+import { calculateLoadPay, getPayWeekStart, isWeekClosed } from '@fuel-fleet/domain/pay';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
@@ -12,15 +13,20 @@ import { listStoredLoads, upsertLoads, type StoredLoad } from '../loads/loads.re
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { listRouteRates } from '../rates/rates.repository.ts';
 
-async function getReviewedLoad(scope: TenantScope, loadId: string, expectedVersion: number): Promise<StoredLoad> {
+async function getReviewedLoad(
+  scope: TenantScope,
+  loadId: string,
+  expectedVersion: number,
+  expectedStatus = 'submitted',
+): Promise<StoredLoad> {
   const [load] = await listStoredLoads(scope, [loadId]);
   if (load === undefined || load.isDeleted) {
     throw new NotFoundError(`No load with id=${loadId}`);
   }
-  if (load.status !== 'submitted' || load.version !== expectedVersion) {
+  if (load.status !== expectedStatus || load.version !== expectedVersion) {
     throw new ConflictError(
       'LOAD_CHANGED',
-      `Load id=${loadId} has status=${load.status}, version=${load.version}; expected submitted, ${expectedVersion}`,
+      `Load id=${loadId} has status=${load.status}, version=${load.version}; expected ${expectedStatus}, ${expectedVersion}`,
     );
   }
   return load;
@@ -39,7 +45,7 @@ async function saveDecision(
       actorId: caller.userId,
       recordType: 'load',
       recordId: load.id,
-      action: load.status,
+      action: load.status === 'submitted' ? 'reopened' : load.status,
       details,
       createdAt: load.updatedAt,
     },
@@ -90,7 +96,7 @@ export function rejectLoad(
   { database, clock }: Dependencies,
   caller: Caller,
   loadId: string,
-  input: RejectLoadInput,
+  input: ReasonedDecision,
 ): Promise<LoadRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
     const load = await getReviewedLoad(scope, loadId, input.version);
@@ -101,5 +107,29 @@ export function rejectLoad(
       updatedAt: clock.getNow(),
     };
     return saveDecision(scope, caller, rejectedLoad, { reason: input.reason });
+  });
+}
+
+export function reopenLoad(
+  { database, clock }: Dependencies,
+  caller: Caller,
+  loadId: string,
+  input: ReasonedDecision,
+): Promise<LoadRecord> {
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    const load = await getReviewedLoad(scope, loadId, input.version, 'approved');
+    const { firstOpenWeekStart } = await getOrganisation(scope);
+    if (isWeekClosed(load.payWeekStart, firstOpenWeekStart)) {
+      throw new ConflictError('WEEK_CLOSED', `payWeekStart=${load.payWeekStart} of load id=${load.id} is closed`);
+    }
+    const reopenedLoad: StoredLoad = {
+      ...load,
+      status: 'submitted',
+      payAmount: null,
+      payBreakdown: null,
+      payWeekStart: getWeekStart(load.localDate),
+      updatedAt: clock.getNow(),
+    };
+    return saveDecision(scope, caller, reopenedLoad, { reason: input.reason, payAmount: load.payAmount });
   });
 }
