@@ -1,0 +1,47 @@
+import path from 'node:path';
+import { createRequire } from 'node:module';
+import { parentPort, workerData } from 'node:worker_threads';
+import pdfmake from 'pdfmake';
+import type { Content, DynamicContent } from 'pdfmake/interfaces.js';
+import { PDF_COLORS, PDF_PAGE_MARGIN, PDF_STYLES, PDF_TABLE_LAYOUTS } from './pdf-styles.ts';
+import { PDF_MESSAGES } from './pdf.messages.ts';
+import type { PdfDefinition } from './render-pdf.ts';
+
+// The entry point of the thread that `renderPdf` starts. It renders `workerData`, posts the bytes and exits.
+
+const FONT_DIRECTORY = path.join(
+  path.dirname(createRequire(import.meta.url).resolve('pdfmake/package.json')),
+  'fonts/Roboto',
+);
+const FONT_PATHS = {
+  normal: path.join(FONT_DIRECTORY, 'Roboto-Regular.ttf'),
+  bold: path.join(FONT_DIRECTORY, 'Roboto-Medium.ttf'),
+  italics: path.join(FONT_DIRECTORY, 'Roboto-Italic.ttf'),
+  bolditalics: path.join(FONT_DIRECTORY, 'Roboto-MediumItalic.ttf'),
+};
+
+function createFooter(footerText = ''): DynamicContent {
+  return (pageNumber, pageCount): Content => ({
+    columns: [{ text: footerText }, { text: PDF_MESSAGES.formatPageNumber(pageNumber, pageCount), width: 'auto' }],
+    columnGap: 16,
+    style: 'secondary',
+    margin: [PDF_PAGE_MARGIN, 16, PDF_PAGE_MARGIN, 0],
+  });
+}
+
+pdfmake.setFonts({ Roboto: FONT_PATHS });
+pdfmake.setTableLayouts(PDF_TABLE_LAYOUTS);
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy((filePath) => Object.values(FONT_PATHS).includes(filePath));
+
+const { footerText, ...definition } = workerData as PdfDefinition;
+const pdf = pdfmake.createPdf({
+  ...definition,
+  info: { creator: PDF_MESSAGES.creator, ...definition.info },
+  pageSize: 'LETTER',
+  pageMargins: [PDF_PAGE_MARGIN, PDF_PAGE_MARGIN, PDF_PAGE_MARGIN, PDF_PAGE_MARGIN + 16],
+  defaultStyle: { fontSize: 9.5, color: PDF_COLORS.text },
+  styles: { ...PDF_STYLES, ...definition.styles },
+  footer: createFooter(footerText),
+});
+parentPort?.postMessage(await pdf.getBuffer());

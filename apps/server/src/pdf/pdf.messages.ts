@@ -1,0 +1,4 @@
+export const PDF_MESSAGES = {
+  creator: 'Fuel Fleet',
+  formatPageNumber: (pageNumber: number, pageCount: number): string => `Page ${pageNumber} of ${pageCount}`,
+};
