@@ -1,5 +1,13 @@
+import type { DocumentOwner } from '@fuel-fleet/domain/documents';
+
+type OwnerParameters = { userId: string } | { truckId: string };
+
 export type DocumentRoutes = {
   Compliance: undefined;
   DocumentDetail: { documentId: string };
-  OwnerDocuments: { userId: string } | { truckId: string };
+  OwnerDocuments: OwnerParameters;
 };
+
+export function toOwnerParameters({ kind, id }: DocumentOwner): OwnerParameters {
+  return kind === 'driver' ? { userId: id } : { truckId: id };
+}

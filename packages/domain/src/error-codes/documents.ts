@@ -1,1 +1,1 @@
-export type DocumentErrorCode = never;
+export type DocumentErrorCode = 'DOCUMENT_IMMUTABLE' | 'DOCUMENT_RETAINED';

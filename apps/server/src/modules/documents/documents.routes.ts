@@ -1,4 +1,13 @@
+import { documentRequestInputSchema } from '@fuel-fleet/domain/documents';
 import type { Dependencies } from '../../dependencies.ts';
+import { BROKERS } from '../../http/access-rules.ts';
 import type { App } from '../../http/app-type.ts';
+import { requestDocuments } from './document-reminders.service.ts';
 
-export function registerDocumentRoutes(_app: App, _dependencies: Dependencies): void {}
+export function registerDocumentRoutes(app: App, dependencies: Dependencies): void {
+  app.post(
+    '/document-requests',
+    { config: { access: BROKERS }, schema: { body: documentRequestInputSchema } },
+    (request) => requestDocuments(dependencies, request.caller, request.body.userIds),
+  );
+}

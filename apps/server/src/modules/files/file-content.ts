@@ -1,3 +1,4 @@
+import { detectFileFormat } from '@fuel-fleet/domain/file-format';
 import sharp from 'sharp';
 import { HttpError } from '../../http/errors.ts';
 
@@ -36,7 +37,7 @@ async function normalizeImage(bytes: Buffer): Promise<FileContent> {
 
 /** Decides the content type from the bytes; the request's Content-Type header is not trusted. */
 export async function normalizeFileContent(bytes: Buffer): Promise<FileContent> {
-  if (bytes.toString('latin1', 0, 5) === '%PDF-') {
+  if (detectFileFormat(bytes) === 'pdf') {
     return { contentType: 'application/pdf', original: bytes };
   }
   try {

@@ -1,4 +1,5 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
+import type { FileFormat } from '@fuel-fleet/domain/file-format';
 import { buildFilePath, getFileId } from '@fuel-fleet/domain/files';
 import type { RecordType } from '@fuel-fleet/domain/records';
 import type { TenantScope } from '../../database/database.ts';
@@ -46,4 +47,23 @@ export async function replaceFileReferences(
 export async function findMissingFileIds(scope: TenantScope, filePaths: string[]): Promise<Set<string>> {
   const files = await listFiles(scope, filePaths.map(getFileId));
   return new Set(files.filter((file) => file.uploadedAt === null).map((file) => file.id));
+}
+
+export interface UploadedFile {
+  orgId: string;
+  id: string;
+  contentHash: string;
+  format: FileFormat;
+}
+
+/** Returns those of `filePaths` whose bytes have arrived, by path. */
+export async function fetchUploadedFiles(scope: TenantScope, filePaths: string[]): Promise<Map<string, UploadedFile>> {
+  const filesByPath = new Map<string, UploadedFile>();
+  for (const { orgId, id, contentHash, contentType } of await listFiles(scope, filePaths.map(getFileId))) {
+    if (contentHash !== null) {
+      const format = contentType === 'application/pdf' ? 'pdf' : 'jpg';
+      filesByPath.set(buildFilePath(id), { orgId, id, contentHash, format });
+    }
+  }
+  return filesByPath;
 }

@@ -7,7 +7,7 @@ import { ConflictError, HttpError, NotFoundError } from '../../http/errors.ts';
 import { readVisibleRecords } from '../sync/record-readers.ts';
 import { markRecordChanged } from '../sync/sync.repository.ts';
 import { normalizeFileContent } from './file-content.ts';
-import { assertFilesOwned, claimFiles } from './file-references.service.ts';
+import { assertFilesOwned, claimFiles, type UploadedFile } from './file-references.service.ts';
 import { listFileReferences, listFiles, markFileUploaded, type StoredFile } from './files.repository.ts';
 
 export interface FileDownload {
@@ -94,4 +94,9 @@ export async function downloadFile(
   }
   const content = await fileStorage.readFile(buildStorageKey(caller.orgId, fileId, contentHash, variant));
   return { contentType, content };
+}
+
+/** Checks no access rule: the caller has already read the file's record. */
+export function readUploadedFile({ fileStorage }: Dependencies, file: UploadedFile): Promise<Buffer> {
+  return fileStorage.readFile(buildStorageKey(file.orgId, file.id, file.contentHash, 'original'));
 }
