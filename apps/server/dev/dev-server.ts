@@ -7,6 +7,7 @@ import type { App } from '../src/http/app-type.ts';
 import type { Clock } from '../src/services/clock.ts';
 import { registerDevRoutes, type Fakes } from './dev.routes.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
+import { FakePushService } from './fakes/fake-push-service.ts';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -30,7 +31,7 @@ export interface DevServer extends Fakes {
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { port = 0, host = '127.0.0.1', logLevel = 'error' } = options;
   const logger = pino({ level: logLevel });
-  const fakes: Fakes = { mailer: new FakeMailer() };
+  const fakes: Fakes = { mailer: new FakeMailer(), pushService: new FakePushService() };
   const dependencies: Dependencies = {
     settings: {
       publicUrl: process.env.PUBLIC_URL ?? '',

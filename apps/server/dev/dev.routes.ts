@@ -5,9 +5,11 @@ import type { Dependencies } from '../src/dependencies.ts';
 import type { App } from '../src/http/app-type.ts';
 import { runQueuedJobs } from '../src/jobs/worker.ts';
 import type { FakeMailer } from './fakes/fake-mailer.ts';
+import type { FakePushService } from './fakes/fake-push-service.ts';
 
 export interface Fakes {
   mailer: FakeMailer;
+  pushService: FakePushService;
 }
 
 const subscriptionSchema = z.object({
@@ -21,8 +23,13 @@ export function registerDevRoutes(app: App, dependencies: Dependencies, fakes: F
 
   app.get('/dev/emails', { config }, () => fakes.mailer.sentEmails);
 
+  app.get('/dev/pushes', { config }, () => fakes.pushService.sentPushes);
+
+  // Runs are serialized, so that none answers while a concurrent run is still executing the caller's job.
+  let lastJobRun = Promise.resolve();
   app.post('/dev/jobs/run', { config }, async () => {
-    await runQueuedJobs(dependencies);
+    lastJobRun = lastJobRun.catch(() => undefined).then(() => runQueuedJobs(dependencies));
+    await lastJobRun;
     return {};
   });
 

@@ -9,6 +9,8 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   FILE_STORAGE_DIRECTORY: z.string().min(1),
+  /** The JSON key file of a Firebase service account. Without it, no pushes are sent. */
+  FCM_CREDENTIALS_FILE: z.string().optional(),
   MECHANICS_ENABLED: z.stringbool().default(false),
 });
 

@@ -3,6 +3,7 @@ import type { Database } from './database/database.ts';
 import type { Clock } from './services/clock.ts';
 import type { FileStorage } from './services/file-storage.ts';
 import type { Mailer } from './services/mailer.ts';
+import type { PushService } from './services/push-service.ts';
 
 export interface Settings {
   publicUrl: string;
@@ -17,5 +18,6 @@ export interface Dependencies {
   database: Database;
   clock: Clock;
   mailer: Mailer;
+  pushService: PushService;
   fileStorage: FileStorage;
 }

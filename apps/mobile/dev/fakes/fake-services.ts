@@ -6,10 +6,12 @@ import { FakeKeyValueStorage } from './fake-key-value-storage.ts';
 import { FakeNetwork } from './fake-network.ts';
 import { FakePermissionService } from './fake-permission-service.ts';
 import { FakeDocumentPicker, FakePhotoPicker } from './fake-pickers.ts';
+import { FakePushService } from './fake-push-service.ts';
 import { FakeDocumentViewer, FakeShareSheet } from './fake-share-sheet.ts';
 
 export interface FakeDeviceServices extends Omit<Services, 'apiUrl' | 'clock' | 'databaseStorage' | 'dateTimePicker'> {
   permissions: FakePermissionService;
+  pushService: FakePushService;
   transport: FakeNetwork;
 }
 
@@ -26,6 +28,7 @@ export function createFakeDeviceServices(blobs: BlobStore, createPhotoUri: () =>
     permissions: new FakePermissionService(),
     photoPicker: new FakePhotoPicker(createPhotoUri),
     preferences: new FakeKeyValueStorage(),
+    pushService: new FakePushService(network),
     secureStorage: new FakeKeyValueStorage(),
     shareSheet: new FakeShareSheet(),
     transport: network,

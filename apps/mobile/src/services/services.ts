@@ -9,6 +9,7 @@ import type { KeyValueStorage } from './key-value-storage.ts';
 import type { NetworkMonitor, Transport } from './network.ts';
 import type { PermissionService } from './permission-service.ts';
 import type { PhotoPicker } from './photo-picker.ts';
+import type { PushService } from './push-service.ts';
 import type { ShareSheet } from './share-sheet.ts';
 
 /** What an entry point passes to the app: native adapters on a phone, fakes in the preview and in tests. */
@@ -28,6 +29,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   /** Device settings that are not secret. Removed with the app. */
   preferences: KeyValueStorage;
+  pushService: PushService;
   /** The keychain or keystore. */
   secureStorage: KeyValueStorage;
   shareSheet: ShareSheet;

@@ -1,1 +1,1 @@
-export type AlertErrorCode = never;
+export type AlertErrorCode = 'ALERT_ENDED';

@@ -1,5 +1,9 @@
 export const alerts = {};
 
-export const alertsErrors = {};
+export const alertsErrors = {
+  ALERT_ENDED: 'This alert has ended, so it can’t be changed. Post it again instead.',
+};
 
-export const alertsValidation = {};
+export const alertsValidation = {
+  ALERT_EXPIRY_IN_PAST: 'Choose a time that hasn’t passed.',
+};
