@@ -38,3 +38,11 @@ export type StationRecord = FleetRecordBase<'station'> & StationInput;
 
 export type FleetRecord = ZoneRecord | CompanyRecord | TruckRecord | TerminalRecord | StationRecord;
 export type FleetRecordType = FleetRecord['type'];
+
+export const FLEET_RESOURCE_PATHS: Record<FleetRecordType, string> = {
+  zone: '/zones',
+  company: '/companies',
+  truck: '/trucks',
+  terminal: '/terminals',
+  station: '/stations',
+};

@@ -1,8 +1,18 @@
+import { z } from 'zod';
 import type { Instant, LocalDate } from './calendar.ts';
+import { nameSchema } from './fields.ts';
 import type { Decimal } from './money.ts';
-import type { Province } from './provinces.ts';
+import { provinceSchema, timeZoneSchema, type Province } from './provinces.ts';
 
 export const TRIAL_DAYS = 30;
+
+export const organisationInputSchema = z.object({
+  name: nameSchema,
+  province: provinceSchema,
+  timeZone: z.string('REQUIRED').pipe(timeZoneSchema),
+});
+export const organisationUpdateSchema = organisationInputSchema.partial();
+export type OrganisationUpdate = z.infer<typeof organisationUpdateSchema>;
 
 export type SubscriptionStatus = 'trial' | 'active' | 'past_due' | 'canceled';
 

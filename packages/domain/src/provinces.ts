@@ -4,10 +4,32 @@ import type { Decimal } from './money.ts';
 export const provinceSchema = z.enum(['AB', 'BC', 'MB', 'NB', 'NL', 'NS', 'NT', 'NU', 'ON', 'PE', 'QC', 'SK', 'YT']);
 export type Province = z.infer<typeof provinceSchema>;
 
-export type TaxKind = 'hst' | 'gst' | 'gst_qst';
+export const taxKindSchema = z.enum(['hst', 'gst', 'gst_qst']);
+export type TaxKind = z.infer<typeof taxKindSchema>;
+
+/** Canada's time zones, from east to west. A fixed list, so that every phone's zone data knows each of them. */
+export const timeZoneSchema = z.enum(
+  [
+    'America/St_Johns',
+    'America/Halifax',
+    'America/Moncton',
+    'America/Blanc-Sablon',
+    'America/Toronto',
+    'America/Iqaluit',
+    'America/Atikokan',
+    'America/Winnipeg',
+    'America/Regina',
+    'America/Edmonton',
+    'America/Dawson_Creek',
+    'America/Whitehorse',
+    'America/Vancouver',
+  ],
+  'REQUIRED',
+);
+export type TimeZone = z.infer<typeof timeZoneSchema>;
 
 export interface ProvincePreset {
-  timeZone: string;
+  timeZone: TimeZone;
   hstRate: Decimal;
   taxKind: TaxKind;
 }

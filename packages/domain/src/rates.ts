@@ -26,6 +26,8 @@ export const rateInputSchema = z.object({
   adjustments: z.array(rateAdjustmentSchema).max(MAX_RATE_ADJUSTMENTS, 'TOO_MANY').default([]),
   /** Defaults to today. Ignored for a route's first rate, which has no start date. */
   effectiveFrom: localDateSchema.nullish(),
+  /** Corrects a mistyped rate: starts at the route's earliest submitted load, and replaces the versions since. */
+  includesEarlierLoads: z.boolean().optional(),
 });
 export type RateInput = z.infer<typeof rateInputSchema>;
 

@@ -1,1 +1,1 @@
-export type FleetErrorCode = 'RECORD_IN_USE';
+export type FleetErrorCode = 'RECORD_IN_USE' | 'LAST_BROKER' | 'INVITE_USED' | 'MEMBER_EMAIL_TAKEN';

@@ -49,4 +49,9 @@ export interface FleetTables {
     isZeroRated: boolean;
     effectiveFrom: LocalDate;
   };
+  memberSyncs: {
+    orgId: string;
+    userId: string;
+    syncedAt: Instant;
+  };
 }

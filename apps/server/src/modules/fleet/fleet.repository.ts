@@ -1,5 +1,5 @@
 import type { FleetRecordType } from '@fuel-fleet/domain/fleet';
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -45,4 +45,30 @@ export async function insertFleetRow<Type extends FleetRecordType>(
     .returningAll()
     .executeTakeFirstOrThrow();
   return row as unknown as FleetRow<Type>;
+}
+
+export async function updateFleetRow<Type extends FleetRecordType>(
+  { transaction, orgId }: TenantScope,
+  type: Type,
+  id: string,
+  values: object,
+): Promise<FleetRow<Type>> {
+  const tableName: FleetTableName = FLEET_TABLES[type];
+  const row = await transaction
+    .updateTable(tableName)
+    .set(values as Updateable<Tables[FleetTableName]>)
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return row as unknown as FleetRow<Type>;
+}
+
+/** Fails with a foreign key violation while a row of any table references the record. */
+export async function deleteFleetRow(
+  { transaction, orgId }: TenantScope,
+  type: FleetRecordType,
+  id: string,
+): Promise<void> {
+  await transaction.deleteFrom(FLEET_TABLES[type]).where('orgId', '=', orgId).where('id', '=', id).execute();
 }

@@ -1,5 +1,7 @@
+import { idParamsSchema } from '@fuel-fleet/domain/fields';
 import {
   companyInputSchema,
+  FLEET_RESOURCE_PATHS,
   stationInputSchema,
   terminalInputSchema,
   truckInputSchema,
@@ -8,20 +10,42 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { BROKERS } from '../../http/access-rules.ts';
 import type { App } from '../../http/app-type.ts';
-import { createFleetRecord } from './fleet.service.ts';
+import { createFleetRecord, deleteFleetRecord, editFleetRecord, setFleetRecordActive } from './fleet.service.ts';
 
 const FLEET_RESOURCES = [
-  { type: 'zone', path: '/zones', inputSchema: zoneInputSchema },
-  { type: 'company', path: '/companies', inputSchema: companyInputSchema },
-  { type: 'truck', path: '/trucks', inputSchema: truckInputSchema },
-  { type: 'terminal', path: '/terminals', inputSchema: terminalInputSchema },
-  { type: 'station', path: '/stations', inputSchema: stationInputSchema },
+  { type: 'zone', body: zoneInputSchema },
+  { type: 'company', body: companyInputSchema },
+  { type: 'truck', body: truckInputSchema },
+  { type: 'terminal', body: terminalInputSchema },
+  { type: 'station', body: stationInputSchema },
 ] as const;
 
 export function registerFleetRoutes(app: App, dependencies: Dependencies): void {
-  for (const { type, path, inputSchema } of FLEET_RESOURCES) {
-    app.post(path, { config: { access: BROKERS }, schema: { body: inputSchema } }, (request) =>
+  const config = { access: BROKERS };
+  const params = idParamsSchema;
+
+  for (const { type, body } of FLEET_RESOURCES) {
+    const path = FLEET_RESOURCE_PATHS[type];
+
+    app.post(path, { config, schema: { body } }, (request) =>
       createFleetRecord(dependencies, request.caller, type, request.body),
     );
+
+    app.put(`${path}/:id`, { config, schema: { params, body } }, (request) =>
+      editFleetRecord(dependencies, request.caller, { type, id: request.params.id }, request.body),
+    );
+
+    app.post(`${path}/:id/archive`, { config, schema: { params } }, (request) =>
+      setFleetRecordActive(dependencies, request.caller, { type, id: request.params.id }, false),
+    );
+
+    app.post(`${path}/:id/restore`, { config, schema: { params } }, (request) =>
+      setFleetRecordActive(dependencies, request.caller, { type, id: request.params.id }, true),
+    );
+
+    app.delete(`${path}/:id`, { config, schema: { params } }, async (request, reply) => {
+      await deleteFleetRecord(dependencies, request.caller, { type, id: request.params.id });
+      return reply.status(204).send();
+    });
   }
 }

@@ -1,8 +1,27 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { FleetRecord, FleetRecordType } from '@fuel-fleet/domain/fleet';
+import { isForeignKeyViolation } from '../../database/database-errors.ts';
+import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
+import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { deleteSiteRates } from '../rates/rates.service.ts';
+import { removeZoneFromUsers } from '../users/users.repository.ts';
 import { toFleetRecord } from './fleet-records.ts';
-import { insertFleetRow } from './fleet.repository.ts';
+import { deleteFleetRow, insertFleetRow, listFleetRows, updateFleetRow } from './fleet.repository.ts';
+
+interface FleetReference {
+  type: FleetRecordType;
+  id: string;
+}
+
+async function getFleetRecord(scope: TenantScope, caller: Caller, { type, id }: FleetReference): Promise<FleetRecord> {
+  const [row] = await listFleetRows(scope, type, [id]);
+  if (row === undefined) {
+    throw new NotFoundError(`No ${type} with id=${id}`);
+  }
+  return toFleetRecord(type, row, caller.role);
+}
 
 export async function createFleetRecord(
   { database }: Dependencies,
@@ -12,4 +31,57 @@ export async function createFleetRecord(
 ): Promise<FleetRecord> {
   const row = await database.runTenantTransaction(caller.orgId, (scope) => insertFleetRow(scope, type, input));
   return toFleetRecord(type, row, caller.role);
+}
+
+/** `updatedAt` flags the loads that offline phones entered earlier, so an edit that changes nothing leaves it. */
+export function editFleetRecord(
+  { database, clock }: Dependencies,
+  caller: Caller,
+  { type, id }: FleetReference,
+  input: object,
+): Promise<FleetRecord> {
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    const record = await getFleetRecord(scope, caller, { type, id });
+    if (isDeepStrictEqual(record, { ...record, ...input })) {
+      return record;
+    }
+    const row = await updateFleetRow(scope, type, id, { ...input, updatedAt: clock.getNow() });
+    return toFleetRecord(type, row, caller.role);
+  });
+}
+
+export function setFleetRecordActive(
+  { database }: Dependencies,
+  caller: Caller,
+  reference: FleetReference,
+  active: boolean,
+): Promise<FleetRecord> {
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    const { type, id } = await getFleetRecord(scope, caller, reference);
+    return toFleetRecord(type, await updateFleetRow(scope, type, id, { active }), caller.role);
+  });
+}
+
+export function deleteFleetRecord(
+  { database, clock }: Dependencies,
+  caller: Caller,
+  reference: FleetReference,
+): Promise<void> {
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    const { type, id } = await getFleetRecord(scope, caller, reference);
+    if (type === 'zone') {
+      await removeZoneFromUsers(scope, id);
+    }
+    if (type === 'terminal' || type === 'station') {
+      await deleteSiteRates({ scope, caller, now: clock.getNow() }, `${type}Id`, id);
+    }
+    try {
+      await deleteFleetRow(scope, type, id);
+    } catch (error) {
+      if (isForeignKeyViolation(error)) {
+        throw new ConflictError('RECORD_IN_USE', `The ${type} with id=${id} is referenced by table=${error.table}`);
+      }
+      throw error;
+    }
+  });
 }

@@ -56,3 +56,7 @@ export async function markInviteUsed(
     .executeTakeFirstOrThrow();
   return numUpdatedRows === 1n;
 }
+
+export async function deleteInvite({ transaction, orgId }: TenantScope, id: string): Promise<void> {
+  await transaction.deleteFrom('invites').where('orgId', '=', orgId).where('id', '=', id).execute();
+}

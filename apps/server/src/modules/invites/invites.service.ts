@@ -10,7 +10,8 @@ import {
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
-import { insertInvite } from './invites.repository.ts';
+import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { deleteInvite, insertInvite, listInvites } from './invites.repository.ts';
 
 function generateInviteCode(): string {
   return Array.from(
@@ -31,4 +32,17 @@ export function createInvite(
   input: InviteInput,
 ): Promise<InviteRecord> {
   return database.runTenantTransaction(caller.orgId, (scope) => issueInvite(scope, input, clock.getNow()));
+}
+
+export function revokeInvite({ database }: Dependencies, caller: Caller, inviteId: string): Promise<void> {
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    const [invite] = await listInvites(scope, [inviteId]);
+    if (invite === undefined) {
+      throw new NotFoundError(`No invite with id=${inviteId}`);
+    }
+    if (invite.usedBy !== null) {
+      throw new ConflictError('INVITE_USED', `Invite id=${inviteId} was used by userId=${invite.usedBy}`);
+    }
+    await deleteInvite(scope, inviteId);
+  });
 }

@@ -1,4 +1,4 @@
-import type { OrganisationRecord } from '@fuel-fleet/domain/organisation';
+import type { OrganisationRecord, OrganisationUpdate } from '@fuel-fleet/domain/organisation';
 import type { Insertable } from 'kysely';
 import type { SystemScope, TenantScope } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -27,4 +27,14 @@ export async function getOrganisation({ transaction, orgId }: TenantScope): Prom
 export async function listOrganisationIds({ transaction }: SystemScope): Promise<string[]> {
   const rows = await transaction.selectFrom('organisations').select('id').execute();
   return rows.map((row) => row.id);
+}
+
+export async function updateOrganisation(
+  { transaction, orgId }: TenantScope,
+  values: OrganisationUpdate,
+): Promise<void> {
+  if (Object.keys(values).length === 0) {
+    return;
+  }
+  await transaction.updateTable('organisations').set(values).where('id', '=', orgId).execute();
 }

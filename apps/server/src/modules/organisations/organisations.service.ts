@@ -1,9 +1,11 @@
 import { addMilliseconds, DAY_MS, type Instant } from '@fuel-fleet/domain/calendar';
-import { TRIAL_DAYS } from '@fuel-fleet/domain/organisation';
+import { TRIAL_DAYS, type OrganisationRecord, type OrganisationUpdate } from '@fuel-fleet/domain/organisation';
 import { PROVINCE_PRESETS, type Province } from '@fuel-fleet/domain/provinces';
 import type { SystemScope } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Caller } from '../../http/caller.ts';
 import { upsertTaxRate } from '../tax/tax.repository.ts';
-import { insertOrganisation } from './organisations.repository.ts';
+import { getOrganisation, insertOrganisation, updateOrganisation } from './organisations.repository.ts';
 
 export async function createOrganisation(
   scope: SystemScope,
@@ -22,4 +24,16 @@ export async function createOrganisation(
   });
   await upsertTaxRate({ ...scope, orgId }, { hstRate, taxKind, effectiveFrom: null });
   return orgId;
+}
+
+/** A new `province` leaves the tax rate as it is, and a new `timeZone` leaves the stored dates of loads. */
+export function editOrganisation(
+  { database }: Dependencies,
+  caller: Caller,
+  update: OrganisationUpdate,
+): Promise<OrganisationRecord> {
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    await updateOrganisation(scope, update);
+    return getOrganisation(scope);
+  });
 }

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { RateRecord, Route } from '@fuel-fleet/domain/rates';
 import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
@@ -38,4 +39,46 @@ export async function upsertRate(
     .returningAll()
     .executeTakeFirstOrThrow();
   return { type: 'rate', ...row };
+}
+
+/** Deletes the rates whose `column` has one of `values`, and returns them. */
+export async function deleteRates(
+  { transaction, orgId }: TenantScope,
+  column: 'id' | 'terminalId' | 'stationId',
+  values: string[],
+): Promise<RateRecord[]> {
+  const rows = await transaction
+    .deleteFrom('rates')
+    .where('orgId', '=', orgId)
+    .where(matchAny(column, values))
+    .returningAll()
+    .execute();
+  return rows.map((row) => ({ type: 'rate', ...row }));
+}
+
+export async function clearRateStartDate({ transaction, orgId }: TenantScope, id: string): Promise<void> {
+  await transaction
+    .updateTable('rates')
+    .set({ effectiveFrom: null })
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function findEarliestSubmittedDate(
+  { transaction, orgId }: TenantScope,
+  route: Route,
+): Promise<LocalDate | undefined> {
+  const row = await transaction
+    .selectFrom('loads')
+    .select('localDate')
+    .where('orgId', '=', orgId)
+    .where('stationId', '=', route.stationId)
+    .where('terminalId', '=', route.terminalId)
+    .where('status', '=', 'submitted')
+    .where('isDeleted', '=', false)
+    .orderBy('localDate')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.localDate;
 }

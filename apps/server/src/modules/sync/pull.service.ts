@@ -6,6 +6,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { recordMemberSync } from '../users/member-syncs.service.ts';
+import { findLastSyncedAt } from '../users/member-syncs.repository.ts';
 import { listCallerChannels } from './channels.ts';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
 import { readVisibleRecords } from './record-readers.ts';
@@ -36,28 +38,37 @@ async function resumeCursor(scope: TenantScope, encodedCursor: string): Promise<
   return cursor;
 }
 
-export function pullChanges(
-  { database, clock }: Dependencies,
+async function readChangePage(
+  scope: TenantScope,
   caller: Caller,
   query: PullQuery,
+  now: Instant,
 ): Promise<PullResponse> {
   const feed = {
     channels: listCallerChannels(caller),
     collections: query.collection === undefined ? collectionSchema.options : [query.collection],
   };
-  return database.runTenantQuery(caller.orgId, async (scope) => {
-    const cursor = query.since
-      ? await resumeCursor(scope, query.since)
-      : await createInitialCursor(scope, caller, feed, clock.getNow());
-    const changes = await listChanges(scope, feed, cursor, query.limit);
-    const visibleRecords = await readVisibleRecords(scope, caller, changes);
+  const cursor = query.since
+    ? await resumeCursor(scope, query.since)
+    : await createInitialCursor(scope, caller, feed, now);
+  const changes = await listChanges(scope, feed, cursor, query.limit);
+  const visibleRecords = await readVisibleRecords(scope, caller, changes);
 
-    // A record that moved between two of the caller's channels has a change in each.
-    const changesByKey = new Map(changes.map((change) => [buildRecordKey(change), change]));
-    return {
-      records: [...changesByKey].map(([key, { type, id }]) => visibleRecords.get(key) ?? { type, id, deleted: true }),
-      cursor: encodeCursor({ ...cursor, sequence: changes.at(-1)?.sequence ?? cursor.sequence }),
-      hasMore: changes.length === query.limit,
-    };
-  });
+  // A record that moved between two of the caller's channels has a change in each.
+  const changesByKey = new Map(changes.map((change) => [buildRecordKey(change), change]));
+  return {
+    records: [...changesByKey].map(([key, { type, id }]) => visibleRecords.get(key) ?? { type, id, deleted: true }),
+    cursor: encodeCursor({ ...cursor, sequence: changes.at(-1)?.sequence ?? cursor.sequence }),
+    hasMore: changes.length === query.limit,
+  };
+}
+
+export async function pullChanges(dependencies: Dependencies, caller: Caller, query: PullQuery): Promise<PullResponse> {
+  const { database, clock } = dependencies;
+  const { page, lastSyncedAt } = await database.runTenantQuery(caller.orgId, async (scope) => ({
+    page: await readChangePage(scope, caller, query, clock.getNow()),
+    lastSyncedAt: await findLastSyncedAt(scope, caller.userId),
+  }));
+  await recordMemberSync(dependencies, caller, lastSyncedAt);
+  return page;
 }

@@ -1,4 +1,5 @@
 import type { UserRecord } from '@fuel-fleet/domain/users';
+import { sql } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
 import { NotFoundError } from '../../http/errors.ts';
@@ -29,4 +30,24 @@ export async function getUser(scope: TenantScope, userId: string): Promise<UserR
     throw new NotFoundError(`No user with id=${userId}`);
   }
   return user;
+}
+
+export async function updateUser(
+  { transaction, orgId }: TenantScope,
+  userId: string,
+  values: Partial<Pick<UserRecord, 'fullName' | 'phone' | 'zoneIds' | 'active'>>,
+): Promise<void> {
+  if (Object.keys(values).length === 0) {
+    return;
+  }
+  await transaction.updateTable('users').set(values).where('orgId', '=', orgId).where('id', '=', userId).execute();
+}
+
+export async function removeZoneFromUsers({ transaction, orgId }: TenantScope, zoneId: string): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ zoneIds: sql`array_remove(zone_ids, ${zoneId})` })
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`${zoneId} = any(zone_ids)`)
+    .execute();
 }

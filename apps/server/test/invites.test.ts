@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { createFleet, signUpBroker, signUpUser } from '../../../test/support/test-fleet.ts';
+import { createTestServer } from './support/test-server.ts';
+
+const server = await createTestServer();
+
+function createInvite(broker) {
+  return broker.fetchBody('POST', '/invites', { role: 'driver', label: 'Ali' });
+}
+
+test('an invite has an unambiguous code and lasts 14 days', async () => {
+  expect(await createInvite(await signUpBroker(server))).toMatchObject({
+    code: expect.stringMatching(/^[2-9A-HJ-NP-Z]{8}$/),
+    label: 'Ali',
+    expiresAt: '2027-01-22T15:00:00.000Z',
+  });
+});
+
+test('a revoked invite cannot be used', async () => {
+  const broker = await signUpBroker(server);
+  const invite = await createInvite(broker);
+
+  await broker.fetchBody('DELETE', `/invites/${invite.id}`);
+
+  await expect(signUpUser(server, { fullName: 'Ali Hassan', inviteCode: invite.code })).rejects.toThrow(
+    'INVITE_INVALID',
+  );
+});
+
+test('a used invite cannot be revoked', async () => {
+  const { broker } = await createFleet(server);
+  const [invite] = await broker.pullRecords('invite');
+
+  expect(await broker.sendRequest('DELETE', `/invites/${invite.id}`)).toMatchObject({
+    statusCode: 409,
+    body: { code: 'INVITE_USED' },
+  });
+});
+
+test('a driver cannot revoke an invite', async () => {
+  const { broker, driver } = await createFleet(server);
+  const invite = await createInvite(broker);
+
+  expect((await driver.sendRequest('DELETE', `/invites/${invite.id}`)).statusCode).toBe(403);
+});
+
+test('another organisation cannot revoke an invite', async () => {
+  const invite = await createInvite(await signUpBroker(server));
+  const otherBroker = await signUpBroker(server);
+
+  expect((await otherBroker.sendRequest('DELETE', `/invites/${invite.id}`)).statusCode).toBe(404);
+});
