@@ -81,6 +81,7 @@ export function buildLoadInput(fleet, fields = {}) {
     loadedAt: '2027-01-08T11:42:00.000Z',
     notes: null,
     photoPaths: [],
+    accessorials: [],
     ...fields,
   };
 }
@@ -99,10 +100,14 @@ export async function submitLoad(fleet, fields = {}, driver = fleet.driver) {
   return result.record;
 }
 
-export function approveLoad(fleet, load) {
-  return fleet.broker.fetchBody('POST', `/loads/${load.id}/approve`, { version: load.version });
+export function approveLoad(fleet, load, fields = {}) {
+  return fleet.broker.fetchBody('POST', `/loads/${load.id}/approve`, { version: load.version, ...fields });
 }
 
 export function rejectLoad(fleet, load, reason = 'Photo is blurry') {
   return fleet.broker.fetchBody('POST', `/loads/${load.id}/reject`, { version: load.version, reason });
+}
+
+export function reopenLoad(fleet, load, reason = 'Wrong rate') {
+  return fleet.broker.fetchBody('POST', `/loads/${load.id}/reopen`, { version: load.version, reason });
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accessorialSchema, MAX_ACCESSORIALS, type AccessorialAmounts } from './accessorials.ts';
 import { countMillisecondsBetween, HOUR_MS, type Instant, type LocalDate } from './calendar.ts';
 import { allowBlank, createTextSchema, idSchema, instantSchema } from './fields.ts';
 import { filePathSchema } from './files.ts';
@@ -39,10 +40,14 @@ export const loadFieldsSchema = z.object({
   loadedAt: instantSchema,
   notes: allowBlank(createTextSchema(MAX_NOTES_LENGTH)),
   photoPaths: z.array(filePathSchema).max(MAX_LOAD_PHOTOS, 'TOO_MANY').default([]),
+  accessorials: z.array(accessorialSchema).max(MAX_ACCESSORIALS, 'TOO_MANY').default([]),
 });
 
-/** The fields that a load's author enters. The output always has at least one product line. */
-export const loadInputSchema = loadFieldsSchema.transform((input, context) => {
+/** The fields that a load's author enters. */
+export type LoadInput = z.infer<typeof loadFieldsSchema>;
+
+/** The output always has at least one product line. */
+function normalizeProductLines<Input extends LoadInput>(input: Input, context: z.RefinementCtx): Input {
   const productLines =
     input.productLines.length > 0 ? input.productLines : [{ product: input.product, litres: input.litres }];
   const summary = summarizeProductLines(productLines);
@@ -50,8 +55,15 @@ export const loadInputSchema = loadFieldsSchema.transform((input, context) => {
     context.addIssue({ code: 'custom', path: ['litres'], message: 'LITRES_SUM_MISMATCH' });
   }
   return { ...input, ...summary, productLines };
-});
-export type LoadInput = z.infer<typeof loadInputSchema>;
+}
+
+export const loadInputSchema = loadFieldsSchema.transform(normalizeProductLines);
+
+/** A load that a broker enters for a driver. A client-generated `id` makes a retry idempotent. */
+export const loadEntrySchema = loadFieldsSchema
+  .extend({ id: idSchema.optional(), driverId: idSchema })
+  .transform(normalizeProductLines);
+export type LoadEntry = z.infer<typeof loadEntrySchema>;
 
 export const loadStatusSchema = z.enum(['submitted', 'approved', 'rejected']);
 export type LoadStatus = z.infer<typeof loadStatusSchema>;
@@ -60,11 +72,17 @@ export type ReviewFlag =
   | 'duplicate_bol'
   | 'no_rate'
   | 'photos_uploading'
+  | 'unpriced_accessorials'
   | 'negative_pay'
   | 'archived_reference'
   | 'changed_reference'
   | 'clock_skew'
-  | 'restored';
+  | 'restored'
+  | 'reopened'
+  | 'stale_edit';
+
+/** These mark a load that is back from an earlier decision. They outlast edits, and the next decision clears them. */
+export const PENDING_DECISION_FLAGS: readonly ReviewFlag[] = ['reopened', 'stale_edit'];
 
 export interface LoadRecord extends LoadInput {
   type: 'load';
@@ -78,6 +96,8 @@ export interface LoadRecord extends LoadInput {
   rejectReason: string | null;
   payAmount: Money | null;
   payBreakdown: PayBreakdown | null;
+  /** Empty unless the load is approved. */
+  accessorialAmounts: AccessorialAmounts;
   /** Omits the flags that depend on the current rate; `listReviewFlags` adds them. */
   reviewFlags: ReviewFlag[];
   missingFileIds: string[];
@@ -89,7 +109,20 @@ export interface LoadRecord extends LoadInput {
 export function pickLoadInput(load: LoadInput): LoadInput {
   const { truckId, terminalId, stationId, bolNumber, product, litres, loadedAt, notes, photoPaths } = load;
   const productLines = load.productLines.map((line) => ({ product: line.product, litres: line.litres }));
-  return { truckId, terminalId, stationId, bolNumber, product, litres, productLines, loadedAt, notes, photoPaths };
+  const accessorials = load.accessorials.map((accessorial) => accessorialSchema.parse(accessorial));
+  return {
+    truckId,
+    terminalId,
+    stationId,
+    bolNumber,
+    product,
+    litres,
+    productLines,
+    loadedAt,
+    notes,
+    photoPaths,
+    accessorials,
+  };
 }
 
 export function areLoadInputsEqual(first: LoadInput, second: LoadInput): boolean {

@@ -68,6 +68,8 @@ function buildApprovedLoads(context: SeedContext, trips: Trip[]): StoredLoad[] {
       payWeekStart: getWeekStart(localDate),
       notes: null,
       photoPaths: [],
+      accessorials: [],
+      accessorialAmounts: [],
       status: 'approved',
       rejectReason: null,
       payAmount: payBreakdown.payAmount,
@@ -95,7 +97,10 @@ function getRouteWithoutRate({ terminals, stations, rates }: SeedContext): Route
   );
 }
 
-/** Oldest first. The newest await approval, one with a duplicate BOL and one without a rate; one load is rejected. */
+/**
+ * Oldest first. One load is rejected. The newest await approval: one has a duplicate BOL number, one has no rate and
+ * one has accessorials.
+ */
 export function buildDemoLoads(context: SeedContext, firstDate: LocalDate): StoredLoad[] {
   const loads = buildApprovedLoads(context, listTrips(context, firstDate));
   const firstDriverId = pickItem(context.drivers, 0).userId;
@@ -107,6 +112,10 @@ export function buildDemoLoads(context: SeedContext, firstDate: LocalDate): Stor
   }
   Object.assign(pickItem(otherLoads, 2), { bolNumber: pickItem(firstDriverLoads, 1).bolNumber });
   Object.assign(pickItem(otherLoads, 5), getRouteWithoutRate(context));
+  Object.assign(pickItem(otherLoads, 7), {
+    accessorials: [{ kind: 'wait_time', minutes: 95 }, { kind: 'split_drop' }],
+    notes: 'Rack 3 was down, so there was one lane for everyone.',
+  });
   Object.assign(pickItem(firstDriverLoads, 2), SUBMITTED_FIELDS, {
     status: 'rejected',
     rejectReason: 'The photo is too blurry to read.',

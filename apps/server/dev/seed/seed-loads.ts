@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import { pickLoadInput } from '@fuel-fleet/domain/loads';
 import { DateTime } from 'luxon';
+import { upsertAccessorialPrices } from '../../src/modules/approvals/approvals.repository.ts';
 import { insertAuditEntries, type NewAuditEntry } from '../../src/modules/audit/audit.repository.ts';
 import { replaceFileReferences } from '../../src/modules/files/file-references.service.ts';
 import { uploadFile } from '../../src/modules/files/files.service.ts';
@@ -14,6 +15,7 @@ import type { SeedContext } from './seed-context.ts';
 /** Only the newest loads get a photo, because drawing one takes longer than inserting a hundred loads. */
 const PHOTOGRAPHED_LOAD_COUNT = 45;
 const INSERT_BATCH_SIZE = 500;
+const DEMO_ACCESSORIAL_PRICES = { waitTimeHourlyAmount: '60.00', freeWaitMinutes: 45, splitDropAmount: '35.00' };
 
 async function attachBolPhoto(context: SeedContext, load: StoredLoad): Promise<void> {
   const station = context.stations.find(({ id }) => id === load.stationId);
@@ -56,6 +58,7 @@ export async function seedLoads(context: SeedContext, firstDate: LocalDate): Pro
   await Promise.all(loads.slice(-PHOTOGRAPHED_LOAD_COUNT).map((load) => attachBolPhoto(context, load)));
 
   await context.dependencies.database.runTenantTransaction(context.broker.orgId, async (scope) => {
+    await upsertAccessorialPrices(scope, DEMO_ACCESSORIAL_PRICES);
     for (let index = 0; index < loads.length; index += INSERT_BATCH_SIZE) {
       const batch = loads.slice(index, index + INSERT_BATCH_SIZE);
       await upsertLoads(scope, batch);

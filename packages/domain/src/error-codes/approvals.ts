@@ -1,1 +1,2 @@
-export type ApprovalErrorCode = 'RATE_NOT_FOUND' | 'LOAD_CHANGED';
+export type ApprovalErrorCode =
+  'RATE_NOT_FOUND' | 'LOAD_CHANGED' | 'LOAD_FLAGGED' | 'LOAD_ALREADY_ENTERED' | 'ACCESSORIALS_UNPRICED';

@@ -6,8 +6,12 @@ import type { SyncContext } from '../sync/sync-context.ts';
 
 const DRAFT_KEY = 'load';
 
+export type AccessorialFormValues =
+  { kind: 'wait_time'; minutes: string } | { kind: 'split_drop' } | { kind: 'other'; description: string };
+
 /** The load form as typed, before validation. */
 export interface LoadFormValues {
+  driverId: string;
   terminalId: string;
   stationId: string;
   truckId: string;
@@ -16,6 +20,7 @@ export interface LoadFormValues {
   loadedAt: Instant;
   notes: string;
   photoPaths: string[];
+  accessorials: AccessorialFormValues[];
 }
 
 export interface LoadDraft {

@@ -6,7 +6,7 @@ import { buildRouteKey, type RateRecord } from '@fuel-fleet/domain/rates';
 import { buildRecordKey } from '@fuel-fleet/domain/records';
 import { useMemo } from 'react';
 import type { MangoQuery } from 'rxdb/plugins/core';
-import { combineLatest, map, switchMap, type Observable } from 'rxjs';
+import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 import { toLoadDocument, type LoadDocument } from '../database/documents.ts';
 import type { Account } from '../session/account.ts';
 import { useAccount } from '../session/session-context.ts';
@@ -73,6 +73,7 @@ function applyLoadEntry(
     rejectReason: null,
     payAmount: null,
     payBreakdown: null,
+    accessorialAmounts: [],
     reviewFlags: [],
     missingFileIds: [],
     version: record?.version ?? 0,
@@ -146,4 +147,19 @@ export function useLoads({ id, status, payWeekStart, bolNumber, limit }: LoadFil
 export function useLoad(id: string): LoadView | null | undefined {
   const loads = useLoads({ id });
   return loads && (loads[0] ?? null);
+}
+
+/** Adds the pay to loads that a report returned. `loads` must keep its identity between renders. */
+export function useLoadViews(loads: LoadRecord[] | undefined): LoadView[] | undefined {
+  const account = useAccount();
+  const source = useMemo(() => {
+    const syncedLoads = loads?.map((load): OverlaidLoad => ({
+      ...load,
+      syncState: 'synced',
+      refusal: null,
+      outboxEntry: null,
+    }));
+    return syncedLoads === undefined ? of(undefined) : observeLoadViews(account, syncedLoads);
+  }, [account, loads]);
+  return useObservable<LoadView[] | undefined>(source, { keepsPreviousValue: true });
 }

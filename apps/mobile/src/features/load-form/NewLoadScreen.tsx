@@ -1,5 +1,3 @@
-import type { Instant } from '@fuel-fleet/domain/calendar';
-import type { TruckRecord } from '@fuel-fleet/domain/fleet';
 import type { LoadInput } from '@fuel-fleet/domain/loads';
 import History from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -23,28 +21,10 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { createEmptyFormValues } from './load-form-schema.ts';
 import { LoadFormLayout, RECENT_LOAD_COUNT } from './LoadFormLayout.tsx';
 import { RecentRoutes } from './RouteFields.tsx';
 import { useLoadForm } from './use-load-form.ts';
-
-/** The truck defaults to the last one used, or to the fleet's only one. */
-function createEmptyDraft(trucks: Map<string, TruckRecord>, recentLoads: LoadInput[], now: Instant): LoadDraft {
-  const activeTrucks = [...trucks.values()].filter((truck) => truck.active);
-  const truck = activeTrucks.find(({ id }) => id === recentLoads[0]?.truckId || activeTrucks.length === 1);
-  return {
-    loadId: generateUuid(),
-    values: {
-      terminalId: '',
-      stationId: '',
-      truckId: truck?.id ?? '',
-      bolNumber: '',
-      productLines: [{ product: 'regular', litres: '' }],
-      loadedAt: now,
-      notes: '',
-      photoPaths: [],
-    },
-  };
-}
 
 interface NewLoadFormProps {
   restoredDraft: LoadDraft | null;
@@ -55,10 +35,14 @@ interface NewLoadFormProps {
 function NewLoadForm({ restoredDraft, recentLoads, onStartOver }: NewLoadFormProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { clock, drafts } = useAccount();
+  const { clock, drafts, userId } = useAccount();
   const { trucks } = useReferenceData();
   const [{ loadId, values: defaultValues }] = useState(
-    () => restoredDraft ?? createEmptyDraft(trucks, recentLoads, clock.getNow()),
+    () =>
+      restoredDraft ?? {
+        loadId: generateUuid(),
+        values: createEmptyFormValues(userId, trucks, recentLoads, clock.getNow()),
+      },
   );
   const { form, submission } = useLoadForm({ loadId, defaultValues, isNew: true });
 

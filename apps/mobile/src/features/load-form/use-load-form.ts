@@ -1,5 +1,5 @@
 import { getLocalDate } from '@fuel-fleet/domain/calendar';
-import type { LoadInput } from '@fuel-fleet/domain/loads';
+import { pickLoadInput, type LoadInput } from '@fuel-fleet/domain/loads';
 import { estimateLoadPay, type PayBreakdown } from '@fuel-fleet/domain/pay';
 import { buildRouteKey } from '@fuel-fleet/domain/rates';
 import { useMemo } from 'react';
@@ -37,7 +37,7 @@ export function useLoadForm({ loadId, defaultValues, isNew }: LoadFormOptions): 
 
   async function saveLoad(input: LoadInput): Promise<PayBreakdown | undefined> {
     const rates = await firstValueFrom(observeRecords(database, 'rate', buildRouteKey(input)));
-    await outbox.saveRecord('load', loadId, input);
+    await outbox.saveRecord('load', loadId, pickLoadInput(input));
     if (isNew) {
       await deleteLoadDraft(drafts);
     }

@@ -67,6 +67,8 @@ export const loads = {
 
 export const loadsValidation = {
   BOL_FORMAT: 'A BOL number is 3 to 30 letters, digits or hyphens.',
+  MINUTES_INVALID: 'Enter whole minutes, up to 1,440.',
+  MINUTES_NOT_POSITIVE: 'Enter at least 1 minute.',
   LITRES_SUM_MISMATCH: 'The products don’t add up to the total.',
   LOADED_AT_IN_FUTURE: 'Can’t be more than an hour from now.',
   CAPACITY_EXCEEDED: 'The litres are more than the truck holds.',

@@ -1,3 +1,4 @@
+import type { Accessorial, AccessorialAmounts, AccessorialPrices } from '@fuel-fleet/domain/accessorials';
 import type { Instant, LocalDate } from '@fuel-fleet/domain/calendar';
 import type { LoadStatus, Product, ProductLine, ReviewFlag } from '@fuel-fleet/domain/loads';
 import type { Decimal, Money } from '@fuel-fleet/domain/money';
@@ -14,6 +15,7 @@ export interface LoadTables {
     stationId: string;
     bolNumber: string;
     normalizedBolNumber: GeneratedAlways<string>;
+    reversedBolNumber: GeneratedAlways<string>;
     product: Product;
     litres: ColumnType<Decimal, number, number>;
     productLines: JSONColumnType<ProductLine[]>;
@@ -22,6 +24,8 @@ export interface LoadTables {
     payWeekStart: LocalDate;
     notes: string | null;
     photoPaths: string[];
+    accessorials: JSONColumnType<Accessorial[]>;
+    accessorialAmounts: JSONColumnType<AccessorialAmounts>;
     status: LoadStatus;
     rejectReason: string | null;
     payAmount: Money | null;
@@ -35,6 +39,7 @@ export interface LoadTables {
     updatedAt: Instant;
     isDeleted: boolean;
   };
+  accessorialPrices: AccessorialPrices & { orgId: string };
   auditEntries: {
     id: GeneratedAlways<string>;
     orgId: string;

@@ -1,5 +1,10 @@
+import type { AuditEntry, AuditQuery } from '@fuel-fleet/domain/audit';
 import type { Instant } from '@fuel-fleet/domain/calendar';
+import { buildPage, type Page } from '@fuel-fleet/domain/paging';
+import type { SelectQueryBuilder } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
+import { selectPageRows } from '../../database/paging.ts';
+import type { Tables } from '../../database/tables.ts';
 
 export interface NewAuditEntry {
   actorId: string;
@@ -18,5 +23,46 @@ export async function insertAuditEntries({ transaction, orgId }: TenantScope, en
   await transaction
     .insertInto('auditEntries')
     .values(entries.map((entry) => ({ ...entry, orgId, details: JSON.stringify(entry.details) })))
+    .execute();
+}
+
+function selectAuditEntries({
+  transaction,
+  orgId,
+}: TenantScope): SelectQueryBuilder<Tables, 'auditEntries', AuditEntry> {
+  return transaction
+    .selectFrom('auditEntries')
+    .select(['id', 'actorId', 'recordType', 'recordId', 'action', 'details', 'createdAt'])
+    .select(({ selectFrom }) => [
+      selectFrom('users')
+        .select('fullName')
+        .where('users.orgId', '=', orgId)
+        .whereRef('users.id', '=', 'actorId')
+        .as('actorName'),
+      selectFrom('loads')
+        .select('bolNumber')
+        .where('recordType', '=', 'load')
+        .where('loads.orgId', '=', orgId)
+        .whereRef('loads.id', '=', 'recordId')
+        .as('bolNumber'),
+    ])
+    .where('orgId', '=', orgId);
+}
+
+export async function getAuditPage(
+  scope: TenantScope,
+  { recordType, ...paging }: AuditQuery,
+): Promise<Page<AuditEntry>> {
+  const allEntries = selectAuditEntries(scope);
+  const query = recordType === undefined ? allEntries : allEntries.where('recordType', '=', recordType);
+  const rows = await selectPageRows(query, { time: 'createdAt', id: 'id' }, paging).execute();
+  return buildPage(rows, paging.limit, (entry) => entry.createdAt);
+}
+
+export function listLoadAuditEntries(scope: TenantScope, loadId: string): Promise<AuditEntry[]> {
+  return selectAuditEntries(scope)
+    .where('recordType', '=', 'load')
+    .where('recordId', '=', loadId)
+    .orderBy('id')
     .execute();
 }

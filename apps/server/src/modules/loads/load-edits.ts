@@ -1,6 +1,12 @@
 import { addMilliseconds, getLocalDate, getWeekStart, MINUTE_MS, type Instant } from '@fuel-fleet/domain/calendar';
 import { listUniqueValues } from '@fuel-fleet/domain/collections';
-import { areLoadInputsEqual, isTooFarInFuture, type LoadInput, type ReviewFlag } from '@fuel-fleet/domain/loads';
+import {
+  areLoadInputsEqual,
+  isTooFarInFuture,
+  PENDING_DECISION_FLAGS,
+  type LoadInput,
+  type ReviewFlag,
+} from '@fuel-fleet/domain/loads';
 import { ConflictError, ForbiddenError, UnprocessableError } from '../../http/errors.ts';
 import { assertFilesOwned } from '../files/file-references.service.ts';
 import { isEditNewer, isEditReplayed, type EditStamp } from '../sync/edit-order.ts';
@@ -9,6 +15,14 @@ import { checkLoadReferences, type LoadReferences } from './load-references.ts';
 import type { StoredLoad } from './loads.repository.ts';
 
 const CLOCK_SKEW_TOLERANCE_MS = 10 * MINUTE_MS;
+
+/** These flags describe how the load arrived, so a later edit does not clear them. */
+const PERSISTENT_FLAGS: ReviewFlag[] = ['clock_skew', 'restored', ...PENDING_DECISION_FLAGS];
+
+type EditMetadata = Omit<PushedEdit, 'fields' | 'deleted'>;
+
+/** Whose load an edit concerns, and when and on which version it was made. */
+export type EditOrigin = EditMetadata & { driverId: string };
 
 export interface LoadEditContext extends Omit<PushContext, 'scope'> {
   timeZone: string;
@@ -22,12 +36,12 @@ export interface LoadEdit {
   input: LoadInput | null;
 }
 
-function hasClockSkew(edit: PushedEdit): boolean {
+function hasClockSkew(edit: EditMetadata): boolean {
   return Math.abs(edit.clockSkewMs) > CLOCK_SKEW_TOLERANCE_MS;
 }
 
 /** A future time that a fast phone clock explains is corrected; any other future time is refused. */
-function resolveLoadedAt(input: LoadInput, edit: PushedEdit, now: Instant): Instant {
+function resolveLoadedAt(input: LoadInput, edit: EditMetadata, now: Instant): Instant {
   const needsCorrection = hasClockSkew(edit) && isTooFarInFuture(input.loadedAt, now);
   const loadedAt = needsCorrection ? addMilliseconds(input.loadedAt, edit.clockSkewMs) : input.loadedAt;
   if (isTooFarInFuture(loadedAt, now)) {
@@ -38,19 +52,26 @@ function resolveLoadedAt(input: LoadInput, edit: PushedEdit, now: Instant): Inst
   return loadedAt;
 }
 
-/** These flags describe how the load arrived, so a later edit does not clear them. */
-function listArrivalFlags(edit: PushedEdit, stored: StoredLoad | undefined): ReviewFlag[] {
-  const flags = stored?.entryFlags.filter((flag) => flag === 'clock_skew' || flag === 'restored') ?? [];
+/** True when the driver's phone had not received the load's rejection at the time of the edit. */
+export function isRejectionUnseen(edit: EditMetadata, stored: StoredLoad | undefined): boolean {
+  return stored?.status === 'rejected' && edit.version !== stored.version;
+}
+
+function listPersistentFlags(edit: EditMetadata, stored: StoredLoad | undefined): ReviewFlag[] {
+  const flags = stored?.entryFlags.filter((flag) => PERSISTENT_FLAGS.includes(flag)) ?? [];
   if (hasClockSkew(edit)) {
     flags.push('clock_skew');
   }
   if (edit.isRestored) {
     flags.push('restored');
   }
+  if (isRejectionUnseen(edit, stored)) {
+    flags.push('stale_edit');
+  }
   return listUniqueValues(flags);
 }
 
-function buildEditStamp(edit: PushedEdit, stored: StoredLoad | undefined): EditStamp {
+function buildEditStamp(edit: EditMetadata, stored: StoredLoad | undefined): EditStamp {
   const { editSeriesId, editNumber, editedAt } = edit;
   return { editSeriesId, editNumber, editedAt, version: (stored?.version ?? 0) + 1 };
 }
@@ -66,6 +87,40 @@ function shouldReplaceLoad({ edit, input }: LoadEdit, stored: StoredLoad): boole
     throw new ConflictError('LOAD_APPROVED', `Load id=${stored.id} is approved and keeps the server copy`);
   }
   return isEditNewer(edit, stored);
+}
+
+/** Validates `input` against the fleet's records and returns the load as submitted. Throws to refuse it. */
+export function buildSubmittedLoad(
+  context: LoadEditContext,
+  edit: EditOrigin,
+  input: LoadInput,
+  stored: StoredLoad | undefined,
+): StoredLoad {
+  const { caller, now } = context;
+  const addedPhotoPaths = input.photoPaths.filter((path) => !stored?.photoPaths.includes(path));
+  assertFilesOwned(addedPhotoPaths, context.ownedFilePaths);
+  const referenceFlags = checkLoadReferences(input, context.references, edit.editedAt);
+  const loadedAt = resolveLoadedAt(input, edit, now);
+  const localDate = getLocalDate(loadedAt, context.timeZone);
+  return {
+    ...input,
+    ...buildEditStamp(edit, stored),
+    id: edit.id,
+    orgId: caller.orgId,
+    driverId: edit.driverId,
+    loadedAt,
+    localDate,
+    payWeekStart: getWeekStart(localDate),
+    status: 'submitted',
+    rejectReason: null,
+    payAmount: null,
+    payBreakdown: null,
+    accessorialAmounts: [],
+    entryFlags: [...referenceFlags, ...listPersistentFlags(edit, stored)],
+    isDuplicateBol: stored?.isDuplicateBol ?? false,
+    updatedAt: now,
+    isDeleted: false,
+  };
 }
 
 /** Returns the load as the edit leaves it, or undefined when the edit changes nothing. Throws to refuse the edit. */
@@ -85,28 +140,5 @@ export function resolveLoadEdit(
   if (input === null) {
     return stored && { ...stored, ...buildEditStamp(edit, stored), updatedAt: now, isDeleted: true };
   }
-
-  const addedPhotoPaths = input.photoPaths.filter((path) => !stored?.photoPaths.includes(path));
-  assertFilesOwned(addedPhotoPaths, context.ownedFilePaths);
-  const referenceFlags = checkLoadReferences(input, context.references, edit.editedAt);
-  const loadedAt = resolveLoadedAt(input, edit, now);
-  const localDate = getLocalDate(loadedAt, context.timeZone);
-  return {
-    ...input,
-    ...buildEditStamp(edit, stored),
-    id: edit.id,
-    orgId: caller.orgId,
-    driverId: caller.userId,
-    loadedAt,
-    localDate,
-    payWeekStart: getWeekStart(localDate),
-    status: 'submitted',
-    rejectReason: null,
-    payAmount: null,
-    payBreakdown: null,
-    entryFlags: [...referenceFlags, ...listArrivalFlags(edit, stored)],
-    isDuplicateBol: stored?.isDuplicateBol ?? false,
-    updatedAt: now,
-    isDeleted: false,
-  };
+  return buildSubmittedLoad(context, { ...edit, driverId: caller.userId }, input, stored);
 }

@@ -1,18 +1,20 @@
+import type { LoadAction } from '@fuel-fleet/domain/audit';
 import { indexById } from '@fuel-fleet/domain/collections';
-import { loadInputSchema, pickLoadInput } from '@fuel-fleet/domain/loads';
+import { loadInputSchema, pickLoadInput, type LoadInput } from '@fuel-fleet/domain/loads';
 import type { Caller } from '../../http/caller.ts';
 import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
 import { insertAuditEntries, type NewAuditEntry } from '../audit/audit.repository.ts';
 import { claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { toRefusal, type PushContext, type PushedEdit } from '../sync/record-writer.ts';
-import { resolveLoadEdit, type LoadEdit, type LoadEditContext } from './load-edits.ts';
+import { isRejectionUnseen, resolveLoadEdit, type LoadEdit, type LoadEditContext } from './load-edits.ts';
 import { fetchLoadReferences } from './load-references.ts';
 import { listStoredLoads, refreshDuplicateFlags, upsertLoads, type StoredLoad } from './loads.repository.ts';
 
 interface LoadChange {
   previous: StoredLoad | undefined;
   next: StoredLoad;
+  action: LoadAction;
 }
 
 function parseLoadEdit(edit: PushedEdit, caller: Caller): LoadEdit {
@@ -23,8 +25,10 @@ function parseLoadEdit(edit: PushedEdit, caller: Caller): LoadEdit {
   return { edit, input: edit.deleted ? null : parseInput(loadInputSchema, edit.fields) };
 }
 
-async function fetchEditContext({ scope, caller, now }: PushContext, loadEdits: LoadEdit[]): Promise<LoadEditContext> {
-  const inputs = loadEdits.flatMap(({ input }) => input ?? []);
+export async function fetchEditContext(
+  { scope, caller, now }: PushContext,
+  inputs: LoadInput[],
+): Promise<LoadEditContext> {
   const photoPaths = inputs.flatMap((input) => input.photoPaths);
   return {
     caller,
@@ -35,17 +39,20 @@ async function fetchEditContext({ scope, caller, now }: PushContext, loadEdits: 
   };
 }
 
-function getAuditAction({ previous, next }: LoadChange): string {
+function getAuditAction(edit: PushedEdit, previous: StoredLoad | undefined): LoadAction {
   if (previous === undefined) {
     return 'created';
   }
-  if (next.isDeleted) {
+  if (edit.deleted) {
     return 'deleted';
+  }
+  if (isRejectionUnseen(edit, previous)) {
+    return 'stale_edit';
   }
   return previous.status === 'rejected' ? 'resubmitted' : 'edited';
 }
 
-async function saveLoadChanges({ scope, caller, now }: PushContext, changes: LoadChange[]): Promise<void> {
+export async function saveLoadChanges({ scope, caller, now }: PushContext, changes: LoadChange[]): Promise<void> {
   // A batch can edit one load several times; its last state is stored.
   const loads = [...indexById(changes.map((change) => change.next)).values()];
   const bolNumbers = changes.flatMap(({ previous, next }) =>
@@ -56,7 +63,7 @@ async function saveLoadChanges({ scope, caller, now }: PushContext, changes: Loa
     actorId: caller.userId,
     recordType: 'load',
     recordId: change.next.id,
-    action: getAuditAction(change),
+    action: change.action,
     details: pickLoadInput(change.next),
     createdAt: now,
   }));
@@ -79,7 +86,8 @@ export async function applyLoadEdits(context: PushContext, edits: PushedEdit[]):
     }
   }
 
-  const editContext = await fetchEditContext(context, loadEdits);
+  const inputs = loadEdits.flatMap(({ input }) => input ?? []);
+  const editContext = await fetchEditContext(context, inputs);
   const loadsById = indexById(
     await listStoredLoads(
       context.scope,
@@ -93,7 +101,7 @@ export async function applyLoadEdits(context: PushContext, edits: PushedEdit[]):
       const next = resolveLoadEdit(editContext, loadEdit, previous);
       if (next !== undefined) {
         loadsById.set(next.id, next);
-        changes.push({ previous, next });
+        changes.push({ previous, next, action: getAuditAction(loadEdit.edit, previous) });
       }
     } catch (error) {
       refusals.set(loadEdit.edit, toRefusal(error));

@@ -14,6 +14,9 @@ function toLoadRecord(load: StoredLoad, allMissingFileIds: Set<string>): LoadRec
   if (missingFileIds.length > 0) {
     reviewFlags.push('photos_uploading');
   }
+  if (load.status === 'submitted' && load.accessorials.length > 0) {
+    reviewFlags.push('unpriced_accessorials');
+  }
   return {
     type: 'load',
     id: load.id,
@@ -26,6 +29,7 @@ function toLoadRecord(load: StoredLoad, allMissingFileIds: Set<string>): LoadRec
     rejectReason: load.rejectReason,
     payAmount: load.payAmount,
     payBreakdown: load.payBreakdown,
+    accessorialAmounts: load.accessorialAmounts,
     reviewFlags,
     missingFileIds,
     version: load.version,

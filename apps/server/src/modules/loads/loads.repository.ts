@@ -4,7 +4,13 @@ import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
 import type { Tables } from '../../database/tables.ts';
 
-export type StoredLoad = Omit<Selectable<Tables['loads']>, 'litres' | 'normalizedBolNumber'> & { litres: number };
+type LoadRow = Selectable<Tables['loads']>;
+
+export type StoredLoad = Omit<LoadRow, 'litres' | 'normalizedBolNumber' | 'reversedBolNumber'> & { litres: number };
+
+export function toStoredLoad({ normalizedBolNumber, reversedBolNumber, ...row }: LoadRow): StoredLoad {
+  return { ...row, litres: Number(row.litres) };
+}
 
 /** Includes deleted loads. */
 export async function listStoredLoads({ transaction, orgId }: TenantScope, ids: string[]): Promise<StoredLoad[]> {
@@ -14,7 +20,7 @@ export async function listStoredLoads({ transaction, orgId }: TenantScope, ids: 
     .where('orgId', '=', orgId)
     .where(matchAny('id', ids))
     .execute();
-  return rows.map(({ normalizedBolNumber, ...row }) => ({ ...row, litres: Number(row.litres) }));
+  return rows.map(toStoredLoad);
 }
 
 export async function upsertLoads({ transaction, orgId }: TenantScope, loads: StoredLoad[]): Promise<void> {
@@ -26,6 +32,8 @@ export async function upsertLoads({ transaction, orgId }: TenantScope, loads: St
     ...load,
     orgId,
     productLines: JSON.stringify(load.productLines),
+    accessorials: JSON.stringify(load.accessorials),
+    accessorialAmounts: JSON.stringify(load.accessorialAmounts),
     payBreakdown: load.payBreakdown && JSON.stringify(load.payBreakdown),
   }));
   const replacedColumns = Object.fromEntries(
