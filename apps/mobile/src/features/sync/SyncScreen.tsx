@@ -1,5 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSessionStatus, useSyncStatus } from '../../data/queries/sync-status.ts';
+import { useAccount } from '../../data/session/session-context.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { Button } from '../../ui/Button.tsx';
+import { ListCard } from '../../ui/Card.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { GroupedList } from '../../ui/GroupedList.tsx';
+import { IconTile } from '../../ui/Icon.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { useUnsentItems } from './unsent-items.ts';
+import { UnsentItemRow } from './UnsentItemRow.tsx';
+
+function ConnectionRow(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const { isOffline, errorCode, lastSyncedAt } = useSyncStatus();
+  const isSessionExpired = useSessionStatus() === 'expired';
+  const subtitle =
+    lastSyncedAt === null ? undefined : t('sync.lastSynced', { time: formatter.formatDateTime(lastSyncedAt) });
+
+  if (isOffline) {
+    return (
+      <ListRow leading={<IconTile icon={CloudOff} tone="neutral" />} title={t('status.offline')} subtitle={subtitle} />
+    );
+  }
+  if (errorCode !== null) {
+    return (
+      <ListRow
+        leading={<IconTile icon={CloudAlert} tone="warning" />}
+        title={t(`errors.${errorCode}`)}
+        subtitle={subtitle}
+        onPress={isSessionExpired ? () => navigation.navigate('Reauthenticate') : undefined}
+      />
+    );
+  }
+  return <ListRow leading={<IconTile icon={Wifi} tone="success" />} title={t('sync.connected')} subtitle={subtitle} />;
+}
 
 export function SyncScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { syncEngine } = useAccount();
+  const items = useUnsentItems();
+  const manualSync = useMutation({ mutationFn: () => syncEngine.flushOutbox() });
+  return (
+    <Screen
+      header={<ScreenHeader title={t('sync.title')} />}
+      footer={
+        <Button icon={RefreshCw} label={t('sync.syncNow')} isBusy={manualSync.isPending} onPress={manualSync.mutate} />
+      }
+    >
+      <GroupedList
+        groups={[
+          { key: 'refused', title: t('sync.refused'), items: items?.filter((item) => item.refusal !== null) ?? [] },
+          { key: 'waiting', title: t('sync.waiting'), items: items?.filter((item) => item.refusal === null) ?? [] },
+        ]}
+        getItemKey={(item) => item.recordKey}
+        renderItem={(item) => <UnsentItemRow item={item} />}
+        header={
+          <ListCard>
+            <ConnectionRow />
+          </ListCard>
+        }
+        empty={
+          items === undefined ? (
+            <ListSkeleton rowCount={3} />
+          ) : (
+            <EmptyState
+              icon={CloudCheck}
+              tone="success"
+              title={t('sync.emptyTitle')}
+              message={t('sync.emptyMessage')}
+            />
+          )
+        }
+        onRefresh={() => syncEngine.synchronize()}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,55 @@
+import NativePicker from '@react-native-community/datetimepicker';
+import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import type { DateTimeDialogProps } from '../services/date-time-picker.ts';
+import { Button } from '../ui/Button.tsx';
+import { Column } from '../ui/layout.tsx';
+import { Sheet } from '../ui/Sheet.tsx';
+import { ColorSchemeContext } from '../ui/theme.ts';
+import { pickAndroidDateTime } from './android-date-time-picker.ts';
+
+function IosDialog({
+  title,
+  mode,
+  value,
+  timeZone,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimeDialogProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const colorScheme = useContext(ColorSchemeContext);
+  const [selectedDate, setSelectedDate] = useState(value);
+  return (
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={<Button label={t('common.done')} onPress={() => onConfirm(selectedDate)} />}
+    >
+      <Column align="center">
+        <NativePicker
+          display="spinner"
+          mode={mode}
+          value={selectedDate}
+          timeZoneName={timeZone}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          locale={i18n.language}
+          themeVariant={colorScheme}
+          onValueChange={(_event, date) => setSelectedDate(date)}
+        />
+      </Column>
+    </Sheet>
+  );
+}
+
+function AndroidDialog(props: DateTimeDialogProps): ReactNode {
+  const openDialog = useEffectEvent(() => pickAndroidDateTime(props));
+  const reportResult = useEffectEvent((date: Date | undefined) => (date ? props.onConfirm(date) : props.onCancel()));
+  useEffect(() => void openDialog().then((date) => reportResult(date)), []);
+  return null;
+}
+
+export const NativeDateTimeDialog = Platform.OS === 'ios' ? IosDialog : AndroidDialog;

@@ -1,0 +1,36 @@
+import type { Services } from '../services/services.ts';
+import { createKeychainStorage } from './keychain-storage.ts';
+import { nativeAppLifecycle } from './native-app-lifecycle.ts';
+import { createNativeDatabaseStorage, createNativePreferences } from './native-database.ts';
+import { nativeDocumentPicker, nativeDocumentViewer } from './native-documents.ts';
+import { nativeFileStorage } from './native-file-storage.ts';
+import { nativeHaptics } from './native-haptics.ts';
+import { createNativeNetworkMonitor } from './native-network-monitor.ts';
+import { nativePermissionService } from './native-permission-service.ts';
+import { nativePhotoPicker } from './native-photo-picker.ts';
+import { nativeShareSheet } from './native-share-sheet.ts';
+import { NativeDateTimeDialog } from './NativeDateTimeDialog.tsx';
+import { systemClock } from './system-clock.ts';
+import { systemTransport } from './system-transport.ts';
+
+export function createNativeServices(apiUrl: string): Services {
+  const preferences = createNativePreferences();
+  return {
+    apiUrl,
+    appLifecycle: nativeAppLifecycle,
+    clock: systemClock,
+    databaseStorage: createNativeDatabaseStorage(),
+    dateTimePicker: { Dialog: NativeDateTimeDialog },
+    documentPicker: nativeDocumentPicker,
+    documentViewer: nativeDocumentViewer,
+    fileStorage: nativeFileStorage,
+    haptics: nativeHaptics,
+    networkMonitor: createNativeNetworkMonitor(apiUrl),
+    permissions: nativePermissionService,
+    photoPicker: nativePhotoPicker,
+    preferences,
+    secureStorage: createKeychainStorage(preferences),
+    shareSheet: nativeShareSheet,
+    transport: systemTransport,
+  };
+}
