@@ -4,8 +4,8 @@ import type { SwitchName } from '../../apps/mobile/dev/preview/switches.ts';
 import { buildDemoEmail, DEMO_PASSWORD } from '../../apps/server/dev/seed/demo-data.ts';
 import type { DemoDeployment } from './preview-environment.ts';
 
-/** RxDB's notice about its paid storages, and Chromium's own log line for each 4xx or 5xx response. */
-const IGNORED_LOG_PATTERN = /RxDB Open Core|Failed to load resource/;
+/** Logged in a browser only: RxDB's storage notice, each 4xx or 5xx response, and the missing native animations. */
+const IGNORED_LOG_PATTERN = /RxDB Open Core|Failed to load resource|useNativeDriver/;
 
 export interface PhoneOptions {
   width: number;

@@ -29,6 +29,7 @@ import { registerUserRoutes } from './modules/users/users.routes.ts';
 import { registerTaxRoutes } from './modules/tax/tax.routes.ts';
 import { registerAccountRoutes } from './modules/account/account.routes.ts';
 import { registerAuditRoutes } from './modules/audit/audit.routes.ts';
+import { registerOrganisationRoutes } from './modules/organisations/organisations.routes.ts';
 
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
@@ -71,5 +72,6 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerTaxRoutes(app, dependencies);
   registerAccountRoutes(app, dependencies);
   registerAuditRoutes(app, dependencies);
+  registerOrganisationRoutes(app, dependencies);
   return app;
 }

@@ -1,4 +1,5 @@
 import type { Services } from '../services/services.ts';
+import { createFirebasePushService } from './firebase-push-service.ts';
 import { createKeychainStorage } from './keychain-storage.ts';
 import { nativeAppLifecycle } from './native-app-lifecycle.ts';
 import { createNativeDatabaseStorage, createNativePreferences } from './native-database.ts';
@@ -29,6 +30,7 @@ export function createNativeServices(apiUrl: string): Services {
     permissions: nativePermissionService,
     photoPicker: nativePhotoPicker,
     preferences,
+    pushService: createFirebasePushService(),
     secureStorage: createKeychainStorage(preferences),
     shareSheet: nativeShareSheet,
     transport: systemTransport,

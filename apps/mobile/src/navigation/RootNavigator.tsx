@@ -3,6 +3,7 @@ import { ErrorState } from '../components/ErrorState.tsx';
 import { useSubjectValue } from '../data/queries/use-observable.ts';
 import { SessionManagerContext, useSessionManager } from '../data/session/session-context.ts';
 import type { SessionManager } from '../data/session/session-manager.ts';
+import { PushTokenCleanup } from '../features/push/PushTokenCleanup.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { ScrollContent } from '../ui/ScrollContent.tsx';
 import { SignedInApp } from './SignedInApp.tsx';
@@ -23,7 +24,11 @@ function SessionScreens(): ReactNode {
         </Screen>
       );
     case 'signed_out':
-      return <StackNavigator audience="signed_out" />;
+      return (
+        <StackNavigator audience="signed_out">
+          <PushTokenCleanup />
+        </StackNavigator>
+      );
     case 'signed_in':
       return <SignedInApp key={session.account.userId} account={session.account} />;
   }

@@ -59,6 +59,18 @@ export class Database {
     });
   }
 
+  /** Writes without the organisation's lock. Only for tables whose changes do not sync. */
+  runUnlockedTenantTransaction<Result>(
+    orgId: string,
+    operation: (scope: TenantScope) => Promise<Result>,
+  ): Promise<Result> {
+    return this.kysely.transaction().execute(async (transaction) => {
+      const scope = { transaction, orgId };
+      await assumeTenantRole(scope);
+      return operation(scope);
+    });
+  }
+
   /** Reads one consistent snapshot of an organisation, without its lock. */
   runTenantQuery<Result>(orgId: string, operation: (scope: TenantScope) => Promise<Result>): Promise<Result> {
     return this.kysely

@@ -31,8 +31,8 @@ function getLookupKey(record: SyncRecord): string {
   if (record.type === 'rate') {
     return buildRouteKey(record);
   }
-  const { date, weekStart } = record as { date?: string; weekStart?: string };
-  return date ?? weekStart ?? '';
+  const { date, weekStart, expiresAt } = record as { date?: string; weekStart?: string; expiresAt?: string };
+  return date ?? weekStart ?? expiresAt ?? '';
 }
 
 export function toLoadDocument(record: LoadRecord): LoadDocument {

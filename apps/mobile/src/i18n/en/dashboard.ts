@@ -1,1 +1,18 @@
-export const dashboard = {};
+export const dashboard = {
+  needsYou: 'Needs you',
+  countLabel: '{{title}}: {{count}}',
+  loadsToApprove: 'Loads to approve',
+  toCheckFirst: '{{count}} to check first',
+  allReady: 'All ready to approve',
+  nothingWaiting: 'Nothing waiting',
+  documentsExpiring: 'Documents expiring',
+  withinThirtyDays: 'Within 30 days',
+  plusExpired: 'plus {{count}} expired',
+  manage: 'Manage',
+  schedule: 'Schedule',
+  rates: 'Rates',
+  requests: 'Requests',
+  repairs: 'Repairs',
+  findLoad: 'Find a load',
+  invite: 'Invite',
+};
