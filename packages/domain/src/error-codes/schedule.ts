@@ -1,1 +1,1 @@
-export type ScheduleErrorCode = never;
+export type ScheduleErrorCode = 'SCHEDULE_DRIVER_INACTIVE' | 'SCHEDULE_REQUEST_DECIDED' | 'SCHEDULE_REQUEST_CHANGED';
