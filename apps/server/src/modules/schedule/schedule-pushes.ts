@@ -1,12 +1,18 @@
-import { getLocalDate, getWeekStart, MINUTE_MS, type Instant } from '@fuel-fleet/domain/calendar';
+import { getLocalDate, getWeekStart, MINUTE_MS, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
 import { getShiftEndDate, pickShiftInput, type Shift } from '@fuel-fleet/domain/shifts';
 import type { TenantScope } from '../../database/database.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
-import { enqueuePush, SEND_PUSH_JOB, type PushEvent, type PushRequest } from '../push/enqueue-push.ts';
+import { enqueuePush, type PushEvent } from '../push/enqueue-push.ts';
 import { listUsers } from '../users/users.repository.ts';
 
-const SHIFT_PUSH_DELAY_MS = MINUTE_MS;
+export const NOTIFY_SHIFT_CHANGE_JOB = 'notify_shift_change';
+
+export interface ShiftChangePayload {
+  orgId: string;
+  driverId: string;
+  weekStart: LocalDate;
+}
 
 function subtractShifts(shifts: Shift[], excludedShifts: Shift[]): Shift[] {
   const serializeShift = (shift: Shift): string => JSON.stringify(pickShiftInput(shift));
@@ -14,7 +20,7 @@ function subtractShifts(shifts: Shift[], excludedShifts: Shift[]): Shift[] {
   return shifts.filter((shift) => !excludedValues.has(serializeShift(shift)));
 }
 
-/** Sends one debounced push per driver and week. Unchanged and past shifts send none. */
+/** Sends one push per driver and week, a minute after the last edit. Unchanged and past shifts send none. */
 export async function enqueueShiftPushes(
   scope: TenantScope,
   previousShifts: Shift[],
@@ -24,13 +30,17 @@ export async function enqueueShiftPushes(
   const today = getLocalDate(now, (await getOrganisation(scope)).timeZone);
   const changedShifts = [...subtractShifts(previousShifts, nextShifts), ...subtractShifts(nextShifts, previousShifts)];
 
-  const pushesByKey = new Map<string, PushRequest>();
+  const payloadsByKey = new Map<string, ShiftChangePayload>();
   for (const { driverId, date } of changedShifts.filter((shift) => getShiftEndDate(shift) >= today)) {
-    const push: PushRequest = { event: 'schedule_changed', id: getWeekStart(date), userIds: [driverId] };
-    pushesByKey.set(`${push.event}:${driverId}:${push.id}`, push);
+    const weekStart = getWeekStart(date);
+    payloadsByKey.set(`${NOTIFY_SHIFT_CHANGE_JOB}:${driverId}:${weekStart}`, {
+      orgId: scope.orgId,
+      driverId,
+      weekStart,
+    });
   }
-  for (const [key, push] of pushesByKey) {
-    await enqueueJob(scope, SEND_PUSH_JOB, { ...push, orgId: scope.orgId }, { key, delayMs: SHIFT_PUSH_DELAY_MS });
+  for (const [key, payload] of payloadsByKey) {
+    await enqueueJob(scope, NOTIFY_SHIFT_CHANGE_JOB, payload, { key, delayMs: MINUTE_MS });
   }
 }
 
