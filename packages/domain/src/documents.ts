@@ -13,7 +13,7 @@ export const REQUIRED_DOCUMENT_TYPES = {
 } as const;
 export type DocumentOwnerKind = keyof typeof REQUIRED_DOCUMENT_TYPES;
 
-export const MAX_DOCUMENT_TEXT_LENGTH = 60;
+const MAX_DOCUMENT_TEXT_LENGTH = 60;
 const DELETION_GRACE_PERIOD_MS = DAY_MS;
 const TDG_RETENTION_YEARS = 2;
 

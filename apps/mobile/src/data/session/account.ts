@@ -12,6 +12,7 @@ import { findLoadDraft } from '../mutations/load-draft.ts';
 import { Outbox } from '../sync/outbox.ts';
 import type { SyncContext } from '../sync/sync-context.ts';
 import { SyncEngine } from '../sync/sync-engine.ts';
+import { DocumentPrefetcher } from '../uploads/document-prefetcher.ts';
 import { FileStore } from '../uploads/file-store.ts';
 
 /** Everything that belongs to the signed-in user on this phone. */
@@ -21,11 +22,18 @@ export interface Account extends SyncContext {
   /** Unfinished forms. Sign-out keeps them, like the outbox. */
   drafts: LocalValues;
   syncEngine: SyncEngine;
+  /** Only a driver has one. */
+  documentPrefetcher: DocumentPrefetcher | undefined;
 }
 
 async function listUnsentFileIds({ outbox, drafts }: Account): Promise<Set<string>> {
   const draft = await findLoadDraft(drafts);
   return new Set([...(await outbox.listFileIds()), ...(draft?.values.photoPaths.map(getFileId) ?? [])]);
+}
+
+async function deleteExpiredFiles(account: Account): Promise<void> {
+  const documentFileIds = (await account.documentPrefetcher?.listFileIds()) ?? [];
+  await account.fileStore.deleteExpiredFiles(new Set([...(await listUnsentFileIds(account)), ...documentFileIds]));
 }
 
 /** Needs no network: the stored session is enough. */
@@ -47,17 +55,19 @@ export async function openAccount(
     role,
     drafts: new LocalValues(database.outbox),
     syncEngine: new SyncEngine(context, services),
+    documentPrefetcher: role === 'driver' ? new DocumentPrefetcher(context) : undefined,
   };
 
   // A failed clean-up must not keep a driver from their loads. The next start repeats it.
-  await fileStore.deleteExpiredFiles(await listUnsentFileIds(account)).catch(() => undefined);
+  await deleteExpiredFiles(account).catch(() => undefined);
   await account.syncEngine.start();
+  account.documentPrefetcher?.start(account.syncEngine.status);
   return account;
 }
 
 async function stopAccount(account: Account): Promise<void> {
   account.api.close();
-  await account.syncEngine.stop();
+  await Promise.all([account.syncEngine.stop(), account.documentPrefetcher?.stop()]);
 }
 
 export async function closeAccount(account: Account): Promise<void> {

@@ -1,4 +1,5 @@
 import { countMillisecondsBetween, DAY_MS, type Instant } from '@fuel-fleet/domain/calendar';
+import { fileFormatSchema, type FileFormat } from '@fuel-fleet/domain/file-format';
 import { buildFilePath, getFileId, type FileVariant } from '@fuel-fleet/domain/files';
 import { v4 as generateUuid } from 'uuid';
 import type { Clock } from '../../services/clock.ts';
@@ -7,10 +8,10 @@ import type { ApiClient } from '../api/api-client.ts';
 import { ApiError } from '../api/api-error.ts';
 import type { QueryParameters } from '../api/http-client.ts';
 import type { LocalValues } from '../database/local-values.ts';
+import { assertFileSize, readFileFormat } from './file-checks.ts';
 
-export type FileExtension = 'jpg' | 'pdf';
+export type FileExtension = FileFormat;
 
-const FILE_EXTENSIONS: FileExtension[] = ['jpg', 'pdf'];
 const UNUSED_SINCE_KEY = 'filesUnusedSince';
 /** An uploaded file stays this long, so that it can be sent again after a server restore. */
 const RETENTION_MS = 30 * DAY_MS;
@@ -29,6 +30,8 @@ export class FileStore {
   private readonly storage: FileStorage;
   private readonly originalsDirectory: string;
   private readonly downloadsDirectory: string;
+  /** A screen and the prefetcher can ask for one file at once; they share a download. */
+  private readonly pendingDownloads = new Map<string, Promise<string>>();
 
   constructor(dependencies: FileStoreDependencies) {
     this.dependencies = dependencies;
@@ -44,14 +47,30 @@ export class FileStore {
     return buildFilePath(fileId);
   }
 
+  /** Returns the format of an imported file. One that the server would refuse is deleted, with the server's error. */
+  async validateOriginal(filePath: string): Promise<FileFormat> {
+    const path = await this.getOriginalPath(getFileId(filePath));
+    try {
+      const content = await this.storage.readFile(path);
+      assertFileSize(content.size);
+      const format = await readFileFormat(content);
+      if (format === undefined) {
+        throw new ApiError(415, 'FILE_TYPE_UNSUPPORTED', `filePath=${filePath} is not a JPEG, PNG, WebP or PDF`);
+      }
+      return format;
+    } catch (error) {
+      await this.storage.deletePath(path);
+      throw error;
+    }
+  }
+
   /** Returns a local URI for a record's file, and downloads the file if this phone does not have it. */
   async getFileUri(filePath: string, variant: FileVariant, extension: FileExtension = 'jpg'): Promise<string> {
     const fileId = getFileId(filePath);
     const fileName = `${fileId}.${variant}.${extension}`;
     return (
       (await this.storage.findFileUri(`${this.originalsDirectory}/${fileId}.${extension}`)) ??
-      (await this.storage.findFileUri(`${this.downloadsDirectory}/${fileName}`)) ??
-      (await this.downloadFile(`/${filePath}`, { variant }, fileName))
+      (await this.getDownloadUri(filePath, variant, fileName))
     );
   }
 
@@ -67,11 +86,7 @@ export class FileStore {
   }
 
   async readOriginal(fileId: string): Promise<Blob> {
-    const path = await this.findOriginalPath(fileId);
-    if (path === undefined) {
-      throw new ApiError(404, 'LOCAL_FILE_MISSING', `No original for fileId=${fileId}`);
-    }
-    return this.storage.readFile(path);
+    return this.storage.readFile(await this.getOriginalPath(fileId));
   }
 
   markUploaded(fileId: string): Promise<void> {
@@ -113,6 +128,37 @@ export class FileStore {
     }
   }
 
+  private getDownloadUri(filePath: string, variant: FileVariant, fileName: string): Promise<string> {
+    const download =
+      this.pendingDownloads.get(fileName) ??
+      this.downloadIfAbsent(filePath, variant, fileName).finally(() => this.pendingDownloads.delete(fileName));
+    this.pendingDownloads.set(fileName, download);
+    return download;
+  }
+
+  private async downloadIfAbsent(filePath: string, variant: FileVariant, fileName: string): Promise<string> {
+    const localPath = `${this.downloadsDirectory}/${fileName}`;
+    const cachedUri = await this.storage.findFileUri(localPath);
+    if (cachedUri !== undefined) {
+      return cachedUri;
+    }
+    const uri = await this.downloadFile(`/${filePath}`, { variant }, fileName);
+    // A captive portal answers 200 with a web page, which must not stay cached in place of the file.
+    if ((await readFileFormat(await this.storage.readFile(localPath))) === undefined) {
+      await this.storage.deletePath(localPath);
+      throw new ApiError(0, 'NETWORK_UNAVAILABLE', `Download of filePath=${filePath} is neither an image nor a PDF`);
+    }
+    return uri;
+  }
+
+  private async getOriginalPath(fileId: string): Promise<string> {
+    const path = await this.findOriginalPath(fileId);
+    if (path === undefined) {
+      throw new ApiError(404, 'LOCAL_FILE_MISSING', `No original for fileId=${fileId}`);
+    }
+    return path;
+  }
+
   private async listUnusedPaths(usedFileIds: Set<string>): Promise<string[]> {
     const paths: string[] = [];
     for (const directory of [this.originalsDirectory, this.downloadsDirectory]) {
@@ -124,7 +170,7 @@ export class FileStore {
   }
 
   private async findOriginalPath(fileId: string): Promise<string | undefined> {
-    for (const extension of FILE_EXTENSIONS) {
+    for (const extension of fileFormatSchema.options) {
       const path = `${this.originalsDirectory}/${fileId}.${extension}`;
       if ((await this.storage.findFileUri(path)) !== undefined) {
         return path;

@@ -1,7 +1,9 @@
-import { documentRequestInputSchema } from '@fuel-fleet/domain/documents';
+import { documentExportQuerySchema, documentRequestInputSchema } from '@fuel-fleet/domain/documents';
 import type { Dependencies } from '../../dependencies.ts';
 import { BROKERS } from '../../http/access-rules.ts';
 import type { App } from '../../http/app-type.ts';
+import { sendDownload } from '../../http/send-download.ts';
+import { exportDocuments } from './audit-export.service.ts';
 import { requestDocuments } from './document-reminders.service.ts';
 
 export function registerDocumentRoutes(app: App, dependencies: Dependencies): void {
@@ -9,5 +11,11 @@ export function registerDocumentRoutes(app: App, dependencies: Dependencies): vo
     '/document-requests',
     { config: { access: BROKERS }, schema: { body: documentRequestInputSchema } },
     (request) => requestDocuments(dependencies, request.caller, request.body.userIds),
+  );
+
+  app.get(
+    '/documents/export',
+    { config: { access: BROKERS }, schema: { querystring: documentExportQuerySchema } },
+    async (request, reply) => sendDownload(reply, await exportDocuments(dependencies, request.caller, request.query)),
   );
 }
