@@ -1,6 +1,8 @@
 import type { AuthResponse } from '@fuel-fleet/domain/auth';
+import type { PushNotification } from '@fuel-fleet/domain/push';
 import { useEffect, useState, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
+import type { PushControlMessage } from './push-controls.ts';
 import { isSwitchOn, setSwitch, SWITCH_LABELS, type SwitchName } from './switches.ts';
 
 const POLL_INTERVAL_MS = 2000;
@@ -29,8 +31,13 @@ async function setSubscription(subscriptionStatus: string): Promise<void> {
   });
 }
 
+function postToPhone(message: PushControlMessage): void {
+  document.querySelector('iframe')?.contentWindow?.postMessage(message, location.origin);
+}
+
 function Panel(): ReactNode {
   const emails = useRecordedItems<{ to: string; subject: string; text: string }>('emails');
+  const pushes = useRecordedItems<PushNotification & { token: string }>('pushes');
   return (
     <>
       <h2>Phone</h2>
@@ -50,6 +57,15 @@ function Panel(): ReactNode {
         <button key={status} onClick={() => void setSubscription(status)}>
           {status}
         </button>
+      ))}
+      <h2>Pushes</h2>
+      {pushes.map((push, index) => (
+        <article key={index}>
+          <b>{push.title}</b>
+          {`\nTo ${push.token}\n\n${push.body}\n`}
+          <button onClick={() => postToPhone({ action: 'receivePush', push })}>Receive on this phone</button>{' '}
+          <button onClick={() => postToPhone({ action: 'tapPush', push })}>Tap</button>
+        </article>
       ))}
       <h2>E-mails</h2>
       {emails.map((email, index) => (

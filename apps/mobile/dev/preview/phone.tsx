@@ -14,6 +14,7 @@ import {
   openBlobStore,
 } from './browser-services.ts';
 import { simulateFontScale } from './font-scale.ts';
+import { listenForPushControls } from './push-controls.ts';
 import { isSwitchOn } from './switches.ts';
 
 const PHONE_INSETS = { top: 47, bottom: 28, left: 0, right: 0 };
@@ -39,9 +40,13 @@ function applySwitches(): void {
     fakes.permissions.statuses[permission] = status;
     fakes.permissions.requestResults[permission] = status;
   }
+  if (isSwitchOn('notificationsUnrequested')) {
+    fakes.permissions.statuses.notifications = 'denied';
+  }
 }
 applySwitches();
 window.addEventListener('storage', applySwitches);
+listenForPushControls(fakes.pushService);
 
 const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
 if (fontScale !== 1) {

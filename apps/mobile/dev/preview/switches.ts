@@ -3,6 +3,7 @@ export const SWITCH_LABELS = {
   camera: 'Deny the camera',
   photos: 'Deny photos',
   notifications: 'Deny notifications',
+  notificationsUnrequested: 'Notifications not requested yet',
 };
 
 export type SwitchName = keyof typeof SWITCH_LABELS;

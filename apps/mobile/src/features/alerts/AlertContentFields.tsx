@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../components/forms/FormFields.tsx';
+import type { AlertFormHandle } from './alert-form.ts';
+import { AlertTypePicker } from './AlertTypePicker.tsx';
+
+export function AlertContentFields({ form }: { form: AlertFormHandle }): ReactNode {
+  const { t } = useTranslation();
+  const alertType = useWatch({ control: form.control, name: 'alertType' });
+  return (
+    <>
+      <AlertTypePicker form={form} />
+      <FormTextField
+        form={form}
+        name="title"
+        nextName="body"
+        label={t('alerts.editor.title')}
+        placeholder={t(`alerts.editor.titlePlaceholder.${alertType}`)}
+      />
+      <FormTextField
+        form={form}
+        name="body"
+        label={t('alerts.editor.body')}
+        placeholder={t('alerts.editor.bodyPlaceholder')}
+        multiline
+      />
+    </>
+  );
+}
