@@ -26,3 +26,12 @@ export interface InviteRecord {
   expiresAt: Instant;
   usedBy: string | null;
 }
+
+export function isInvitePending(invite: InviteRecord, now: Instant): boolean {
+  return invite.usedBy === null && invite.expiresAt > now;
+}
+
+/** "K7QM2XPD" gives "K7QM 2XPD", which is easier to read aloud. Sign-up ignores the space. */
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, INVITE_CODE_LENGTH / 2)} ${code.slice(INVITE_CODE_LENGTH / 2)}`;
+}

@@ -1,0 +1,20 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+
+export function MissingRecordScreen({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t('fleet.record.missingTitle')}
+        message={t('fleet.record.missingMessage')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { MAX_RATE_ADJUSTMENTS, type RateAdjustment } from '@fuel-fleet/domain/rates';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../components/forms/FormFields.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { EqualColumns } from '../../ui/layout.tsx';
+import type { RateFormHandle } from './rate-form-schema.ts';
+
+export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactNode {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'adjustments' });
+
+  function appendAdjustment(kind: RateAdjustment['kind']): void {
+    append({ label: '', amount: '', kind }, { focusName: `adjustments.${fields.length}.label` });
+  }
+
+  return (
+    <>
+      {fields.map(({ id, kind }, index) => (
+        <EqualColumns key={id}>
+          <FormTextField
+            form={form}
+            name={`adjustments.${index}.label`}
+            nextName={`adjustments.${index}.amount`}
+            label={t(`fleet.rates.${kind}.label`)}
+            aria-label={t(`fleet.rates.${kind}.labelField`, { number: index + 1 })}
+            placeholder={t(`fleet.rates.${kind}.placeholder`)}
+          />
+          <FormTextField
+            form={form}
+            name={`adjustments.${index}.amount`}
+            label={t(`fleet.rates.${kind}.amount`)}
+            aria-label={t(`fleet.rates.${kind}.amountField`, { number: index + 1 })}
+            inputMode="decimal"
+            trailing={
+              <IconButton
+                icon={X}
+                color="textSecondary"
+                label={t('fleet.rates.removeAdjustment', { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            }
+          />
+        </EqualColumns>
+      ))}
+      {fields.length < MAX_RATE_ADJUSTMENTS && (
+        <EqualColumns>
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Plus}
+            label={t('fleet.rates.addon.label')}
+            onPress={() => appendAdjustment('addon')}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Minus}
+            label={t('fleet.rates.deduction.label')}
+            onPress={() => appendAdjustment('deduction')}
+          />
+        </EqualColumns>
+      )}
+    </>
+  );
+}

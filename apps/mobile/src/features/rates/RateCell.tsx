@@ -1,0 +1,114 @@
+import { shiftDecimalPoint } from '@fuel-fleet/domain/money';
+import type { RateTerms } from '@fuel-fleet/domain/rates';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n/formatter-context.ts';
+import { joinDetails, type Formatter } from '../../i18n/formatter.ts';
+import { Text } from '../../ui/Text.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import type { MatrixCell } from './use-rate-matrix.ts';
+
+/** Beyond this, a 320 dp screen has no room for a whole cell beside the station column. */
+export const MAX_MATRIX_FONT_SCALE = 1.5;
+
+interface CellText {
+  value: string;
+  detail: string;
+}
+
+/** Per-litre rates are quoted in cents, and whole dollars drop their decimals. Nothing is rounded. */
+function formatCellAmount(t: TFunction, formatter: Formatter, { basis, amount }: RateTerms): string {
+  if (basis === 'per_litre') {
+    return t('fleet.rates.cents', { value: formatter.formatNumber(Number(shiftDecimalPoint(amount, 2))) });
+  }
+  return Number.isInteger(Number(amount)) ? formatter.formatWholeDollars(amount) : formatter.formatMoney(amount);
+}
+
+function findCellText(
+  t: TFunction,
+  formatter: Formatter,
+  { rate, submittedLoadCount }: MatrixCell,
+): CellText | undefined {
+  if (rate !== undefined) {
+    const count = rate.adjustments.length;
+    return {
+      value: formatCellAmount(t, formatter, rate),
+      detail: joinDetails(
+        t(`fleet.rates.unit.${rate.basis}`),
+        count > 0 && t('fleet.rates.adjustmentCount', { count }),
+      ),
+    };
+  }
+  if (submittedLoadCount > 0) {
+    return { value: t('fleet.rates.setRate'), detail: t('fleet.rates.waitingLoads', { count: submittedLoadCount }) };
+  }
+  return undefined;
+}
+
+export function RateCell({ cell, onPress }: { cell: MatrixCell; onPress: (cell: MatrixCell) => void }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const names = { terminal: cell.terminal.name, station: cell.station.name };
+  const text = findCellText(t, formatter, cell);
+
+  if (text === undefined) {
+    return (
+      <Touchable
+        aria-label={t('fleet.rates.emptyCell', names)}
+        onPress={() => onPress(cell)}
+        style={[styles.cell, styles.empty]}
+      >
+        {/* A glyph, because a new fleet has thousands of empty cells and an SVG icon is slow to mount. */}
+        <Text variant="figure" weight="regular" color="textSecondary" allowFontScaling={false}>
+          +
+        </Text>
+      </Touchable>
+    );
+  }
+  const isBlocking = cell.rate === undefined;
+  return (
+    <Touchable
+      aria-label={t('fleet.rates.cell', { ...names, ...text })}
+      onPress={() => onPress(cell)}
+      style={[styles.cell, isBlocking ? styles.blocking : styles.priced]}
+    >
+      <Text
+        weight="semibold"
+        align="center"
+        isTabular
+        color={isBlocking ? 'danger' : 'text'}
+        maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}
+      >
+        {text.value}
+      </Text>
+      <Text
+        variant="badge"
+        weight="regular"
+        align="center"
+        color={isBlocking ? 'danger' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}
+      >
+        {text.detail}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  cell: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE + SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.badge,
+    borderWidth: 1,
+  },
+  priced: { borderColor: colors.background, backgroundColor: colors.background },
+  blocking: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
+  empty: { borderStyle: 'dashed', borderColor: colors.productOther },
+}));

@@ -1,0 +1,76 @@
+import { getSignedAmount } from '@fuel-fleet/domain/pay';
+import type { RateRecord } from '@fuel-fleet/domain/rates';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommandButton } from '../../components/use-command-button.ts';
+import { VersionHistory } from '../../components/VersionHistory.tsx';
+import { useFormatter } from '../../i18n/formatter-context.ts';
+import { joinDetails } from '../../i18n/formatter.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { SectionHeader } from '../../ui/SectionHeader.tsx';
+
+interface RemoveRateButtonProps {
+  rateId: string;
+  terms: string;
+  isOnlyRate: boolean;
+}
+
+function RemoveRateButton({ rateId, terms, isOnlyRate }: RemoveRateButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { onPress, isBusy } = useCommandButton({
+    confirmation: {
+      title: t('fleet.rates.removeTitle', { terms }),
+      message: t(isOnlyRate ? 'fleet.rates.removeOnlyRateMessage' : 'fleet.rates.removeMessage'),
+      confirmLabel: t('fleet.rates.removeConfirm'),
+      isDestructive: true,
+    },
+    sendCommand: (api) => api.sendRequest('DELETE', `/rates/${rateId}`),
+    successMessage: t('fleet.rates.removed'),
+    // The form's fields may still hold the removed rate.
+    onSuccess: () => navigation.goBack(),
+  });
+  return (
+    <IconButton
+      icon={Trash}
+      color="textSecondary"
+      label={t('fleet.rates.remove', { terms })}
+      isDisabled={isBusy}
+      onPress={onPress}
+    />
+  );
+}
+
+export function RateHistory({ rates }: { rates: RateRecord[] }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+
+  function formatTerms({ basis, amount }: RateRecord): string {
+    return t(`fleet.rates.terms.${basis}`, { amount: formatter.formatMoney(amount) });
+  }
+
+  function formatAdjustments({ adjustments }: RateRecord): string {
+    const summaries = adjustments.map((adjustment) =>
+      t('fleet.rates.adjustmentSummary', {
+        label: adjustment.label,
+        amount: formatter.formatSignedMoney(getSignedAmount(adjustment)),
+      }),
+    );
+    return joinDetails(...summaries);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('fleet.rates.history')} />
+      <VersionHistory
+        versions={rates}
+        describeVersion={(rate) => ({ title: formatTerms(rate), detail: formatAdjustments(rate) })}
+        renderAction={(rate) => (
+          <RemoveRateButton rateId={rate.id} terms={formatTerms(rate)} isOnlyRate={rates.length === 1} />
+        )}
+      />
+    </>
+  );
+}
