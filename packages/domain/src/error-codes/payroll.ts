@@ -1,1 +1,2 @@
-export type PayrollErrorCode = never;
+export type PayrollErrorCode =
+  'WEEK_NOT_ENDED' | 'WEEK_NOT_CLOSED' | 'WEEK_NOT_LAST_CLOSED' | 'WEEK_PAID' | 'WEEK_EMPTY' | 'PAYROLL_CHANGED';

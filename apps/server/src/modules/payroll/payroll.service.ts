@@ -1,15 +1,20 @@
-import { calculateWeeklyPay, sumWeeklyPay } from '@fuel-fleet/domain/pay';
-import type { DriverPayroll, Payroll, PayrollQuery } from '@fuel-fleet/domain/payroll';
-import { getTaxRate, getWeeklyTax } from '@fuel-fleet/domain/tax';
+import { addWeeks, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
+import { getPayWeekStart, sumWeeklyPay } from '@fuel-fleet/domain/pay';
+import { getPayWeekStatus } from '@fuel-fleet/domain/pay-weeks';
+import type { DriverPayrollReport, Payroll, PayrollQuery, YearlyTotals } from '@fuel-fleet/domain/payroll';
+import { getTaxRate } from '@fuel-fleet/domain/tax';
+import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
-import { ForbiddenError } from '../../http/errors.ts';
-import { listDriverTaxSettings, listTaxRates } from '../tax/tax.repository.ts';
-import { listUsers } from '../users/users.repository.ts';
-import { listDriverLoadTotals } from './payroll.repository.ts';
+import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
+import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { listTaxRates } from '../tax/tax.repository.ts';
+import { compareFullNames, listDriverPayrolls, listItemizedPayrolls } from './driver-payrolls.ts';
+import { findFirstWeekWithLines, listPendingLoadCounts, type WeeklyLoadCount } from './payroll.repository.ts';
+import { listPaidTotals, listUnpaidWeekStarts } from './statements.repository.ts';
 
 /** A driver reads only their own pay. */
-function restrictQuery(query: PayrollQuery, caller: Caller): PayrollQuery {
+export function restrictQuery<Query extends { driverId?: string }>(query: Query, caller: Caller): Query {
   if (caller.role === 'broker') {
     return query;
   }
@@ -19,24 +24,67 @@ function restrictQuery(query: PayrollQuery, caller: Caller): PayrollQuery {
   return { ...query, driverId: caller.userId };
 }
 
+function sumLoadCounts(weeks: WeeklyLoadCount[]): number {
+  return weeks.reduce((sum, week) => sum + week.loadCount, 0);
+}
+
+async function countPendingLoads(
+  scope: TenantScope,
+  query: PayrollQuery,
+  firstOpenWeekStart: LocalDate | null,
+): Promise<Pick<Payroll, 'pendingLoadCount' | 'cumulativePendingLoadCount'>> {
+  const weeks = await listPendingLoadCounts(scope, query);
+  const payableWeeks = weeks.filter((week) => getPayWeekStart(week.weekStart, firstOpenWeekStart) === query.weekStart);
+  return { pendingLoadCount: sumLoadCounts(payableWeeks), cumulativePendingLoadCount: sumLoadCounts(weeks) };
+}
+
 export function getPayroll({ database }: Dependencies, caller: Caller, requestedQuery: PayrollQuery): Promise<Payroll> {
   const query = restrictQuery(requestedQuery, caller);
-  const { weekStart, driverId } = query;
+  const { weekStart } = query;
   return database.runTenantQuery(caller.orgId, async (scope) => {
-    const users = await listUsers(scope, driverId === undefined ? undefined : [driverId]);
-    const loadTotals = new Map((await listDriverLoadTotals(scope, query)).map((total) => [total.driverId, total]));
-    const taxHistory = { taxRates: await listTaxRates(scope), driverTaxSettings: await listDriverTaxSettings(scope) };
-
-    const drivers = users
-      .filter((user) => user.role === 'driver' && (user.active || loadTotals.has(user.id)))
-      .sort((first, second) => first.fullName.localeCompare(second.fullName))
-      .map(({ id, fullName }): DriverPayroll => {
-        const { loadCount = 0, loadTotal = '0' } = loadTotals.get(id) ?? {};
-        const tax = getWeeklyTax(taxHistory, id, weekStart);
-        const pay = calculateWeeklyPay({ approvedAmounts: [loadTotal], bonuses: [], deductions: [], ...tax });
-        return { driverId: id, fullName, loadCount, ...tax, ...pay };
-      });
-    const { taxKind } = getTaxRate(taxHistory.taxRates, weekStart);
-    return { weekStart, taxKind, drivers, totals: sumWeeklyPay(drivers) };
+    const { firstOpenWeekStart } = await getOrganisation(scope);
+    const drivers = await listDriverPayrolls(scope, query);
+    const paidOn = drivers.find((driver) => driver.statement !== null)?.statement?.paidOn ?? null;
+    const earlierOpenWeekStart =
+      caller.role === 'broker'
+        ? await findFirstWeekWithLines(scope, firstOpenWeekStart, addWeeks(weekStart, -1))
+        : undefined;
+    return {
+      weekStart,
+      status: getPayWeekStatus(weekStart, firstOpenWeekStart, paidOn),
+      paidOn,
+      taxKind: getTaxRate(await listTaxRates(scope), weekStart).taxKind,
+      drivers,
+      totals: sumWeeklyPay(drivers),
+      ...(await countPendingLoads(scope, query, firstOpenWeekStart)),
+      earlierOpenWeekStart: earlierOpenWeekStart ?? null,
+    };
   });
+}
+
+export function getDriverPayroll(
+  { database }: Dependencies,
+  caller: Caller,
+  requestedQuery: Required<PayrollQuery>,
+): Promise<DriverPayrollReport> {
+  const query = restrictQuery(requestedQuery, caller);
+  return database.runTenantQuery(caller.orgId, async (scope) => {
+    const [payroll] = await listItemizedPayrolls(scope, query);
+    if (payroll === undefined) {
+      throw new NotFoundError(`No driver with id=${query.driverId}`);
+    }
+    const { firstOpenWeekStart } = await getOrganisation(scope);
+    const { pendingLoadCount } = await countPendingLoads(scope, query, firstOpenWeekStart);
+    const status = getPayWeekStatus(query.weekStart, firstOpenWeekStart, payroll.statement?.paidOn ?? null);
+    return { ...payroll, status, pendingLoadCount };
+  });
+}
+
+export function getYearlyTotals({ database }: Dependencies, caller: Caller, year: number): Promise<YearlyTotals> {
+  const firstDate = `${year}-01-01`;
+  const lastDate = `${year}-12-31`;
+  return database.runTenantQuery(caller.orgId, async (scope) => ({
+    drivers: (await listPaidTotals(scope, firstDate, lastDate)).sort(compareFullNames),
+    unpaidWeekStarts: await listUnpaidWeekStarts(scope, getWeekStart(firstDate), lastDate),
+  }));
 }
