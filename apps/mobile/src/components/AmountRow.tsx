@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../i18n/formatter-context.ts';
 import { Row } from '../ui/layout.tsx';
-import { Text } from '../ui/Text.tsx';
+import { Text, type TextProps } from '../ui/Text.tsx';
 import { useIsCompactLayout } from '../ui/theme.ts';
 import type { ColorName } from '../ui/tokens.ts';
 
-type AmountKind = 'line' | 'adjustment' | 'total';
+export type AmountKind = 'line' | 'adjustment' | 'total';
 
-interface AmountRowProps {
-  label: string;
+interface AmountProps {
   amount: Money;
   /** An adjustment shows its sign. A negative total is highlighted. */
   kind?: AmountKind;
@@ -23,12 +22,25 @@ function getAmountColor(amount: Money, kind: AmountKind): ColorName {
   return kind === 'adjustment' ? 'success' : 'text';
 }
 
-/** One line of a calculation. */
-export function AmountRow({ label, amount, kind = 'line' }: AmountRowProps): ReactNode {
+function useAmountText(amount: Money, kind: AmountKind): string {
   const formatter = useFormatter();
+  return kind === 'adjustment' ? formatter.formatSignedMoney(amount) : formatter.formatMoney(amount);
+}
+
+export function AmountText({ amount, kind = 'line', style }: AmountProps & Pick<TextProps, 'style'>): ReactNode {
+  const amountText = useAmountText(amount, kind);
+  return (
+    <Text weight="semibold" isTabular color={getAmountColor(amount, kind)} style={style}>
+      {amountText}
+    </Text>
+  );
+}
+
+/** One line of a calculation. */
+export function AmountRow({ label, amount, kind = 'line' }: AmountProps & { label: string }): ReactNode {
   const isCompactLayout = useIsCompactLayout();
   const isTotal = kind === 'total';
-  const amountText = kind === 'adjustment' ? formatter.formatSignedMoney(amount) : formatter.formatMoney(amount);
+  const amountText = useAmountText(amount, kind);
   return (
     <Row
       gap="md"
@@ -41,9 +53,7 @@ export function AmountRow({ label, amount, kind = 'line' }: AmountRowProps): Rea
       <Text weight={isTotal ? 'semibold' : 'regular'} color={isTotal ? 'text' : 'textSecondary'} style={styles.label}>
         {label}
       </Text>
-      <Text weight="semibold" isTabular color={getAmountColor(amount, kind)} style={styles.amount}>
-        {amountText}
-      </Text>
+      <AmountText amount={amount} kind={kind} style={styles.amount} />
     </Row>
   );
 }

@@ -1,7 +1,8 @@
 import { addWeeks, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
+import { getWeekEnd } from '@fuel-fleet/domain/pay-weeks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../data/queries/current-time.ts';
 import { useFormatter } from '../i18n/formatter-context.ts';
@@ -9,7 +10,9 @@ import { IconButton } from '../ui/IconButton.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/Text.tsx';
 import { createStyles } from '../ui/theme.ts';
-import { RADIUS, SPACING } from '../ui/tokens.ts';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../ui/tokens.ts';
+import { Touchable } from '../ui/Touchable.tsx';
+import { DateDialog } from './forms/DateDialog.tsx';
 
 interface WeekPickerProps {
   weekStart: LocalDate;
@@ -20,6 +23,7 @@ interface WeekPickerProps {
   lastWeekStart?: LocalDate;
 }
 
+/** The arrows move one week. The label opens a calendar, for a distant week. */
 export function WeekPicker({
   weekStart,
   onChange,
@@ -30,6 +34,8 @@ export function WeekPicker({
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const weekText = formatter.formatWeek(weekStart);
   const currentWeekStart = getWeekStart(useToday());
   const relativeCaptions = {
     [addWeeks(currentWeekStart, -1)]: t('common.lastWeek'),
@@ -46,12 +52,20 @@ export function WeekPicker({
         isDisabled={weekStart === firstWeekStart}
         onPress={() => onChange(addWeeks(weekStart, -1))}
       />
-      <Row gap="xs" justify="center" align="baseline" canWrap isFlexible accessible aria-live="polite">
-        <Text weight="semibold" align="center">
-          {formatter.formatWeek(weekStart)}
-        </Text>
-        {captionText !== undefined && <Text variant="secondary" color="textSecondary">{`· ${captionText}`}</Text>}
-      </Row>
+      <Touchable
+        aria-label={t('payroll.chooseWeekLabel', { week: weekText })}
+        accessibilityHint={captionText}
+        aria-live="polite"
+        onPress={() => setIsCalendarOpen(true)}
+        style={styles.label}
+      >
+        <Row gap="xs" justify="center" align="baseline" canWrap>
+          <Text weight="semibold" align="center">
+            {weekText}
+          </Text>
+          {captionText !== undefined && <Text variant="secondary" color="textSecondary">{`· ${captionText}`}</Text>}
+        </Row>
+      </Touchable>
       <IconButton
         icon={ChevronRight}
         color="text"
@@ -59,10 +73,22 @@ export function WeekPicker({
         isDisabled={weekStart === lastWeekStart}
         onPress={() => onChange(addWeeks(weekStart, 1))}
       />
+      {isCalendarOpen && (
+        <DateDialog
+          title={t('payroll.chooseWeek')}
+          mode="date"
+          value={weekStart}
+          minimumValue={firstWeekStart}
+          maximumValue={lastWeekStart && getWeekEnd(lastWeekStart)}
+          onChange={(date) => onChange(getWeekStart(date))}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  picker: { padding: SPACING.xxs, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  picker: { paddingHorizontal: SPACING.xxs, borderRadius: RADIUS.card, backgroundColor: colors.surface },
 }));
