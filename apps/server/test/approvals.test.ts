@@ -8,6 +8,7 @@ import {
   setRate,
   submitLoad,
 } from '../../../test/support/test-fleet.ts';
+import { deliverPushes, registerPushToken } from '../../../test/support/test-pushes.ts';
 import { createTestServer } from './support/test-server.ts';
 
 const server = await createTestServer();
@@ -107,6 +108,15 @@ describe('rejection', () => {
     expect(await fleet.driver.pullRecords('load')).toMatchObject([
       { status: 'rejected', rejectReason: 'Wrong station' },
     ]);
+  });
+
+  test('sends the driver a push', async () => {
+    const fleet = await createFleet(server);
+    const token = await registerPushToken(fleet.driver);
+
+    const { id } = await rejectLoad(fleet, await submitLoad(fleet));
+
+    expect(await deliverPushes(server, token)).toMatchObject([{ payload: { type: 'load', id } }]);
   });
 
   test('with a blank reason gets a field error', async () => {

@@ -83,3 +83,10 @@ test('an entry for a member who is not a driver is refused', async () => {
 
   expect((await enterLoad(fleet, { driverId: fleet.broker.user.id })).body.code).toBe('REFERENCE_NOT_FOUND');
 });
+
+test('a load can be entered for a deactivated driver', async () => {
+  const fleet = await createFleet(server);
+  await fleet.broker.fetchBody('POST', `/users/${fleet.driver.user.id}/deactivate`);
+
+  expect((await enterLoad(fleet)).statusCode).toBe(200);
+});

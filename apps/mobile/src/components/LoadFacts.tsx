@@ -8,10 +8,11 @@ import { StyleSheet } from 'react-native';
 import { useReferenceData } from '../data/queries/reference-data.ts';
 import { useFormatter } from '../i18n/formatter-context.ts';
 import { Card, ListCard } from '../ui/Card.tsx';
-import { EqualColumns, Row } from '../ui/layout.tsx';
+import { Row } from '../ui/layout.tsx';
 import { ListRow } from '../ui/ListRow.tsx';
 import { Text } from '../ui/Text.tsx';
 import { SPACING } from '../ui/tokens.ts';
+import { BolColumns } from './BolColumns.tsx';
 import { ProductMark } from './ProductMark.tsx';
 
 function FigureCard({ label, value, mark }: { label: string; value: string; mark?: ReactNode }): ReactNode {
@@ -37,14 +38,17 @@ export function LoadFigures({ load }: { load: LoadInput }): ReactNode {
   const hasOneProduct = load.productLines.length === 1;
   return (
     <>
-      <EqualColumns>
-        <FigureCard label={t('loads.bolNumber')} value={load.bolNumber} />
-        <FigureCard
-          label={hasOneProduct ? t(`loads.product.${load.product}`) : t('loads.litres')}
-          mark={hasOneProduct && <ProductMark product={load.product} />}
-          value={formatter.formatLitres(load.litres)}
-        />
-      </EqualColumns>
+      <BolColumns
+        bolNumber={load.bolNumber}
+        first={<FigureCard label={t('loads.bolNumber')} value={load.bolNumber} />}
+        second={
+          <FigureCard
+            label={hasOneProduct ? t(`loads.product.${load.product}`) : t('loads.litres')}
+            mark={hasOneProduct && <ProductMark product={load.product} />}
+            value={formatter.formatLitres(load.litres)}
+          />
+        }
+      />
       {!hasOneProduct && (
         <ListCard>
           {load.productLines.map((line, index) => (

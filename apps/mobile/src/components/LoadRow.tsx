@@ -53,10 +53,12 @@ interface LoadRowProps {
   amount?: ReactNode;
   badge?: ReactNode;
   note?: ReactNode;
+  /** A control of its own, which takes the place of the row's left padding. */
+  leading?: ReactNode;
   onPress: () => void;
 }
 
-export function LoadRow({ load, details, amount, badge, note, onPress }: LoadRowProps): ReactNode {
+export function LoadRow({ load, details, amount, badge, note, leading, onPress }: LoadRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { stations } = useReferenceData();
@@ -67,31 +69,35 @@ export function LoadRow({ load, details, amount, badge, note, onPress }: LoadRow
     otherCount,
   };
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      <Column gap="xxs">
-        <RowLine trailing={amount}>
-          <Text weight="semibold" style={styles.text}>
-            {stations.get(load.stationId)?.name ?? t('common.removed')}
-          </Text>
-        </RowLine>
-        <RowLine trailing={badge}>
-          <ProductMark product={load.product} />
-          <Text variant="secondary" style={styles.text}>
-            {t(otherCount > 0 ? 'loads.mixedProductSummary' : 'loads.productSummary', summary)}
-          </Text>
-        </RowLine>
-        <RowLine trailing={note}>
-          <Text variant="secondary" color="textSecondary" style={styles.text}>
-            {details}
-          </Text>
-        </RowLine>
-      </Column>
-    </Touchable>
+    <Row gap="none" align="stretch">
+      {leading}
+      <Touchable onPress={() => onPress()} style={[styles.row, Boolean(leading) && styles.rowAfterLeading]}>
+        <Column gap="xxs">
+          <RowLine trailing={amount}>
+            <Text weight="semibold" style={styles.text}>
+              {stations.get(load.stationId)?.name ?? t('common.removed')}
+            </Text>
+          </RowLine>
+          <RowLine trailing={badge}>
+            <ProductMark product={load.product} />
+            <Text variant="secondary" style={styles.text}>
+              {t(otherCount > 0 ? 'loads.mixedProductSummary' : 'loads.productSummary', summary)}
+            </Text>
+          </RowLine>
+          <RowLine trailing={note}>
+            <Text variant="secondary" color="textSecondary" style={styles.text}>
+              {details}
+            </Text>
+          </RowLine>
+        </Column>
+      </Touchable>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  rowAfterLeading: { paddingLeft: 0 },
+  row: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   line: { rowGap: SPACING.xxs },
   lineStart: { flexShrink: 1, gap: 6 },
   text: { flexShrink: 1 },

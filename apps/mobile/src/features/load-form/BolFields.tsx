@@ -6,20 +6,44 @@ import { Fragment, type ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BolColumns } from '../../components/BolColumns.tsx';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { useAccount } from '../../data/session/session-context.ts';
 import { getValidationMessage } from '../../i18n/error-messages.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { TextButton } from '../../ui/Button.tsx';
 import { FieldError } from '../../ui/FieldFrame.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { EqualColumns, Row } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { sumTypedLitres, type LoadFormHandle } from './load-form-schema.ts';
 import { ProductPicker } from './ProductPicker.tsx';
 import { useIsDuplicateBol } from './use-is-duplicate-bol.ts';
+
+/** The longest BOL number that the field fits on a narrow phone with large text. */
+const MAX_VISIBLE_BOL_LENGTH = 12;
+
+/** A one-line field scrolls a long number out of view, so its hint, which wraps, repeats the whole number. */
+function BolNumberField({ form, bolNumber }: { form: LoadFormHandle; bolNumber: string }): ReactNode {
+  const { t } = useTranslation();
+  const isLong = bolNumber.length > MAX_VISIBLE_BOL_LENGTH;
+  return (
+    <FormTextField
+      form={form}
+      name="bolNumber"
+      nextName="productLines.0.litres"
+      label={t('loads.bolNumber')}
+      hint={isLong ? bolNumber : undefined}
+      isFigure={!isLong}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoComplete="off"
+    />
+  );
+}
 
 /** Follows the truck and every line as they change, which the validation of a single field does not. */
 function useCapacityMessages(form: LoadFormHandle): { hint?: string; error?: string } {
@@ -83,7 +107,9 @@ function LitresField({ form, lineIndex, exceedsCapacity, onRemove }: LitresField
 export function BolFields({ form, loadId }: { form: LoadFormHandle; loadId: string }): ReactNode {
   const { t } = useTranslation();
   const lines = useFieldArray({ control: form.control, name: 'productLines' });
-  const isDuplicateBol = useIsDuplicateBol(useWatch({ control: form.control, name: 'bolNumber' }), loadId);
+  const { role } = useAccount();
+  const bolNumber = useWatch({ control: form.control, name: 'bolNumber' });
+  const isDuplicateBol = useIsDuplicateBol(bolNumber, loadId);
   const capacity = useCapacityMessages(form);
   const exceedsCapacity = capacity.error !== undefined;
 
@@ -95,26 +121,18 @@ export function BolFields({ form, loadId }: { form: LoadFormHandle; loadId: stri
 
   return (
     <>
-      <EqualColumns>
-        <FormTextField
-          form={form}
-          name="bolNumber"
-          nextName="productLines.0.litres"
-          label={t('loads.bolNumber')}
-          isFigure
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoComplete="off"
-        />
-        <LitresField form={form} lineIndex={0} exceedsCapacity={exceedsCapacity} />
-      </EqualColumns>
+      <BolColumns
+        bolNumber={bolNumber}
+        first={<BolNumberField form={form} bolNumber={bolNumber} />}
+        second={<LitresField form={form} lineIndex={0} exceedsCapacity={exceedsCapacity} />}
+      />
       <FieldError message={capacity.error} />
       {isDuplicateBol && (
         <Banner
           tone="warning"
           icon={Copy}
           title={t('loads.form.duplicateTitle')}
-          message={t('loads.form.duplicateMessage')}
+          message={t(role === 'broker' ? 'approvals.entry.duplicateMessage' : 'loads.form.duplicateMessage')}
         />
       )}
       {lines.fields.map((line, lineIndex) => (

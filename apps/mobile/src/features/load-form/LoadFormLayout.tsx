@@ -9,6 +9,7 @@ import { ButtonPair } from '../../ui/ButtonPair.tsx';
 import { FormContent } from '../../ui/FormContent.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { AccessorialFields } from './AccessorialFields.tsx';
 import { BolFields } from './BolFields.tsx';
 import type { LoadFormHandle } from './load-form-schema.ts';
 import { PayPreview } from './PayPreview.tsx';
@@ -58,6 +59,7 @@ export function LoadFormLayout({
         <BolFields form={form} loadId={loadId} />
         <PhotoField photoPaths={photoField.value} maxCount={MAX_LOAD_PHOTOS} onChange={photoField.onChange} />
         <TripFields form={form} recentLoads={recentLoads} />
+        <AccessorialFields form={form} />
       </FormContent>
     </Screen>
   );

@@ -13,6 +13,7 @@ import { joinDetails } from '../../i18n/formatter.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
 import { PickerSheet } from '../../ui/PickerSheet.tsx';
 import type { LoadFormHandle } from './load-form-schema.ts';
+import { useEmptyPickerMessage } from './use-empty-picker-message.ts';
 
 const MAX_RECENT_CHOICES = 6;
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
@@ -67,6 +68,7 @@ function StopPicker({
 }: RouteFieldsProps & { stop: RouteStop; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const emptyMessage = useEmptyPickerMessage();
   const fieldName = `${stop}Id` as const;
   const records: Map<string, TerminalRecord | StationRecord> = useReferenceData()[`${stop}s`];
   const options = formatter
@@ -83,7 +85,7 @@ function StopPicker({
       options={options}
       selectedValues={[form.getValues(fieldName)]}
       recentValues={listUniqueValues(recentLoads.map((load) => load[fieldName])).slice(0, MAX_RECENT_CHOICES)}
-      emptyMessage={t('loads.form.noFleetRecords')}
+      emptyMessage={emptyMessage}
       onSelect={(id) => {
         onClose();
         form.setValue(fieldName, id, USER_EDIT);

@@ -18,6 +18,7 @@ import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { PickerSheet } from '../../ui/PickerSheet.tsx';
 import type { LoadFormHandle } from './load-form-schema.ts';
+import { useEmptyPickerMessage } from './use-empty-picker-message.ts';
 
 const MAX_RECENT_TRUCKS = 3;
 
@@ -29,6 +30,7 @@ interface TripFieldsProps {
 function TruckRow({ form, recentLoads }: TripFieldsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const emptyMessage = useEmptyPickerMessage();
   const { trucks } = useReferenceData();
   const { field, fieldState } = useController({ control: form.control, name: 'truckId' });
   const [isOpen, setIsOpen] = useState(false);
@@ -55,7 +57,7 @@ function TruckRow({ form, recentLoads }: TripFieldsProps): ReactNode {
           options={options}
           selectedValues={[field.value]}
           recentValues={listUniqueValues(recentLoads.map((load) => load.truckId)).slice(0, MAX_RECENT_TRUCKS)}
-          emptyMessage={t('loads.form.noFleetRecords')}
+          emptyMessage={emptyMessage}
           onSelect={(truckId) => {
             setIsOpen(false);
             field.onChange(truckId);

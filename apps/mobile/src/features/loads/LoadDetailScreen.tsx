@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadFacts, LoadFigures } from '../../components/LoadFacts.tsx';
 import { LoadGate } from '../../components/LoadGate.tsx';
+import { LoadHistoryRow } from '../../components/LoadHistoryLinks.tsx';
 import { LoadStatusBadge } from '../../components/LoadStatusBadge.tsx';
 import { MessageBrokerButton } from '../../components/MessageBrokerButton.tsx';
 import { PayBreakdownCard } from '../../components/PayBreakdownCard.tsx';
 import { PhotoPreview } from '../../components/photos/PhotoPreview.tsx';
 import { RouteCard } from '../../components/RouteCard.tsx';
 import { SyncBadge } from '../../components/SyncBadge.tsx';
+import { UnpaidAccessorials } from '../../components/UnpaidAccessorials.tsx';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { getErrorMessage } from '../../i18n/error-messages.ts';
@@ -100,6 +102,7 @@ function LoadSummaryCard({ load, payLabel }: { load: LoadView; payLabel: string 
 function LoadDetail({ load }: { load: LoadView }): ReactNode {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
+  const isOnServer = load.version > 0;
   const payLabel = t(load.status === 'submitted' ? 'loads.estimatedPay' : 'loads.detail.pay');
   return (
     <Screen
@@ -114,6 +117,8 @@ function LoadDetail({ load }: { load: LoadView }): ReactNode {
         <PhotoPreview photoPaths={load.photoPaths} />
         <LoadFacts load={load} />
         {load.pay && <PayBreakdownCard pay={load.pay} totalLabel={payLabel} />}
+        <UnpaidAccessorials load={load} />
+        {isOnServer && <LoadHistoryRow loadId={load.id} />}
         <MessageBrokerButton load={load} />
       </ScrollContent>
     </Screen>

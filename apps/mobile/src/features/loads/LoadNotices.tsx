@@ -4,6 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EarlierDecisionBanner } from '../../components/LoadHistoryLinks.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useLoadText } from '../../components/use-load-text.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
@@ -82,6 +83,7 @@ export function LoadNotices({ load }: { load: LoadView }): ReactNode {
           message={t('loads.detail.approvedMessage', { week: formatter.formatWeek(load.payWeekStart) })}
         />
       )}
+      <EarlierDecisionBanner load={load} />
       {status === 'submitted' && load.reviewFlags.includes('duplicate_bol') && (
         <Banner tone="warning" icon={Copy} title={t('loads.form.duplicateTitle')} />
       )}

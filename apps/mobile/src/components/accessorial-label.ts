@@ -1,0 +1,13 @@
+import type { Accessorial } from '@fuel-fleet/domain/accessorials';
+import type { TFunction } from 'i18next';
+
+export function getAccessorialLabel(t: TFunction, accessorial: Accessorial): string {
+  switch (accessorial.kind) {
+    case 'wait_time':
+      return t('loads.extras.waitTimeWithMinutes', { minutes: accessorial.minutes });
+    case 'split_drop':
+      return t('loads.extras.kind.split_drop');
+    case 'other':
+      return accessorial.description;
+  }
+}

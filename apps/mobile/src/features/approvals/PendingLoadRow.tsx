@@ -1,0 +1,127 @@
+import { listReviewFlags } from '@fuel-fleet/domain/approvals';
+import { isNegativeAmount } from '@fuel-fleet/domain/money';
+import Check from 'lucide-react-native/icons/check';
+import IdCard from 'lucide-react-native/icons/id-card';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LoadRow } from '../../components/LoadRow.tsx';
+import type { LoadView } from '../../data/queries/loads.ts';
+import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
+import { joinDetails } from '../../i18n/formatter.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { RADIUS, SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { FLAG_APPEARANCES } from './flag-appearances.ts';
+
+interface PendingLoadRowProps {
+  load: LoadView;
+  showsDate: boolean;
+  hasExpiredDocument: boolean;
+  isSelected: boolean;
+  onToggle: () => void;
+  onPress: () => void;
+}
+
+function SelectionCheckbox({ load, isSelected, onToggle }: PendingLoadRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={t('approvals.selectLoad', { bolNumber: load.bolNumber })}
+      aria-checked={isSelected}
+      onPress={() => onToggle()}
+      style={styles.checkbox}
+    >
+      <View style={[styles.circle, isSelected && styles.selectedCircle]}>
+        {isSelected && <Icon icon={Check} color="onPrimary" size={16} />}
+      </View>
+    </Touchable>
+  );
+}
+
+function PendingAmount({ load }: { load: LoadView }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const { pay, terminalId, stationId } = load;
+  if (pay === undefined) {
+    return (
+      <Touchable
+        role="link"
+        hitSlop={SPACING.lg}
+        onPress={() => navigation.navigate('RateForm', { terminalId, stationId })}
+      >
+        <Text variant="secondary" weight="semibold" color="primary">
+          {t('approvals.setRate')}
+        </Text>
+      </Touchable>
+    );
+  }
+  return (
+    <Text weight="semibold" isTabular color={isNegativeAmount(pay.payAmount) ? 'danger' : 'text'}>
+      {formatter.formatMoney(pay.payAmount)}
+    </Text>
+  );
+}
+
+/** The most important of the facts that do not keep a load out of a bulk approval. */
+function ReadyBadge({ load, hasExpiredDocument }: PendingLoadRowProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  if (hasExpiredDocument) {
+    return <Badge tone="warning" icon={IdCard} label={t('approvals.expiredDocument')} />;
+  }
+  if (load.photoPaths.length === 0) {
+    return <Badge icon={ImageOff} label={t('approvals.noPhoto')} />;
+  }
+  if (load.notes !== null) {
+    return <Badge tone="info" icon={NotebookPen} label={t('loads.notes')} />;
+  }
+  return <Badge icon={ImageIcon} label={formatter.formatNumber(load.photoPaths.length)} />;
+}
+
+/** A flagged load shows its first flag. A ready load has a checkbox. */
+export function PendingLoadRow(props: PendingLoadRowProps): ReactNode {
+  const { load, showsDate, onPress } = props;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { users } = useReferenceData();
+  const [flag] = listReviewFlags(load, load.pay);
+  const timeText = showsDate ? formatter.formatDate(load.localDate) : formatter.formatTime(load.loadedAt);
+  return (
+    <LoadRow
+      load={load}
+      details={joinDetails(users.get(load.driverId)?.fullName, load.bolNumber, timeText)}
+      leading={flag === undefined && <SelectionCheckbox {...props} />}
+      amount={<PendingAmount load={load} />}
+      badge={
+        flag ? <Badge {...FLAG_APPEARANCES[flag]} label={t(`approvals.flag.${flag}`)} /> : <ReadyBadge {...props} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  checkbox: { justifyContent: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  circle: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.placeholder,
+  },
+  selectedCircle: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

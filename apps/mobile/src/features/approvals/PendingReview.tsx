@@ -1,0 +1,72 @@
+import { listReviewFlags } from '@fuel-fleet/domain/approvals';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../components/ErrorState.tsx';
+import { ExpiredDocumentsBanner } from '../../components/ExpiredDocumentsBanner.tsx';
+import { LoadHistoryRow } from '../../components/LoadHistoryLinks.tsx';
+import { PayBreakdownCard } from '../../components/PayBreakdownCard.tsx';
+import { StatusBanner } from '../../components/StatusBanner.tsx';
+import type { LoadView } from '../../data/queries/loads.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { Button } from '../../ui/Button.tsx';
+import { ButtonPair } from '../../ui/ButtonPair.tsx';
+import { FormContent } from '../../ui/FormContent.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { AccessorialPricing } from './AccessorialPricing.tsx';
+import { FlagBanner } from './FlagBanner.tsx';
+import { ReasonedDecisionButton } from './ReasonedDecisionButton.tsx';
+import { ReviewedLoadDetails } from './ReviewedLoadDetails.tsx';
+import { useApprovalForm } from './use-approval-form.ts';
+
+interface PendingReviewProps {
+  load: LoadView;
+  header: ReactNode;
+  onDecided: () => void;
+}
+
+export function PendingReview({ load, header, onDecided }: PendingReviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { form, submission, pay } = useApprovalForm(load, onDecided);
+  const { terminalId, stationId } = load;
+
+  const primaryButton = pay ? (
+    <Button
+      icon={Check}
+      label={t('approvals.review.approve')}
+      isBusy={submission.isSubmitting}
+      onPress={submission.submitForm}
+    />
+  ) : (
+    <Button label={t('approvals.setRate')} onPress={() => navigation.navigate('RateForm', { terminalId, stationId })} />
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          <ErrorBanner error={submission.submitError} />
+          <ButtonPair
+            secondary={<ReasonedDecisionButton decision="reject" load={load} onDecided={onDecided} />}
+            primary={primaryButton}
+          />
+        </>
+      }
+    >
+      <FormContent submitCount={submission.submitCount}>
+        <StatusBanner offlineMessage={t('approvals.offline')} />
+        <ReviewedLoadDetails load={load}>
+          {listReviewFlags(load, pay).map((flag) => (
+            <FlagBanner key={flag} flag={flag} load={load} />
+          ))}
+          <ExpiredDocumentsBanner driverId={load.driverId} truckId={load.truckId} date={load.localDate} />
+        </ReviewedLoadDetails>
+        {load.accessorials.length > 0 && <AccessorialPricing form={form} accessorials={load.accessorials} />}
+        {pay && <PayBreakdownCard pay={pay} totalLabel={t('approvals.review.driverPay')} />}
+        <LoadHistoryRow loadId={load.id} />
+      </FormContent>
+    </Screen>
+  );
+}

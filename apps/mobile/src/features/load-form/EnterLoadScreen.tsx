@@ -1,0 +1,92 @@
+import { MINUTE_MS } from '@fuel-fleet/domain/calendar';
+import { getFileId } from '@fuel-fleet/domain/files';
+import type { LoadEntry, LoadRecord } from '@fuel-fleet/domain/loads';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { useDriverOptions } from '../../components/use-driver-options.ts';
+import { useCommand } from '../../data/api/use-command.ts';
+import { useLoads } from '../../data/queries/loads.ts';
+import { useReferenceData } from '../../data/queries/reference-data.ts';
+import type { Account } from '../../data/session/account.ts';
+import { useAccount } from '../../data/session/session-context.ts';
+import { getValidationMessage } from '../../i18n/error-messages.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { SelectField } from '../../ui/SelectField.tsx';
+import { useToast } from '../../ui/Toast.tsx';
+import { createEmptyFormValues, createLoadFormSchema } from './load-form-schema.ts';
+import { LoadFormLayout } from './LoadFormLayout.tsx';
+import { RecentRoutes } from './RouteFields.tsx';
+
+/** How many of the fleet's newest loads supply the chosen driver's recent routes and truck. */
+const RECENT_FLEET_LOAD_COUNT = 300;
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** The photos go first, because no outbox would finish their upload later. Every request is safe to repeat. */
+async function sendLoadEntry({ api, fileStore }: Account, entry: LoadEntry): Promise<LoadRecord> {
+  for (const photoPath of entry.photoPaths) {
+    const content = await fileStore.readOriginal(getFileId(photoPath));
+    await api.sendRequest('PUT', `/${photoPath}`, { content, timeoutMs: UPLOAD_TIMEOUT_MS });
+  }
+  return api.sendRequest('POST', '/loads', { body: entry });
+}
+
+/** A broker's form for a load that its driver could not log. */
+export function EnterLoadScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const account = useAccount();
+  const referenceData = useReferenceData();
+  const driverOptions = useDriverOptions();
+  const fleetLoads = useLoads({ limit: RECENT_FLEET_LOAD_COUNT }) ?? [];
+  const [loadId] = useState(() => generateUuid());
+  const enterLoad = useCommand((_api, entry: LoadEntry) => sendLoadEntry(account, { ...entry, id: loadId }));
+
+  const { form, submission } = useSubmittableForm({
+    schema: createLoadFormSchema(referenceData, () => account.clock.getNow()),
+    defaultValues: createEmptyFormValues('', referenceData.trucks, [], account.clock.getNow()),
+    submitValues: enterLoad.mutateAsync,
+    onSuccess({ bolNumber }) {
+      showToast(t('approvals.entry.saved', { bolNumber }));
+      navigation.goBack();
+    },
+  });
+  const driverField = useController({ control: form.control, name: 'driverId' });
+  const recentLoads = fleetLoads.filter((load) => load.driverId === driverField.field.value);
+
+  function selectDriver(driverId: string): void {
+    driverField.field.onChange(driverId);
+    const lastLoad = fleetLoads.find(
+      (load) => load.driverId === driverId && referenceData.trucks.get(load.truckId)?.active,
+    );
+    if (lastLoad !== undefined && !form.getFieldState('truckId').isDirty) {
+      form.resetField('truckId', { defaultValue: lastLoad.truckId });
+    }
+  }
+
+  return (
+    <LoadFormLayout
+      title={t('approvals.entry.title')}
+      submitLabel={t('loads.form.save')}
+      loadId={loadId}
+      form={form}
+      submission={submission}
+      recentLoads={recentLoads}
+    >
+      <StatusBanner offlineMessage={t('status.offlineCommand')} />
+      <SelectField
+        label={t('common.role.driver')}
+        options={driverOptions}
+        emptyMessage={t('approvals.entry.noDrivers')}
+        value={driverField.field.value}
+        error={getValidationMessage(t, driverField.fieldState.error?.message)}
+        onChange={selectDriver}
+      />
+      <RecentRoutes form={form} recentLoads={recentLoads} />
+    </LoadFormLayout>
+  );
+}
