@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { SERVER_TIME_HEADER } from '@fuel-fleet/domain/http';
-import Fastify from 'fastify';
+import Fastify, { type FastifyRequest } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
 import { registerAccessControl } from './http/access-control.ts';
@@ -22,7 +22,6 @@ import { registerSyncRoutes } from './modules/sync/sync.routes.ts';
 import { registerDocumentRoutes } from './modules/documents/documents.routes.ts';
 import { registerAlertRoutes } from './modules/alerts/alerts.routes.ts';
 import { registerScheduleRoutes } from './modules/schedule/schedule.routes.ts';
-import { registerChatRoutes } from './modules/chat/chat.routes.ts';
 import { registerRepairRoutes } from './modules/repairs/repairs.routes.ts';
 import { registerPushRoutes } from './modules/push/push.routes.ts';
 import { registerUserRoutes } from './modules/users/users.routes.ts';
@@ -34,9 +33,14 @@ import { registerOrganisationRoutes } from './modules/organisations/organisation
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
 
+/** Logs the route pattern in place of the URL, which can hold a link token, an invite code or search text. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
 export async function buildApp(dependencies: Dependencies): Promise<App> {
   const app = Fastify({
-    loggerInstance: dependencies.logger,
+    loggerInstance: dependencies.logger.child({}, { serializers: { req: serializeRequest } }),
     bodyLimit: MAX_JSON_BODY_BYTES,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
@@ -65,7 +69,6 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerDocumentRoutes(app, dependencies);
   registerAlertRoutes(app, dependencies);
   registerScheduleRoutes(app, dependencies);
-  registerChatRoutes(app, dependencies);
   registerRepairRoutes(app, dependencies);
   registerPushRoutes(app, dependencies);
   registerUserRoutes(app, dependencies);

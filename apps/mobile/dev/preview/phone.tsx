@@ -48,6 +48,12 @@ applySwitches();
 window.addEventListener('storage', applySwitches);
 listenForPushControls(fakes.pushService);
 
+// React Navigation writes each route to the address, where a reload would not find this page.
+for (const methodName of ['pushState', 'replaceState'] as const) {
+  const updateHistory = history[methodName].bind(history);
+  history[methodName] = (state: unknown) => updateHistory(state, '');
+}
+
 const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
 if (fontScale !== 1) {
   simulateFontScale(fontScale);

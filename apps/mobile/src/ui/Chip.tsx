@@ -26,7 +26,7 @@ export function Chip({ label, isSelected = false, icon, trailingIcon, onPress }:
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text variant="secondary" weight="semibold" color={color}>
+      <Text variant="secondary" weight="semibold" color={color} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}
@@ -53,6 +53,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createStyles((colors) => ({
   chip: {
     minHeight: 40,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -60,6 +61,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary },
   // The vertical padding keeps the chips' hit slop inside the scroll view.
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },

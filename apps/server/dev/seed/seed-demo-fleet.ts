@@ -11,6 +11,7 @@ import { seedDocuments } from './seed-documents.ts';
 import { seedAlerts } from './seed-alerts.ts';
 import { seedSchedule } from './seed-schedule.ts';
 import { seedChat } from './seed-chat.ts';
+import { seedFleetDetails } from './seed-fleet-details.ts';
 
 const HISTORY_WEEK_COUNT = 12;
 
@@ -33,6 +34,7 @@ export async function seedDemoFleet(dependencies: Dependencies): Promise<SeedCon
   const context: SeedContext = { dependencies, now, today, broker, drivers, ...fleet };
 
   await seedLoads(context, firstWeekStart);
+  await seedFleetDetails(context);
   await seedPayroll(context);
   await seedDocuments(context);
   await seedAlerts(context);
