@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { MessageRecord } from './chat.ts';
 
 /** The token travels in the first message, so that it appears in no URL or access log. */
 export const clientSocketMessageSchema = z.discriminatedUnion('type', [
@@ -7,7 +8,12 @@ export const clientSocketMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type ClientSocketMessage = z.infer<typeof clientSocketMessageSchema>;
 
-export type ServerSocketMessage = { type: 'ready' } | { type: 'pong' } | { type: 'invalidate' };
+export type ServerSocketMessage =
+  | { type: 'ready' }
+  | { type: 'pong' }
+  | { type: 'invalidate' }
+  /** Newly received chat messages, oldest first, each in its earliest state. A pull returns them too. */
+  | { type: 'messages'; records: MessageRecord[] };
 
 export const SOCKET_CLOSE_INVALID_MESSAGE = 4400;
 export const SOCKET_CLOSE_UNAUTHENTICATED = 4401;

@@ -1,1 +1,1 @@
-export type ChatErrorCode = never;
+export type ChatErrorCode = 'RECIPIENT_DEACTIVATED';

@@ -1,6 +1,8 @@
+import type { MessageRecord } from '@fuel-fleet/domain/chat';
 import { normalizeBolNumber, type LoadRecord, type LoadStatus } from '@fuel-fleet/domain/loads';
 import { buildRouteKey } from '@fuel-fleet/domain/rates';
 import { buildRecordKey, type RecordType, type SyncRecord } from '@fuel-fleet/domain/records';
+import type { RepairStatus } from '@fuel-fleet/domain/repairs';
 import type { CollectionName } from '@fuel-fleet/domain/sync';
 
 // A document wraps the server's record, unchanged, with the fields by which it is looked up. A new record field
@@ -15,21 +17,36 @@ export interface LoadDocument {
   record: LoadRecord;
 }
 
+export interface MessageDocument {
+  key: string;
+  conversationId: string;
+  /** `sequence` padded with zeros, so that it sorts as a string. */
+  sequenceKey: string;
+  record: MessageRecord;
+}
+
 export interface RecordDocument {
   key: string;
   type: RecordType;
-  /** The value by which a type with many records is queried: a rate's route, or a date. Otherwise empty. */
+  /** The value by which a type with many records is queried or sorted, such as a route or a date. Otherwise empty. */
   lookupKey: string;
   record: SyncRecord;
 }
 
-export function getCollectionName(type: RecordType): Exclude<CollectionName, 'messages'> {
-  return type === 'load' ? 'loads' : 'records';
+const SEQUENCE_KEY_LENGTH = 16;
+const DEDICATED_COLLECTIONS: Partial<Record<RecordType, CollectionName>> = { load: 'loads', message: 'messages' };
+const REPAIR_STATUS_PRIORITIES: Record<RepairStatus, number> = { open: 2, accepted: 1, done: 0 };
+
+export function getCollectionName(type: RecordType): CollectionName {
+  return DEDICATED_COLLECTIONS[type] ?? 'records';
 }
 
 function getLookupKey(record: SyncRecord): string {
   if (record.type === 'rate') {
     return buildRouteKey(record);
+  }
+  if (record.type === 'repair_request') {
+    return `${REPAIR_STATUS_PRIORITIES[record.status]}:${record.completedAt ?? record.createdAt}`;
   }
   const { date, weekStart, expiresAt } = record as { date?: string; weekStart?: string; expiresAt?: string };
   return date ?? weekStart ?? expiresAt ?? '';
@@ -47,9 +64,17 @@ export function toLoadDocument(record: LoadRecord): LoadDocument {
   };
 }
 
-export function toDocument(record: SyncRecord): LoadDocument | RecordDocument {
+export function toMessageDocument(record: MessageRecord): MessageDocument {
+  const sequenceKey = String(record.sequence).padStart(SEQUENCE_KEY_LENGTH, '0');
+  return { key: buildRecordKey(record), conversationId: record.conversationId, sequenceKey, record };
+}
+
+export function toDocument(record: SyncRecord): LoadDocument | MessageDocument | RecordDocument {
   if (record.type === 'load') {
     return toLoadDocument(record);
+  }
+  if (record.type === 'message') {
+    return toMessageDocument(record);
   }
   return { key: buildRecordKey(record), type: record.type, lookupKey: getLookupKey(record), record };
 }

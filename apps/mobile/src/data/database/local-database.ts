@@ -10,12 +10,13 @@ import {
 } from 'rxdb/plugins/core';
 import { RxDBLocalDocumentsPlugin } from 'rxdb/plugins/local-documents';
 import type { OutboxEntry } from '../sync/outbox-entry.ts';
-import type { LoadDocument, RecordDocument } from './documents.ts';
+import type { LoadDocument, MessageDocument, RecordDocument } from './documents.ts';
 
 addRxPlugin(RxDBLocalDocumentsPlugin);
 
 export type LocalDatabase = RxDatabase<{
   loads: RxCollection<LoadDocument>;
+  messages: RxCollection<MessageDocument>;
   /** Its local documents hold the cursor and cached reports, which sign-out clears. */
   records: RxCollection<RecordDocument>;
   /** Its local documents hold drafts, which sign-out keeps. */
@@ -47,6 +48,7 @@ export const COLLECTIONS = {
       ['bolNumber', 'loadedAt'],
     ]),
   },
+  messages: { schema: buildSchema('record', [['sequenceKey'], ['conversationId', 'sequenceKey']]) },
   records: { schema: buildSchema('record', [['type', 'lookupKey']]), localDocuments: true },
   outbox: { schema: buildSchema('entry', []), localDocuments: true },
 };

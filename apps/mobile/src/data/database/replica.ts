@@ -1,3 +1,4 @@
+import type { MessageRecord } from '@fuel-fleet/domain/chat';
 import { groupItems } from '@fuel-fleet/domain/collections';
 import {
   buildRecordKey,
@@ -6,18 +7,19 @@ import {
   type SyncRecord,
   type Tombstone,
 } from '@fuel-fleet/domain/records';
+import type { CollectionName } from '@fuel-fleet/domain/sync';
 import type { RxCollection } from 'rxdb/plugins/core';
-import { getCollectionName, toDocument } from './documents.ts';
+import { getCollectionName, toDocument, toMessageDocument } from './documents.ts';
 import { assertWritten, type LocalDatabase } from './local-database.ts';
 
 // The replica is the collections that hold the server's state. Only the sync engine writes them.
 
-type ReplicaCollectionName = ReturnType<typeof getCollectionName>;
 type ReplicaCollection = RxCollection<{ key: string; record: SyncRecord }>;
 
-const REPLICA_COLLECTION_NAMES: ReplicaCollectionName[] = ['records', 'loads'];
+const REPLICA_COLLECTION_NAMES: CollectionName[] = ['records', 'loads', 'messages'];
+const WRITE_CONFLICT_STATUS = 409;
 
-function getCollection(database: LocalDatabase, name: ReplicaCollectionName): ReplicaCollection {
+function getCollection(database: LocalDatabase, name: CollectionName): ReplicaCollection {
   return database[name] as unknown as ReplicaCollection;
 }
 
@@ -38,6 +40,12 @@ export async function applyServerRecords(database: LocalDatabase, records: (Sync
   }
 }
 
+/** Stores the messages that the replica lacks, and leaves the others as they are. */
+export async function insertMissingMessages(database: LocalDatabase, messages: MessageRecord[]): Promise<void> {
+  const { error } = await database.messages.bulkInsert(messages.map(toMessageDocument));
+  assertWritten({ error: error.filter(({ status }) => status !== WRITE_CONFLICT_STATUS) });
+}
+
 export async function findReplicaRecord(
   database: LocalDatabase,
   reference: RecordReference,
@@ -48,9 +56,15 @@ export async function findReplicaRecord(
   return document?.toMutableJSON().record;
 }
 
+/** Messages are in the server's order, which they must keep when they are sent again after a restore. */
 export async function listReplicaRecords(database: LocalDatabase): Promise<SyncRecord[]> {
   const results = await Promise.all(
-    REPLICA_COLLECTION_NAMES.map((name) => getCollection(database, name).find().exec()),
+    REPLICA_COLLECTION_NAMES.map((name) => {
+      const sortField = name === 'messages' ? 'sequenceKey' : 'key';
+      return getCollection(database, name)
+        .find({ sort: [{ [sortField]: 'asc' }] })
+        .exec();
+    }),
   );
   return results.flat().map((document) => document.toMutableJSON().record);
 }

@@ -1,3 +1,4 @@
+import type { MessageRecord } from '@fuel-fleet/domain/chat';
 import {
   SOCKET_CLOSE_UNAUTHENTICATED,
   SOCKET_HEARTBEAT_INTERVAL_MS,
@@ -9,21 +10,27 @@ import type { Services } from '../../services/services.ts';
 import type { ApiClient } from '../api/api-client.ts';
 import { calculateRetryDelayMs } from './retry-delay.ts';
 
-/** Keeps the `/chat` WebSocket open, and calls `onInvalidated` whenever the replica may be behind the server. */
+interface EventSocketListener {
+  /** Called whenever the replica may be behind the server. */
+  onInvalidated: () => void;
+  onMessagesReceived: (messages: MessageRecord[]) => void;
+}
+
+/** Keeps the `/chat` WebSocket open. */
 export class EventSocket {
   private readonly services: Pick<Services, 'apiUrl' | 'transport'>;
   private readonly api: ApiClient;
-  private readonly onInvalidated: () => void;
+  private readonly listener: EventSocketListener;
   private socket: Socket | undefined;
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private isAwaitingReply = false;
   private failureCount = 0;
 
-  constructor(services: Pick<Services, 'apiUrl' | 'transport'>, api: ApiClient, onInvalidated: () => void) {
+  constructor(services: Pick<Services, 'apiUrl' | 'transport'>, api: ApiClient, listener: EventSocketListener) {
     this.services = services;
     this.api = api;
-    this.onInvalidated = onInvalidated;
+    this.listener = listener;
   }
 
   /** Does nothing while a socket is open or opening. */
@@ -70,9 +77,11 @@ export class EventSocket {
   private handleMessage(message: ServerSocketMessage): void {
     this.isAwaitingReply = false;
     this.failureCount = 0;
-    // 'ready' also invalidates, because the events sent while disconnected are lost.
-    if (message.type !== 'pong') {
-      this.onInvalidated();
+    if (message.type === 'messages') {
+      this.listener.onMessagesReceived(message.records);
+    } else if (message.type !== 'pong') {
+      // 'ready' also invalidates, because the events sent while disconnected are lost.
+      this.listener.onInvalidated();
     }
   }
 
@@ -82,7 +91,7 @@ export class EventSocket {
     this.reconnectTimer = setTimeout(() => this.connect(), calculateRetryDelayMs(this.failureCount));
     if (code === SOCKET_CLOSE_UNAUTHENTICATED) {
       // The resulting pull refreshes the access token, or finds that the session ended.
-      this.onInvalidated();
+      this.listener.onInvalidated();
     }
   }
 

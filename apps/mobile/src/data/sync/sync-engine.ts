@@ -1,7 +1,9 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
+import type { MessageRecord } from '@fuel-fleet/domain/chat';
 import { BehaviorSubject, distinctUntilChanged, Subject, Subscription } from 'rxjs';
 import type { Services } from '../../services/services.ts';
 import { getErrorCode, hasStatusCode, type AppErrorCode } from '../api/api-error.ts';
+import { insertMissingMessages } from '../database/replica.ts';
 import { uploadPendingFiles } from '../uploads/upload-files.ts';
 import { EventSocket } from './event-socket.ts';
 import { pullChanges } from './pull-changes.ts';
@@ -35,11 +37,15 @@ export class SyncEngine {
   private readonly uploadTask = new RepeatingTask(() =>
     uploadPendingFiles(this.context, () => void this.recordTask.requestRun()),
   );
+  private isForeground = true;
 
   constructor(context: SyncContext, services: Services) {
     this.context = context;
     this.services = services;
-    this.socket = new EventSocket(services, context.api, () => void this.synchronize());
+    this.socket = new EventSocket(services, context.api, {
+      onInvalidated: () => void this.synchronize(),
+      onMessagesReceived: (messages) => this.storeReceivedMessages(messages),
+    });
   }
 
   async start(): Promise<void> {
@@ -49,7 +55,10 @@ export class SyncEngine {
 
     this.subscriptions.add(outbox.enqueued.subscribe(() => void this.synchronize()));
     this.subscriptions.add(
-      appLifecycle.observeIsForeground().subscribe((isForeground) => this.setConnected(isForeground)),
+      appLifecycle.observeIsForeground().subscribe((isForeground) => {
+        this.isForeground = isForeground;
+        this.setConnected(isForeground);
+      }),
     );
     this.subscriptions.add(api.sessionStatus.pipe(distinctUntilChanged()).subscribe(() => this.setConnected(true)));
     this.subscriptions.add(
@@ -83,12 +92,24 @@ export class SyncEngine {
   }
 
   private setConnected(shouldConnect: boolean): void {
-    if (shouldConnect && this.context.api.sessionStatus.value === 'active') {
+    const canSync = shouldConnect && this.context.api.sessionStatus.value === 'active';
+    // The server sends no chat push to a user with an open socket, so there is none in the background.
+    if (canSync && this.isForeground) {
       this.socket.connect();
-      void this.synchronize();
     } else {
       this.socket.disconnect();
     }
+    if (canSync) {
+      void this.synchronize();
+    }
+  }
+
+  /**
+   * Does not wait for the running cycle. States still reach the replica in order, because the socket carries only a
+   * message's earliest state and never replaces a stored one. The cursor stays, so a pull repairs a failed write.
+   */
+  private storeReceivedMessages(messages: MessageRecord[]): void {
+    insertMissingMessages(this.context.database, messages).catch(() => this.synchronize());
   }
 
   private async runCycle(): Promise<void> {

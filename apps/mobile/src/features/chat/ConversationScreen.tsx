@@ -1,5 +1,123 @@
+import { buildConversationId, type LoadLink } from '@fuel-fleet/domain/chat';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { useConversations, type ConversationView } from '../../data/queries/chat.ts';
+import { useContacts, type Contact } from '../../data/queries/contacts.ts';
+import { useAccount } from '../../data/session/session-context.ts';
+import type { RouteProps } from '../../routes/routes.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { SPACING } from '../../ui/tokens.ts';
+import { Composer } from './Composer.tsx';
+import { getContactName } from './contact-name.ts';
+import { MessageList } from './MessageList.tsx';
+import { ThreadSkeleton } from './ThreadSkeleton.tsx';
 
-export function ConversationScreen(): ReactNode {
-  return null;
+interface ThreadProps {
+  contactId: string;
+  contact: Contact | undefined;
+  conversation: ConversationView | undefined;
+  loadLink: LoadLink | null;
 }
+
+/** The whole screen shrinks above the keyboard. A `Screen` footer would slide over the newest messages instead. */
+function Thread({ contactId, contact, conversation, loadLink }: ThreadProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const contactName = getContactName(t, contact);
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={SPACING.md - paddingBottom} style={styles.frame}>
+      <Screen header={<ScreenHeader title={contactName} />}>
+        <View style={styles.banner}>
+          <StatusBanner />
+        </View>
+        <Column isFlexible>
+          <MessageList contactId={contactId} contactName={contactName} conversation={conversation} />
+        </Column>
+        <View style={[styles.composer, { paddingBottom }]}>
+          {contact?.active ? (
+            <Composer contactId={contactId} loadLink={loadLink} />
+          ) : (
+            <Banner icon={UserX} title={t('chat.thread.contactLeft')} message={t('chat.thread.contactLeftMessage')} />
+          )}
+        </View>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+function MissingConversation(): ReactNode {
+  const { t } = useTranslation();
+  const { syncEngine } = useAccount();
+  return (
+    <Screen header={<ScreenHeader title={t('tabs.Chat')} />}>
+      <ScrollContent>
+        <StatusBanner />
+        <EmptyState
+          icon={MessageCircleOff}
+          tone="neutral"
+          title={t('chat.thread.missingTitle')}
+          message={t('chat.thread.missingMessage')}
+        >
+          <Button variant="secondary" label={t('common.retry')} onPress={() => void syncEngine.synchronize()} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function ConversationScreen({ route: { params } }: RouteProps<'Conversation'>): ReactNode {
+  const { userId } = useAccount();
+  const contacts = useContacts();
+  const conversations = useConversations();
+  if (contacts === undefined || conversations === undefined) {
+    return (
+      <Screen header={<ScreenHeader title="" />}>
+        <ThreadSkeleton />
+      </Screen>
+    );
+  }
+
+  const conversationId = 'userId' in params ? buildConversationId(userId, params.userId) : params.conversationId;
+  const conversation = conversations.find(({ id }) => id === conversationId);
+  // A conversation has no record before its first message, and a push can be opened before the pull that brings one.
+  const contactId =
+    conversation?.contactId ?? [...contacts.keys()].find((id) => buildConversationId(userId, id) === conversationId);
+  if (contactId === undefined) {
+    return <MissingConversation />;
+  }
+  return (
+    <Thread
+      key={contactId}
+      contactId={contactId}
+      contact={contacts.get(contactId)}
+      conversation={conversation}
+      loadLink={params.loadLink ?? null}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.surface },
+  banner: { paddingHorizontal: SPACING.lg },
+  composer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -5,6 +5,13 @@ import { listCallerChannels } from '../sync/channels.ts';
 export interface Connection {
   socket: WebSocket;
   caller: Caller;
+  leaseId: string;
+  /** The socket carries the chat messages after this sequence. */
+  deliveredSequence: number;
+  /** Never rejects. */
+  lastDelivery: Promise<void>;
+  /** The conversations with a delivery since the phone's last ping. */
+  unconfirmedConversationIds: Set<string>;
 }
 
 /** This process's authenticated sockets, indexed by sync channel. */

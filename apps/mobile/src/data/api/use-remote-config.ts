@@ -1,0 +1,25 @@
+import type { RemoteConfig } from '@fuel-fleet/domain/http';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { filter } from 'rxjs';
+import { BUNDLED_CONFIG } from '../../config.ts';
+import { useServices } from '../../services/services-context.ts';
+import { useAccount } from '../session/session-context.ts';
+
+/** The bundled flags, overridden by the last answer of `GET /config`. Asks on mount and on return to the foreground. */
+export function useRemoteConfig(): RemoteConfig {
+  const { api } = useAccount();
+  const { appLifecycle } = useServices();
+  const { data, refetch } = useQuery({
+    queryKey: ['config'],
+    queryFn: () => api.sendRequest<Partial<RemoteConfig>>('GET', '/config'),
+    gcTime: Infinity,
+  });
+
+  useEffect(() => {
+    const foregroundEvents = appLifecycle.observeIsForeground().pipe(filter(Boolean));
+    const subscription = foregroundEvents.subscribe(() => void refetch());
+    return () => subscription.unsubscribe();
+  }, [appLifecycle, refetch]);
+  return { ...BUNDLED_CONFIG, ...data };
+}
