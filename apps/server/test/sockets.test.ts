@@ -1,27 +1,11 @@
-import { once } from 'node:events';
+import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { createFleet, inviteMember, submitLoad } from '../../../test/support/test-fleet.ts';
 import { startDevServer } from '../dev/dev-server.ts';
 import { createTestServer } from './support/test-server.ts';
+import { connectClient, openSocket } from './support/test-socket.ts';
 
 const server = await createTestServer();
-
-async function openSocket(accessToken, serverUrl = server.url) {
-  const socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/chat`);
-  const connection = { socket, messageTypes: [], closeCode: undefined };
-  socket.onmessage = (event) => connection.messageTypes.push(JSON.parse(event.data).type);
-  socket.onclose = (event) => (connection.closeCode = event.code);
-  onTestFinished(() => socket.close());
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ type: 'authenticate', accessToken }));
-  return connection;
-}
-
-async function connectClient(client, serverUrl) {
-  const connection = await openSocket(client.session.accessToken, serverUrl);
-  await expect.poll(() => connection.messageTypes).toContain('ready');
-  return connection;
-}
 
 test('a load pushed to one server invalidates a broker connected to another', async () => {
   const fleet = await createFleet(server);
@@ -47,7 +31,7 @@ test('a load sends no event to another driver', async () => {
 });
 
 test('an invalid token closes the socket', async () => {
-  const connection = await openSocket('invalid');
+  const connection = await openSocket('invalid', server.url);
 
   await expect.poll(() => connection.closeCode).toBe(4401);
 });
@@ -59,4 +43,35 @@ test('signing out closes the socket', async () => {
   await driver.fetchBody('POST', '/auth/sign-out');
 
   await expect.poll(() => connection.closeCode).toBe(4401);
+});
+
+test('deactivating a member closes their socket', async () => {
+  const { broker, driver } = await createFleet(server);
+  const connection = await connectClient(driver);
+
+  await broker.fetchBody('POST', `/users/${driver.user.id}/deactivate`);
+
+  await expect.poll(() => connection.closeCode).toBe(4401);
+});
+
+test('a frame that is not JSON closes the socket', async () => {
+  const { driver } = await createFleet(server);
+  const connection = await connectClient(driver);
+
+  connection.socket.send('not JSON');
+
+  await expect.poll(() => connection.closeCode).toBe(4400);
+});
+
+test('the log of a socket connection has no access token', async () => {
+  const { driver } = await createFleet(server);
+  const logLines = [];
+  const logger = pino({ level: 'trace' }, { write: (line) => logLines.push(line) });
+  const loggingServer = await startDevServer({ ...server, overrides: { logger } });
+
+  await connectClient(driver, loggingServer.url);
+  await loggingServer.stopServer();
+
+  expect(logLines.join('')).toContain('/chat');
+  expect(logLines.join('')).not.toContain(driver.session.accessToken);
 });

@@ -2,12 +2,13 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from '@fuel-fleet/domain/calendar'
 import type { ServerSocketMessage } from '@fuel-fleet/domain/socket-messages';
 import { MAX_PUSH_RECORDS } from '@fuel-fleet/domain/sync';
 import type { WebSocket } from 'ws';
+import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { notifyDisconnectedRecipients } from '../chat/chat-notifications.service.ts';
 import { toInitialMessageRecord } from '../chat/chat-records.ts';
 import { listConversations } from '../chat/conversations.repository.ts';
-import { getLastReceivedSequence, listReceivedMessages } from '../chat/messages.repository.ts';
+import { getLastReceivedSequence, listReceivedMessages, type StoredMessage } from '../chat/messages.repository.ts';
 import {
   deleteExpiredSocketLeases,
   deleteSocketLease,
@@ -25,13 +26,20 @@ export function sendSocketMessage(socket: WebSocket, message: ServerSocketMessag
   socket.send(JSON.stringify(message));
 }
 
+function listUndeliveredMessages(
+  scope: TenantScope,
+  { caller, deliveredSequence }: Connection,
+): Promise<StoredMessage[]> {
+  return listReceivedMessages(scope, caller.userId, { afterSequence: deliveredSequence, limit: MAX_PUSH_RECORDS });
+}
+
 /** Takes a lease, from which every server process knows that the caller needs no push for a message. */
 export function openConnection(
   { database, clock }: Dependencies,
   socket: WebSocket,
   caller: Caller,
 ): Promise<Connection> {
-  return database.runTenantTransaction(caller.orgId, async (scope) => ({
+  return database.runUnlockedTenantTransaction(caller.orgId, async (scope) => ({
     socket,
     caller,
     leaseId: await insertSocketLease(scope, caller.userId, addMilliseconds(clock.getNow(), LEASE_DURATION_MS)),
@@ -41,7 +49,10 @@ export function openConnection(
   }));
 }
 
-/** Ends the lease. Messages written to a socket that had silently died get the push that they were denied. */
+/**
+ * Ends the lease, and sends the pushes that it wrongly withheld: for messages that the socket did not carry, or carried
+ * after it had silently died. The organisation's lock orders this against a message that is being stored.
+ */
 export async function releaseConnection(
   { database, clock }: Dependencies,
   connection: Connection,
@@ -51,10 +62,11 @@ export async function releaseConnection(
   const { caller, leaseId, unconfirmedConversationIds } = connection;
   await database.runTenantTransaction(caller.orgId, async (scope) => {
     await deleteSocketLease(scope, leaseId);
-    if (closeCode !== CLOSE_CODE_ABNORMAL) {
-      return;
-    }
-    const conversations = await listConversations(scope, caller.userId, [...unconfirmedConversationIds]);
+    const undeliveredMessages = await listUndeliveredMessages(scope, connection);
+    const conversations = await listConversations(scope, caller.userId, [
+      ...undeliveredMessages.map((message) => message.conversationId),
+      ...(closeCode === CLOSE_CODE_ABNORMAL ? unconfirmedConversationIds : []),
+    ]);
     for (const { contactId } of conversations.filter((conversation) => conversation.unreadCount > 0)) {
       await notifyDisconnectedRecipients(scope, contactId, [caller.userId], clock.getNow());
     }
@@ -74,17 +86,15 @@ export async function renewLeases({ database, clock }: Dependencies, connections
 
 async function sendNewMessages({ database }: Dependencies, connection: Connection): Promise<void> {
   const { socket, caller } = connection;
-  const page = { afterSequence: connection.deliveredSequence, limit: MAX_PUSH_RECORDS };
-  const messages = await database.runTenantQuery(caller.orgId, (scope) =>
-    listReceivedMessages(scope, caller.userId, page),
-  );
+  const messages = await database.runTenantQuery(caller.orgId, (scope) => listUndeliveredMessages(scope, connection));
+  if (messages.length === 0 || socket.readyState !== socket.OPEN) {
+    return;
+  }
   for (const message of messages) {
     connection.deliveredSequence = message.sequence;
     connection.unconfirmedConversationIds.add(message.conversationId);
   }
-  if (messages.length > 0) {
-    sendSocketMessage(socket, { type: 'messages', records: messages.map(toInitialMessageRecord) });
-  }
+  sendSocketMessage(socket, { type: 'messages', records: messages.map(toInitialMessageRecord) });
 }
 
 /** Deliveries to one socket run one at a time, so that it carries each message once and in order. */

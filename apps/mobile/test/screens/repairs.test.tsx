@@ -1,0 +1,133 @@
+import { dropRequest, interceptRequests } from '../../../../test/support/device-loads.ts';
+import { pullMessageTexts } from '../../../../test/support/test-chat.ts';
+import { createFleet, TEST_NOW } from '../../../../test/support/test-fleet.ts';
+import { createRepairFleet } from '../../../../test/support/test-repairs.ts';
+import { createDevice, fillField, pressButton, pressText, renderApp, screen, server } from '../support/render-app.tsx';
+
+async function openRepairRequests(fleet) {
+  const device = await renderApp(fleet.broker);
+  await pressButton('Repairs');
+  return device;
+}
+
+async function openRepairRequest() {
+  const fleet = await createRepairFleet(server);
+  await openRepairRequests(fleet);
+  await pressText('Air leak at the trailer');
+  return fleet;
+}
+
+async function fillNewRequest() {
+  await pressButton('New request');
+  await pressText('Truck');
+  await pressText('Unit 214');
+  await fillField('Description', 'Cracked mirror');
+}
+
+describe('a mechanic', () => {
+  async function renderMechanicApp(handleConfigRequest) {
+    const { mechanic } = await createRepairFleet(server);
+    const device = createDevice();
+    interceptRequests(device, '/config', handleConfigRequest);
+    await renderApp(mechanic, device);
+  }
+
+  test('sees Coming soon, which leads to Chat', async () => {
+    await renderMechanicApp((request) => request.forwardRequest());
+    await screen.findByText('Coming soon');
+
+    await pressButton('Open Chat');
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('gets the bundled flag when /config fails', async () => {
+    await renderMechanicApp(dropRequest);
+
+    expect(await screen.findByText('Coming soon')).toBeOnTheScreen();
+  });
+
+  test('sees their requests when /config enables mechanics', async () => {
+    await renderMechanicApp(
+      async () => new Response('{"mechanics_enabled":true}', { headers: { 'x-server-time': TEST_NOW } }),
+    );
+
+    expect(await screen.findByText('Air leak at the trailer')).toBeOnTheScreen();
+    expect(screen.queryByText('Coming soon')).toBeNull();
+  });
+});
+
+describe('a broker', () => {
+  test('is told that the mechanic app is coming soon', async () => {
+    await openRepairRequests(await createFleet(server));
+
+    expect(await screen.findByText('Mechanic app coming soon')).toBeOnTheScreen();
+  });
+
+  test('creates a request without a mechanic, and is offered to assign one', async () => {
+    const fleet = await createFleet(server);
+    await openRepairRequests(fleet);
+    await fillNewRequest();
+
+    await pressButton('Save request');
+
+    await screen.findByRole('button', { name: 'Assign a mechanic' });
+    expect(await fleet.broker.pullRecords('repair_request')).toMatchObject([
+      { unitNumber: '214', description: 'Cracked mirror', mechanicId: null },
+    ]);
+  });
+
+  test('keeps the typed description when saving fails offline', async () => {
+    const device = await openRepairRequests(await createFleet(server));
+    await fillNewRequest();
+    device.network.setAirplaneMode(true);
+
+    await pressButton('Save request');
+
+    await screen.findByText(/^Can’t reach the server/);
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Cracked mirror');
+  });
+
+  test('sends a request to its mechanic in chat', async () => {
+    const { mechanic } = await openRepairRequest();
+
+    await pressButton('Send in chat');
+
+    await screen.findByText(/ · Sent$/);
+    expect(await pullMessageTexts(mechanic)).toEqual([
+      'Repair request for unit 214 (PA 41207):\nAir leak at the trailer',
+    ]);
+  });
+
+  test('marks a request accepted', async () => {
+    const { broker } = await openRepairRequest();
+
+    await pressButton('Mark accepted');
+
+    await screen.findByText('Marked accepted');
+    expect(await broker.pullRecords('repair_request')).toMatchObject([{ status: 'accepted' }]);
+  });
+
+  test.each([
+    ['$1,240.5', '1240.50'],
+    ['', null],
+  ])('marks a request done with the invoice amount typed as "%s"', async (typedAmount, invoiceAmount) => {
+    const { broker } = await openRepairRequest();
+    await pressButton('Mark done');
+
+    await fillField('Invoice amount', typedAmount);
+    await pressButton('Mark done');
+
+    await screen.findByText('Marked done');
+    expect(await broker.pullRecords('repair_request')).toMatchObject([{ status: 'done', invoiceAmount }]);
+  });
+
+  test('deletes a request after a confirmation', async () => {
+    await openRepairRequest();
+
+    await pressButton('Delete request');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No repair requests')).toBeOnTheScreen();
+  });
+});
