@@ -40,6 +40,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
