@@ -1,9 +1,163 @@
-export const accounts = {};
-
-export const accountsErrors = {
-  INVALID_CREDENTIALS: 'That e-mail and password don’t match.',
-  EMAIL_IN_USE: 'This e-mail address already has an account.',
-  INVITE_INVALID: 'That invite code is wrong, used or expired.',
+export const accounts = {
+  welcome: {
+    title: 'Every load logged.\nEvery dollar clear.',
+    message: 'Loads, pay, documents and schedules for fuel fleets. Works with no signal.',
+    runFleet: 'I run a fleet',
+    haveInvite: 'I have an invite code',
+    terms: 'Free trial · No card · No contract',
+  },
+  fields: {
+    fullName: 'Full name',
+    email: 'E-mail',
+    phone: 'Phone (optional)',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{length}} characters.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    organisationName: 'Fleet name',
+    province: 'Province or territory',
+    provinceHint:
+      'Sets {{tax}} at {{rate, number(style: percent; maximumFractionDigits: 3)}} and your time zone. You can change both later.',
+    inviteCode: 'Invite code',
+    emailCode: 'Code from the e-mail',
+  },
+  signUp: {
+    fleetTitle: 'Set up your fleet',
+    fleetMessage: 'Free for {{dayCount}} days. No card, no contract.',
+    fleetSubmit: 'Start free trial',
+    inviteTitle: 'Join your fleet',
+    inviteMessage: 'Use the code that your broker sent you.',
+    inviteSubmit: 'Join fleet',
+    method: 'How you’ll sign in',
+    withPassword: 'With a password',
+    withoutPassword: 'No password',
+    withoutPasswordTitle: 'Nothing to remember',
+    withoutPasswordMessage: 'We’ll e-mail you a code now, and whenever you sign in.',
+  },
+  signIn: {
+    title: 'Welcome back',
+    message: 'Sign in with the e-mail address that you use for your fleet.',
+    submit: 'Sign in',
+    forgotPassword: 'Forgot password',
+    useCode: 'E-mail me a sign-in link',
+    done: 'You’re signed in',
+  },
+  reauthenticate: {
+    title: 'Sign in again',
+    message: 'Your session has ended. Everything you saved is still on this phone, and sends once you sign in.',
+  },
+  requestCode: {
+    sign_in: { title: 'Sign in by e-mail', message: 'We’ll send a link to tap and a code to type. Use either one.' },
+    password_reset: {
+      title: 'Reset your password',
+      message: 'We’ll e-mail you a code, then you choose a new password.',
+    },
+    submit: 'Send code',
+  },
+  emailCode: {
+    title: 'Check your e-mail',
+    message: 'We sent a code to {{email}}. It works for {{minuteCount}} minutes.',
+    createAccount: 'Create account',
+    resendHint: 'Nothing yet? Check your junk folder.',
+    resend: 'Send a new code',
+    resendCountdown: 'You can ask for a new code in {{secondCount}}\u00a0s',
+    resending: 'Sending…',
+    resent: 'New code sent',
+  },
+  newPassword: {
+    title: 'Choose a new password',
+    message: 'Saving it signs you out on your other phones.',
+    submit: 'Save and sign in',
+  },
+  magicLink: {
+    signingIn: 'Signing you in',
+    unusableTitle: 'This link can’t be used',
+    requestNew: 'Get a new link',
+  },
+  signedInInvite: {
+    title: 'You’re already in a fleet',
+    message:
+      'This phone is signed in to {{organisationName}}. To use invite code {{code}}, sign out in Settings and open the invite again.',
+    openSettings: 'Open Settings',
+  },
+  provinces: {
+    AB: 'Alberta',
+    BC: 'British Columbia',
+    MB: 'Manitoba',
+    NB: 'New Brunswick',
+    NL: 'Newfoundland and Labrador',
+    NS: 'Nova Scotia',
+    NT: 'Northwest Territories',
+    NU: 'Nunavut',
+    ON: 'Ontario',
+    PE: 'Prince Edward Island',
+    QC: 'Quebec',
+    SK: 'Saskatchewan',
+    YT: 'Yukon',
+  },
+  settings: {
+    account: 'Account',
+    profile: 'Profile',
+    profileSummary: 'Name and phone number',
+    profileSaved: 'Profile saved',
+    phoneHint: 'Only your fleet’s brokers can see it.',
+    signInAddress: 'You sign in with',
+    zones: 'Zones',
+    allZones: 'All zones',
+    allZonesHint: 'Including zones added later',
+    zonesMessage: 'You get the alerts for the zones that you choose.',
+    zonesSaved: 'Zones saved',
+    archivedZone: 'Archived',
+    noZonesTitle: 'No zones yet',
+    noZonesMessage: 'Until your fleet has zones, you get all of its alerts.',
+    addZones: 'Add zones',
+    notifications: 'Notifications',
+    fleet: 'Fleet',
+    taxSettings: 'Tax settings',
+    auditLog: 'Audit log',
+    phone: 'This phone',
+    sync: 'Sync',
+    lastSynced: 'Last synced: {{time}}',
+    unsentCount_one: '{{count}} unsent',
+    unsentCount_other: '{{count}} unsent',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out of Fuel Fleet?',
+    message: 'You’ll need a connection to sign in again as {{email}}.',
+    unsentTitle_one: '{{count}} item hasn’t been sent',
+    unsentTitle_other: '{{count}} items haven’t been sent',
+    unsentMessage_one: 'Nobody else has it yet. It stays on this phone, and sends when you sign in here as {{email}}.',
+    unsentMessage_other:
+      'Nobody else has them yet. They stay on this phone, and send when you sign in here as {{email}}.',
+    confirmUnsent: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
 };
 
-export const accountsValidation = {};
+/** The codes that the server sends both for a request and for one of its fields. */
+const fieldRefusals = {
+  PASSWORD_INCORRECT: 'That password isn’t right.',
+  EMAIL_IN_USE: 'This e-mail address already has an account. Go back and sign in.',
+  INVITE_INVALID: 'That invite code is wrong, used or expired. Check it, or ask your broker for a new one.',
+  EMAIL_CODE_INVALID: 'That code is wrong or has expired.',
+};
+
+export const accountsErrors = {
+  ...fieldRefusals,
+  INVALID_CREDENTIALS: 'That e-mail and password don’t match.',
+  ACCOUNT_NOT_FOUND: 'No account uses this e-mail address. Go back to try another, or to sign up.',
+  MAGIC_LINK_INVALID: 'That link has expired or was already used.',
+  MAGIC_LINK_WRONG_ACCOUNT: 'That link is for another account. Sign out first to use it.',
+  MAGIC_LINK_NOT_SENT: 'The e-mail couldn’t be sent. Check the address and try again.',
+};
+
+export const accountsValidation = {
+  ...fieldRefusals,
+  PASSWORD_TOO_SHORT: 'Use at least 8 characters.',
+  INVITE_CODE_FORMAT: 'An invite code has 8 letters and digits.',
+  EMAIL_CODE_FORMAT: 'Enter the 6 digits from the e-mail.',
+};

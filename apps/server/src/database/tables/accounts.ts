@@ -19,10 +19,23 @@ export interface AccountTables {
     orgId: string;
     userId: string;
     refreshTokenHash: string;
+    deviceName: string | null;
     createdAt: Instant;
     lastUsedAt: Instant;
     expiresAt: Instant;
     revokedAt: Instant | null;
+  };
+  magicLinks: {
+    id: Generated<string>;
+    email: string;
+    codeHash: string;
+    tokenHash: string;
+    expiresAt: Instant;
+  };
+  rateLimitCounters: {
+    key: string;
+    attemptCount: number;
+    expiresAt: Instant;
   };
   invites: {
     id: Generated<string>;

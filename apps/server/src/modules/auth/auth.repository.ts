@@ -1,5 +1,5 @@
 import type { Insertable } from 'kysely';
-import type { SystemScope } from '../../database/database.ts';
+import type { SystemScope, TenantScope } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 
 export interface Credentials {
@@ -29,4 +29,17 @@ export async function insertUser(
     .returning('id')
     .executeTakeFirst();
   return row?.id;
+}
+
+export async function updatePasswordHash(
+  { transaction, orgId }: TenantScope,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .execute();
 }

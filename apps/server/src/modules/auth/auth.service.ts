@@ -1,22 +1,22 @@
-import type { AuthResponse, SignInInput, SignUpInput } from '@fuel-fleet/domain/auth';
+import type { AuthResponse, SignUpInput } from '@fuel-fleet/domain/auth';
+import type { InviteRecord } from '@fuel-fleet/domain/invites';
 import type { Role } from '@fuel-fleet/domain/users';
-import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
+import { hash as hashPassword } from '@node-rs/argon2';
 import { lockOrganisation, type TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ConflictError, UnauthorizedError, UnprocessableError } from '../../http/errors.ts';
+import { ConflictError, UnprocessableError } from '../../http/errors.ts';
 import { findUsableInvite, markInviteUsed } from '../invites/invites.repository.ts';
 import { createOrganisation } from '../organisations/organisations.service.ts';
-import { findActiveCredentials, insertUser } from './auth.repository.ts';
+import { insertUser } from './auth.repository.ts';
+import { consumeMagicLink, verifyEmailCode } from './magic-links.service.ts';
 import { startSession } from './sessions.service.ts';
-import { generateSecretToken } from './tokens.ts';
 
-/** Verified when an address is unknown, so that the response time does not reveal which addresses exist. */
-const UNMATCHABLE_PASSWORD_HASH = await hashPassword(generateSecretToken());
+type UsableInvite = Pick<InviteRecord, 'id' | 'orgId' | 'role'>;
 
 interface NewUser {
   email: string;
   fullName: string;
-  passwordHash: string;
+  passwordHash: string | null;
 }
 
 async function createUser(scope: TenantScope, user: NewUser, role: Role): Promise<string> {
@@ -33,39 +33,41 @@ function createInviteError(): UnprocessableError {
   });
 }
 
-export async function signUp(dependencies: Dependencies, input: SignUpInput): Promise<AuthResponse> {
-  const now = dependencies.clock.getNow();
-  const user = { email: input.email, fullName: input.fullName, passwordHash: await hashPassword(input.password) };
-
-  return dependencies.database.runSystemTransaction(async (systemScope) => {
-    if (input.organisationName !== undefined) {
-      const orgId = await createOrganisation(systemScope, input.organisationName, input.province, now);
-      const scope = { ...systemScope, orgId };
-      return startSession(dependencies, scope, await createUser(scope, user, 'broker'));
-    }
-
-    const invite = await findUsableInvite(systemScope, input.inviteCode ?? '', now);
-    if (invite === undefined) {
-      throw createInviteError();
-    }
-    const scope = { ...systemScope, orgId: invite.orgId };
-    await lockOrganisation(scope);
-    const userId = await createUser(scope, user, invite.role);
-    if (!(await markInviteUsed(scope, invite.id, userId))) {
-      throw createInviteError();
-    }
-    return startSession(dependencies, scope, userId);
-  });
+async function getUsableInvite({ database, clock }: Dependencies, inviteCode: string): Promise<UsableInvite> {
+  const invite = await database.runSystemQuery((scope) => findUsableInvite(scope, inviteCode, clock.getNow()));
+  if (invite === undefined) {
+    throw createInviteError();
+  }
+  return invite;
 }
 
-export async function signIn(dependencies: Dependencies, input: SignInInput): Promise<AuthResponse> {
-  const { database } = dependencies;
-  const credentials = await database.runSystemQuery((scope) => findActiveCredentials(scope, input.email));
-  const isPasswordValid = await verifyPassword(credentials?.passwordHash ?? UNMATCHABLE_PASSWORD_HASH, input.password);
-  if (credentials === undefined || !isPasswordValid) {
-    throw new UnauthorizedError('INVALID_CREDENTIALS', 'email and password do not match an active user');
+/** Returns the id of the new member. */
+async function redeemInvite(scope: TenantScope, invite: UsableInvite, user: NewUser): Promise<string> {
+  await lockOrganisation(scope);
+  const userId = await createUser(scope, user, invite.role);
+  if (!(await markInviteUsed(scope, invite.id, userId))) {
+    throw createInviteError();
   }
-  return database.runSystemTransaction((scope) =>
-    startSession(dependencies, { ...scope, orgId: credentials.orgId }, credentials.id),
-  );
+  return userId;
+}
+
+/** One transaction makes every write, so a failure consumes neither the invite nor the e-mail code. */
+export async function signUp(dependencies: Dependencies, input: SignUpInput): Promise<AuthResponse> {
+  const { email, fullName, password, emailCode, inviteCode, organisationName = '', province, deviceName } = input;
+  const invite = inviteCode === undefined ? undefined : await getUsableInvite(dependencies, inviteCode);
+  const magicLink = emailCode === undefined ? undefined : await verifyEmailCode(dependencies, email, emailCode);
+  const user = { email, fullName, passwordHash: password === undefined ? null : await hashPassword(password) };
+
+  return dependencies.database.runSystemTransaction(async (systemScope) => {
+    if (magicLink !== undefined) {
+      await consumeMagicLink(systemScope, magicLink);
+    }
+    if (invite !== undefined) {
+      const scope = { ...systemScope, orgId: invite.orgId };
+      return startSession(dependencies, scope, await redeemInvite(scope, invite, user), deviceName);
+    }
+    const orgId = await createOrganisation(systemScope, organisationName, province, dependencies.clock.getNow());
+    const scope = { ...systemScope, orgId };
+    return startSession(dependencies, scope, await createUser(scope, user, 'broker'), deviceName);
+  });
 }

@@ -24,6 +24,7 @@ export async function startSession(
   { clock, settings }: Dependencies,
   scope: TenantScope,
   userId: string,
+  deviceName?: string,
 ): Promise<AuthResponse> {
   const now = clock.getNow();
   const user = await getUser(scope, userId);
@@ -31,6 +32,7 @@ export async function startSession(
   const sessionId = await insertSession(scope, {
     orgId: user.orgId,
     userId,
+    deviceName,
     refreshTokenHash: hashSecretToken(refreshToken),
     createdAt: now,
     lastUsedAt: now,

@@ -1,4 +1,5 @@
-import { hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
+import { EMAIL_CODE_LENGTH } from '@fuel-fleet/domain/auth';
 import { MINUTE_MS, type Instant } from '@fuel-fleet/domain/calendar';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Caller } from '../../http/caller.ts';
@@ -14,6 +15,15 @@ export function generateSecretToken(): string {
 /** A fast hash is enough for a token with 256 random bits. */
 export function hashSecretToken(token: string): string {
   return hash('sha256', token);
+}
+
+export function generateEmailCode(): string {
+  return String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+}
+
+/** A keyed hash, so that a copy of the database is not enough to recover a short code or an address by enumeration. */
+export function hashGuessableValue(value: string, secret: string): string {
+  return createHmac('sha256', secret).update(value).digest('hex');
 }
 
 export function signAccessToken(caller: Caller, jwtSecret: string, now: Instant): Promise<string> {

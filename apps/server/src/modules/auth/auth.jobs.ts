@@ -1,0 +1,14 @@
+import type { JobDefinition } from '../../jobs/job-definition.ts';
+import { deleteExpiredMagicLinks } from './magic-links.repository.ts';
+import { deleteExpiredCounters } from './rate-limits.repository.ts';
+
+export const AUTH_CLEANUP_JOB: JobDefinition = {
+  name: 'delete_expired_auth_rows',
+  cronPattern: '17 * * * *',
+  async runJob({ database, clock }) {
+    await database.runSystemTransaction((scope) => deleteExpiredMagicLinks(scope, clock.getNow()));
+    await database.runSystemTransaction((scope) => deleteExpiredCounters(scope, clock.getNow()));
+  },
+};
+
+export const AUTH_JOBS: JobDefinition[] = [AUTH_CLEANUP_JOB];

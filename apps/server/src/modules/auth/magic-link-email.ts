@@ -1,0 +1,48 @@
+import type { MagicLinkPurpose, MagicLinkQuery } from '@fuel-fleet/domain/auth';
+import { renderEmailHtml } from '../../html/email-layout.ts';
+import { buildHtml } from '../../html/html.ts';
+import type { Email } from '../../services/mailer.ts';
+import { AUTH_MESSAGES } from './auth.messages.ts';
+
+const MESSAGES = AUTH_MESSAGES.email;
+
+const CODE_STYLE =
+  'margin:0 0 16px;padding:16px;border-radius:14px;background:#DFF0F2;color:#0B5563;font-size:32px;font-weight:700;letter-spacing:6px;text-align:center';
+const BUTTON_STYLE =
+  'display:block;margin:0 0 16px;padding:16px;border-radius:16px;background:#FFB020;color:#0E1B24;font-weight:600;text-align:center;text-decoration:none';
+
+interface EmailContent {
+  title: string;
+  introduction: string;
+  link?: { label: string; url: string };
+}
+
+function buildCodeEmail(to: string, code: string, { title, introduction, link }: EmailContent): Email {
+  const paragraphs = [introduction, code, link && `${link.label}: ${link.url}`, MESSAGES.validity];
+  const content = buildHtml`
+    <p style="margin:0 0 16px">${introduction}</p>
+    <p style="${CODE_STYLE}">${code}</p>
+    ${link ? buildHtml`<a href="${link.url}" style="${BUTTON_STYLE}">${link.label}</a>` : ''}
+    <p style="margin:0;color:#51616E;font-size:14px">${MESSAGES.validity}</p>`;
+  return {
+    to,
+    subject: MESSAGES.formatSubject(code),
+    text: paragraphs.filter(Boolean).join('\n\n'),
+    html: renderEmailHtml(title, content),
+  };
+}
+
+/** Relative to both the server's address and the app's URL scheme. */
+export function buildMagicLinkPath(query: MagicLinkQuery): string {
+  return `auth/link?${new URLSearchParams(query)}`;
+}
+
+export function buildMagicLinkEmail(to: string, code: string, url: string, purpose: MagicLinkPurpose): Email {
+  const { linkLabel, ...content } = MESSAGES[purpose];
+  return buildCodeEmail(to, code, { ...content, link: { label: linkLabel, url } });
+}
+
+/** Has no link, because there is no account that it could sign in to. */
+export function buildSignUpEmail(to: string, code: string): Email {
+  return buildCodeEmail(to, code, MESSAGES.sign_up);
+}
