@@ -1,5 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { RouteProps } from '../../routes/routes.ts';
+import { Button, TextButton } from '../../ui/Button.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { SPACING } from '../../ui/tokens.ts';
+import { Logo } from './Logo.tsx';
+import { TankerIllustration } from './TankerIllustration.tsx';
 
-export function WelcomeScreen(): ReactNode {
-  return null;
+/** The narrowest screen on which each sentence of the title fits on one line at the display size. */
+const MIN_DISPLAY_TITLE_WIDTH = 375;
+
+export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Column gap="xl" style={styles.margins}>
+          <Logo size={64} />
+          <Column gap="md">
+            <Text variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'} color="onHero" role="heading">
+              {t('accounts.welcome.title')}
+            </Text>
+            <Text variant="section" weight="regular" color="onHeroSecondary">
+              {t('accounts.welcome.message')}
+            </Text>
+          </Column>
+        </Column>
+        <TankerIllustration />
+        <Column gap="md" style={styles.margins}>
+          <Button label={t('accounts.welcome.runFleet')} onPress={() => navigation.navigate('FleetSignUp')} />
+          <Button
+            variant="onHero"
+            label={t('accounts.welcome.haveInvite')}
+            onPress={() => navigation.navigate('InviteSignUp')}
+          />
+          <TextButton
+            color="onHero"
+            label={t('accounts.signIn.submit')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Text variant="secondary" color="onHeroSecondary" align="center">
+            {t('accounts.welcome.terms')}
+          </Text>
+        </Column>
+      </ScrollView>
+    </View>
+  );
 }
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.hero },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+    paddingTop: SPACING.xxl,
+    paddingBottom: SPACING.sm,
+  },
+  margins: { paddingHorizontal: SPACING.xl },
+}));

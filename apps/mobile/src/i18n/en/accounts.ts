@@ -67,7 +67,7 @@ export const accounts = {
   },
   newPassword: {
     title: 'Choose a new password',
-    message: 'Saving it signs you out on your other phones.',
+    message: 'A new password signs you out on your other phones.',
     submit: 'Save and sign in',
   },
   magicLink: {
@@ -78,7 +78,7 @@ export const accounts = {
   signedInInvite: {
     title: 'You’re already in a fleet',
     message:
-      'This phone is signed in to {{organisationName}}. To use invite code {{code}}, sign out in Settings and open the invite again.',
+      'This phone is signed in to {{organisationName}}. To join another fleet, sign out in Settings and open the invite again.',
     openSettings: 'Open Settings',
   },
   provinces: {

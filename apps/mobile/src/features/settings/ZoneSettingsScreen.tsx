@@ -1,0 +1,119 @@
+import type { ZoneRecord } from '@fuel-fleet/domain/fleet';
+import { profileSchema } from '@fuel-fleet/domain/users';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/forms/FormScreen.tsx';
+import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { getValidationMessage } from '../../i18n/error-messages.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
+import type { RouteProps } from '../../routes/routes.ts';
+import { Button } from '../../ui/Button.tsx';
+import { ListCard } from '../../ui/Card.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { FieldError } from '../../ui/FieldFrame.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { useProfileSubmission } from './use-profile-submission.ts';
+
+const formSchema = profileSchema.pick({ zoneIds: true });
+
+interface ZoneRowProps {
+  title: string;
+  subtitle?: string;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+function ZoneRow({ title, subtitle, isChecked, onPress }: ZoneRowProps): ReactNode {
+  const mark = isChecked ? <Icon icon={CircleCheck} color="primary" size={24} /> : <Icon icon={Circle} size={24} />;
+  return (
+    <Touchable role="checkbox" aria-label={title} aria-checked={isChecked} onPress={onPress}>
+      <ListRow leading={mark} title={title} subtitle={subtitle} />
+    </Touchable>
+  );
+}
+
+function ZoneForm({ options }: { options: ZoneRecord[] }): ReactNode {
+  const { t } = useTranslation();
+  const { currentUser, zones } = useReferenceData();
+  const { submitValues, onSuccess } = useProfileSubmission(t('accounts.settings.zonesSaved'));
+  // A zone that a broker has deleted has no row, so the user could not clear it.
+  const omitDeletedZones = (zoneIds: string[]): string[] => zoneIds.filter((id) => zones.has(id));
+  const { form, submission } = useSubmittableForm({
+    schema: formSchema,
+    defaultValues: { zoneIds: omitDeletedZones(currentUser.zoneIds) },
+    submitValues: ({ zoneIds }) => submitValues({ zoneIds: omitDeletedZones(zoneIds) }),
+    onSuccess,
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'zoneIds' });
+  const selectedIds = omitDeletedZones(field.value);
+
+  function toggleZone(zoneId: string): void {
+    field.onChange(selectedIds.includes(zoneId) ? selectedIds.filter((id) => id !== zoneId) : [...selectedIds, zoneId]);
+  }
+
+  return (
+    <FormScreen title={t('accounts.settings.zones')} submitLabel={t('common.save')} submission={submission}>
+      <Text color="textSecondary">{t('accounts.settings.zonesMessage')}</Text>
+      <FieldError message={getValidationMessage(t, fieldState.error?.message)} />
+      <ListCard>
+        <ZoneRow
+          title={t('accounts.settings.allZones')}
+          subtitle={t('accounts.settings.allZonesHint')}
+          isChecked={selectedIds.length === 0}
+          onPress={() => field.onChange([])}
+        />
+      </ListCard>
+      <ListCard>
+        {options.map((zone) => (
+          <ZoneRow
+            key={zone.id}
+            title={zone.name}
+            subtitle={zone.active ? undefined : t('accounts.settings.archivedZone')}
+            isChecked={selectedIds.includes(zone.id)}
+            onPress={() => toggleZone(zone.id)}
+          />
+        ))}
+      </ListCard>
+    </FormScreen>
+  );
+}
+
+export function ZoneSettingsScreen({ navigation }: RouteProps<'ZoneSettings'>): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { currentUser, zones } = useReferenceData();
+  const options = [...zones.values()].filter((zone) => zone.active || currentUser.zoneIds.includes(zone.id));
+
+  if (options.length > 0) {
+    return <ZoneForm options={formatter.sortByName(options, (zone) => zone.name)} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('accounts.settings.zones')} />}>
+      <ScrollContent>
+        <EmptyState
+          icon={MapIcon}
+          title={t('accounts.settings.noZonesTitle')}
+          message={t('accounts.settings.noZonesMessage')}
+        >
+          {currentUser.role === 'broker' && (
+            <Button
+              label={t('accounts.settings.addZones')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Fleet', params: { segment: 'zone' } })}
+            />
+          )}
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}

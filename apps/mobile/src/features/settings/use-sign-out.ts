@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
+import type { OutboxEntry } from '../../data/sync/outbox-entry.ts';
+import { getErrorMessage } from '../../i18n/error-messages.ts';
+import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
+import { useToast } from '../../ui/Toast.tsx';
+
+/** A record and its files count as one. */
+export function countUnsentRecords(entries: OutboxEntry[]): number {
+  return new Set(entries.map((entry) => (entry.kind === 'upload' ? entry.recordKey : entry.key))).size;
+}
+
+export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOut: boolean } {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+  const sessionManager = useSessionManager();
+  const { outbox } = useAccount();
+  const { email } = useReferenceData().currentUser;
+  const signOut = useMutation({
+    mutationFn: () => sessionManager.signOut(),
+    onError: (error) => showToast(getErrorMessage(t, error), 'error'),
+  });
+
+  function buildConfirmation(unsentCount: number): Confirmation {
+    if (unsentCount === 0) {
+      return {
+        icon: LogOut,
+        title: t('accounts.signOut.title'),
+        message: t('accounts.signOut.message', { email }),
+        confirmLabel: t('accounts.signOut.label'),
+      };
+    }
+    return {
+      icon: CloudAlert,
+      title: t('accounts.signOut.unsentTitle', { count: unsentCount }),
+      message: t('accounts.signOut.unsentMessage', { count: unsentCount, email }),
+      confirmLabel: t('accounts.signOut.confirmUnsent'),
+    };
+  }
+
+  async function confirmSignOut(): Promise<void> {
+    const confirmation = buildConfirmation(countUnsentRecords(await outbox.listEntries()));
+    if (
+      await requestConfirmation({ ...confirmation, cancelLabel: t('accounts.signOut.cancel'), isDestructive: true })
+    ) {
+      signOut.mutate();
+    }
+  }
+
+  return { confirmSignOut, isSigningOut: signOut.isPending };
+}
