@@ -2,7 +2,19 @@ import { randomUUID } from 'node:crypto';
 import type { AlertInput } from '@fuel-fleet/domain/alerts';
 import { addMilliseconds, HOUR_MS } from '@fuel-fleet/domain/calendar';
 import { upsertAlert } from '../../src/modules/alerts/alerts.repository.ts';
-import type { SeedContext } from './seed-context.ts';
+import { updateUser } from '../../src/modules/users/users.repository.ts';
+import { pickItem, type SeedContext } from './seed-context.ts';
+
+/** Assigned to the drivers in rotation. */
+const DRIVER_ZONE_NAMES = [
+  ['GTA West', 'Hamilton'],
+  ['GTA East', 'Simcoe'],
+  ['Hamilton', 'Niagara'],
+  ['GTA West', 'Waterloo'],
+  ['GTA East'],
+  ['GTA West', 'GTA East'],
+  [],
+];
 
 interface DemoAlert extends Pick<AlertInput, 'alertType' | 'title' | 'body'> {
   zoneNames: string[];
@@ -72,16 +84,23 @@ const DEMO_ALERTS: DemoAlert[] = [
   },
 ];
 
-export async function seedAlerts({ dependencies, now, broker, zones }: SeedContext): Promise<void> {
+export async function seedAlerts({ dependencies, now, broker, drivers, zones }: SeedContext): Promise<void> {
+  function listZoneIds(zoneNames: string[]): string[] {
+    return zones.filter((zone) => zoneNames.includes(zone.name)).map((zone) => zone.id);
+  }
+
   const hourStart = addMilliseconds(now, -(Date.parse(now) % HOUR_MS));
   await dependencies.database.runTenantTransaction(broker.orgId, async (scope) => {
+    for (const [index, driver] of drivers.entries()) {
+      await updateUser(scope, driver.userId, { zoneIds: listZoneIds(pickItem(DRIVER_ZONE_NAMES, index)) });
+    }
     for (const { zoneNames, ageHours, remainingHours, isEndedEarly = false, ...content } of DEMO_ALERTS) {
       await upsertAlert(scope, {
         type: 'alert',
         id: randomUUID(),
         orgId: broker.orgId,
         ...content,
-        zoneIds: zones.filter((zone) => zoneNames.includes(zone.name)).map((zone) => zone.id),
+        zoneIds: listZoneIds(zoneNames),
         expiresAt: addMilliseconds(hourStart, remainingHours * HOUR_MS),
         isEndedEarly,
         createdBy: broker.userId,

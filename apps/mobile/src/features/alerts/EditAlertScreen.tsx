@@ -1,14 +1,12 @@
-import { editAlertSchema, type AlertRecord, type EditAlertInput } from '@fuel-fleet/domain/alerts';
+import { editAlertSchema, type AlertRecord } from '@fuel-fleet/domain/alerts';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
-import { useCommand } from '../../data/api/use-command.ts';
-import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
+import type { RouteProps } from '../../routes/routes.ts';
 import { ListCard } from '../../ui/Card.tsx';
 import { SwitchRow } from '../../ui/ListRow.tsx';
-import { useToast } from '../../ui/Toast.tsx';
 import { AlertContentFields } from './AlertContentFields.tsx';
 import { AlertExpiryField } from './AlertExpiryField.tsx';
 import { AlertGate } from './AlertGate.tsx';
@@ -16,21 +14,13 @@ import { AlertZoneField } from './AlertZoneField.tsx';
 
 function EditAlertForm({ alert }: { alert: AlertRecord }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
   const { id, alertType, title, body, zoneIds, expiresAt } = alert;
 
-  const editCommand = useCommand((api, input: EditAlertInput) =>
-    api.sendRequest('PUT', `/alerts/${id}`, { body: input }),
-  );
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: editAlertSchema,
     defaultValues: { alertType, title, body, zoneIds, expiresAt, notifiesAgain: false },
-    submitValues: (input) => editCommand.mutateAsync(input),
-    onSuccess() {
-      showToast(t('alerts.editor.savedToast'));
-      navigation.goBack();
-    },
+    sendCommand: (api, input) => api.sendRequest('PUT', `/alerts/${id}`, { body: input }),
+    successMessage: t('alerts.editor.savedToast'),
   });
   const { field: notifiesAgainField } = useController({ control: form.control, name: 'notifiesAgain' });
 

@@ -1,4 +1,4 @@
-import type { PushNotification } from '@fuel-fleet/domain/push';
+import type { PushNotification, PushPayload } from '@fuel-fleet/domain/push';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAccount } from '../../data/session/session-context.ts';
@@ -17,7 +17,12 @@ export function PushListener(): ReactNode {
   const [visiblePush, setVisiblePush] = useState<PushNotification>();
   usePushRegistration();
 
-  const handleOpenedPush = useEffectEvent(openPush);
+  function handleTap(payload: PushPayload): void {
+    setVisiblePush(undefined);
+    openPush(payload);
+  }
+
+  const handleOpenedPush = useEffectEvent(handleTap);
   const handleForegroundPush = useEffectEvent((push: PushNotification) => {
     void syncEngine.synchronize();
     if (!isTargetVisible(push.payload)) {
@@ -45,10 +50,7 @@ export function PushListener(): ReactNode {
     visiblePush && (
       <ForegroundPushBanner
         push={visiblePush}
-        onPress={() => {
-          setVisiblePush(undefined);
-          openPush(visiblePush.payload);
-        }}
+        onPress={() => handleTap(visiblePush.payload)}
         onDismiss={() => setVisiblePush(undefined)}
       />
     )

@@ -1,11 +1,10 @@
 import { ROLE_PUSH_TYPES, type PushPayload } from '@fuel-fleet/domain/push';
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { deepEqual } from 'rxdb/plugins/core';
 import { race, timer } from 'rxjs';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
-import { getPushTarget } from './push-targets.ts';
+import { getPushTarget, isPushTarget } from './push-targets.ts';
 
 /** After this the screen opens without its record, and shows the record when the pull delivers it. */
 const PULL_TIMEOUT_MS = 2500;
@@ -19,14 +18,12 @@ interface PushNavigation {
 
 export function usePushNavigation(): PushNavigation {
   const navigation = useAppNavigation();
-  const { role, syncEngine } = useAccount();
+  const { role, syncEngine, userId } = useAccount();
   const [pendingPayload, setPendingPayload] = useState<PushPayload>();
 
   function isTargetVisible(payload: PushPayload): boolean {
-    const { name, params } = getPushTarget(payload);
     const topRoute = navigation.getState()?.routes.at(-1);
-    // The parameters of 'Tabs' stay after the user moves to another tab or week.
-    return name !== 'Tabs' && topRoute?.name === name && deepEqual(topRoute.params, params);
+    return topRoute !== undefined && isPushTarget(topRoute, payload, userId);
   }
 
   function openPush(payload: PushPayload): void {

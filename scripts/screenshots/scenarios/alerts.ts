@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { addMilliseconds, DAY_MS } from '@fuel-fleet/domain/calendar';
+import type { PushControlMessage } from '../../../apps/mobile/dev/preview/push-controls.ts';
+import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
+import { publishAlert } from '../../../apps/server/src/modules/alerts/alerts.service.ts';
+import type { PreviewPhone } from '../preview-phone.ts';
+import type { Scenarios } from '../scenario.ts';
+
+const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
+
+/** Posts a push about an alert that the server does not have. */
+function postUnknownPush(phone: PreviewPhone, action: PushControlMessage['action']): Promise<void> {
+  const push = {
+    title: 'Rack down',
+    body: 'A terminal rack is down. Check before you load.',
+    payload: { type: 'alert', id: randomUUID() },
+  };
+  return phone.page.evaluate((message) => window.postMessage(message), { action, push });
+}
+
+export const SCENARIOS: Scenarios = {
+  async driver({ phone, captureScreen, clock }) {
+    await phone.launchAs(DRIVER_NAME);
+    await phone.waitForText('more alert');
+    await captureScreen('banner');
+    await phone.pressButton('Open alerts');
+    await phone.waitForText('Use racks 1 and 3');
+    await captureScreen('feed');
+    await phone.pressButton('Use racks 1 and 3');
+    await postUnknownPush(phone, 'receivePush');
+    await captureScreen('detail-with-foreground-push');
+    await phone.setSwitch('airplaneMode', true);
+    await postUnknownPush(phone, 'tapPush');
+    await phone.waitForText('hasn’t reached your phone');
+    await captureScreen('detail-unsynced');
+    await phone.setSwitch('airplaneMode', false);
+    clock.advanceTime(4 * DAY_MS);
+    await phone.waitForText('isn’t available');
+    await phone.launchApp();
+    await phone.pressButton('Open alerts');
+    await phone.waitForText('No alerts in your zones');
+    await captureScreen('feed-empty');
+  },
+
+  async broker({ phone, captureScreen }) {
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.openTab('Alerts');
+    await phone.waitForText('Use racks 1 and 3');
+    await captureScreen('active');
+    await phone.pressButton('Use racks 1 and 3');
+    await captureScreen('broker-detail');
+    await phone.pressButton('Edit');
+    await phone.locateText('People in a zone').scrollIntoViewIfNeeded();
+    await captureScreen('edit');
+    await phone.pressButton('Cancel');
+    await phone.pressButton('End now');
+    await captureScreen('end-confirmation');
+    await phone.pressButton('End alert');
+    await phone.waitForText('Post again');
+    await captureScreen('ended');
+    await phone.pressButton('Back');
+    await phone.page.getByRole('radio', { name: 'Past' }).click();
+    await captureScreen('past');
+    await phone.pressButton('New alert');
+    await phone.fillField('Title', 'Rack 4 down at Nanticoke');
+    await phone.fillField('Details', 'Load at Hamilton until further notice.');
+    await phone.pressButton('Niagara');
+    await phone.page.getByRole('radio', { name: 'Rack down' }).click();
+    await captureScreen('new');
+  },
+
+  async empty({ phone, captureScreen }) {
+    await phone.launchAsNewBroker();
+    await phone.openTab('Alerts');
+    await captureScreen('active-empty');
+    await phone.setSwitch('airplaneMode', true);
+    await phone.pressButton('New alert');
+    await phone.pressButton('Publish alert');
+    await captureScreen('new-offline-required');
+  },
+
+  async longContent({ phone, captureScreen, demo, server }) {
+    await publishAlert(demo.dependencies, demo.broker, {
+      alertType: 'rack_down',
+      title: 'All bottom-loading racks are down at the Nanticoke and Hamilton terminals after a power failure',
+      body: 'Load at Oakville or North York, and expect long lines at both. '.repeat(8),
+      zoneIds: demo.zones.map((zone) => zone.id),
+      expiresAt: addMilliseconds(demo.now, 20 * DAY_MS),
+    });
+    const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
+    await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
+    await phone.launchAs(DRIVER_NAME);
+    await phone.pressButton('Open alerts');
+    await phone.waitForText('expect long lines');
+    await captureScreen('feed-long-read-only');
+  },
+
+  async notifications({ phone, captureScreen }) {
+    await phone.launchAs(DRIVER_NAME);
+    await phone.setSwitch('notificationsUnrequested', true);
+    await phone.launchApp();
+    await phone.waitForText('Hear about it right away');
+    await captureScreen('permission-explanation');
+    await phone.pressButton('Not now');
+    await phone.pressButton('Settings');
+    await phone.pressButton('Notifications');
+    await phone.page.getByLabel('Pay statements').click();
+    await captureScreen('notification-settings');
+  },
+};
