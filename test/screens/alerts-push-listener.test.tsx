@@ -117,7 +117,7 @@ test('a tap opens a statement', async () => {
   await setRate(fleet);
   await approveLoad(fleet, await submitLoad(fleet, { loadedAt: '2026-12-30T15:00:00.000Z' }));
   await fleet.broker.fetchBody('POST', '/payroll/weeks/2026-12-28/close');
-  const [{ id }] = await fleet.driver.pullRecords('statement');
+  const [{ id }] = await fleet.driver.pullRecords('pay_statement');
 
   await tapPushInRunningApp(fleet.driver, { type: 'statement', id });
 

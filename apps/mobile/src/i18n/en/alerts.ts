@@ -100,11 +100,9 @@ export const alerts = {
   push: {
     explanationTitle: 'Hear about it right away',
     explanation: {
-      driver:
-        'Get a notification when a rack goes down, a card is about to expire or your broker writes. You can choose which ones in Settings.',
-      broker:
-        'Get a notification when a driver writes, asks for time off or has a card about to expire. You can choose which ones in Settings.',
-      mechanic: 'Get a notification when a broker writes or posts an alert. You can choose which ones in Settings.',
+      driver: 'Know when a rack goes down, a card is about to expire or your broker writes.',
+      broker: 'Know when a driver writes, asks for time off or has a card about to expire.',
+      mechanic: 'Know when a broker writes or posts an alert.',
     },
     turnOn: 'Turn on notifications',
     opening: 'Opening…',
