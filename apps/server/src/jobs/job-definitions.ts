@@ -2,5 +2,6 @@ import type { JobDefinition } from './job-definition.ts';
 import { PUSH_JOBS } from '../modules/push/push.jobs.ts';
 import { DOCUMENT_JOBS } from '../modules/documents/documents.jobs.ts';
 import { SCHEDULE_JOBS } from '../modules/schedule/schedule.jobs.ts';
+import { AUTH_JOBS } from '../modules/auth/auth.jobs.ts';
 
-export const JOB_DEFINITIONS: JobDefinition[] = [...SCHEDULE_JOBS, ...DOCUMENT_JOBS, ...PUSH_JOBS];
+export const JOB_DEFINITIONS: JobDefinition[] = [...AUTH_JOBS, ...SCHEDULE_JOBS, ...DOCUMENT_JOBS, ...PUSH_JOBS];
