@@ -53,7 +53,9 @@ export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
   const seedServer = await startDevServer({ databaseUrl: template.url, fileDirectory, clock: new FakeClock(DEMO_NOW) });
   const demo = await seedDemoFleet(seedServer.dependencies).finally(() => seedServer.stopServer());
   await build(mergeConfig(createPreviewConfig(seedServer.url), buildConfig));
-  const browser = resources.use(await chromium.launch({ executablePath: getChromiumPath(), args: ['--disable-quic'] }));
+  const browser = resources.use(
+    await chromium.launch({ executablePath: getChromiumPath(), args: ['--disable-gpu', '--disable-quic'] }),
+  );
 
   async function startDeployment(): Promise<DemoDeployment> {
     const clock = new FakeClock(DEMO_NOW);

@@ -50,19 +50,21 @@ function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive
       onAccessibilityEscape={() => onAnswer(false)}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} bounces={false}>
-        {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />}
-        <Column gap="sm">
-          <Text variant="figure" role="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
-        </Column>
-        <Column gap="sm">
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content} bounces={false}>
+          {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />}
+          <Column gap="sm">
+            <Text variant="figure" role="heading">
+              {title}
+            </Text>
+            <Text color="textSecondary">{message}</Text>
+          </Column>
+        </ScrollView>
+        <Column gap="sm" style={styles.actions}>
           <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
           <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={() => onAnswer(false)} />
         </Column>
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -96,11 +98,11 @@ export function ConfirmDialogProvider({ children }: { children: ReactNode }): Re
 const useStyles = createStyles((colors) => ({
   scrim: { justifyContent: 'center', padding: SPACING.xl, backgroundColor: colors.scrim },
   dialog: {
-    flexGrow: 0,
     maxHeight: '88%',
     borderRadius: SPACING.xl,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: 0 },
+  actions: { padding: SPACING.xl, paddingTop: SPACING.lg },
 }));

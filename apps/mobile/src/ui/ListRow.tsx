@@ -41,8 +41,10 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
   const content = (
     <Row gap="md" style={styles.row}>
-      {icon ? <Icon icon={icon} color={color} /> : leading}
+      {icon && <Icon icon={icon} color={color} />}
+      {!isCompactLayout && leading}
       <Column isFlexible>
+        {isCompactLayout && leading}
         <Text weight={icon ? 'regular' : 'semibold'} color={color}>
           {title}
         </Text>

@@ -29,6 +29,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         aria-label={props.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.4}
         enterKeyHint="search"
         placeholderTextColor={colors.textSecondary}
         style={styles.input}

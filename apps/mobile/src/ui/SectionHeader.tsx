@@ -14,7 +14,7 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <Row justify="space-between" canWrap style={styles.header}>
-      <Text variant="section" role="heading">
+      <Text variant="section" role="heading" style={styles.title}>
         {title}
       </Text>
       {detail !== undefined && (
@@ -28,5 +28,6 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   header: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm, rowGap: 0 },
 });

@@ -5,6 +5,8 @@ import { useAccount } from '../session/session-context.ts';
 import { getErrorCode } from './api-error.ts';
 import type { QueryParameters } from './http-client.ts';
 
+const CACHE_GROUP = { name: 'reportKeys', maxCount: 100 };
+
 export interface Report<Result> {
   result: Result;
   fetchedAt: Instant;
@@ -24,7 +26,7 @@ async function fetchReport<Result>(
       fetchedAt: clock.getNow(),
       isCached: false,
     };
-    await cache.setValue(cacheKey, report);
+    await cache.setBoundedValue(CACHE_GROUP, cacheKey, report);
     return report;
   } catch (error) {
     const cachedReport =

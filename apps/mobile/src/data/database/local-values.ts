@@ -9,6 +9,7 @@ export class LocalValues {
   private readonly collection: LocalDocumentOwner;
   /** Concurrent first writes of one key conflict in RxDB. */
   private readonly mutex = new Mutex();
+  private readonly groupMutex = new Mutex();
 
   constructor(collection: LocalDocumentOwner) {
     this.collection = collection;
@@ -29,6 +30,19 @@ export class LocalValues {
     // RxDB caches the object that it is given, and the caller may go on to mutate `value`.
     const data = clone({ value });
     await this.mutex.runExclusive(() => this.collection.upsertLocal(key, data));
+  }
+
+  /** Sets a value in a group that keeps only its `maxCount` most recently set values. */
+  setBoundedValue(group: { name: string; maxCount: number }, key: string, value: unknown): Promise<void> {
+    return this.groupMutex.runExclusive(async () => {
+      const previousKeys = (await this.findValue<string[]>(group.name)) ?? [];
+      const keys = [key, ...previousKeys.filter((previousKey) => previousKey !== key)];
+      for (const evictedKey of keys.splice(group.maxCount)) {
+        await this.deleteValue(evictedKey);
+      }
+      await this.setValue(group.name, keys);
+      await this.setValue(key, value);
+    });
   }
 
   deleteValue(key: string): Promise<void> {
