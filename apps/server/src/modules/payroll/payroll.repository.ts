@@ -18,6 +18,13 @@ export interface WeeklyLoadCount {
 
 const LOAD_COUNT = sql<number>`count(*)::integer`.as('loadCount');
 
+/** Subqueries, because for an organisation without statistics the planner can turn joins into a cross product. */
+const NAME_COLUMNS = [
+  sql<string>`(select name from terminals where org_id = loads.org_id and id = terminal_id)`.as('terminalName'),
+  sql<string>`(select name from stations where org_id = loads.org_id and id = station_id)`.as('stationName'),
+  sql<string>`(select unit_number from trucks where org_id = loads.org_id and id = truck_id)`.as('unitNumber'),
+];
+
 /** Matches every driver when `driverId` is undefined. */
 export function matchDriver(driverId: string | undefined): RawBuilder<boolean> {
   return driverId === undefined ? sql<boolean>`true` : sql<boolean>`driver_id = ${driverId}`;
@@ -25,7 +32,7 @@ export function matchDriver(driverId: string | undefined): RawBuilder<boolean> {
 
 function matchApprovedLoads(orgId: string, { weekStart, driverId }: PayrollQuery): RawBuilder<boolean> {
   return sql<boolean>`
-    loads.org_id = ${orgId} and pay_week_start = ${weekStart} and status = 'approved' and ${matchDriver(driverId)}
+    org_id = ${orgId} and pay_week_start = ${weekStart} and status = 'approved' and ${matchDriver(driverId)}
   `;
 }
 
@@ -47,14 +54,11 @@ export function listLoadPayLines(
 ): Promise<(LoadPayLine & { driverId: string })[]> {
   return transaction
     .selectFrom('loads')
-    .innerJoin('terminals', (join) => join.on('terminals.orgId', '=', orgId).onRef('terminals.id', '=', 'terminalId'))
-    .innerJoin('stations', (join) => join.on('stations.orgId', '=', orgId).onRef('stations.id', '=', 'stationId'))
-    .innerJoin('trucks', (join) => join.on('trucks.orgId', '=', orgId).onRef('trucks.id', '=', 'truckId'))
-    .select(['loads.id', 'driverId', 'localDate', 'bolNumber', 'product', 'unitNumber', 'payBreakdown as pay'])
-    .select(['terminals.name as terminalName', 'stations.name as stationName'])
+    .select(['id', 'driverId', 'localDate', 'bolNumber', 'product', 'payBreakdown as pay'])
+    .select(NAME_COLUMNS)
     .where(matchApprovedLoads(orgId, query))
     .orderBy('loadedAt')
-    .orderBy('loads.id')
+    .orderBy('id')
     .$narrowType<{ pay: NotNull }>()
     .execute();
 }
