@@ -90,6 +90,18 @@ test('a week that is marked paid shows its date and offers no reopening', async 
   expect(screen.queryByRole('button', { name: 'Reopen' })).toBeNull();
 });
 
+test('an unpaid week that closed with a later one is linked from that later week', async () => {
+  const fleet = await createFleetWithLoad();
+  await addAdjustment(fleet, { weekStart: '2026-12-14' });
+  await closeWeek(fleet);
+  await markWeekPaid(fleet);
+  await openPreviousWeek(fleet);
+
+  await pressText('Dec 14 – 20, 2026 isn’t marked paid');
+
+  expect(await screen.findByLabelText('Total of 1 statement: $100.00')).toBeOnTheScreen();
+});
+
 test('a weekly deduction lowers the total of each week up to its end date', async () => {
   const fleet = await createFleetWithLoad();
   await openPreviousWeek(fleet);

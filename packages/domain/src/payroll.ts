@@ -44,6 +44,8 @@ export interface Payroll {
   cumulativePendingLoadCount: number;
   /** The first open week before this one that has lines. Closing this week closes it too. */
   earlierOpenWeekStart: LocalDate | null;
+  /** The first closed week before this one whose statements are not marked paid. */
+  earlierUnpaidWeekStart: LocalDate | null;
 }
 
 export type DriverPayrollReport = ItemizedDriverPayroll & Pick<Payroll, 'status' | 'pendingLoadCount'>;

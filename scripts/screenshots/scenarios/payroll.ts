@@ -35,7 +35,6 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('close-confirmation');
     await phone.pressButton('Close and issue statements');
     await phone.waitForText('Mark as paid');
-    await phone.locateText('is closed').waitFor({ state: 'hidden' });
     await captureScreen('closed');
     await phone.pressButton('Reopen');
     await phone.pressButton('Void statements');
@@ -87,6 +86,8 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('adjustment-edit');
     await phone.pressButton('Cancel');
     await phone.pressButton('Back');
+    await phone.page.mouse.move(160, 500);
+    await phone.page.mouse.wheel(0, 300);
     await phone.pressButton('Ali Hassan');
     await phone.waitForText('Clean inspection');
     await captureScreen('driver-breakdown');

@@ -74,8 +74,8 @@ export function WeekField({ form, title, ...bounds }: WeekFieldProps): ReactNode
   );
 }
 
-/** `oneOffHint` says what leaving the switch off means. */
-export function RepeatFields({ form, oneOffHint }: { form: AdjustmentForm; oneOffHint: string }): ReactNode {
+/** A saved series shows no total, because some of its weeks may have been deleted. */
+export function RepeatFields({ form, isSavedSeries }: { form: AdjustmentForm; isSavedSeries?: boolean }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { field } = useController({ control: form.control, name: 'isRecurring' });
@@ -83,10 +83,11 @@ export function RepeatFields({ form, oneOffHint }: { form: AdjustmentForm; oneOf
     control: form.control,
     name: ['weekStart', 'repeatUntil', 'amount'],
   });
+  const oneOffHint = t(isSavedSeries ? 'payroll.adjustment.endsSeries' : 'payroll.adjustment.repeatHint');
 
   function describeSeries(): string | undefined {
     const amount = amountInputSchema.safeParse(amountText).data;
-    if (amount === undefined || repeatUntil < weekStart) {
+    if (isSavedSeries || amount === undefined || repeatUntil < weekStart) {
       return undefined;
     }
     const amounts = listWeekStarts(weekStart, repeatUntil).map(() => amount);

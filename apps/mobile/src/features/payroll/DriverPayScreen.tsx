@@ -26,7 +26,7 @@ function YearToDateCard({ year }: { year: number }): ReactNode {
       <ListRow
         leading={<IconTile icon={ReceiptText} />}
         title={t('payroll.statements.yearToDate')}
-        subtitle={t('payroll.statements.yearToDateDetail', { year })}
+        subtitle={t('payroll.statements.yearToDateDetail')}
         trailing={statements && <AmountText kind="total" amount={sumWeeklyPay(statements).total} />}
         onPress={() => navigation.navigate('Statements')}
       />

@@ -110,10 +110,7 @@ export function EditAdjustmentScreen({ route, navigation }: RouteProps<'EditAdju
           lastWeekStart={getWeekStart(repeatUntil)}
         />
       )}
-      <RepeatFields
-        form={form}
-        oneOffHint={t(isRecurring ? 'payroll.adjustment.endsSeries' : 'payroll.adjustment.repeatHint')}
-      />
+      <RepeatFields form={form} isSavedSeries={isRecurring} />
       <DeleteButton {...deleteProps} extent="week" />
       {isRecurring && <DeleteButton {...deleteProps} extent="week_and_later" />}
     </FormScreen>

@@ -69,7 +69,7 @@ export function NewAdjustmentScreen({ route, navigation }: RouteProps<'NewAdjust
         title={t(isRecurring ? 'payroll.adjustment.firstWeek' : 'payroll.adjustment.payWeek')}
         firstWeekStart={firstOpenWeekStart ?? undefined}
       />
-      <RepeatFields form={form} oneOffHint={t('payroll.adjustment.repeatHint')} />
+      <RepeatFields form={form} />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { subtractMoney } from '@fuel-fleet/domain/money';
 import { hasPayLines } from '@fuel-fleet/domain/pay-statements';
 import { hasWeekEnded } from '@fuel-fleet/domain/pay-weeks';
 import type { Payroll } from '@fuel-fleet/domain/payroll';
+import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
@@ -22,7 +23,7 @@ interface PayrollSummaryProps {
 }
 
 export function PayrollSummary({ payroll, onSelectWeek }: PayrollSummaryProps): ReactNode {
-  const { weekStart, status, totals, paidOn, earlierOpenWeekStart } = payroll;
+  const { weekStart, status, totals, paidOn, earlierOpenWeekStart, earlierUnpaidWeekStart } = payroll;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const formatPayment = usePaymentText();
@@ -54,6 +55,15 @@ export function PayrollSummary({ payroll, onSelectWeek }: PayrollSummaryProps): 
           title={t('payroll.fleet.earlierOpenWeek', { week: formatter.formatWeek(earlierOpenWeekStart) })}
           actionLabel={t('payroll.fleet.openEarlierWeek')}
           onPress={() => onSelectWeek(earlierOpenWeekStart)}
+        />
+      )}
+      {earlierUnpaidWeekStart !== null && status !== 'open' && (
+        <Banner
+          tone="warning"
+          icon={Banknote}
+          title={t('payroll.fleet.earlierUnpaidWeek', { week: formatter.formatWeek(earlierUnpaidWeekStart) })}
+          actionLabel={t('payroll.fleet.openEarlierWeek')}
+          onPress={() => onSelectWeek(earlierUnpaidWeekStart)}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { sumWeeklyPay } from '@fuel-fleet/domain/pay';
-import { formatStatementNumber, getYear, type PayStatementRecord } from '@fuel-fleet/domain/pay-statements';
+import { getYear, type PayStatementRecord } from '@fuel-fleet/domain/pay-statements';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +9,6 @@ import { useToday } from '../../data/queries/current-time.ts';
 import { useYearStatements } from '../../data/queries/pay-statements.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
-import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { GroupedList } from '../../ui/GroupedList.tsx';
@@ -58,7 +57,7 @@ function StatementList({ year }: { year: number }): ReactNode {
       renderItem={(statement) => (
         <AmountListRow
           title={formatter.formatWeek(statement.weekStart)}
-          subtitle={joinDetails(formatStatementNumber(statement.number), formatPayment(statement.paidOn))}
+          subtitle={formatPayment(statement.paidOn)}
           amount={statement.total}
           onPress={() => navigation.navigate('Statement', { statementId: statement.id })}
         />

@@ -53,6 +53,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create unique index pay_statements_week on pay_statements (org_id, week_start, driver_id) where voided_at is null;
     create index pay_statements_paid_on on pay_statements (org_id, paid_on);
+    create index pay_statements_unpaid on pay_statements (org_id, week_start)
+      where paid_on is null and voided_at is null;
     call isolate_tenant_table('pay_statements');
     -- An issued statement can only be marked paid or voided.
     revoke update, delete on pay_statements from fuel_fleet_tenant;

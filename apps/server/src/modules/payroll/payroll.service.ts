@@ -11,7 +11,11 @@ import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { listTaxRates } from '../tax/tax.repository.ts';
 import { compareFullNames, listDriverPayrolls, listItemizedPayrolls } from './driver-payrolls.ts';
 import { findFirstWeekWithLines, listPendingLoadCounts, type WeeklyLoadCount } from './payroll.repository.ts';
-import { listPaidTotals, listUnpaidWeekStarts } from './statements.repository.ts';
+import { findFirstUnpaidWeek, listPaidTotals, listUnpaidWeekStarts } from './statements.repository.ts';
+
+type EarlierWeeks = Pick<Payroll, 'earlierOpenWeekStart' | 'earlierUnpaidWeekStart'>;
+
+const NO_EARLIER_WEEKS: EarlierWeeks = { earlierOpenWeekStart: null, earlierUnpaidWeekStart: null };
 
 /** A driver reads only their own pay. */
 export function restrictQuery<Query extends { driverId?: string }>(query: Query, caller: Caller): Query {
@@ -38,6 +42,18 @@ async function countPendingLoads(
   return { pendingLoadCount: sumLoadCounts(payableWeeks), cumulativePendingLoadCount: sumLoadCounts(weeks) };
 }
 
+async function findEarlierWeeks(
+  scope: TenantScope,
+  weekStart: LocalDate,
+  firstOpenWeekStart: LocalDate | null,
+): Promise<EarlierWeeks> {
+  const previousWeekStart = addWeeks(weekStart, -1);
+  return {
+    earlierOpenWeekStart: (await findFirstWeekWithLines(scope, firstOpenWeekStart, previousWeekStart)) ?? null,
+    earlierUnpaidWeekStart: (await findFirstUnpaidWeek(scope, previousWeekStart)) ?? null,
+  };
+}
+
 export function getPayroll({ database }: Dependencies, caller: Caller, requestedQuery: PayrollQuery): Promise<Payroll> {
   const query = restrictQuery(requestedQuery, caller);
   const { weekStart } = query;
@@ -45,10 +61,6 @@ export function getPayroll({ database }: Dependencies, caller: Caller, requested
     const { firstOpenWeekStart } = await getOrganisation(scope);
     const drivers = await listDriverPayrolls(scope, query);
     const paidOn = drivers.find((driver) => driver.statement !== null)?.statement?.paidOn ?? null;
-    const earlierOpenWeekStart =
-      caller.role === 'broker'
-        ? await findFirstWeekWithLines(scope, firstOpenWeekStart, addWeeks(weekStart, -1))
-        : undefined;
     return {
       weekStart,
       status: getPayWeekStatus(weekStart, firstOpenWeekStart, paidOn),
@@ -57,7 +69,7 @@ export function getPayroll({ database }: Dependencies, caller: Caller, requested
       drivers,
       totals: sumWeeklyPay(drivers),
       ...(await countPendingLoads(scope, query, firstOpenWeekStart)),
-      earlierOpenWeekStart: earlierOpenWeekStart ?? null,
+      ...(caller.role === 'broker' ? await findEarlierWeeks(scope, weekStart, firstOpenWeekStart) : NO_EARLIER_WEEKS),
     };
   });
 }

@@ -124,3 +124,19 @@ export async function listUnpaidWeekStarts(
     .execute();
   return rows.map((row) => row.weekStart);
 }
+
+export async function findFirstUnpaidWeek(
+  { transaction, orgId }: TenantScope,
+  lastWeekStart: LocalDate,
+): Promise<LocalDate | undefined> {
+  const row = await transaction
+    .selectFrom('payStatements')
+    .select('weekStart')
+    .where(matchValidStatements(orgId))
+    .where('paidOn', 'is', null)
+    .where('weekStart', '<=', lastWeekStart)
+    .orderBy('weekStart')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.weekStart;
+}
