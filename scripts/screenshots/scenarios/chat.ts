@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { DEMO_MECHANIC_NAME } from '../../../apps/server/dev/seed/demo-conversations.ts';
 import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
+import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
+import { pushRecords } from '../../../apps/server/src/modules/sync/push.service.ts';
 import { deactivateMember } from '../../../apps/server/src/modules/users/users.service.ts';
 import type { Scenarios } from '../scenario.ts';
 
 const [DRIVER_NAME, SECOND_DRIVER_NAME] = DEMO_DRIVER_NAMES;
+const LONG_NAME = 'Marie-Christine de la Rochefoucauld-Bellefontaine';
+const MAX_SCROLL_COUNT = 200;
 
 export const SCENARIOS: Scenarios = {
   async driver({ phone, captureScreen, demo, server }) {
@@ -57,6 +62,36 @@ export const SCENARIOS: Scenarios = {
     await phone.setSwitch('airplaneMode', false);
     await phone.waitForText('You can still read');
     await captureScreen('thread-failed');
+  },
+
+  async history({ phone, captureScreen, demo }) {
+    const driver = await seedInvitedMember(demo.dependencies, demo.broker, 'driver', LONG_NAME);
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.openTab('Chat');
+    await phone.pressButton('New message');
+    await phone.fillField('Search by name', 'marie');
+    await phone.pressButton(LONG_NAME);
+    await phone.waitForText('Only you and');
+    await captureScreen('thread-empty');
+
+    const contents = [
+      ...Array.from({ length: 120 }, (_, index) => ({ text: `Drop ${index + 1} is done.` })),
+      { text: `https://tickets.example/${'0123456789'.repeat(7)}` },
+      { photoPath: `files/${randomUUID()}` },
+    ];
+    const envelope = { type: 'message', updatedAt: demo.now, recipientId: demo.broker.userId };
+    const records = contents.map((content) => ({ ...envelope, ...content, id: randomUUID() }));
+    await pushRecords(demo.dependencies, driver, { records });
+    await phone.waitForText('Photo is on its way');
+    await captureScreen('thread-extreme');
+
+    await phone.locateText('Photo is on its way').hover();
+    const firstMessage = phone.locateText('Drop 1 is done.');
+    for (let index = 0; index < MAX_SCROLL_COUNT && !(await firstMessage.isVisible()); index += 1) {
+      await phone.page.mouse.wheel(0, -600);
+    }
+    await firstMessage.scrollIntoViewIfNeeded();
+    await captureScreen('thread-start');
   },
 
   async repairs({ phone, captureScreen }) {

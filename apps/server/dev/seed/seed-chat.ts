@@ -19,15 +19,16 @@ interface MemberMessage extends Omit<DemoMessage, 'text'> {
   photoPath?: string;
 }
 
-/** A conversation about the driver's rejected load, with the photo of their newest. */
+/** A conversation about the driver's rejected load, with the photo of a recent one. */
 async function buildLoadConversation({ transaction }: TenantScope, memberId: string): Promise<MemberMessage[]> {
   const loads = transaction.selectFrom('loads').select(['bolNumber', 'photoPaths']).where('driverId', '=', memberId);
   const { bolNumber } = await loads.where('status', '=', 'rejected').executeTakeFirstOrThrow();
-  const { photoPaths } = await loads.orderBy('loadedAt', 'desc').limit(1).executeTakeFirstOrThrow();
+  const [photoPath] = (await loads.orderBy('loadedAt').execute()).flatMap((load) => load.photoPaths);
+  const photoMessage: MemberMessage = { memberId, sender: 'member', ageMinutes: 49, photoPath };
   return [
     { memberId, sender: 'broker', ageMinutes: 58, text: `The photo on ${bolNumber} is blurry. Can you take it again?` },
-    { memberId, sender: 'member', ageMinutes: 50, text: 'Sure, it’s in the cab. Here’s my latest one first.' },
-    { memberId, sender: 'member', ageMinutes: 49, photoPath: pickItem(photoPaths, 0) },
+    { memberId, sender: 'member', ageMinutes: 50, text: 'Sure, it’s in the cab. Here’s the other one first.' },
+    ...(photoPath === undefined ? [] : [photoMessage]),
     {
       memberId,
       sender: 'broker',

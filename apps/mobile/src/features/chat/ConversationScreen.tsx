@@ -112,7 +112,7 @@ export function ConversationScreen({ route: { params } }: RouteProps<'Conversati
 
 const useStyles = createStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.surface },
-  banner: { paddingHorizontal: SPACING.lg },
+  banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   composer: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,

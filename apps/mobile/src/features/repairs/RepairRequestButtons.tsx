@@ -5,14 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../data/api/use-command.ts';
+import { useCommandButton } from '../../components/use-command-button.ts';
 import { enqueueMessage } from '../../data/mutations/chat.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { getErrorMessage } from '../../i18n/error-messages.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Button, TextButton } from '../../ui/Button.tsx';
-import { useConfirm } from '../../ui/ConfirmDialog.tsx';
 import { useToast } from '../../ui/Toast.tsx';
 
 /** Sends the request to its mechanic as a message. Without an active mechanic, it offers to assign one. */
@@ -55,36 +54,24 @@ export function SendInChatButton({ request }: { request: RepairRequestRecord }):
 export function DeleteRequestButton({ request }: { request: RepairRequestRecord }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
-  const showToast = useToast();
-  const deletion = useCommand((api) => api.sendRequest('DELETE', `/repair-requests/${request.id}`));
-
-  async function deleteRequest(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const { onPress, isBusy } = useCommandButton({
+    confirmation: {
       title: t('chat.repairs.detail.deleteTitle', { unitNumber: request.unitNumber }),
       message: t('chat.repairs.detail.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await deletion.mutateAsync();
-      showToast(t('chat.repairs.detail.deleted'));
-      navigation.goBack();
-    } catch (error) {
-      showToast(getErrorMessage(t, error), 'error');
-    }
-  }
-
+    },
+    sendCommand: (api) => api.sendRequest('DELETE', `/repair-requests/${request.id}`),
+    successMessage: t('chat.repairs.detail.deleted'),
+    onSuccess: () => navigation.goBack(),
+  });
   return (
     <TextButton
       icon={Trash}
       color="danger"
       label={t('chat.repairs.detail.delete')}
-      isDisabled={deletion.isPending}
-      onPress={() => void deleteRequest()}
+      isDisabled={isBusy}
+      onPress={onPress}
     />
   );
 }
