@@ -48,7 +48,7 @@ export const SCENARIOS: Scenarios = {
     await phone.openTab('Chat');
     await phone.waitForText(SECOND_DRIVER_NAME);
     await captureScreen('broker-list');
-    await phone.fillField('Search by name', 'Zed');
+    await phone.fillField('Search', 'Zed');
     await captureScreen('list-no-results');
     await phone.pressButton('Clear search');
     await phone.pressButton('New message');
@@ -69,7 +69,7 @@ export const SCENARIOS: Scenarios = {
     await phone.launchAs(DEMO_BROKER_NAME);
     await phone.openTab('Chat');
     await phone.pressButton('New message');
-    await phone.fillField('Search by name', 'marie');
+    await phone.fillField('Search', 'marie');
     await phone.pressButton(LONG_NAME);
     await phone.waitForText('Only you and');
     await captureScreen('thread-empty');

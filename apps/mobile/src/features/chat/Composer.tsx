@@ -21,6 +21,8 @@ import { EMPTY_DRAFT, useMessageDraft } from './use-message-draft.ts';
 
 /** Equals the size of the icon buttons beside the field. */
 const FIELD_HEIGHT = 44;
+/** Keeps the placeholder on one line between three buttons. Typed text scales fully. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.2;
 
 export function Composer({ contactId, loadLink }: { contactId: string; loadLink: LoadLink | null }): ReactNode {
   const { t } = useTranslation();
@@ -73,7 +75,7 @@ export function Composer({ contactId, loadLink }: { contactId: string; loadLink:
             placeholder={t('chat.composer.placeholder')}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
-            maxFontSizeMultiplier={draft.text === '' ? 1.2 : undefined}
+            maxFontSizeMultiplier={draft.text === '' ? MAX_PLACEHOLDER_FONT_SCALE : undefined}
             value={draft.text}
             onChangeText={(text) => updateDraft({ text })}
             style={[styles.input, draft.text === '' && styles.emptyInput]}
@@ -113,6 +115,6 @@ const useStyles = createStyles((colors) => ({
     fontSize: TYPOGRAPHY.body.fontSize,
     fontFamily: FONT_FAMILIES.regular,
   },
-  // A multiline input keeps its grown height when its value is cleared from code.
+  // Returns the field to one line after a send.
   emptyInput: { height: FIELD_HEIGHT, paddingRight: 0 },
 }));

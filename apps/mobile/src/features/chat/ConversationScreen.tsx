@@ -4,7 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useConversations, type ConversationView } from '../../data/queries/chat.ts';
@@ -37,13 +37,13 @@ function Thread({ contactId, contact, conversation, loadLink }: ThreadProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const contactName = getContactName(t, contact);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={SPACING.md - paddingBottom} style={styles.frame}>
       <Screen header={<ScreenHeader title={contactName} />}>
-        <View style={styles.banner}>
-          <StatusBanner />
-        </View>
+        {/* On a small phone, the banner and the keyboard together leave no room for messages. */}
+        <View style={styles.banner}>{!isKeyboardVisible && <StatusBanner />}</View>
         <Column isFlexible>
           <MessageList contactId={contactId} contactName={contactName} conversation={conversation} />
         </Column>

@@ -76,7 +76,7 @@ export function MessageList({ contactId, contactName, conversation }: MessageLis
       initialNumToRender={16}
       onEndReached={items.length >= limit ? () => setLimit(limit + PAGE_SIZE) : undefined}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
-      // Android's default clipping breaks selectable text and the scroll anchor.
+      // Keeps the scroll anchor's view attached on Android, where clipping is the default.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

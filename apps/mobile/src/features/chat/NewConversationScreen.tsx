@@ -57,7 +57,7 @@ export function NewConversationScreen({ navigation, route }: RouteProps<'NewConv
       header={<ScreenHeader title={t('chat.newMessage')} isForm />}
       toolbar={
         activeContacts.length > 0 && (
-          <SearchField placeholder={t('chat.searchPeople')} value={query} onChangeText={setQuery} />
+          <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />
         )
       }
     >

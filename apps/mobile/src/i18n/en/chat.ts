@@ -65,11 +65,11 @@ const repairs = {
 
 export const chat = {
   newMessage: 'New message',
+  newMessageShort: 'New',
   messageBroker: 'Message broker',
   formerBroker: 'Former broker',
   photo: 'Photo',
   loadLink: 'Load {{bolNumber}}',
-  searchPeople: 'Search by name',
   status: { pending: 'Pending', failed: 'Not sent', sent: 'Sent', read: 'Read' },
   list: {
     emptyTitle: 'No messages yet',
