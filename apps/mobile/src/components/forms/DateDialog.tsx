@@ -1,3 +1,4 @@
+import { addReferenceDate } from '@fuel-fleet/domain/time-of-day';
 import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
@@ -28,8 +29,9 @@ export function DateDialog({
   const { Dialog } = useServices().dateTimePicker;
   const { clock } = useAccount();
   const { timeZone } = useReferenceData().organisation;
-  const parseValue = (isoText: string): DateTime => DateTime.fromISO(isoText, { zone: timeZone });
-  const [initialDate] = useState(() => parseValue(value || clock.getNow()).toJSDate());
+  const parseValue = (isoText: string): DateTime =>
+    DateTime.fromISO(mode === 'time' ? addReferenceDate(isoText) : isoText, { zone: timeZone });
+  const [initialDate] = useState(() => (value === '' ? new Date(clock.getNow()) : parseValue(value).toJSDate()));
   const precision = mode === 'date' ? 'day' : 'minute';
 
   function formatValue(date: Date): string {

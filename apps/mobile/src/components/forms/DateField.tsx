@@ -1,3 +1,4 @@
+import { addReferenceDate } from '@fuel-fleet/domain/time-of-day';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +18,7 @@ export function DateField({ label, error, hint, ...dialogProps }: DateFieldProps
   const { mode, value } = dialogProps;
   const formatter = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
+  const isoText = mode === 'time' ? addReferenceDate(value) : value;
   return (
     <>
       <PressableField
@@ -24,7 +26,7 @@ export function DateField({ label, error, hint, ...dialogProps }: DateFieldProps
         error={error}
         hint={hint}
         icon={mode === 'time' ? Clock : Calendar}
-        valueText={value === '' ? undefined : formatter[FORMAT_METHODS[mode]](value)}
+        valueText={value === '' ? undefined : formatter[FORMAT_METHODS[mode]](isoText)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <DateDialog {...dialogProps} title={label} onClose={() => setIsOpen(false)} />}

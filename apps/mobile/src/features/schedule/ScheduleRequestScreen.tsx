@@ -1,5 +1,67 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { useAccount } from '../../data/session/session-context.ts';
+import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { DecisionButtons } from './requests/DecisionButtons.tsx';
+import { AuthorButtons, SwapAnswerButtons } from './requests/DriverRequestButtons.tsx';
+import type { RequestView } from './requests/request-views.ts';
+import { RequestGate } from './requests/RequestGate.tsx';
+import { RequestSummary } from './requests/RequestSummary.tsx';
+import { OwnDayShifts } from './shifts/OwnDayShifts.tsx';
 
-export function ScheduleRequestScreen(): ReactNode {
-  return null;
+function RequestButtons({ request }: { request: RequestView }): ReactNode {
+  const { role, userId } = useAccount();
+  if (role === 'broker') {
+    return <DecisionButtons request={request} />;
+  }
+  return request.driverId === userId ? <AuthorButtons request={request} /> : <SwapAnswerButtons request={request} />;
+}
+
+function RequestDetail({ request }: { request: RequestView }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { role, userId, syncEngine } = useAccount();
+  const isPending = request.status === 'pending';
+  const needsConnection = isPending && request.driverId !== userId;
+  return (
+    <Screen
+      header={<ScreenHeader title={t('schedule.request.title')} />}
+      footer={isPending && <RequestButtons request={request} />}
+    >
+      <ScrollContent onRefresh={() => syncEngine.synchronize()}>
+        {request.refusal === null ? (
+          <StatusBanner offlineMessage={needsConnection ? t('schedule.request.offline') : undefined} />
+        ) : (
+          <Banner
+            tone="danger"
+            icon={CloudAlert}
+            title={t(`errors.${request.refusal.code}`)}
+            actionLabel={t('status.review')}
+            onPress={() => navigation.navigate('Sync')}
+          />
+        )}
+        <Card>
+          <RequestSummary request={request} />
+        </Card>
+        {role === 'driver' && <OwnDayShifts date={request.date} />}
+        {role === 'driver' && isPending && (
+          <Banner icon={Info} title={t(`schedule.request.explanation.${request.kind}`)} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function ScheduleRequestScreen({ route }: RouteProps<'ScheduleRequest'>): ReactNode {
+  return (
+    <RequestGate requestId={route.params.requestId} renderScreen={(request) => <RequestDetail request={request} />} />
+  );
 }

@@ -1,0 +1,62 @@
+import { MAX_SHIFT_TEMPLATES, shiftTemplatesSchema, type ShiftHours } from '@fuel-fleet/domain/shifts';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/forms/FormScreen.tsx';
+import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useCommand } from '../../data/api/use-command.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { TextButton } from '../../ui/Button.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useToast } from '../../ui/Toast.tsx';
+import { HoursFields } from './builder/HoursFields.tsx';
+import { useShiftTemplates } from './builder/use-shift-templates.ts';
+import { SkeletonScreen } from './SkeletonScreen.tsx';
+
+const NEW_TEMPLATE: ShiftHours = { start: '07:00', end: '19:00' };
+
+function TemplatesForm({ templates }: { templates: ShiftHours[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const command = useCommand((api, body: object) => api.sendRequest('PUT', '/shift-templates', { body }));
+  const { form, submission } = useSubmittableForm({
+    schema: shiftTemplatesSchema,
+    defaultValues: { templates },
+    submitValues: (values) => command.mutateAsync(values),
+    onSuccess() {
+      showToast(t('schedule.templates.saved'));
+      navigation.goBack();
+    },
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'templates' });
+
+  return (
+    <FormScreen title={t('schedule.templates.title')} submitLabel={t('common.save')} submission={submission}>
+      <Text color="textSecondary">{t('schedule.templates.explanation')}</Text>
+      {fields.map((field, index) => (
+        <HoursFields
+          key={field.id}
+          form={form}
+          title={t('schedule.templates.templateNumber', { number: index + 1 })}
+          startName={`templates.${index}.start`}
+          endName={`templates.${index}.end`}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      {fields.length < MAX_SHIFT_TEMPLATES && (
+        <TextButton icon={Plus} label={t('schedule.templates.add')} onPress={() => append(NEW_TEMPLATE)} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function ShiftTemplatesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const templates = useShiftTemplates();
+  if (templates === undefined) {
+    return <SkeletonScreen title={t('schedule.templates.title')} isForm />;
+  }
+  return <TemplatesForm templates={templates} />;
+}

@@ -1,0 +1,82 @@
+import type { LocalDate } from '@fuel-fleet/domain/calendar';
+import type { DriverDay, ShiftHours } from '@fuel-fleet/domain/shifts';
+import { createContext, memo, useContext, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { deepEqual } from 'rxdb/plugins/core';
+import { useFormatter } from '../../../i18n/formatter-context.ts';
+import { joinDetails } from '../../../i18n/formatter.ts';
+import { Text } from '../../../ui/Text.tsx';
+import { createStyles } from '../../../ui/theme.ts';
+import { TOUCH_TARGET_SIZE } from '../../../ui/tokens.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
+import { GRID_MAX_FONT_SCALE, ShiftTile, TILE_RADIUS } from '../shifts/ShiftTile.tsx';
+import { useShiftFormat } from '../shifts/use-shift-format.ts';
+import { CELL_GAP } from './GridRow.tsx';
+
+export interface CellHandlers {
+  onPressDay: (day: DriverDay) => void;
+  onEditDay: (day: DriverDay) => void;
+}
+
+/** Holds a ref, so that new handlers do not render the cells again. */
+export const CellHandlersContext = createContext<RefObject<CellHandlers> | undefined>(undefined);
+
+interface ShiftCellProps {
+  driverId: string;
+  driverName: string;
+  date: LocalDate;
+  /** In start order. */
+  shifts: ShiftHours[];
+  isDayOff: boolean;
+  hasWarning: boolean;
+}
+
+function Cell({ driverId, driverName, date, shifts, isDayOff, hasWarning }: ShiftCellProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const handlersRef = useContext(CellHandlersContext);
+  const { formatTime, formatDayShifts } = useShiftFormat();
+  const [firstShift] = shifts;
+  const content = isDayOff && firstShift === undefined ? t('schedule.request.kind.day_off') : formatDayShifts(shifts);
+  return (
+    <Touchable
+      aria-label={t('schedule.builder.cellLabel', {
+        name: driverName,
+        date: formatter.formatWeekdayAndDate(date),
+        shifts: joinDetails(content, hasWarning && t('schedule.builder.cellWarning')),
+      })}
+      hitSlop={CELL_GAP / 2}
+      onPress={() => handlersRef?.current.onPressDay({ driverId, date })}
+      onLongPress={() => handlersRef?.current.onEditDay({ driverId, date })}
+      style={styles.cell}
+    >
+      {firstShift === undefined ? (
+        <View style={[styles.emptyTile, isDayOff ? styles.dayOff : styles.unassigned]}>
+          {isDayOff && (
+            <Text variant="badge" color="textSecondary" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+              {t('schedule.off')}
+            </Text>
+          )}
+        </View>
+      ) : (
+        <ShiftTile
+          hours={firstShift}
+          hasWarning={hasWarning}
+          lines={[shifts.length > 1 ? `×${shifts.length}` : formatTime(firstShift.start, 'narrow')]}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+/** Compares its props by value, so that a tap renders only the cells that it changed. */
+export const ShiftCell = memo(Cell, deepEqual);
+
+const useStyles = createStyles((colors) => ({
+  cell: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE },
+  emptyTile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: TILE_RADIUS },
+  dayOff: { backgroundColor: colors.surfaceMuted },
+  unassigned: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.placeholder, opacity: 0.45 },
+}));
