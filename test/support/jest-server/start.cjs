@@ -1,11 +1,7 @@
-const { fork } = require('node:child_process');
+const { forkServer } = require('./fork-server.cjs');
 
-/** The server is an ES module, so it runs in its own process. All test files share it. */
+/** All test files share this server. */
 module.exports = async function startServer() {
-  const serverProcess = fork(`${__dirname}/server-process.ts`);
-  globalThis.serverProcess = serverProcess;
-  process.env.TEST_SERVER_URL = await new Promise((resolve, reject) => {
-    serverProcess.once('message', resolve);
-    serverProcess.once('exit', (exitCode) => reject(new Error(`Test server exited with exitCode=${exitCode}`)));
-  });
+  globalThis.sharedServer = await forkServer();
+  process.env.TEST_SERVER_URL = globalThis.sharedServer.url;
 };

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../../data/session/session-context.ts';
 import { getErrorMessage } from '../../../i18n/error-messages.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../../routes/routes.ts';

@@ -1,0 +1,97 @@
+import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
+import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
+import { createShift } from '../../../apps/server/src/modules/schedule/shifts.service.ts';
+import type { Scenarios } from '../scenario.ts';
+
+const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
+const LONG_DRIVER_NAME = 'Abdurrahman Saint-Laurent-Vaillancourt';
+
+export const SCENARIOS: Scenarios = {
+  async builder({ phone, captureScreen }) {
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.pressButton(/^Schedule$/);
+    await phone.pressButton('Next week');
+    await phone.waitForText('booked twice');
+    await captureScreen('builder');
+    await phone.pressButton('booked twice');
+    await captureScreen('warnings');
+    await phone.pressButton(/^Wednesday, Jan 13/);
+    await captureScreen('editor');
+    await phone.pressButton('Cancel');
+    await phone.pressButton('Templates');
+    await captureScreen('templates');
+    await phone.pressButton('Cancel');
+    await phone.pressButton('Next week');
+    await phone.setSwitch('airplaneMode', true);
+    await phone.pressButton('Ali Hassan, Monday');
+    await phone.waitForText('saved yet');
+    await captureScreen('builder-offline');
+    await phone.pressButton(/^Search$/);
+    await phone.fillField('Search drivers', 'zz');
+    await captureScreen('builder-no-results');
+  },
+
+  async email({ phone, captureScreen, demo }) {
+    const { dependencies, broker, today } = demo;
+    const { userId } = await seedInvitedMember(dependencies, broker, 'driver', LONG_DRIVER_NAME);
+    await createShift(dependencies, broker, {
+      driverId: userId,
+      date: today,
+      start: '10:30',
+      end: '22:45',
+      truckId: null,
+    });
+    await dependencies.database.runTenantTransaction(broker.orgId, ({ transaction }) =>
+      transaction.updateTable('users').set({ email: 'abdul@mail.invalid' }).where('id', '=', userId).execute(),
+    );
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.pressButton(/^Schedule$/);
+    await captureScreen('builder-long-name');
+    await phone.pressButton('Email schedule');
+    await captureScreen('email');
+    await phone.pressButton('Send to');
+    await phone.waitForText('Retry');
+    await captureScreen('email-failed');
+  },
+
+  async inbox({ phone, captureScreen }) {
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.pressButton(/^Schedule$/);
+    await phone.pressButton(/^Requests, /);
+    await phone.waitForText('If you approve');
+    await captureScreen('inbox');
+    await phone.page.getByRole('radio', { name: 'Decided' }).click();
+    await captureScreen('inbox-decided');
+  },
+
+  async driver({ phone, captureScreen }) {
+    await phone.launchAs(DRIVER_NAME);
+    await phone.openTab('Schedule');
+    await phone.waitForText('Up next');
+    await captureScreen('driver');
+    await phone.pressButton('Swap with Ali');
+    await captureScreen('swap-answer');
+    await phone.pressButton('Back');
+    await phone.setSwitch('airplaneMode', true);
+    await phone.pressButton(/^Saturday, Jan 9/);
+    await phone.page.getByRole('radio', { name: 'Swap' }).click();
+    await phone.pressButton('Send request');
+    await captureScreen('request-required');
+  },
+
+  async emptyDriver({ phone, captureScreen, demo }) {
+    await seedInvitedMember(demo.dependencies, demo.broker, 'driver', LONG_DRIVER_NAME);
+    await phone.launchAs(LONG_DRIVER_NAME);
+    await phone.openTab('Schedule');
+    await captureScreen('driver-empty');
+  },
+
+  async emptyBroker({ phone, captureScreen, server }) {
+    const { user } = await phone.launchAsNewBroker();
+    await phone.pressButton(/^Schedule$/);
+    const url = `/dev/organisations/${user.orgId}/subscription`;
+    await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
+    await phone.waitForText('subscription has ended');
+    await captureScreen('builder-empty-read-only');
+  },
+};
