@@ -1,5 +1,5 @@
 import { addDays, type LocalDate } from '@fuel-fleet/domain/calendar';
-import { groupItems } from '@fuel-fleet/domain/collections';
+import { groupItems, listUniqueValues } from '@fuel-fleet/domain/collections';
 import type { Shift } from '@fuel-fleet/domain/shifts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Mail from 'lucide-react-native/icons/mail';
@@ -7,6 +7,7 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/ErrorState.tsx';
+import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useDatedRecords } from '../../data/queries/dated-records.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -23,7 +24,6 @@ import { useToast } from '../../ui/Toast.tsx';
 import { RecipientRow } from './builder/RecipientRow.tsx';
 import { useActiveDrivers } from './builder/use-active-drivers.ts';
 import { useScheduleEmail } from './builder/use-schedule-email.ts';
-import { SkeletonScreen } from './SkeletonScreen.tsx';
 
 function EmailForm({ weekStart, shifts }: { weekStart: LocalDate; shifts: Shift[] }): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +38,8 @@ function EmailForm({ weekStart, shifts }: { weekStart: LocalDate; shifts: Shift[
 
   const selectedCount = selectedIds.length;
   const isSending = Object.values(statuses).includes('sending');
-  const failedCount = Object.values(statuses).filter((status) => status === 'failed').length;
+  const failedDrivers = drivers.filter((driver) => statuses[driver.id] === 'failed');
+  const failedCount = failedDrivers.length;
   const isRetry = selectedCount > 0 && selectedIds.every((id) => statuses[id] === 'failed');
   const isDone = selectedCount === 0 && Object.keys(statuses).length > 0;
   const isAllSelected = selectedCount >= drivers.length;
@@ -96,7 +97,14 @@ function EmailForm({ weekStart, shifts }: { weekStart: LocalDate; shifts: Shift[
       }
     >
       <GroupedList
-        groups={[{ key: 'drivers', title: selectionTitle, action: selectAllButton, items: drivers }]}
+        groups={[
+          {
+            key: 'drivers',
+            title: selectionTitle,
+            action: selectAllButton,
+            items: listUniqueValues([...failedDrivers, ...drivers]),
+          },
+        ]}
         getItemKey={(driver) => driver.id}
         renderItem={(driver) => (
           <RecipientRow

@@ -5,7 +5,6 @@ import {
   buildDriverDayKey,
   listDayShifts,
   type DriverDay,
-  type Shift,
   type ShiftEdit,
   type ShiftHours,
 } from '@fuel-fleet/domain/shifts';
@@ -19,6 +18,7 @@ import { ExpiredDocumentsBanner } from '../../components/ExpiredDocumentsBanner.
 import { FormSelectField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { useCommand } from '../../data/api/use-command.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -28,27 +28,14 @@ import { Banner } from '../../ui/Banner.tsx';
 import { TextButton } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import type { PickerOption } from '../../ui/PickerSheet.tsx';
 import { useToast } from '../../ui/Toast.tsx';
 import { createShiftFormValues, dayFormSchema, listDayEdits, NO_TRUCK, toShiftFormValues } from './builder/day-form.ts';
 import { HoursFields } from './builder/HoursFields.tsx';
 import { useScheduleContext } from './builder/use-schedule-context.ts';
 import { useShiftTemplates } from './builder/use-shift-templates.ts';
+import { useTruckOptions } from './builder/use-truck-options.ts';
 import { WarningBanners } from './builder/Warnings.tsx';
-import { SkeletonScreen } from './SkeletonScreen.tsx';
-
-/** The active trucks, and any archived one that `shifts` already use. */
-function useTruckOptions(shifts: Shift[]): PickerOption[] {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const options = [...useReferenceData().trucks.values()]
-    .filter((truck) => truck.active || shifts.some((shift) => shift.truckId === truck.id))
-    .map(({ id, unitNumber, plate }) => ({ value: id, label: t('common.unit', { unitNumber }), detail: plate }));
-  return [
-    { value: NO_TRUCK, label: t('schedule.editor.noTruck') },
-    ...formatter.sortByName(options, (option) => option.label),
-  ];
-}
+import { sendRequestAction } from './requests/send-request-action.ts';
 
 function EditWarnings({
   day,
@@ -90,11 +77,12 @@ function ShiftForm({ params, context, defaultHours }: ShiftFormProps): ReactNode
   const [defaultShifts] = useState(() =>
     initialShifts.length > 0 ? initialShifts.map(toShiftFormValues) : [createShiftFormValues(defaultHours)],
   );
-  const truckOptions = useTruckOptions(initialShifts);
+  const truckOptions = useTruckOptions(day, context.shifts);
 
-  const path = changeRequest ? `/schedule-requests/${changeRequest.id}/approve` : '/shifts/batch';
   const command = useCommand((api, edits: ShiftEdit[]) =>
-    api.sendRequest('POST', path, { body: { edits, version: changeRequest?.version } }),
+    changeRequest
+      ? sendRequestAction(api, changeRequest, 'approve', { edits })
+      : api.sendRequest('POST', '/shifts/batch', { body: { edits } }),
   );
   const { form, submission } = useSubmittableForm({
     schema: dayFormSchema,

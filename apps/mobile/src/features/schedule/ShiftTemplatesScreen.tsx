@@ -5,6 +5,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { useCommand } from '../../data/api/use-command.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { TextButton } from '../../ui/Button.tsx';
@@ -12,7 +13,6 @@ import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/Toast.tsx';
 import { HoursFields } from './builder/HoursFields.tsx';
 import { useShiftTemplates } from './builder/use-shift-templates.ts';
-import { SkeletonScreen } from './SkeletonScreen.tsx';
 
 const NEW_TEMPLATE: ShiftHours = { start: '07:00', end: '19:00' };
 

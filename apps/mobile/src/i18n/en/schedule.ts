@@ -32,6 +32,7 @@ export const schedule = {
     status: { pending: 'Pending', approved: 'Approved', denied: 'Denied' },
     answerNeeded: 'Answer',
     reason: 'Reason',
+    quotedReason: '“{{reason}}”',
     answer: { none: '{{name}} hasn’t answered', accepted: '{{name}} accepted', declined: '{{name}} declined' },
     ownAnswer: { none: 'You haven’t answered', accepted: 'You accepted', declined: 'You declined' },
     explanation: {
@@ -128,6 +129,7 @@ export const schedule = {
     endsNextDay: 'Ends the next day',
     truck: 'Truck',
     noTruck: 'No truck',
+    truckFree: 'Free that day',
     shiftNumber: 'Shift {{number}}',
     remove: 'Remove',
     removeLabel: 'Remove {{title}}',

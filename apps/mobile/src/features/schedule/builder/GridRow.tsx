@@ -7,7 +7,7 @@ import { createStyles } from '../../../ui/theme.ts';
 import { SPACING, type ColorName } from '../../../ui/tokens.ts';
 
 /** Below this width, in dp at a font scale of 1, the label moves above the days. */
-const MIN_INLINE_LABEL_WIDTH = 350;
+const MIN_INLINE_LABEL_WIDTH = 370;
 export const CELL_GAP = 3;
 
 interface GridRowProps {

@@ -1,17 +1,18 @@
-import { pickRequestInput, type ScheduleRequestRecord } from '@fuel-fleet/domain/schedule-requests';
+import { pickRequestInput, type ScheduleRequestRecord, type SwapAnswer } from '@fuel-fleet/domain/schedule-requests';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCommandButton } from '../../../components/use-command-button.ts';
 import { useAccount } from '../../../data/session/session-context.ts';
 import { getErrorMessage } from '../../../i18n/error-messages.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../../routes/routes.ts';
-import { Button } from '../../../ui/Button.tsx';
+import { Button, type ButtonProps } from '../../../ui/Button.tsx';
 import { ButtonPair } from '../../../ui/ButtonPair.tsx';
 import { useConfirm } from '../../../ui/ConfirmDialog.tsx';
 import { useToast } from '../../../ui/Toast.tsx';
-import { useRequestCommand } from './use-request-command.ts';
+import { sendRequestAction } from './send-request-action.ts';
 
 /** For the driver who made the request. Both actions work offline. */
 export function AuthorButtons({ request }: { request: ScheduleRequestRecord }): ReactNode {
@@ -57,31 +58,24 @@ export function AuthorButtons({ request }: { request: ScheduleRequestRecord }): 
   );
 }
 
+function useAnswerButton(request: ScheduleRequestRecord, swapAnswer: SwapAnswer): Omit<ButtonProps, 'label'> {
+  const { t } = useTranslation();
+  const button = useCommandButton({
+    sendCommand: (api) => sendRequestAction(api, request, 'answer', { swapAnswer }),
+    successMessage: t('schedule.request.answerSent'),
+  });
+  return { ...button, isDisabled: request.swapAnswer === swapAnswer };
+}
+
 /** For the colleague named in a swap. */
 export function SwapAnswerButtons({ request }: { request: ScheduleRequestRecord }): ReactNode {
   const { t } = useTranslation();
-  const acceptCommand = useRequestCommand(request, 'answer', t('schedule.request.answerSent'));
-  const declineCommand = useRequestCommand(request, 'answer', t('schedule.request.answerSent'));
+  const acceptButton = useAnswerButton(request, 'accepted');
+  const declineButton = useAnswerButton(request, 'declined');
   return (
     <ButtonPair
-      secondary={
-        <Button
-          variant="danger"
-          label={t('schedule.request.decline')}
-          isBusy={declineCommand.isPending}
-          isDisabled={request.swapAnswer === 'declined' || acceptCommand.isPending}
-          onPress={() => void declineCommand.runCommand({ swapAnswer: 'declined' })}
-        />
-      }
-      primary={
-        <Button
-          icon={Check}
-          label={t('schedule.request.accept')}
-          isBusy={acceptCommand.isPending}
-          isDisabled={request.swapAnswer === 'accepted' || declineCommand.isPending}
-          onPress={() => void acceptCommand.runCommand({ swapAnswer: 'accepted' })}
-        />
-      }
+      secondary={<Button {...declineButton} variant="danger" label={t('schedule.request.decline')} />}
+      primary={<Button {...acceptButton} icon={Check} label={t('schedule.request.accept')} />}
     />
   );
 }

@@ -1,13 +1,13 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SkeletonScreen } from '../../../components/SkeletonScreen.tsx';
 import { StatusBanner } from '../../../components/StatusBanner.tsx';
 import { useAccount } from '../../../data/session/session-context.ts';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../../ui/ScrollContent.tsx';
-import { SkeletonScreen } from '../SkeletonScreen.tsx';
 import { useRequestView, type RequestView } from './request-views.ts';
 
 interface RequestGateProps {

@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../data/session/session-context.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
-import { joinDetails } from '../../../i18n/formatter.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { IconTile, type IconComponent } from '../../../ui/Icon.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
@@ -50,14 +49,19 @@ export function RequestSummary({ request }: { request: RequestView }): ReactNode
         {!isCompactLayout && <IconTile icon={KIND_ICONS[request.kind]} />}
         <Column isFlexible align="flex-start">
           <Text variant="section">{isBroker ? getDriverName(request.driverId) : formatSummary(request)}</Text>
+          {isBroker && (
+            <Text variant="secondary" weight="medium">
+              {formatSummary(request)}
+            </Text>
+          )}
           <Text variant="secondary" color="textSecondary">
-            {joinDetails(isBroker && formatSummary(request), formatter.formatWeekdayAndDate(request.date))}
+            {formatter.formatWeekdayAndDate(request.date)}
           </Text>
           {isCompactLayout && statusBadge}
         </Column>
         {!isCompactLayout && statusBadge}
       </Row>
-      {reason !== undefined && <Text selectable>{reason}</Text>}
+      {reason !== undefined && <Text selectable>{t('schedule.request.quotedReason', { reason })}</Text>}
       {swapWithId !== null && (
         <Row>
           <Badge

@@ -39,6 +39,8 @@ export function ShiftTile({ hours, lines, hasWarning }: ShiftTileProps): ReactNo
         variant="badge"
         color={foreground}
         align="center"
+        numberOfLines={lines.length}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={hasMinutes ? 1 : GRID_MAX_FONT_SCALE}
         style={hasMinutes && styles.condensed}
       >
