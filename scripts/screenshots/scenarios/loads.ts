@@ -63,6 +63,31 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('camera-denied');
   },
 
+  async extras({ phone, captureScreen }) {
+    const bolNumber = 'WMWMWMWMWM0123456789WMWMWMWMW9';
+    await phone.launchAs(DRIVER_NAME);
+    await phone.pressButton('New load');
+    await phone.pressButton('→');
+    await phone.page.getByLabel('BOL number', { exact: true }).pressSequentially(bolNumber);
+    await phone.fillField('Litres', '48,200');
+    await captureScreen('new-long-bol');
+    await phone.pressButton('Wait time');
+    await phone.fillField('Wait time (minutes)', '95');
+    await phone.pressButton('Split drop');
+    await phone.pressButton(/^Other$/);
+    await phone.fillField('Other extra', 'Pump-off');
+    await captureScreen('new-extras');
+    await phone.pressButton('Save load');
+    await phone.waitForText('Load saved');
+    await phone.locateText(bolNumber).scrollIntoViewIfNeeded();
+    await captureScreen('list-long-bol');
+    await phone.pressButton(bolNumber);
+    await captureScreen('detail-long-bol');
+    await phone.pressButton('History');
+    await phone.waitForText('Logged by');
+    await captureScreen('history');
+  },
+
   async empty({ phone, captureScreen, demo, server }) {
     await seedInvitedMember(demo.dependencies, demo.broker, 'driver', 'Zoe Arsenault');
     await phone.launchAs('Zoe Arsenault');

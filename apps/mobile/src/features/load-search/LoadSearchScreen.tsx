@@ -1,4 +1,5 @@
 import { MAX_BOL_SEARCH_LENGTH, type LoadCriteria } from '@fuel-fleet/domain/load-search';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Truck from 'lucide-react-native/icons/truck';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useAppNavigation } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ChipRow } from '../../ui/Chip.tsx';
 import { EmptyState, NoResults } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
@@ -38,7 +40,18 @@ export function LoadSearchScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('approvals.search.title')} />}
+      header={
+        <ScreenHeader
+          title={t('approvals.search.title')}
+          action={
+            <IconButton
+              icon={ScrollText}
+              label={t('approvals.audit.title')}
+              onPress={() => navigation.navigate('AuditLog')}
+            />
+          }
+        />
+      }
       toolbar={
         <>
           <SearchField

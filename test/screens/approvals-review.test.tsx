@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { fillField, pressText, screen, server } from '../../apps/mobile/test/support/render-app.tsx';
+import { openApprovals, openLoad, pressLabel, runBeforeRequest } from '../support/load-screens.ts';
+import { approveLoad, createFleet, inviteMember, setRate, submitLoad } from '../support/test-fleet.ts';
+
+let fleet;
+
+beforeEach(async () => {
+  fleet = await createFleet(server);
+});
+
+/** Submits BL-100 and opens its review. */
+async function reviewLoad(fields = {}) {
+  await submitLoad(fleet, { bolNumber: 'BL-100', ...fields });
+  const device = await openApprovals(fleet);
+  await openLoad('BL-100');
+  return device;
+}
+
+test('an approval advances to the next load', async () => {
+  await setRate(fleet);
+  await submitLoad(fleet, { bolNumber: 'BL-200', loadedAt: '2027-01-08T14:00:00Z' });
+  await reviewLoad();
+  await screen.findByText('Skip');
+
+  await pressText('Approve');
+
+  await screen.findByText('BL-200');
+  expect(screen.getByText('Review · 2 of 2')).toBeOnTheScreen();
+});
+
+test('Skip advances without a decision', async () => {
+  await setRate(fleet);
+  await submitLoad(fleet, { bolNumber: 'BL-200', loadedAt: '2027-01-08T14:00:00Z' });
+  await reviewLoad();
+  await screen.findByText('Approve');
+
+  await pressText('Skip');
+
+  await screen.findByText('BL-200');
+  expect(await fleet.driver.pullRecords('load')).toMatchObject([{ status: 'submitted' }, { status: 'submitted' }]);
+});
+
+test('a common reason rejects the load', async () => {
+  await reviewLoad();
+
+  await pressText('Reject');
+  await pressText('Wrong terminal or station');
+  await pressText('Reject load');
+
+  await screen.findByText('All caught up');
+  expect(await fleet.driver.pullRecords('load')).toMatchObject([
+    { status: 'rejected', rejectReason: 'Wrong terminal or station' },
+  ]);
+});
+
+test('a rate that changes during the approval shows the new pay for another review', async () => {
+  await setRate(fleet);
+  const device = await reviewLoad();
+  runBeforeRequest(device, '/approve', () => setRate(fleet, { amount: '300.00' }));
+
+  await pressText('Approve');
+
+  await screen.findByText('Load changed, review again');
+  expect(await screen.findByLabelText('Driver pay: $300.00')).toBeOnTheScreen();
+});
+
+test('a missing rate is set in the rate form, which returns to the review', async () => {
+  await reviewLoad();
+  await screen.findByText('Set a rate first');
+
+  await pressText('Set rate');
+  await pressText('Per load');
+  await fillField('Rate per load', '275');
+  await pressText('Save rate');
+
+  expect(await screen.findByLabelText('Driver pay: $275.00')).toBeOnTheScreen();
+});
+
+test('photos that have not arrived are counted', async () => {
+  await reviewLoad({ photoPaths: [`files/${randomUUID()}`, `files/${randomUUID()}`] });
+
+  expect(await screen.findByText('2 photos are still uploading')).toBeOnTheScreen();
+});
+
+test('a duplicate that is too old to be on the phone is compared side by side', async () => {
+  await setRate(fleet);
+  const oldFields = { bolNumber: 'BL-100', litres: 31_000, loadedAt: '2025-03-03T15:00:00Z' };
+  await approveLoad(fleet, await submitLoad(fleet, oldFields, await inviteMember(fleet.broker, 'driver')));
+  await reviewLoad();
+
+  await pressText('Same BOL as a load by Ali Hassan');
+
+  await screen.findByText('31,000 L Diesel');
+  expect(screen.getAllByText(/Differs$/).map((label) => label.props.children)).toEqual([
+    'Driver · Differs',
+    'Loaded · Differs',
+    'Litres · Differs',
+  ]);
+});
+
+describe('accessorials', () => {
+  beforeEach(() => setRate(fleet));
+
+  test('are approved at their default price unless declined', async () => {
+    await fleet.broker.fetchBody('PUT', '/accessorial-prices', {
+      waitTimeHourlyAmount: '60',
+      freeWaitMinutes: 45,
+      splitDropAmount: '35',
+    });
+    await reviewLoad({ accessorials: [{ kind: 'wait_time', minutes: 95 }, { kind: 'split_drop' }] });
+    await screen.findByLabelText('Driver pay: $335.00');
+
+    await pressLabel('Decline Split drop');
+    await pressText('Approve');
+
+    await screen.findByText('All caught up');
+    expect(await fleet.driver.pullRecords('load')).toMatchObject([
+      { payAmount: '300.00', accessorialAmounts: ['50.00', null] },
+    ]);
+  });
+
+  test('are approved at a typed price', async () => {
+    await reviewLoad({ accessorials: [{ kind: 'other', description: 'Pump-off' }] });
+
+    await fillField('Pump-off ($)', '12,5');
+    await pressText('Approve');
+
+    await screen.findByText('All caught up');
+    expect(await fleet.driver.pullRecords('load')).toMatchObject([{ payAmount: '262.50' }]);
+  });
+
+  test('without a price block the approval with a field error', async () => {
+    await reviewLoad({ accessorials: [{ kind: 'split_drop' }] });
+
+    await pressText('Approve');
+
+    expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+  });
+
+  test('take a default price that is set during the review', async () => {
+    await reviewLoad({ accessorials: [{ kind: 'split_drop' }] });
+
+    await pressText('Default prices');
+    await screen.findByText('Save');
+    await fillField('Split drop ($)', '40');
+    await pressText('Save');
+
+    expect(await screen.findByLabelText('Driver pay: $290.00')).toBeOnTheScreen();
+  });
+});
