@@ -154,6 +154,23 @@ describe('a load that the broker enters', () => {
     ]);
   });
 
+  test('defaults to the last truck of its driver', async () => {
+    const truck = await fleet.broker.fetchBody('POST', '/trucks', {
+      unitNumber: '305',
+      plate: 'PA 305',
+      capacityLitres: 58_000,
+    });
+    await submitLoad(fleet, { truckId: truck.id });
+    await openApprovals(fleet);
+    await pressLabel('Enter a load');
+    await screen.findByText('Save load');
+
+    await pressText('Driver');
+    await pressText('Marc Tremblay');
+
+    expect(await screen.findByText('Unit 305')).toBeOnTheScreen();
+  });
+
   test('needs a driver', async () => {
     await openApprovals(fleet);
     await pressLabel('Enter a load');

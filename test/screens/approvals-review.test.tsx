@@ -71,7 +71,7 @@ test('a missing rate is set in the rate form, which returns to the review', asyn
 
   await pressText('Set rate');
   await pressText('Per load');
-  await fillField('Rate per load', '275');
+  await fillField('Dollars per load', '275');
   await pressText('Save rate');
 
   expect(await screen.findByLabelText('Driver pay: $275.00')).toBeOnTheScreen();
@@ -112,7 +112,7 @@ describe('accessorials', () => {
     await screen.findByLabelText('Driver pay: $335.00');
 
     await pressLabel('Decline Split drop');
-    await pressText('Approve');
+    await pressText('Approve $300.00');
 
     await screen.findByText('All caught up');
     expect(await fleet.driver.pullRecords('load')).toMatchObject([
@@ -124,7 +124,7 @@ describe('accessorials', () => {
     await reviewLoad({ accessorials: [{ kind: 'other', description: 'Pump-off' }] });
 
     await fillField('Pump-off ($)', '12,5');
-    await pressText('Approve');
+    await pressText('Approve $262.50');
 
     await screen.findByText('All caught up');
     expect(await fleet.driver.pullRecords('load')).toMatchObject([{ payAmount: '262.50' }]);
@@ -133,9 +133,26 @@ describe('accessorials', () => {
   test('without a price block the approval with a field error', async () => {
     await reviewLoad({ accessorials: [{ kind: 'split_drop' }] });
 
-    await pressText('Approve');
+    await pressText('Approve $250.00');
 
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+  });
+
+  test('keep a typed price when the default prices arrive late', async () => {
+    await fleet.broker.fetchBody('PUT', '/accessorial-prices', { waitTimeHourlyAmount: '60', splitDropAmount: '35' });
+    await submitLoad(fleet, {
+      bolNumber: 'BL-100',
+      accessorials: [{ kind: 'wait_time', minutes: 60 }, { kind: 'split_drop' }],
+    });
+    const device = await openApprovals(fleet);
+    const typing = Promise.withResolvers();
+    runBeforeRequest(device, '/accessorial-prices', () => typing.promise);
+    await openLoad('BL-100');
+
+    await fillField('Split drop ($)', '20');
+    typing.resolve();
+
+    expect(await screen.findByLabelText('Driver pay: $330.00')).toBeOnTheScreen();
   });
 
   test('take a default price that is set during the review', async () => {

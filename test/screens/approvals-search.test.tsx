@@ -90,6 +90,27 @@ describe('the audit log', () => {
     expect(await screen.findByText('$250.00 a load')).toBeOnTheScreen();
   });
 
+  test('describes tax changes', async () => {
+    await fleet.broker.fetchBody('PUT', '/organisation/tax-rate', { hstRate: '0.15' });
+    await fleet.broker.fetchBody('PUT', `/users/${fleet.driver.user.id}/tax-settings`, { hstRegistered: true });
+
+    await openAuditLog();
+
+    expect(await screen.findByText('HST set to 15%')).toBeOnTheScreen();
+    expect(screen.getByText('Tax setting changed for Marc Tremblay')).toBeOnTheScreen();
+  });
+
+  test('describes an adjustment and a closed week', async () => {
+    const bonus = { driverId: fleet.driver.user.id, kind: 'bonus', label: 'Safety', amount: '150' };
+    await fleet.broker.fetchBody('POST', '/pay-adjustments', { ...bonus, weekStart: '2026-12-28' });
+    await fleet.broker.fetchBody('POST', '/payroll/weeks/2026-12-28/close');
+
+    await openAuditLog();
+
+    expect(await screen.findByText('Safety +$150.00')).toBeOnTheScreen();
+    expect(screen.getByText('Week of Dec 28 – Jan 3 closed')).toBeOnTheScreen();
+  });
+
   test('leads to the history of a deleted load', async () => {
     await fleet.driver.pushRecord({ ...(await submitLoad(fleet, { bolNumber: 'BL-100' })), deleted: true });
     await openAuditLog();

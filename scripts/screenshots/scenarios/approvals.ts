@@ -53,6 +53,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Enter a load');
     await phone.pressButton(/^Driver\s*Choose/);
     await phone.pressButton('Ali Hassan');
+    await phone.waitForText('→');
     await captureScreen('enter-load-offline');
   },
 

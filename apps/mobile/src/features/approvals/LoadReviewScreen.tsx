@@ -1,5 +1,5 @@
 import { indexById } from '@fuel-fleet/domain/collections';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadGate } from '../../components/LoadGate.tsx';
 import { useFileUri } from '../../components/photos/use-file-uri.ts';
@@ -9,6 +9,9 @@ import { TextButton } from '../../ui/Button.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { DecidedReview } from './DecidedReview.tsx';
 import { PendingReview } from './PendingReview.tsx';
+
+/** The second tap of a double tap must not approve the next load unseen. */
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** Downloads a photo before it is shown. */
 function PhotoPrefetch({ filePath }: { filePath: string }): ReactNode {
@@ -28,6 +31,15 @@ export function LoadReviewScreen({ route, navigation }: RouteProps<'LoadReview'>
   const queueIndex = queueIds.indexOf(loadId);
   const nextLoad = useFirstPendingLoad(queueIds.slice(queueIndex + 1));
   const nextPhotoPath = nextLoad?.photoPaths[0];
+  const [isApprovalPaused, setIsApprovalPaused] = useState(false);
+
+  useEffect(() => {
+    if (!isApprovalPaused) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsApprovalPaused(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isApprovalPaused]);
 
   function advanceQueue(): void {
     // The broker can leave the screen while a decision is in flight.
@@ -41,6 +53,11 @@ export function LoadReviewScreen({ route, navigation }: RouteProps<'LoadReview'>
     }
   }
 
+  function completeDecision(): void {
+    setIsApprovalPaused(true);
+    advanceQueue();
+  }
+
   const position = { number: queueIndex + 1, total: queueIds.length };
   const title = queueIds.length > 1 ? t('approvals.review.titleWithPosition', position) : t('approvals.review.title');
   const skipButton = nextLoad && <TextButton label={t('approvals.review.skip')} onPress={advanceQueue} />;
@@ -52,7 +69,15 @@ export function LoadReviewScreen({ route, navigation }: RouteProps<'LoadReview'>
     }
     // Typed prices belong to the claims that were on screen, so an edit of the claims starts a new form.
     const formKey = JSON.stringify([load.id, load.accessorials]);
-    return <PendingReview key={formKey} load={load} header={header} onDecided={advanceQueue} />;
+    return (
+      <PendingReview
+        key={formKey}
+        load={load}
+        header={header}
+        isApprovalPaused={isApprovalPaused}
+        onDecided={completeDecision}
+      />
+    );
   }
 
   return (

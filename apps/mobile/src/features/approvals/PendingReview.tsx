@@ -8,6 +8,7 @@ import { LoadHistoryRow } from '../../components/LoadHistoryLinks.tsx';
 import { PayBreakdownCard } from '../../components/PayBreakdownCard.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import type { LoadView } from '../../data/queries/loads.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonPair } from '../../ui/ButtonPair.tsx';
@@ -22,20 +23,28 @@ import { useApprovalForm } from './use-approval-form.ts';
 interface PendingReviewProps {
   load: LoadView;
   header: ReactNode;
+  /** Makes Approve ignore presses. */
+  isApprovalPaused: boolean;
   onDecided: () => void;
 }
 
-export function PendingReview({ load, header, onDecided }: PendingReviewProps): ReactNode {
+export function PendingReview({ load, header, isApprovalPaused, onDecided }: PendingReviewProps): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { form, submission, pay } = useApprovalForm(load, onDecided);
   const { terminalId, stationId } = load;
+  const hasAccessorials = load.accessorials.length > 0;
 
   const primaryButton = pay ? (
     <Button
       icon={Check}
-      label={t('approvals.review.approve')}
-      isBusy={submission.isSubmitting}
+      label={
+        hasAccessorials
+          ? t('approvals.review.approveAmount', { pay: formatter.formatMoney(pay.payAmount) })
+          : t('approvals.review.approve')
+      }
+      isBusy={submission.isSubmitting || isApprovalPaused}
       onPress={submission.submitForm}
     />
   ) : (
@@ -63,7 +72,7 @@ export function PendingReview({ load, header, onDecided }: PendingReviewProps): 
           ))}
           <ExpiredDocumentsBanner driverId={load.driverId} truckId={load.truckId} date={load.localDate} />
         </ReviewedLoadDetails>
-        {load.accessorials.length > 0 && <AccessorialPricing form={form} accessorials={load.accessorials} />}
+        {hasAccessorials && <AccessorialPricing form={form} accessorials={load.accessorials} />}
         {pay && <PayBreakdownCard pay={pay} totalLabel={t('approvals.review.driverPay')} />}
         <LoadHistoryRow loadId={load.id} />
       </FormContent>

@@ -31,7 +31,7 @@ export function ReviewedLoadDetails({ load, children }: { load: LoadRecord; chil
         <ListRow
           leading={<Avatar fullName={driverName} />}
           title={t('common.route', { terminal, station })}
-          subtitle={joinDetails(driverName, truck, formatter.formatDateTime(load.loadedAt))}
+          subtitle={`${joinDetails(driverName, truck)}\n${formatter.formatDateTime(load.loadedAt)}`}
         />
         {notes !== '' && <ListRow icon={NotebookPen} title={t('loads.notes')} subtitle={notes} />}
       </ListCard>

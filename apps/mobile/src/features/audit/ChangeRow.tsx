@@ -1,20 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, IconTile, type IconComponent } from '../../ui/Icon.tsx';
+import { Icon, IconTile } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompactLayout } from '../../ui/theme.ts';
-import { SPACING, type Tone } from '../../ui/tokens.ts';
+import { SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-
-export interface ChangeDescription {
-  icon: IconComponent;
-  tone?: Tone;
-  title: string;
-  /** Empty lines are left out. */
-  lines: (string | null | undefined)[];
-}
+import type { ChangeDescription } from './change-description.ts';
 
 interface ChangeRowProps extends ChangeDescription {
   /** Says when the change was made. */

@@ -5,20 +5,14 @@ import type { LoadInput } from '@fuel-fleet/domain/loads';
 import { getSignedAmount } from '@fuel-fleet/domain/pay';
 import type { RateRecord } from '@fuel-fleet/domain/rates';
 import type { DriverTaxSettingRecord, TaxRateRecord } from '@fuel-fleet/domain/tax';
-import type { TFunction } from 'i18next';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
-import type { ReferenceData } from '../../data/queries/reference-data.ts';
-import { joinDetails, type Formatter } from '../../i18n/formatter.ts';
-import type { ChangeDescription } from './ChangeRow.tsx';
+import { joinDetails } from '../../i18n/formatter.ts';
+import type { ChangeDescription, DescriptionContext } from './change-description.ts';
 import { listDecisionLines, LOAD_ACTION_APPEARANCES } from './load-actions.ts';
-
-export interface DescriptionContext extends ReferenceData {
-  t: TFunction;
-  formatter: Formatter;
-}
+import { describeAdjustmentChange, describeWeekChange } from './payroll-descriptions.ts';
 
 function formatStartDate({ t, formatter }: DescriptionContext, { effectiveFrom }: EffectiveDated): string | null {
   return effectiveFrom && t('approvals.filter.since', { date: formatter.formatDate(effectiveFrom) });
@@ -119,6 +113,10 @@ export function describeAuditEntry(context: DescriptionContext, entry: AuditEntr
       return describeTaxRateChange(context, entry);
     case 'driver_tax_setting':
       return describeDriverTaxChange(context, entry);
+    case 'pay_adjustment':
+      return describeAdjustmentChange(context, entry);
+    case 'pay_week':
+      return describeWeekChange(context, entry);
     case 'accessorial_prices':
       return describePricesChange(context, entry);
     default:

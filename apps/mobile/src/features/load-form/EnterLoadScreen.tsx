@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@fuel-fleet/domain/calendar';
 import { getFileId } from '@fuel-fleet/domain/files';
 import type { LoadEntry, LoadRecord } from '@fuel-fleet/domain/loads';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
@@ -57,16 +57,15 @@ export function EnterLoadScreen(): ReactNode {
   });
   const driverField = useController({ control: form.control, name: 'driverId' });
   const recentLoads = fleetLoads.filter((load) => load.driverId === driverField.field.value);
+  const lastTruckId = recentLoads.find((load) => referenceData.trucks.get(load.truckId)?.active)?.truckId;
+  const { getFieldState, resetField } = form;
 
-  function selectDriver(driverId: string): void {
-    driverField.field.onChange(driverId);
-    const lastLoad = fleetLoads.find(
-      (load) => load.driverId === driverId && referenceData.trucks.get(load.truckId)?.active,
-    );
-    if (lastLoad !== undefined && !form.getFieldState('truckId').isDirty) {
-      form.resetField('truckId', { defaultValue: lastLoad.truckId });
+  // The truck follows the chosen driver until the broker picks one.
+  useEffect(() => {
+    if (lastTruckId !== undefined && !getFieldState('truckId').isDirty) {
+      resetField('truckId', { defaultValue: lastTruckId });
     }
-  }
+  }, [getFieldState, lastTruckId, resetField]);
 
   return (
     <LoadFormLayout
@@ -84,7 +83,7 @@ export function EnterLoadScreen(): ReactNode {
         emptyMessage={t('approvals.entry.noDrivers')}
         value={driverField.field.value}
         error={getValidationMessage(t, driverField.fieldState.error?.message)}
-        onChange={selectDriver}
+        onChange={driverField.field.onChange}
       />
       <RecentRoutes form={form} recentLoads={recentLoads} />
     </LoadFormLayout>

@@ -74,6 +74,7 @@ export const approvals = {
     titleWithPosition: 'Review · {{number}} of {{total}}',
     skip: 'Skip',
     approve: 'Approve',
+    approveAmount: 'Approve {{pay}}',
     approved: '{{bolNumber}} approved · {{pay}}',
     driverPay: 'Driver pay',
     noPhoto: 'No photo of the BOL',
