@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { LoadSearchResults } from '../../components/LoadSearchResults.tsx';
 import { useLoads, type LoadView } from '../../data/queries/loads.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
-import { Button } from '../../ui/Button.tsx';
 import { EmptyState, NoResults } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
