@@ -1,22 +1,7 @@
 import { z } from 'zod';
-import { listUniqueValues } from './collections.ts';
-import { allowBlank, idSchema, nameSchema, phoneSchema } from './fields.ts';
 
 export const roleSchema = z.enum(['broker', 'driver', 'mechanic']);
 export type Role = z.infer<typeof roleSchema>;
-
-/** All that users may change about themselves. Any other field is refused. */
-export const profileSchema = z.strictObject({
-  fullName: nameSchema,
-  // Without its default of null, which would erase the number in a partial change.
-  phone: allowBlank(phoneSchema).unwrap(),
-  zoneIds: z
-    .array(idSchema)
-    .max(200, 'TOO_MANY')
-    .transform((ids) => listUniqueValues(ids)),
-});
-export const profileChangesSchema = profileSchema.partial();
-export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
 export interface UserRecord {
   type: 'user';

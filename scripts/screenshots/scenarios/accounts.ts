@@ -5,12 +5,13 @@ import type { Scenarios } from '../scenario.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
 
-/** Restarts the app at `linkPath`. In a browser, React Navigation takes the launch link from the page's address. */
-async function openLink({ page }: PreviewPhone, linkPath: string): Promise<void> {
-  const url = new URL(linkPath, page.url());
-  const appResponse = await page.request.get(`${url.origin}/phone.html`);
-  await page.route(`${url.origin}${url.pathname}*`, (route) => route.fulfill({ response: appResponse }), { times: 1 });
-  await page.goto(url.href);
+/** In a browser, React Navigation receives a link as a change of the page's address. */
+function openLink({ page }: PreviewPhone, linkPath: string): Promise<void> {
+  return page.evaluate((path) => {
+    // The preview's own `history.pushState` keeps the address unchanged.
+    History.prototype.pushState.call(history, null, '', path);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, linkPath);
 }
 
 export const SCENARIOS: Scenarios = {
@@ -72,6 +73,10 @@ export const SCENARIOS: Scenarios = {
     await openLink(phone, '/invite/K7MQ2XWD');
     await phone.waitForText('already in a fleet');
     await captureScreen('invite-signed-in');
+    await phone.setSwitch('airplaneMode', true);
+    await openLink(phone, '/auth/link?token=unused');
+    await phone.waitForText('Retry');
+    await captureScreen('link-offline');
 
     await server.app.inject({
       method: 'POST',

@@ -17,6 +17,14 @@ interface EmailCodeFieldProps<Values extends FieldValues> {
   onComplete: () => void;
 }
 
+/** Digits that would overflow `previousCode` replace it, so a wrong or partial code need not be erased first. */
+function parseCodeInput(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isOverflow = digits.length > EMAIL_CODE_LENGTH && digits.startsWith(previousCode);
+  const startIndex = isOverflow ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + EMAIL_CODE_LENGTH);
+}
+
 /** One box per digit, under a single transparent input, so that paste and the system's code autofill work. */
 export function EmailCodeField<Values extends FieldValues>({
   control,
@@ -31,11 +39,9 @@ export function EmailCodeField<Values extends FieldValues>({
   const error = getValidationMessage(t, fieldState.error?.message);
 
   function changeCode(text: string): void {
-    // Typing or pasting after a complete code starts a new one.
-    const newText = code.length === EMAIL_CODE_LENGTH && text.startsWith(code) ? text.slice(code.length) : text;
-    const digits = newText.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
-    field.onChange(digits);
-    if (digits.length === EMAIL_CODE_LENGTH) {
+    const newCode = parseCodeInput(text, code);
+    field.onChange(newCode);
+    if (newCode.length === EMAIL_CODE_LENGTH) {
       onComplete();
     }
   }

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { RouteProps } from '../../routes/routes.ts';
+import { useAppNavigation } from '../../routes/routes.ts';
 import { Button, TextButton } from '../../ui/Button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { ColorSchemeContext, createStyles, useIsCompactLayout } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import { Logo } from './Logo.tsx';
 import { TankerIllustration } from './TankerIllustration.tsx';
@@ -15,12 +15,14 @@ import { TankerIllustration } from './TankerIllustration.tsx';
 /** The narrowest screen on which each sentence of the title fits on one line at the display size. */
 const MIN_DISPLAY_TITLE_WIDTH = 375;
 
-export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode {
+function WelcomeContent(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -36,7 +38,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
             </Text>
           </Column>
         </Column>
-        <TankerIllustration />
+        {!isCompactLayout && <TankerIllustration />}
         <Column gap="md" style={styles.margins}>
           <Button label={t('accounts.welcome.runFleet')} onPress={() => navigation.navigate('FleetSignUp')} />
           <Button
@@ -55,6 +57,15 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
         </Column>
       </ScrollView>
     </View>
+  );
+}
+
+/** Has the same colours in both themes: the dark theme's hero colour is too close to that of the tank. */
+export function WelcomeScreen(): ReactNode {
+  return (
+    <ColorSchemeContext value="light">
+      <WelcomeContent />
+    </ColorSchemeContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import { profileSchema } from '@fuel-fleet/domain/users';
+import { memberInputSchema } from '@fuel-fleet/domain/members';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { useProfileSubmission } from './use-profile-submission.ts';
 
-const formSchema = profileSchema.pick({ fullName: true, phone: true });
+const formSchema = memberInputSchema.pick({ fullName: true, phone: true });
 
 export function ProfileSettingsScreen(): ReactNode {
   const { t } = useTranslation();

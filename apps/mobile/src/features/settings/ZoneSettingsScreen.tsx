@@ -1,8 +1,8 @@
 import type { ZoneRecord } from '@fuel-fleet/domain/fleet';
-import { profileSchema } from '@fuel-fleet/domain/users';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memberInputSchema } from '@fuel-fleet/domain/members';
 import MapIcon from 'lucide-react-native/icons/map';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ import { Text } from '../../ui/Text.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useProfileSubmission } from './use-profile-submission.ts';
 
-const formSchema = profileSchema.pick({ zoneIds: true });
+const formSchema = memberInputSchema.pick({ zoneIds: true });
 
 interface ZoneRowProps {
   title: string;
@@ -35,7 +35,7 @@ interface ZoneRowProps {
 }
 
 function ZoneRow({ title, subtitle, isChecked, onPress }: ZoneRowProps): ReactNode {
-  const mark = isChecked ? <Icon icon={CircleCheck} color="primary" size={24} /> : <Icon icon={Circle} size={24} />;
+  const mark = isChecked ? <Icon icon={SquareCheck} color="primary" size={24} /> : <Icon icon={Square} size={24} />;
   return (
     <Touchable role="checkbox" aria-label={title} aria-checked={isChecked} onPress={onPress}>
       <ListRow leading={mark} title={title} subtitle={subtitle} />
@@ -47,11 +47,11 @@ function ZoneForm({ options }: { options: ZoneRecord[] }): ReactNode {
   const { t } = useTranslation();
   const { currentUser, zones } = useReferenceData();
   const { submitValues, onSuccess } = useProfileSubmission(t('accounts.settings.zonesSaved'));
-  // A zone that a broker has deleted has no row, so the user could not clear it.
+  // A zone that a broker deletes while this form is open loses its row, so the user could not clear it.
   const omitDeletedZones = (zoneIds: string[]): string[] => zoneIds.filter((id) => zones.has(id));
   const { form, submission } = useSubmittableForm({
     schema: formSchema,
-    defaultValues: { zoneIds: omitDeletedZones(currentUser.zoneIds) },
+    defaultValues: { zoneIds: currentUser.zoneIds },
     submitValues: ({ zoneIds }) => submitValues({ zoneIds: omitDeletedZones(zoneIds) }),
     onSuccess,
   });

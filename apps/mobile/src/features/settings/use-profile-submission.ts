@@ -1,10 +1,10 @@
-import type { ProfileChanges } from '@fuel-fleet/domain/users';
+import type { MemberUpdate } from '@fuel-fleet/domain/members';
 import { useCommand } from '../../data/api/use-command.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { useToast } from '../../ui/Toast.tsx';
 
 interface ProfileSubmission {
-  submitValues: (changes: ProfileChanges) => Promise<unknown>;
+  submitValues: (changes: MemberUpdate) => Promise<unknown>;
   onSuccess: () => void;
 }
 
@@ -12,7 +12,7 @@ interface ProfileSubmission {
 export function useProfileSubmission(successMessage: string): ProfileSubmission {
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const command = useCommand((api, body: ProfileChanges) => api.sendRequest('PATCH', '/account', { body }));
+  const command = useCommand((api, body: MemberUpdate) => api.sendRequest('PATCH', '/account', { body }));
   return {
     submitValues: command.mutateAsync,
     onSuccess() {
