@@ -18,6 +18,12 @@ async function openNotificationSettings(client, device = createDevice()) {
   return device;
 }
 
+/** The host component's prop is `on` on Android, which `toBeChecked` does not support, and `value` on iOS. */
+function isSwitchOn(label) {
+  const { on, value } = screen.getByLabelText(label).props;
+  return on ?? value;
+}
+
 test('a switch that is turned off is saved on the server', async () => {
   const { driver } = await createFleet(server);
   await openNotificationSettings(driver);
@@ -27,7 +33,7 @@ test('a switch that is turned off is saved on the server', async () => {
   await waitFor(async () =>
     expect(await driver.pullRecords('push_settings')).toMatchObject([{ disabledTypes: ['load'] }]),
   );
-  expect(screen.getByLabelText('Rejected loads')).not.toBeChecked();
+  expect(isSwitchOn('Rejected loads')).toBe(false);
 });
 
 test('a switch that cannot be saved goes back and says why', async () => {
@@ -37,7 +43,7 @@ test('a switch that cannot be saved goes back and says why', async () => {
   await fireEvent(screen.getByLabelText('Rejected loads'), 'valueChange', false);
 
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getByLabelText('Rejected loads')).toBeChecked());
+  await waitFor(() => expect(isSwitchOn('Rejected loads')).toBe(true));
 });
 
 test('a blocked permission links to the system settings', async () => {

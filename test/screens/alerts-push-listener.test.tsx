@@ -121,7 +121,7 @@ test('a tap opens a statement', async () => {
 
   await tapPushInRunningApp(fleet.driver, { type: 'statement', id });
 
-  expect(await screen.findByLabelText('Save or share the PDF')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Statement total: $250.00')).toBeOnTheScreen();
 });
 
 test('a tap on a reminder about a missing document opens the documents of the driver', async () => {
