@@ -149,3 +149,14 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+test('a push opens, from a cold start, a document that has not synced yet', async () => {
+  const { broker, driver, device } = await openDocuments();
+  await quitApp(device);
+  const { id } = await addDocument(broker, { userId: driver.user.id, documentType: 'cfa', number: 'CFA-9041' });
+  device.services.pushService.tapPush({ type: 'doc_expiry', id });
+
+  await launchApp(device);
+
+  expect(await screen.findByText('CFA-9041')).toBeOnTheScreen();
+});

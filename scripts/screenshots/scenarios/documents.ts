@@ -70,6 +70,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Documents expiring');
     await phone.waitForText('Needs attention');
     await captureScreen('compliance');
+    await phone.page.getByLabel('Marc Tremblay, Medical').scrollIntoViewIfNeeded();
     await phone.pressButton(/^Remind \d+ drivers/);
     await captureScreen('remind-confirmation');
     await phone.pressButton('Cancel');

@@ -50,7 +50,14 @@ function ComplianceCell({
       onPress={() => openItem(item)}
       style={[styles.cell, styles[state], isCompactLayout ? styles.wrappingCell : styles.equalCell]}
     >
-      <Text variant="badge" weight="regular" align="center" color={state === 'valid' ? 'textSecondary' : foreground}>
+      <Text
+        numberOfLines={isCompactLayout ? undefined : 1}
+        adjustsFontSizeToFit={!isCompactLayout}
+        variant="badge"
+        weight="regular"
+        align="center"
+        color={state === 'valid' ? 'textSecondary' : foreground}
+      >
         {documentType === 'other' ? title : t(`documents.shortType.${documentType}`)}
       </Text>
       <Text variant="badge" align="center" color={foreground}>

@@ -113,7 +113,7 @@ function ComplianceGrid({ fleetCompliance }: { fleetCompliance: OwnerCompliance[
   const urgentRows = listUrgentRows(rows);
   const validRows = rows.filter((row) => row.mostUrgentItem === undefined);
   const urgentDriverIds = urgentRows.filter((row) => row.owner.kind === 'driver').map((row) => row.owner.id);
-  const formatCount = (count: number): string => t('documents.countOfTotal', { count, total: allRows.length });
+  const formatCount = (count: number): string => t('documents.countOfTotal', { count, total: rows.length });
 
   function clearFilters(): void {
     setQuery('');

@@ -20,7 +20,7 @@ export const documents = {
     safety_inspection: 'Safety',
     tank_test: 'Tank test',
     insurance: 'Insurance',
-    registration: 'Reg.',
+    registration: 'Registration',
   },
   state: { valid: 'Valid', expiring: 'Expiring', expired: 'Expired', missing: 'Missing', replaced: 'Replaced' },
   expiry: {
