@@ -9,7 +9,7 @@ import {
   waitFor,
 } from '../../apps/mobile/test/support/render-app.tsx';
 import { addDocument } from '../support/test-documents.ts';
-import { createFleet, inviteMember } from '../support/test-fleet.ts';
+import { createFleet, inviteMember, submitLoad } from '../support/test-fleet.ts';
 
 /** The truck has an expired document, Marc an expiring one, and Ali none. */
 async function openCompliance() {
@@ -44,7 +44,7 @@ test('the Expiring filter keeps only the owners of an expiring document', async 
 test('a search without a match says so', async () => {
   await openCompliance();
 
-  await fillField('Search drivers and trucks', 'nobody');
+  await fillField('Search', 'nobody');
 
   expect(await screen.findByText('No results')).toBeOnTheScreen();
 });
@@ -97,4 +97,19 @@ test('the export of a truck goes to the share sheet as a ZIP', async () => {
       { title: 'Compliance-Unit-214-2027-01-08.zip', mimeType: 'application/zip' },
     ]),
   );
+});
+
+test('the review of a load warns about an expired document, and not about one that was replaced', async () => {
+  const fleet = await createFleet(server);
+  await addDocument(fleet.broker, { truckId: fleet.truck.id, documentType: 'insurance', expiresOn: '2027-01-07' });
+  await addDocument(fleet.driver, { expiresOn: '2027-01-07' });
+  await addDocument(fleet.driver, { expiresOn: '2029-01-07' });
+  await submitLoad(fleet);
+  await renderApp(fleet.broker);
+  await pressButton(/^Loads to approve/);
+
+  await pressText('Dixie & Derry');
+
+  expect(await screen.findByText('Unit 214 has an expired document')).toBeOnTheScreen();
+  expect(screen.queryByText('Marc Tremblay has an expired document')).toBeNull();
 });

@@ -70,7 +70,6 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Documents expiring');
     await phone.waitForText('Needs attention');
     await captureScreen('compliance');
-    await phone.page.getByLabel('Marc Tremblay, Medical').scrollIntoViewIfNeeded();
     await phone.pressButton(/^Remind \d+ drivers/);
     await captureScreen('remind-confirmation');
     await phone.pressButton('Cancel');
@@ -84,7 +83,7 @@ export const SCENARIOS: Scenarios = {
     await phone.waitForText('Last reminder');
     await captureScreen('driver-documents');
     await phone.pressButton('Back');
-    await phone.fillField('Search drivers and trucks', 'nobody');
+    await phone.fillField('Search', 'nobody');
     await captureScreen('compliance-no-results');
     await phone.pressButton('Show all');
     await phone.pressButton(/^Trucks$/);

@@ -65,7 +65,7 @@ function ComplianceSummary({ fleetCompliance }: { fleetCompliance: OwnerComplian
           value={formatter.formatNumber(expiredCount)}
           isNegative={expiredCount > 0}
         />
-        <HeroFigure label={t('documents.compliance.expiringSoon')} value={formatter.formatNumber(expiringCount)} />
+        <HeroFigure label={t('documents.state.expiring')} value={formatter.formatNumber(expiringCount)} />
         <HeroFigure label={t('documents.state.missing')} value={formatter.formatNumber(missingCount)} />
       </Row>
     </HeroCard>
@@ -130,7 +130,7 @@ function ComplianceGrid({ fleetCompliance }: { fleetCompliance: OwnerCompliance[
       }
       toolbar={
         <>
-          <SearchField placeholder={t('documents.compliance.search')} value={query} onChangeText={setQuery} />
+          <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />
           <ChipRow>
             {FILTERS.map((option) => (
               <Chip

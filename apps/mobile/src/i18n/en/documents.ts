@@ -94,7 +94,6 @@ export const documents = {
   },
   compliance: {
     title: 'Compliance',
-    search: 'Search drivers and trucks',
     filter: {
       all: 'All',
       driver: 'Drivers',
@@ -103,7 +102,6 @@ export const documents = {
       expiring: 'Expiring',
       missing: 'Missing',
     },
-    expiringSoon: 'Expiring in 30 days',
     daysLeft_zero: 'Today',
     daysLeft_one: '{{count}} day',
     daysLeft_other: '{{count}} days',
