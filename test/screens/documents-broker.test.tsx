@@ -36,7 +36,7 @@ test('the grid orders expired before expiring before missing', async () => {
 test('the Expiring filter keeps only the owners of an expiring document', async () => {
   await openCompliance();
 
-  await pressText('Expiring');
+  await pressButton('Expiring');
 
   await waitFor(() => expect(listOwnerNames()).toEqual(['Marc Tremblay']));
 });
