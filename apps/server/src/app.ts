@@ -29,6 +29,12 @@ import { registerTaxRoutes } from './modules/tax/tax.routes.ts';
 import { registerAccountRoutes } from './modules/account/account.routes.ts';
 import { registerAuditRoutes } from './modules/audit/audit.routes.ts';
 import { registerOrganisationRoutes } from './modules/organisations/organisations.routes.ts';
+import { registerInsightRoutes } from './modules/insights/insights.routes.ts';
+import { registerImportRoutes } from './modules/imports/imports.routes.ts';
+import { registerBillingRoutes } from './modules/billing/billing.routes.ts';
+import { registerPrivacyRoutes } from './modules/privacy/privacy.routes.ts';
+import { registerExpenseRoutes } from './modules/expenses/expenses.routes.ts';
+import { registerCustomerPriceRoutes } from './modules/customer-prices/customer-prices.routes.ts';
 
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
@@ -76,5 +82,11 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerAccountRoutes(app, dependencies);
   registerAuditRoutes(app, dependencies);
   registerOrganisationRoutes(app, dependencies);
+  registerInsightRoutes(app, dependencies);
+  registerImportRoutes(app, dependencies);
+  registerBillingRoutes(app, dependencies);
+  registerPrivacyRoutes(app, dependencies);
+  registerExpenseRoutes(app, dependencies);
+  registerCustomerPriceRoutes(app, dependencies);
   return app;
 }

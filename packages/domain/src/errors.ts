@@ -7,6 +7,10 @@ import type { DocumentErrorCode } from './error-codes/documents.ts';
 import type { AlertErrorCode } from './error-codes/alerts.ts';
 import type { ScheduleErrorCode } from './error-codes/schedule.ts';
 import type { ChatErrorCode } from './error-codes/chat.ts';
+import type { InsightErrorCode } from './error-codes/insights.ts';
+import type { ImportErrorCode } from './error-codes/imports.ts';
+import type { BillingErrorCode } from './error-codes/billing.ts';
+import type { PrivacyErrorCode } from './error-codes/privacy.ts';
 
 export type ErrorCode =
   | CoreErrorCode
@@ -17,7 +21,11 @@ export type ErrorCode =
   | DocumentErrorCode
   | AlertErrorCode
   | ScheduleErrorCode
-  | ChatErrorCode;
+  | ChatErrorCode
+  | InsightErrorCode
+  | ImportErrorCode
+  | BillingErrorCode
+  | PrivacyErrorCode;
 
 /** Maps a dotted field path to a validation code. */
 export type FieldErrors = Record<string, string>;

@@ -11,6 +11,8 @@ import type { AlertSyncRecord } from './alerts.ts';
 import type { ScheduleSyncRecord } from './schedule.ts';
 import type { ChatSyncRecord } from './chat.ts';
 import type { RepairSyncRecord } from './repairs.ts';
+import type { ExpenseSyncRecord } from './expenses.ts';
+import type { CustomerPriceSyncRecord } from './customer-prices.ts';
 
 /** Every record that `GET /sync/changes` can send. */
 export type SyncRecord =
@@ -29,7 +31,9 @@ export type SyncRecord =
   | AlertSyncRecord
   | ScheduleSyncRecord
   | ChatSyncRecord
-  | RepairSyncRecord;
+  | RepairSyncRecord
+  | ExpenseSyncRecord
+  | CustomerPriceSyncRecord;
 
 export type RecordType = SyncRecord['type'];
 export type RecordOfType<Type extends RecordType> = Extract<SyncRecord, { type: Type }>;

@@ -11,6 +11,10 @@ import { DOCUMENT_SCREENS } from './screens/documents.ts';
 import { ALERT_SCREENS } from './screens/alerts.ts';
 import { SCHEDULE_SCREENS } from './screens/schedule.ts';
 import { CHAT_SCREENS } from './screens/chat.ts';
+import { INSIGHT_SCREENS } from './screens/insights.ts';
+import { IMPORT_SCREENS } from './screens/imports.ts';
+import { BILLING_SCREENS } from './screens/billing.ts';
+import { PRIVACY_SCREENS } from './screens/privacy.ts';
 
 /** The first screen that an audience may see is its initial screen. */
 export const SCREENS: ScreenDefinitions<Routes> = {
@@ -25,4 +29,8 @@ export const SCREENS: ScreenDefinitions<Routes> = {
   ...ALERT_SCREENS,
   ...SCHEDULE_SCREENS,
   ...CHAT_SCREENS,
+  ...INSIGHT_SCREENS,
+  ...IMPORT_SCREENS,
+  ...BILLING_SCREENS,
+  ...PRIVACY_SCREENS,
 };

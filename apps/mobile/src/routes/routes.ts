@@ -13,6 +13,10 @@ import type { DocumentRoutes } from './documents.ts';
 import type { AlertRoutes } from './alerts.ts';
 import type { ScheduleRoutes } from './schedule.ts';
 import type { ChatRoutes } from './chat.ts';
+import type { InsightRoutes } from './insights.ts';
+import type { ImportRoutes } from './imports.ts';
+import type { BillingRoutes } from './billing.ts';
+import type { PrivacyRoutes } from './privacy.ts';
 
 export type TabName =
   'Loads' | 'Pay' | 'Documents' | 'Schedule' | 'Chat' | 'Dashboard' | 'Fleet' | 'Payroll' | 'Alerts' | 'Repairs';
@@ -31,7 +35,11 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Lo
   DocumentRoutes &
   AlertRoutes &
   ScheduleRoutes &
-  ChatRoutes;
+  ChatRoutes &
+  InsightRoutes &
+  ImportRoutes &
+  BillingRoutes &
+  PrivacyRoutes;
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -12,6 +12,7 @@ import { seedAlerts } from './seed-alerts.ts';
 import { seedSchedule } from './seed-schedule.ts';
 import { seedChat } from './seed-chat.ts';
 import { seedFleetDetails } from './seed-fleet-details.ts';
+import { seedInsights } from './seed-insights.ts';
 
 const HISTORY_WEEK_COUNT = 12;
 
@@ -40,5 +41,6 @@ export async function seedDemoFleet(dependencies: Dependencies): Promise<SeedCon
   await seedAlerts(context);
   await seedSchedule(context);
   await seedChat(context);
+  await seedInsights(context);
   return context;
 }

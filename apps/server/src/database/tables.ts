@@ -7,6 +7,9 @@ import type { DocumentTables } from './tables/documents.ts';
 import type { AlertTables } from './tables/alerts.ts';
 import type { ScheduleTables } from './tables/schedule.ts';
 import type { ChatTables } from './tables/chat.ts';
+import type { InsightTables } from './tables/insights.ts';
+import type { BillingTables } from './tables/billing.ts';
+import type { PrivacyTables } from './tables/privacy.ts';
 
 export type Tables = CoreTables &
   AccountTables &
@@ -16,4 +19,7 @@ export type Tables = CoreTables &
   DocumentTables &
   AlertTables &
   ScheduleTables &
-  ChatTables;
+  ChatTables &
+  InsightTables &
+  BillingTables &
+  PrivacyTables;

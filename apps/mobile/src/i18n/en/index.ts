@@ -11,6 +11,10 @@ import { documents, documentsErrors, documentsValidation } from './documents.ts'
 import { alerts, alertsErrors, alertsValidation } from './alerts.ts';
 import { schedule, scheduleErrors, scheduleValidation } from './schedule.ts';
 import { chat, chatErrors, chatValidation } from './chat.ts';
+import { insights, insightsErrors, insightsValidation } from './insights.ts';
+import { imports, importsErrors, importsValidation } from './imports.ts';
+import { billing, billingErrors, billingValidation } from './billing.ts';
+import { privacy, privacyErrors, privacyValidation } from './privacy.ts';
 
 /** Every text that the app shows. `errors` is keyed by API error code, and `validation` by schema message code. */
 export const en = {
@@ -30,8 +34,16 @@ export const en = {
   alerts,
   schedule,
   chat,
+  insights,
+  imports,
+  billing,
+  privacy,
   errors: {
     ...commonErrors,
+    ...privacyErrors,
+    ...billingErrors,
+    ...importsErrors,
+    ...insightsErrors,
     ...chatErrors,
     ...scheduleErrors,
     ...alertsErrors,
@@ -44,6 +56,10 @@ export const en = {
   } satisfies Record<AppErrorCode, string>,
   validation: {
     ...commonValidation,
+    ...privacyValidation,
+    ...billingValidation,
+    ...importsValidation,
+    ...insightsValidation,
     ...chatValidation,
     ...scheduleValidation,
     ...alertsValidation,

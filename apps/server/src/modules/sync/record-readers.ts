@@ -12,11 +12,15 @@ import { ALERT_READERS } from '../alerts/alerts.sync.ts';
 import { SCHEDULE_READERS } from '../schedule/schedule.sync.ts';
 import { CHAT_READERS } from '../chat/chat.sync.ts';
 import { REPAIR_READERS } from '../repairs/repairs.sync.ts';
+import { EXPENSE_READERS } from '../expenses/expenses.sync.ts';
+import { CUSTOMER_PRICE_READERS } from '../customer-prices/customer-prices.sync.ts';
 
 const RECORD_READERS: RecordReaders<RecordType> = {
   ...USER_READERS,
   ...FLEET_READERS,
   ...LOAD_READERS,
+  ...CUSTOMER_PRICE_READERS,
+  ...EXPENSE_READERS,
   ...REPAIR_READERS,
   ...CHAT_READERS,
   ...SCHEDULE_READERS,

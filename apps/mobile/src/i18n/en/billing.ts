@@ -1,0 +1,5 @@
+export const billing = {};
+
+export const billingErrors = {};
+
+export const billingValidation = {};

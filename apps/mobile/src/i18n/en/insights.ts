@@ -1,0 +1,5 @@
+export const insights = {};
+
+export const insightsErrors = {};
+
+export const insightsValidation = {};

@@ -1,0 +1,5 @@
+export const privacy = {};
+
+export const privacyErrors = {};
+
+export const privacyValidation = {};

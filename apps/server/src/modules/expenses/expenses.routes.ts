@@ -1,0 +1,4 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { App } from '../../http/app-type.ts';
+
+export function registerExpenseRoutes(_app: App, _dependencies: Dependencies): void {}
