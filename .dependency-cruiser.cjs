@@ -18,7 +18,7 @@ module.exports = {
     forbidImports(
       'source-excludes-dev-and-test',
       { path: '^(apps|packages)/[^/]+/src/' },
-      { path: '^((apps|packages)/[^/]+/)?(dev|test|scripts|benchmarks)/' },
+      { path: ['^(test|scripts|benchmarks)/', '^(apps|packages)/[^/]+/(dev|test)/'] },
     ),
     forbidImports('apps-are-independent', { path: '^apps/([^/]+)/' }, { path: '^apps/', pathNot: '^apps/$1/' }),
     forbidImports('domain-is-independent', { path: '^packages/' }, { path: '^apps/' }),

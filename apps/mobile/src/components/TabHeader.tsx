@@ -16,7 +16,7 @@ export function TabHeader({ title, action }: { title: string; action?: ReactNode
   const { currentUser } = useReferenceData();
   return (
     <Row style={styles.header}>
-      <Text variant="title" role="heading" maxFontSizeMultiplier={1} isFlexible>
+      <Text variant="title" role="heading" isFlexible>
         {title}
       </Text>
       {action}

@@ -15,7 +15,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Large type scales less than body text, as the platforms' own titles do. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1.3, figure: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1, figure: 1.5 };
 
 export function Text({
   variant = 'body',
