@@ -93,6 +93,7 @@ test('a duplicate that is too old to be on the phone is compared side by side', 
 
   await screen.findByText('31,000 L Diesel');
   expect(screen.getAllByText(/Differs$/).map((label) => label.props.children)).toEqual([
+    'Status · Differs',
     'Driver · Differs',
     'Loaded · Differs',
     'Litres · Differs',

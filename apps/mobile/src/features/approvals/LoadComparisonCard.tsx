@@ -1,7 +1,6 @@
 import type { LoadRecord } from '@fuel-fleet/domain/loads';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadStatusBadge } from '../../components/LoadStatusBadge.tsx';
 import { Photo } from '../../components/photos/Photo.tsx';
 import { LOAD_FIELD_NAMES, useLoadFields } from '../../components/use-load-fields.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
@@ -43,9 +42,6 @@ function ColumnHeader({ title, load }: { title: string; load: LoadRecord }): Rea
           <Photo filePath={firstPath} style={styles.photo} />
         </Touchable>
       )}
-      <Row>
-        <LoadStatusBadge status={load.status} />
-      </Row>
     </Column>
   );
 }
@@ -95,6 +91,10 @@ export function LoadComparisonCard({ load, otherLoad }: { load: LoadRecord; othe
         <ColumnHeader title={t('approvals.comparison.thisLoad')} load={load} />
         <ColumnHeader title={t('approvals.comparison.otherLoad')} load={otherLoad} />
       </Row>
+      <FieldRow
+        label={t('approvals.filter.status')}
+        values={[t(`loads.status.${load.status}`), t(`loads.status.${otherLoad.status}`)]}
+      />
       <FieldRow label={t('common.role.driver')} values={[getDriverName(load), getDriverName(otherLoad)]} />
       {LOAD_FIELD_NAMES.map((name) => (
         <FieldRow key={name} label={t(`loads.${name}`)} values={[fields[name], otherFields[name]]} />
