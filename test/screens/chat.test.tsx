@@ -1,6 +1,6 @@
-import { interceptRequests } from '../../../../test/support/device-loads.ts';
-import { buildReadMarker, pullMessageTexts, sendMessage, sendTexts } from '../../../../test/support/test-chat.ts';
-import { createFleet, inviteMember, submitLoad, TEST_NOW } from '../../../../test/support/test-fleet.ts';
+import { interceptRequests } from '../support/device-loads.ts';
+import { buildReadMarker, pullMessageTexts, sendMessage, sendTexts } from '../support/test-chat.ts';
+import { createFleet, inviteMember, submitLoad, TEST_NOW } from '../support/test-fleet.ts';
 import {
   fillField,
   openTab,
@@ -10,7 +10,7 @@ import {
   screen,
   server,
   waitFor,
-} from '../support/render-app.tsx';
+} from '../../apps/mobile/test/support/render-app.tsx';
 
 const SENT_LABEL = /^10:00\sa\.m\. · Sent$/;
 

@@ -1,8 +1,16 @@
-import { dropRequest, interceptRequests } from '../../../../test/support/device-loads.ts';
-import { pullMessageTexts } from '../../../../test/support/test-chat.ts';
-import { createFleet, TEST_NOW } from '../../../../test/support/test-fleet.ts';
-import { createRepairFleet } from '../../../../test/support/test-repairs.ts';
-import { createDevice, fillField, pressButton, pressText, renderApp, screen, server } from '../support/render-app.tsx';
+import { dropRequest, interceptRequests } from '../support/device-loads.ts';
+import { pullMessageTexts } from '../support/test-chat.ts';
+import { createFleet, TEST_NOW } from '../support/test-fleet.ts';
+import { createRepairFleet } from '../support/test-repairs.ts';
+import {
+  createDevice,
+  fillField,
+  pressButton,
+  pressText,
+  renderApp,
+  screen,
+  server,
+} from '../../apps/mobile/test/support/render-app.tsx';
 
 async function openRepairRequests(fleet) {
   const device = await renderApp(fleet.broker);
