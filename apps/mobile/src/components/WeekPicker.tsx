@@ -9,7 +9,7 @@ import { useFormatter } from '../i18n/formatter-context.ts';
 import { IconButton } from '../ui/IconButton.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/Text.tsx';
-import { createStyles } from '../ui/theme.ts';
+import { createStyles, useIsCompactLayout } from '../ui/theme.ts';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../ui/tokens.ts';
 import { Touchable } from '../ui/Touchable.tsx';
 import { DateDialog } from './forms/DateDialog.tsx';
@@ -21,6 +21,34 @@ interface WeekPickerProps {
   caption?: string;
   firstWeekStart?: LocalDate;
   lastWeekStart?: LocalDate;
+}
+
+/** The picker stays on screen while the content scrolls, so its text scales less than body text. */
+const MAX_FONT_SCALE = 1.4;
+
+function WeekLabel({ weekText, captionText }: { weekText: string; captionText: string | undefined }): ReactNode {
+  const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
+  const content = (
+    <>
+      <Text weight="semibold" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.weekText}>
+        {weekText}
+      </Text>
+      {captionText !== undefined && (
+        <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {isCompactLayout ? captionText : `· ${captionText}`}
+        </Text>
+      )}
+    </>
+  );
+  if (isCompactLayout) {
+    return content;
+  }
+  return (
+    <Row gap="xs" justify="center" align="baseline" canWrap>
+      {content}
+    </Row>
+  );
 }
 
 /** The arrows move one week. The label opens a calendar, for a distant week. */
@@ -59,12 +87,7 @@ export function WeekPicker({
         onPress={() => setIsCalendarOpen(true)}
         style={styles.label}
       >
-        <Row gap="xs" justify="center" align="baseline" canWrap>
-          <Text weight="semibold" align="center">
-            {weekText}
-          </Text>
-          {captionText !== undefined && <Text variant="secondary" color="textSecondary">{`· ${captionText}`}</Text>}
-        </Row>
+        <WeekLabel weekText={weekText} captionText={captionText} />
       </Touchable>
       <IconButton
         icon={ChevronRight}
@@ -89,6 +112,7 @@ export function WeekPicker({
 }
 
 const useStyles = createStyles((colors) => ({
-  label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
+  weekText: { maxWidth: '100%' },
   picker: { paddingHorizontal: SPACING.xxs, borderRadius: RADIUS.card, backgroundColor: colors.surface },
 }));
