@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
 import { sendRequest } from '../../../test/support/test-client.ts';
 import {
@@ -83,6 +84,19 @@ describe('deactivation', () => {
     await deactivateMember(broker, driver);
 
     expect((await driver.sendRequest('GET', '/sync/changes')).body.code).toBe('ACCOUNT_DEACTIVATED');
+  });
+
+  test('closes the socket of the member', async () => {
+    const { broker, driver } = await createFleet(server);
+    const socket = new WebSocket(`${server.url.replace('http', 'ws')}/chat`);
+    await once(socket, 'open');
+    socket.send(JSON.stringify({ type: 'authenticate', accessToken: driver.session.accessToken }));
+    await once(socket, 'message');
+    const closeEvents = once(socket, 'close');
+
+    await deactivateMember(broker, driver);
+
+    expect((await closeEvents)[0].code).toBe(4401);
   });
 
   test('keeps the pay history', async () => {

@@ -18,7 +18,7 @@ import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { FleetItemRow } from './FleetItemRow.tsx';
 import { SegmentGrid } from './SegmentGrid.tsx';
-import { isRole, SEGMENT_ICONS, type Segment } from './segments.ts';
+import { isRole, SEGMENT_ICONS, SEGMENTS, type Segment } from './segments.ts';
 import { useFleetItems, usePendingInviteItems, type FleetItem } from './use-fleet-items.ts';
 
 function HeaderActions(): ReactNode {
@@ -90,18 +90,25 @@ export function FleetScreen(): ReactNode {
     (item) => `${item.title} ${item.subtitle}`,
   );
   const matchesBySegment = groupItems(matches, (item) => item.segment);
-  const groups = useStatusGroups(selectedSegment, matchesBySegment.get(selectedSegment) ?? []);
+  const statusGroups = useStatusGroups(selectedSegment, matchesBySegment.get(selectedSegment) ?? []);
+  const otherSegmentGroups = SEGMENTS.filter((segment) => segment !== selectedSegment).map((segment) => ({
+    key: segment,
+    title: t(`fleet.segment.${segment}.title`),
+    items: matchesBySegment.get(segment) ?? [],
+  }));
+  const isSearching = query.trim() !== '';
+  const groups = isSearching ? [...statusGroups, ...otherSegmentGroups] : statusGroups;
 
   /** A search counts every match. Otherwise invites and inactive records are left out. */
   function countItems(segment: Segment): number {
-    return (matchesBySegment.get(segment) ?? []).filter((item) => query !== '' || item.status === 'active').length;
+    return (matchesBySegment.get(segment) ?? []).filter((item) => isSearching || item.status === 'active').length;
   }
 
   function renderEmptyState(): ReactNode {
     if (inviteItems === undefined) {
       return <ListSkeleton />;
     }
-    if (query !== '') {
+    if (isSearching) {
       return <NoResults onClear={() => setQuery('')} />;
     }
     return (

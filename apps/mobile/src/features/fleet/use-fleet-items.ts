@@ -74,7 +74,10 @@ export function useFleetItems(): FleetItem[] {
       segment: record.type === 'user' ? record.role : record.type,
       status: record.active ? 'active' : 'inactive',
       title: record.type === 'user' ? record.fullName : getRecordName(t, record),
-      subtitle: describeRecord(t, formatter, referenceData, record),
+      subtitle: joinDetails(
+        !record.active && t(record.type === 'user' ? 'fleet.deactivated' : 'fleet.archived'),
+        describeRecord(t, formatter, referenceData, record),
+      ),
     }));
     return formatter.sortByName(items, (item) => item.title);
   }, [t, formatter, referenceData]);

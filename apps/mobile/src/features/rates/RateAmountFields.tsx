@@ -1,22 +1,20 @@
-import { shiftDecimalPoint } from '@fuel-fleet/domain/money';
 import { rateBasisSchema } from '@fuel-fleet/domain/rates';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
-import { useFormatter } from '../../i18n/formatter-context.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { formatCents } from './format-cents.ts';
 import { typedRateAmountSchema, type RateFormHandle } from './rate-form-schema.ts';
 
 export function RateAmountFields({ form }: { form: RateFormHandle }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { field: basisField } = useController({ control: form.control, name: 'basis' });
   const amount = typedRateAmountSchema.safeParse(useWatch({ control: form.control, name: 'amount' })).data;
   // The matrix shows cents and this field takes dollars, so the hint exposes an entry that is 100 times too large.
   const centsHint =
     basisField.value === 'per_litre' && amount !== undefined
-      ? t('fleet.rates.centsHint', { value: formatter.formatNumber(Number(shiftDecimalPoint(amount, 2))) })
+      ? t('fleet.rates.centsHint', { cents: formatCents(t, amount) })
       : undefined;
   return (
     <>

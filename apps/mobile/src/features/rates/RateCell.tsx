@@ -1,4 +1,3 @@
-import { shiftDecimalPoint } from '@fuel-fleet/domain/money';
 import type { RateTerms } from '@fuel-fleet/domain/rates';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -9,20 +8,24 @@ import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { formatCents } from './format-cents.ts';
 import type { MatrixCell } from './use-rate-matrix.ts';
 
 /** Beyond this, a 320 dp screen has no room for a whole cell beside the station column. */
 export const MAX_MATRIX_FONT_SCALE = 1.5;
+
+/** The longest value that fits a cell at the body size. */
+const MAX_BODY_VALUE_LENGTH = 9;
 
 interface CellText {
   value: string;
   detail: string;
 }
 
-/** Per-litre rates are quoted in cents, and whole dollars drop their decimals. Nothing is rounded. */
+/** Whole dollars drop their decimals. Nothing is rounded. */
 function formatCellAmount(t: TFunction, formatter: Formatter, { basis, amount }: RateTerms): string {
   if (basis === 'per_litre') {
-    return t('fleet.rates.cents', { value: formatter.formatNumber(Number(shiftDecimalPoint(amount, 2))) });
+    return formatCents(t, amount);
   }
   return Number.isInteger(Number(amount)) ? formatter.formatWholeDollars(amount) : formatter.formatMoney(amount);
 }
@@ -77,6 +80,7 @@ export function RateCell({ cell, onPress }: { cell: MatrixCell; onPress: (cell: 
       style={[styles.cell, isBlocking ? styles.blocking : styles.priced]}
     >
       <Text
+        variant={text.value.length > MAX_BODY_VALUE_LENGTH ? 'badge' : 'body'}
         weight="semibold"
         align="center"
         isTabular

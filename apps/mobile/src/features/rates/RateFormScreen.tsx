@@ -1,16 +1,21 @@
 import { findEffectiveVersion } from '@fuel-fleet/domain/effective-dates';
 import type { LoadRecord } from '@fuel-fleet/domain/loads';
 import { buildRouteKey, type RateRecord, type Route } from '@fuel-fleet/domain/rates';
+import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useCommandForm } from '../../components/forms/use-command-form.ts';
-import { RouteCard } from '../../components/RouteCard.tsx';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { useToday } from '../../data/queries/current-time.ts';
 import { useLoads } from '../../data/queries/loads.ts';
 import { useRecords } from '../../data/queries/records.ts';
+import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { joinDetails } from '../../i18n/formatter.ts';
 import type { RouteProps } from '../../routes/routes.ts';
+import { ListCard } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/Icon.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
 import { ExamplePay } from './ExamplePay.tsx';
 import { rateFormSchema } from './rate-form-schema.ts';
 import { RateAdjustmentFields } from './RateAdjustmentFields.tsx';
@@ -22,6 +27,25 @@ interface RateFormProps {
   route: Route;
   rates: RateRecord[];
   submittedLoads: LoadRecord[];
+}
+
+function RouteSummary({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const { terminals, stations, companies } = useReferenceData();
+  const station = stations.get(route.stationId);
+  const removed = t('common.removed');
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon={RouteIcon} />}
+        title={t('common.route', {
+          terminal: terminals.get(route.terminalId)?.name ?? removed,
+          station: station?.name ?? removed,
+        })}
+        subtitle={station && joinDetails(station.city, companies.get(station.companyId)?.name)}
+      />
+    </ListCard>
+  );
 }
 
 function RateForm({ route, rates, submittedLoads }: RateFormProps): ReactNode {
@@ -37,11 +61,11 @@ function RateForm({ route, rates, submittedLoads }: RateFormProps): ReactNode {
 
   return (
     <FormScreen title={t('fleet.rates.formTitle')} submitLabel={t('fleet.rates.save')} submission={submission}>
-      <RouteCard route={route} />
+      <RouteSummary route={route} />
       <RateAmountFields form={form} />
       <RateAdjustmentFields form={form} />
-      <ExamplePay form={form} />
       <RateStartFields form={form} rates={rates} submittedLoads={submittedLoads} />
+      <ExamplePay form={form} />
       {rates.length > 0 && <RateHistory rates={rates} />}
     </FormScreen>
   );

@@ -94,7 +94,8 @@ export const fleet = {
     saved: '{{name}} saved',
     archive: 'Archive',
     archiveTitle: 'Archive {{name}}?',
-    archiveMessage: 'It leaves the lists that people choose from, and stays on past records. You can restore it later.',
+    archiveMessage:
+      'Archiving takes it off the lists that people choose from, and keeps it on past records. You can restore it later.',
     archived: '{{name}} archived',
     archivedNotice: 'It stays on past records, but can’t be chosen for new ones.',
     inUseTitle: '{{name}} is in use, so it can’t be deleted',

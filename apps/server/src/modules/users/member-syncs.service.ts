@@ -15,7 +15,7 @@ export async function recordMemberSync(
 ): Promise<void> {
   const now = clock.getNow();
   if (lastSyncedAt === undefined || countMillisecondsBetween(lastSyncedAt, now) >= SYNC_TIME_RESOLUTION_MS) {
-    await database.runSystemTransaction((scope) => upsertMemberSync({ ...scope, orgId }, userId, now));
+    await database.runUnlockedTenantTransaction(orgId, (scope) => upsertMemberSync(scope, userId, now));
   }
 }
 

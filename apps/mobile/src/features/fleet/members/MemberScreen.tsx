@@ -8,6 +8,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StatusBanner } from '../../../components/StatusBanner.tsx';
 import { useReferenceData } from '../../../data/queries/reference-data.ts';
 import { useAppNavigation, type RouteProps } from '../../../routes/routes.ts';
@@ -23,7 +24,8 @@ import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../../ui/ScrollContent.tsx';
 import { SkeletonBlock } from '../../../ui/Skeleton.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { useIsCompactLayout } from '../../../ui/theme.ts';
+import { createStyles, useIsCompactLayout } from '../../../ui/theme.ts';
+import { RADIUS } from '../../../ui/tokens.ts';
 import { MissingRecordScreen } from '../MissingRecordScreen.tsx';
 import { formatZoneNames } from '../record-names.ts';
 import { DriverTaxSection } from '../tax/DriverTaxSection.tsx';
@@ -31,11 +33,16 @@ import { DeactivateButton, ReactivateButton } from './ActivationButtons.tsx';
 import { useLastSyncText } from './use-last-sync-text.ts';
 
 function MemberCard({ member }: { member: UserRecord }): ReactNode {
+  const styles = useStyles();
   const isCompactLayout = useIsCompactLayout();
   return (
     <HeroCard>
       <Row gap="lg">
-        {!isCompactLayout && <Avatar fullName={member.fullName} size={64} />}
+        {!isCompactLayout && (
+          <View style={styles.avatarRing}>
+            <Avatar fullName={member.fullName} size={60} />
+          </View>
+        )}
         <Column isFlexible>
           <Text variant="figure" color="onHero" role="heading">
             {member.fullName}
@@ -117,3 +124,7 @@ export function MemberScreen({ route }: RouteProps<'Member'>): ReactNode {
   const member = useReferenceData().users.get(route.params.userId);
   return member ? <MemberProfile member={member} /> : <MissingRecordScreen title={t('fleet.member.title')} />;
 }
+
+const useStyles = createStyles((colors) => ({
+  avatarRing: { borderRadius: RADIUS.pill, borderWidth: 2, borderColor: colors.heroMuted },
+}));

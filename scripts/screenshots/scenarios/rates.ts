@@ -1,0 +1,52 @@
+import { addDays } from '@fuel-fleet/domain/calendar';
+import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
+import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
+import { createFleetRecord } from '../../../apps/server/src/modules/fleet/fleet.service.ts';
+import { setRate } from '../../../apps/server/src/modules/rates/rates.service.ts';
+import type { PreviewPhone } from '../preview-phone.ts';
+import type { Scenarios } from '../scenario.ts';
+
+async function openRates(phone: PreviewPhone): Promise<void> {
+  await phone.launchAs(DEMO_BROKER_NAME);
+  await phone.openTab('Fleet');
+  await phone.pressButton(/^Rates$/);
+  await phone.waitForText('Appleby Line');
+}
+
+export const SCENARIOS: Scenarios = {
+  async matrix({ phone, captureScreen }) {
+    await openRates(phone);
+    await captureScreen('matrix');
+    await phone.pressButton('Not set ·');
+    await phone.page.mouse.move(250, 500);
+    await phone.page.mouse.wheel(130, 0);
+    await captureScreen('not-set-scrolled');
+    await phone.pressButton(': not set');
+    await phone.pressButton('Add-on');
+    await phone.pressButton('Save rate');
+    await captureScreen('first-rate-errors');
+  },
+
+  async extreme({ phone, captureScreen, demo: { dependencies, broker, stations, terminals, today } }) {
+    const { zoneId, companyId } = pickItem(stations, 0);
+    const name = 'Aéroport international Montréal-Trudeau cardlock';
+    const stationInput = { name, city: 'Sainte-Anne-de-Bellevue', zoneId, companyId };
+    const station = await createFleetRecord(dependencies, broker, 'station', stationInput);
+    const route = { stationId: station.id, terminalId: pickItem(terminals, 2).id };
+    await setRate(dependencies, broker, { ...route, basis: 'per_litre', amount: '0.012345', adjustments: [] });
+    await setRate(dependencies, broker, {
+      ...route,
+      basis: 'per_load',
+      amount: '12345.67',
+      adjustments: [{ label: 'Highway 407 toll', amount: '48.50', kind: 'addon' }],
+      effectiveFrom: addDays(today, -30),
+    });
+    await openRates(phone);
+    await phone.setSwitch('airplaneMode', true);
+    await captureScreen('matrix-offline');
+    await phone.pressButton('Hamilton to Aéroport');
+    await captureScreen('form');
+    await phone.locateText('From the start').scrollIntoViewIfNeeded();
+    await captureScreen('form-history');
+  },
+};
