@@ -1,4 +1,6 @@
 import { addDays } from '@fuel-fleet/domain/calendar';
+import { indexById } from '@fuel-fleet/domain/collections';
+import { buildRouteKey } from '@fuel-fleet/domain/rates';
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
 import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
 import { createFleetRecord } from '../../../apps/server/src/modules/fleet/fleet.service.ts';
@@ -25,6 +27,27 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Add-on');
     await phone.pressButton('Save rate');
     await captureScreen('first-rate-errors');
+  },
+
+  async correction({ phone, captureScreen, demo: { dependencies, broker, stations, terminals, rates, today } }) {
+    const submittedLoads = await dependencies.database.runTenantQuery(broker.orgId, ({ transaction }) =>
+      transaction.selectFrom('loads').select(['terminalId', 'stationId']).where('status', '=', 'submitted').execute(),
+    );
+    const pricedRouteKeys = new Set(rates.map(buildRouteKey));
+    const route = pickItem(
+      submittedLoads.filter((load) => pricedRouteKeys.has(buildRouteKey(load))),
+      0,
+    );
+    const sites = indexById([...terminals, ...stations]);
+    const stationName = sites.get(route.stationId)?.name ?? '';
+    await openRates(phone);
+    await phone.fillField(`Search ${stations.length} stations`, stationName);
+    await phone.pressButton(`${sites.get(route.terminalId)?.name} to ${stationName}`);
+    await phone.pressButton('Applies from');
+    await phone.fillField('Picker value', addDays(today, 1));
+    await phone.pressButton(/^OK$/);
+    await phone.page.getByRole('switch').click();
+    await captureScreen('form-earlier-loads');
   },
 
   async extreme({ phone, captureScreen, demo: { dependencies, broker, stations, terminals, today } }) {

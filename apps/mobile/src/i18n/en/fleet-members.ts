@@ -55,7 +55,7 @@ export const member = {
   deactivateTitle: 'Deactivate {{name}}?',
   deactivateMessage: {
     driver:
-      'They’re signed out at once, and their future shifts and repeating adjustments are removed. Pay history stays. Loads that their phone hasn’t sent stay on it, for them to share with you.',
+      'They’re signed out at once. Future shifts are removed, as are bonuses and deductions after this week. Pay history stays, and they can share any unsent loads from their phone.',
     mechanic: 'They’re signed out at once. Your conversation and their repair requests stay.',
     broker: 'They’re signed out at once and lose all access. Revoke any pending invite whose code they know.',
   },

@@ -87,7 +87,7 @@ export const tax = {
   rate: 'Rate in percent',
   rateSummary: '{{kind}} {{rate}}',
   rateSaved: 'Tax rate saved',
-  effectiveWeek: 'Applies from the week of',
+  effectiveWeek: 'Applies from',
   effectiveWeekHint: 'Pay for earlier weeks never changes.',
   driverTitle: 'Tax settings',
   change: 'Change',

@@ -47,7 +47,7 @@ function MemberCard({ member }: { member: UserRecord }): ReactNode {
           <Text variant="figure" color="onHero" role="heading">
             {member.fullName}
           </Text>
-          <Text variant="secondary" color="onHeroSecondary" selectable>
+          <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={1.5} selectable>
             {member.email}
           </Text>
         </Column>
