@@ -2,12 +2,11 @@ import { getDocumentState, listSeries } from '@fuel-fleet/domain/compliance';
 import { canEditDocument } from '@fuel-fleet/domain/documents';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getDocumentTitle } from '../../components/document-names.ts';
-import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { RecordStatusBanner } from '../../components/RecordStatusBanner.tsx';
 import { useToday } from '../../data/queries/current-time.ts';
 import type { DocumentView } from '../../data/queries/documents.ts';
 import { useAccount } from '../../data/session/session-context.ts';
@@ -59,16 +58,7 @@ function DocumentDetail({ document, series }: { document: DocumentView; series: 
       footer={isCurrent && <CurrentDocumentActions document={document} isUrgent={state !== 'valid'} />}
     >
       <ScrollContent onRefresh={() => account.syncEngine.synchronize()}>
-        {refusal === null ? (
-          <StatusBanner />
-        ) : (
-          <Banner
-            tone="danger"
-            icon={CloudAlert}
-            title={t(`errors.${refusal.code}`)}
-            onPress={() => navigation.navigate('Sync')}
-          />
-        )}
+        <RecordStatusBanner refusal={refusal} />
         {!isCurrent && (
           <Banner
             tone="info"

@@ -1,0 +1,24 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Refusal } from '../data/sync/outbox-entry.ts';
+import { useAppNavigation } from '../routes/routes.ts';
+import { Banner } from '../ui/Banner.tsx';
+import { StatusBanner } from './StatusBanner.tsx';
+
+/** `StatusBanner` for a screen about one record. That record's `refusal` takes precedence. */
+export function RecordStatusBanner({ refusal }: { refusal: Refusal | null }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (refusal === null) {
+    return <StatusBanner />;
+  }
+  return (
+    <Banner
+      tone="danger"
+      icon={CloudAlert}
+      title={t(`errors.${refusal.code}`)}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+}
