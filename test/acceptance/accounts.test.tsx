@@ -3,6 +3,7 @@ import {
   launchApp,
   openTab,
   pressButton,
+  pressText,
   quitApp,
   renderApp,
   screen,
@@ -26,6 +27,6 @@ test('check 2: a driver who signs up with an invite code lands on Loads and appe
   await quitApp(driverDevice);
   await renderApp(broker);
   await openTab('Fleet');
-  await pressButton('Drivers');
+  await pressText('Drivers');
   expect(await screen.findByText('Marc Tremblay')).toBeOnTheScreen();
 });
