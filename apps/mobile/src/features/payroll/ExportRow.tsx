@@ -1,10 +1,10 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDocumentExport, type DocumentExport } from '../../components/use-document-export.ts';
 import { IconTile, type IconComponent } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { useColors, useIsCompactLayout } from '../../ui/theme.ts';
+import { useColors } from '../../ui/theme.ts';
 
 interface ExportRowProps {
   icon: IconComponent;
@@ -13,18 +13,13 @@ interface ExportRowProps {
   request: DocumentExport;
 }
 
-/** Renders nothing at a large font scale, where the titles need its width. */
-export function ExportIcon(props: ComponentProps<typeof IconTile>): ReactNode {
-  return useIsCompactLayout() ? null : <IconTile {...props} />;
-}
-
 export function ExportRow({ icon, title, subtitle, request }: ExportRowProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { mutate: exportDocument, isPending } = useDocumentExport();
   return (
     <ListRow
-      leading={<ExportIcon icon={icon} />}
+      leading={<IconTile icon={icon} />}
       title={title}
       subtitle={subtitle}
       trailing={isPending && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}

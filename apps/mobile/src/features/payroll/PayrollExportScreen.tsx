@@ -14,12 +14,13 @@ import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { ListCard } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { ExportIcon, ExportRow } from './ExportRow.tsx';
+import { ExportRow } from './ExportRow.tsx';
 
 function WeekExports({ query, driverName }: { query: PayrollQuery; driverName: string | undefined }): ReactNode {
   const { t } = useTranslation();
@@ -69,7 +70,7 @@ function WeekExports({ query, driverName }: { query: PayrollQuery; driverName: s
         />
       ) : (
         <ListRow
-          leading={<ExportIcon icon={BookOpen} tone="neutral" />}
+          leading={<IconTile icon={BookOpen} tone="neutral" />}
           color="textSecondary"
           title={t('payroll.export.quickbooks')}
           subtitle={t('payroll.export.quickbooksUnavailable')}
@@ -94,14 +95,14 @@ export function PayrollExportScreen({ route, navigation }: RouteProps<'PayrollEx
         <SectionHeader title={t('payroll.export.otherPeriods')} />
         <ListCard>
           <ListRow
-            leading={<ExportIcon icon={CalendarRange} />}
+            leading={<IconTile icon={CalendarRange} />}
             title={t('payroll.export.range')}
             subtitle={t('payroll.export.rangeDetail')}
             onPress={() => navigation.navigate('RangeExport', { driverId })}
           />
           {driverId === undefined && (
             <ListRow
-              leading={<ExportIcon icon={Landmark} />}
+              leading={<IconTile icon={Landmark} />}
               title={t('payroll.yearly.title')}
               subtitle={t('payroll.yearly.detail')}
               onPress={() => navigation.navigate('YearlyTotals')}
