@@ -13,6 +13,8 @@ function buildRunnerOptions(dependencies: Dependencies): RunnerOptions {
     connectionString: dependencies.database.connectionString,
     taskList: Object.fromEntries(tasks),
     noHandleSignals: true,
+    // A runner that stops waits for its jobs' outcomes to be written only when those writes are batched.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       dependencies.logger[String(level) === 'error' ? 'error' : 'debug'](message);
     }),
