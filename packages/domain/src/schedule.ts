@@ -3,7 +3,6 @@ import { idSchema, weekStartSchema } from './fields.ts';
 import type { ScheduleRequestRecord } from './schedule-requests.ts';
 import type { ShiftRecord, ShiftTemplateRecord } from './shifts.ts';
 
-export type { ScheduleRequestRecord };
 export type ScheduleSyncRecord = ShiftRecord | ShiftTemplateRecord | ScheduleRequestRecord;
 
 /** How many e-mails the server sends at once. Mail servers limit concurrent connections. */

@@ -54,6 +54,24 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('email-failed');
   },
 
+  async largeFleet({ phone, captureScreen, demo }) {
+    const { orgId } = demo.broker;
+    const drivers = Array.from({ length: 60 - DEMO_DRIVER_NAMES.length }, (_, index) => ({
+      orgId,
+      role: 'driver' as const,
+      fullName: `Relief ${index + 10}`,
+      email: `relief${index}@demo.example`,
+    }));
+    await demo.dependencies.database.runTenantTransaction(orgId, ({ transaction }) =>
+      transaction.insertInto('users').values(drivers).execute(),
+    );
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.pressButton(/^Schedule$/);
+    await phone.page.getByLabel('Ali Hassan, Monday').hover();
+    await phone.page.mouse.wheel(0, 10_000);
+    await captureScreen('builder-60-drivers');
+  },
+
   async inbox({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
     await phone.pressButton(/^Schedule$/);

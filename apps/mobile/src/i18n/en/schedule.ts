@@ -60,7 +60,11 @@ export const schedule = {
     date: 'Date',
     colleague: 'Swap with',
     noColleagues: 'You’re the only driver in this fleet so far.',
-    reasonPlaceholder: { day_off: 'Family visit', change: 'I need to start at 7 a.m.', swap: 'Dentist' },
+    reasonPlaceholder: {
+      day_off: 'Why do you need the day?',
+      change: 'What should change, and why?',
+      swap: 'Why do you need to swap?',
+    },
     reasonHint: 'Only your broker sees this.',
     submit: 'Send request',
     saved: 'Request saved',

@@ -32,7 +32,7 @@ export function GridRow({ label, shortLabel = label, labelColor, dates, renderDa
           variant="secondary"
           weight="semibold"
           color={labelColor}
-          numberOfLines={2}
+          numberOfLines={isInline ? 2 : undefined}
           aria-label={label}
           style={isInline ? styles.inlineLabel : styles.stackedLabel}
         >

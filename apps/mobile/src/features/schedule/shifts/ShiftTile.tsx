@@ -12,6 +12,8 @@ import { getShiftIcon } from './shift-icon.ts';
 export const TILE_RADIUS = 10;
 /** Seven columns leave no room for larger text. Each tile's button has a full label. */
 export const GRID_MAX_FONT_SCALE = 1.15;
+/** "5 am" fits a tile at the regular size; "10:30a" needs a smaller one. */
+const MAX_REGULAR_LINE_LENGTH = 4;
 
 /** In the dark theme `hero` is too close to the day colour. */
 const OVERNIGHT_COLORS: Record<ColorScheme, ColorPair> = {
@@ -31,7 +33,7 @@ export function ShiftTile({ hours, lines, hasWarning }: ShiftTileProps): ReactNo
   const overnightColors = OVERNIGHT_COLORS[useContext(ColorSchemeContext)];
   const shiftColors = isOvernight(hours) ? overnightColors : TONE_COLORS.primary;
   const { foreground, background } = hasWarning ? TONE_COLORS.warning : shiftColors;
-  const hasMinutes = lines.some((line) => line.includes(':'));
+  const isCondensed = lines.some((line) => line.length > MAX_REGULAR_LINE_LENGTH);
   return (
     <Column gap="xxs" align="center" justify="center" style={[styles.tile, { backgroundColor: colors[background] }]}>
       <Icon icon={hasWarning ? TriangleAlert : getShiftIcon(hours)} color={foreground} size={14} />
@@ -41,8 +43,8 @@ export function ShiftTile({ hours, lines, hasWarning }: ShiftTileProps): ReactNo
         align="center"
         numberOfLines={lines.length}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={hasMinutes ? 1 : GRID_MAX_FONT_SCALE}
-        style={hasMinutes && styles.condensed}
+        maxFontSizeMultiplier={isCondensed || lines.length > 1 ? 1 : GRID_MAX_FONT_SCALE}
+        style={isCondensed && styles.condensed}
       >
         {lines.join('\n')}
       </Text>
