@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { chromium, type Browser } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 import { build, mergeConfig, preview } from 'vite';
 import { createTemporaryDatabase } from '../../apps/server/dev/databases.ts';
 import { startDevServer, type DevServer } from '../../apps/server/dev/dev-server.ts';
@@ -10,11 +9,11 @@ import { FakeClock } from '../../apps/server/dev/fakes/fake-clock.ts';
 import type { SeedContext } from '../../apps/server/dev/seed/seed-context.ts';
 import { seedDemoFleet } from '../../apps/server/dev/seed/seed-demo-fleet.ts';
 import { migrateDatabase } from '../../apps/server/src/database/migrate.ts';
+import { launchChromium } from '../launch-chromium.ts';
 import { createPreviewConfig } from '../preview-config.ts';
 
 /** Friday, 9:41 a.m. in Toronto. The phone follows the server's clock. */
 const DEMO_NOW = '2027-01-08T14:41:00.000Z';
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export interface DemoDeployment extends AsyncDisposable {
   previewUrl: string;
@@ -30,16 +29,6 @@ export interface PreviewEnvironment extends AsyncDisposable {
   startDeployment(): Promise<DemoDeployment>;
 }
 
-function getChromiumPath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = directories.flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
-  const chromiumPath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (chromiumPath === undefined) {
-    throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
-  }
-  return chromiumPath;
-}
-
 /** Builds the preview, seeds a template database and starts Chromium, once for any number of deployments. */
 export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
   await using resources = new AsyncDisposableStack();
@@ -53,9 +42,7 @@ export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
   const seedServer = await startDevServer({ databaseUrl: template.url, fileDirectory, clock: new FakeClock(DEMO_NOW) });
   const demo = await seedDemoFleet(seedServer.dependencies).finally(() => seedServer.stopServer());
   await build(mergeConfig(createPreviewConfig(seedServer.url), buildConfig));
-  const browser = resources.use(
-    await chromium.launch({ executablePath: getChromiumPath(), args: ['--disable-gpu', '--disable-quic'] }),
-  );
+  const browser = resources.use(await launchChromium());
 
   async function startDeployment(): Promise<DemoDeployment> {
     const clock = new FakeClock(DEMO_NOW);

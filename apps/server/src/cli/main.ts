@@ -1,0 +1,26 @@
+import { pino } from 'pino';
+import { systemClock } from '../adapters/system-clock.ts';
+import { Database } from '../database/database.ts';
+import { OperatorError } from './operator-command.ts';
+import { getOperatorCommand } from './operator-commands.ts';
+
+async function runOperatorCommand([name, ...commandArguments]: string[]): Promise<void> {
+  const command = getOperatorCommand(name);
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!databaseUrl) {
+    throw new OperatorError('DATABASE_URL is not set');
+  }
+  const database = new Database(databaseUrl, pino(process.stderr));
+  try {
+    console.log(await command.runCommand({ database, clock: systemClock }, commandArguments));
+  } finally {
+    await database.close();
+  }
+}
+
+try {
+  await runOperatorCommand(process.argv.slice(2));
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}
