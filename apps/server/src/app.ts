@@ -34,7 +34,6 @@ import { registerImportRoutes } from './modules/imports/imports.routes.ts';
 import { registerBillingRoutes } from './modules/billing/billing.routes.ts';
 import { registerPrivacyRoutes } from './modules/privacy/privacy.routes.ts';
 import { registerExpenseRoutes } from './modules/expenses/expenses.routes.ts';
-import { registerCustomerPriceRoutes } from './modules/customer-prices/customer-prices.routes.ts';
 
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
@@ -87,6 +86,5 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerBillingRoutes(app, dependencies);
   registerPrivacyRoutes(app, dependencies);
   registerExpenseRoutes(app, dependencies);
-  registerCustomerPriceRoutes(app, dependencies);
   return app;
 }

@@ -7,6 +7,7 @@ import { createCursorSchema, pageLimitSchema } from './paging.ts';
 export const auditRecordTypeSchema = z.enum([
   'load',
   'rate',
+  'customer_price',
   'pay_adjustment',
   'pay_week',
   'tax_rate',

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { moneySchema } from './fields.ts';
 import type { Decimal } from './money.ts';
 
 export type NumberInputError = 'REQUIRED' | 'NUMBER_INVALID' | 'NUMBER_AMBIGUOUS' | 'NUMBER_TOO_PRECISE';
@@ -59,3 +60,6 @@ export function createNumberInputSchema(maxDecimals: number): z.ZodType<Decimal,
     return result.value;
   });
 }
+
+/** A form field for dollars and cents. */
+export const moneyInputSchema = createNumberInputSchema(2).pipe(moneySchema);

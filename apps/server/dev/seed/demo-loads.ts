@@ -81,6 +81,7 @@ function buildApprovedLoads(context: SeedContext, trips: Trip[]): StoredLoad[] {
       editNumber: 0,
       editedAt: loadedAt,
       updatedAt: reviewedAt < context.now ? reviewedAt : context.now,
+      billedAmount: null,
       isDeleted: false,
     };
   });

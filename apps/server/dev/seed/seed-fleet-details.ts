@@ -29,7 +29,7 @@ export function seedFleetDetails({ dependencies, now, today, broker, drivers, ra
     const effectiveFrom = addWeeks(getWeekStart(today), 3);
     const flatRates = rates.filter((rate) => rate.basis === 'per_load').slice(0, SCHEDULED_RATE_COUNT);
     for (const { type, id, orgId, ...rate } of flatRates) {
-      await upsertRate(scope, { ...rate, amount: sumMoney([rate.amount, '15.00']), effectiveFrom });
+      await upsertRate(scope, 'rate', { ...rate, amount: sumMoney([rate.amount, '15.00']), effectiveFrom });
     }
   });
 }

@@ -40,7 +40,7 @@ async function insertRates(
       amount: isPerLitre ? `0.00${47 + getRandomInteger(28)}` : String(215 + getRandomInteger(170)),
       adjustments: getRandomInteger(6) === 0 ? [{ label: 'Toll', amount: '25.00', kind: 'addon' }] : [],
     };
-    rates.push(await upsertRate(scope, { ...route, ...terms, effectiveFrom: null }));
+    rates.push(await upsertRate(scope, 'rate', { ...route, ...terms, effectiveFrom: null }));
   }
   return rates;
 }

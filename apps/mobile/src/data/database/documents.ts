@@ -42,7 +42,7 @@ export function getCollectionName(type: RecordType): CollectionName {
 }
 
 function getLookupKey(record: SyncRecord): string {
-  if (record.type === 'rate') {
+  if (record.type === 'rate' || record.type === 'customer_price') {
     return buildRouteKey(record);
   }
   if (record.type === 'repair_request') {

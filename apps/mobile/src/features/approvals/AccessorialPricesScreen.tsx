@@ -1,6 +1,6 @@
 import { accessorialPricesSchema, findDefaultAmount, type AccessorialPrices } from '@fuel-fleet/domain/accessorials';
 import { allowBlank } from '@fuel-fleet/domain/fields';
-import { createNumberInputSchema } from '@fuel-fleet/domain/number-input';
+import { createNumberInputSchema, moneyInputSchema } from '@fuel-fleet/domain/number-input';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,16 +19,15 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/Toast.tsx';
-import { priceInputSchema } from './use-approval-form.ts';
 
 const EXAMPLE_WAIT = { kind: 'wait_time', minutes: 90 } as const;
 
 const pricesFormSchema = z.object({
-  waitTimeHourlyAmount: allowBlank(priceInputSchema),
+  waitTimeHourlyAmount: allowBlank(moneyInputSchema),
   freeWaitMinutes: allowBlank(createNumberInputSchema(0))
     .transform((minutes) => Number(minutes ?? 0))
     .pipe(accessorialPricesSchema.shape.freeWaitMinutes.unwrap()),
-  splitDropAmount: allowBlank(priceInputSchema),
+  splitDropAmount: allowBlank(moneyInputSchema),
 });
 
 function PricesForm({ prices }: { prices: AccessorialPrices }): ReactNode {

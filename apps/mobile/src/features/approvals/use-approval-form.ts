@@ -1,6 +1,5 @@
 import { addAccessorialAddOns, type AccessorialAmounts } from '@fuel-fleet/domain/accessorials';
-import { moneySchema } from '@fuel-fleet/domain/fields';
-import { createNumberInputSchema } from '@fuel-fleet/domain/number-input';
+import { moneyInputSchema } from '@fuel-fleet/domain/number-input';
 import { calculateLoadPay, type PayBreakdown } from '@fuel-fleet/domain/pay';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +11,7 @@ import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useToast } from '../../ui/Toast.tsx';
 import { useSendDecision } from './use-send-decision.ts';
 
-export const priceInputSchema = createNumberInputSchema(2).pipe(moneySchema);
-
-const approvalFormSchema = z.object({ accessorialAmounts: z.array(priceInputSchema.nullable()) });
+const approvalFormSchema = z.object({ accessorialAmounts: z.array(moneyInputSchema.nullable()) });
 type ApprovalValues = z.infer<typeof approvalFormSchema>;
 export type ApprovalFormHandle = UseFormReturn<z.input<typeof approvalFormSchema>, unknown, ApprovalValues>;
 
@@ -51,6 +48,6 @@ export function useApprovalForm(load: LoadView, onApproved: () => void): Approva
   });
 
   const typedAmounts = useWatch({ control: form.control, name: 'accessorialAmounts' });
-  const validAmounts = typedAmounts.map((text) => priceInputSchema.safeParse(text).data ?? null);
+  const validAmounts = typedAmounts.map((text) => moneyInputSchema.safeParse(text).data ?? null);
   return { form, submission, pay: calculatePay(validAmounts) };
 }

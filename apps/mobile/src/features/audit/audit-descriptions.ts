@@ -1,5 +1,6 @@
 import type { AccessorialPrices } from '@fuel-fleet/domain/accessorials';
 import type { AuditEntry, LoadAction } from '@fuel-fleet/domain/audit';
+import type { RateType } from '@fuel-fleet/domain/customer-prices';
 import type { EffectiveDated } from '@fuel-fleet/domain/effective-dates';
 import type { LoadInput } from '@fuel-fleet/domain/loads';
 import { getSignedAmount } from '@fuel-fleet/domain/pay';
@@ -31,7 +32,7 @@ function describeLoadChange({ t, formatter, stations }: DescriptionContext, entr
   };
 }
 
-function describeRateChange(context: DescriptionContext, entry: AuditEntry): ChangeDescription {
+function describeRateChange(context: DescriptionContext, type: RateType, entry: AuditEntry): ChangeDescription {
   const { t, formatter, terminals, stations } = context;
   const rate = entry.details as RateRecord;
   const isDeleted = entry.action === 'deleted';
@@ -44,7 +45,7 @@ function describeRateChange(context: DescriptionContext, entry: AuditEntry): Cha
   return {
     icon: Grid,
     tone: isDeleted ? 'danger' : 'primary',
-    title: t(isDeleted ? 'approvals.audit.rateDeleted' : 'approvals.audit.rateSet'),
+    title: t(`approvals.audit.${type}.${isDeleted ? 'deleted' : 'set'}`),
     lines: [
       t('common.route', {
         terminal: terminals.get(rate.terminalId)?.name ?? t('common.removed'),
@@ -108,7 +109,8 @@ export function describeAuditEntry(context: DescriptionContext, entry: AuditEntr
     case 'load':
       return describeLoadChange(context, entry);
     case 'rate':
-      return describeRateChange(context, entry);
+    case 'customer_price':
+      return describeRateChange(context, entry.recordType, entry);
     case 'tax_rate':
       return describeTaxRateChange(context, entry);
     case 'driver_tax_setting':

@@ -1,11 +1,9 @@
-import { createNumberInputSchema } from '@fuel-fleet/domain/number-input';
+import { moneyInputSchema } from '@fuel-fleet/domain/number-input';
 import { findRepeatUntilError, payAdjustmentInputSchema } from '@fuel-fleet/domain/pay-adjustments';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-const MONEY_DECIMALS = 2;
-
-export const amountInputSchema = createNumberInputSchema(MONEY_DECIMALS).pipe(payAdjustmentInputSchema.shape.amount);
+export const amountInputSchema = moneyInputSchema.pipe(payAdjustmentInputSchema.shape.amount);
 
 export const adjustmentFormSchema = payAdjustmentInputSchema
   .pick({ driverId: true, weekStart: true, kind: true, label: true })

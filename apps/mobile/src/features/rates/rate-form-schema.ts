@@ -1,5 +1,5 @@
-import { localDateSchema, moneySchema } from '@fuel-fleet/domain/fields';
-import { createNumberInputSchema } from '@fuel-fleet/domain/number-input';
+import { localDateSchema } from '@fuel-fleet/domain/fields';
+import { createNumberInputSchema, moneyInputSchema } from '@fuel-fleet/domain/number-input';
 import { RATE_DECIMALS, rateAdjustmentSchema, rateAmountSchema, rateBasisSchema } from '@fuel-fleet/domain/rates';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import { z } from 'zod';
 export const typedRateAmountSchema = createNumberInputSchema(RATE_DECIMALS).pipe(rateAmountSchema);
 
 export const typedAdjustmentSchema = rateAdjustmentSchema.extend({
-  amount: createNumberInputSchema(2).pipe(moneySchema),
+  amount: moneyInputSchema,
 });
 
 export const rateFormSchema = z.object({

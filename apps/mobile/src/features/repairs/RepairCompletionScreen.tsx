@@ -1,5 +1,5 @@
-import { allowBlank, moneySchema } from '@fuel-fleet/domain/fields';
-import { createNumberInputSchema } from '@fuel-fleet/domain/number-input';
+import { allowBlank } from '@fuel-fleet/domain/fields';
+import { moneyInputSchema } from '@fuel-fleet/domain/number-input';
 import type { RepairRequestRecord } from '@fuel-fleet/domain/repairs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { RepairRequestGate } from './RepairRequestGate.tsx';
 import { RepairSummaryCard } from './RepairSummaryCard.tsx';
 import { useRepairStatusCommand } from './use-repair-status-command.ts';
 
-const completionFormSchema = z.object({ invoiceAmount: allowBlank(createNumberInputSchema(2).pipe(moneySchema)) });
+const completionFormSchema = z.object({ invoiceAmount: allowBlank(moneyInputSchema) });
 
 /** Marks a request done, or corrects the invoice amount of one that is. */
 function RepairCompletionForm({ request }: { request: RepairRequestRecord }): ReactNode {

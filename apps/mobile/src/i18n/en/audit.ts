@@ -30,6 +30,7 @@ export const audit = {
   recordType: {
     load: 'Loads',
     rate: 'Rates',
+    customer_price: 'Customer prices',
     pay_adjustment: 'Adjustments',
     pay_week: 'Pay weeks',
     tax_rate: 'Tax rate',
@@ -47,8 +48,8 @@ export const audit = {
     rejected: '{{bolNumber}} rejected',
     reopened: '{{bolNumber}} reopened',
   },
-  rateSet: 'Rate set',
-  rateDeleted: 'Rate deleted',
+  rate: { set: 'Rate set', deleted: 'Rate deleted' },
+  customer_price: { set: 'Customer price set', deleted: 'Customer price deleted' },
   rateTerms: { per_load: '{{amount}} a load', per_litre: '{{amount}} a litre' },
   labelledAmount: '{{label}} {{amount}}',
   taxRateSet: '{{taxKind}} set to {{percentage}}',

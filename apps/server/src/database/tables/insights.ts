@@ -1,1 +1,19 @@
-export type InsightTables = object;
+import type { LocalDate } from '@fuel-fleet/domain/calendar';
+import type { Money } from '@fuel-fleet/domain/money';
+import type { Generated } from 'kysely';
+import type { FleetTables } from './fleet.ts';
+
+export interface InsightTables {
+  customerPrices: FleetTables['rates'];
+  expenses: {
+    orgId: string;
+    id: Generated<string>;
+    truckId: string | null;
+    category: string;
+    amount: Money;
+    date: LocalDate;
+    notes: string | null;
+    receiptPath: string | null;
+    repairRequestId: string | null;
+  };
+}

@@ -30,6 +30,8 @@ export interface LoadTables {
     rejectReason: string | null;
     payAmount: Money | null;
     payBreakdown: JSONColumnType<PayBreakdown | null, string | null, string | null>;
+    /** The customer's price at approval. Drivers never receive it. */
+    billedAmount: Money | null;
     entryFlags: ReviewFlag[];
     isDuplicateBol: Generated<boolean>;
     version: number;

@@ -20,8 +20,8 @@ import { buildLoadRecord, buildLoadRecords } from '../loads/load-records.ts';
 import { listStoredLoads, upsertLoads } from '../loads/loads.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
+import { listRouteRates } from '../rates/rates.repository.ts';
 import { toRefusal } from '../sync/record-writer.ts';
-import { listCandidateRates } from './approvals.repository.ts';
 import {
   decideApproval,
   decideRejection,
@@ -36,7 +36,8 @@ async function fetchDecisionContext(scope: TenantScope, loadIds: string[], now: 
     now,
     firstOpenWeekStart: (await getOrganisation(scope)).firstOpenWeekStart,
     loadsById: indexById(loads),
-    ratesByRoute: groupItems(await listCandidateRates(scope, loads), buildRouteKey),
+    ratesByRoute: groupItems(await listRouteRates(scope, 'rate', loads), buildRouteKey),
+    pricesByRoute: groupItems(await listRouteRates(scope, 'customer_price', loads), buildRouteKey),
   };
 }
 

@@ -2,6 +2,7 @@ import { addAccessorialAddOns } from '@fuel-fleet/domain/accessorials';
 import type { ApproveLoadInput, ReasonedDecision } from '@fuel-fleet/domain/approvals';
 import type { LoadAction } from '@fuel-fleet/domain/audit';
 import { getWeekStart, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
+import { calculateBilledAmount, type CustomerPriceRecord } from '@fuel-fleet/domain/customer-prices';
 import { findEffectiveVersion } from '@fuel-fleet/domain/effective-dates';
 import { PENDING_DECISION_FLAGS, type LoadStatus } from '@fuel-fleet/domain/loads';
 import { calculateLoadPay, getPayWeekStart, isWeekClosed, type PayBreakdown } from '@fuel-fleet/domain/pay';
@@ -16,6 +17,7 @@ export interface DecisionContext {
   firstOpenWeekStart: LocalDate | null;
   loadsById: Map<string, StoredLoad>;
   ratesByRoute: Map<string, RateRecord[]>;
+  pricesByRoute: Map<string, CustomerPriceRecord[]>;
 }
 
 export interface LoadDecision {
@@ -74,9 +76,11 @@ export function decideApproval(context: DecisionContext, loadId: string, input: 
 
   const payWeekStart = getPayWeekStart(load.localDate, context.firstOpenWeekStart);
   const pay = { payAmount, payWeekStart, payBreakdown, accessorialAmounts };
+  const billedAmount = calculateBilledAmount(context.pricesByRoute.get(buildRouteKey(load)) ?? [], load);
   return {
-    load: buildNextVersion(load, context.now, { status: 'approved', ...pay }),
+    load: buildNextVersion(load, context.now, { status: 'approved', ...pay, billedAmount }),
     action: 'approved',
+    // A load's audit entries are the source of its driver's history, so they omit `billedAmount`.
     auditDetails: pay,
   };
 }
@@ -100,6 +104,7 @@ export function decideReopening(context: DecisionContext, loadId: string, input:
       status: 'submitted',
       payAmount: null,
       payBreakdown: null,
+      billedAmount: null,
       accessorialAmounts: [],
       payWeekStart: getWeekStart(load.localDate),
       entryFlags: [...load.entryFlags, 'reopened'],

@@ -21,7 +21,7 @@ export const FLEET_READERS: RecordReaders<FleetRecordType | 'rate' | 'tax_rate' 
   truck: createFleetReader('truck'),
   terminal: createFleetReader('terminal'),
   station: createFleetReader('station'),
-  rate: { roles: ['broker', 'driver'], listVisibleRecords: listRates },
+  rate: { roles: ['broker', 'driver'], listVisibleRecords: (scope, ids) => listRates(scope, 'rate', ids) },
   tax_rate: { roles: ['broker', 'driver'], listVisibleRecords: listTaxRates },
   driver_tax_setting: {
     roles: ['broker', 'driver'],

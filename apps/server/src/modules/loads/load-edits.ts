@@ -115,6 +115,7 @@ export function buildSubmittedLoad(
     rejectReason: null,
     payAmount: null,
     payBreakdown: null,
+    billedAmount: null,
     accessorialAmounts: [],
     entryFlags: [...referenceFlags, ...listPersistentFlags(edit, stored)],
     isDuplicateBol: stored?.isDuplicateBol ?? false,

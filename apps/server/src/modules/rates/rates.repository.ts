@@ -1,67 +1,90 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
-import type { RateRecord, Route } from '@fuel-fleet/domain/rates';
+import type { RateType, RateVersion } from '@fuel-fleet/domain/customer-prices';
+import type { Route } from '@fuel-fleet/domain/rates';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
+import type { Tables } from '../../database/tables.ts';
 
-export async function listRates({ transaction, orgId }: TenantScope, ids: string[]): Promise<RateRecord[]> {
-  const rows = await transaction
-    .selectFrom('rates')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where(matchAny('id', ids))
-    .execute();
-  return rows.map((row) => ({ type: 'rate', ...row }));
+type RateTable = 'rates' | 'customerPrices';
+
+export type NewRateVersion = Omit<RateVersion, 'type' | 'id' | 'orgId'>;
+
+/** The two tables have the same columns. They are separate because drivers receive only one of them. */
+export function getRateTable(type: RateType): RateTable {
+  return type === 'rate' ? 'rates' : 'customerPrices';
 }
 
-/** Lists every version of one route's rate. */
-export async function listRouteRates({ transaction, orgId }: TenantScope, route: Route): Promise<RateRecord[]> {
-  const rows = await transaction
-    .selectFrom('rates')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('stationId', '=', route.stationId)
-    .where('terminalId', '=', route.terminalId)
-    .execute();
-  return rows.map((row) => ({ type: 'rate', ...row }));
-}
-
-export async function upsertRate(
+function selectRates(
   { transaction, orgId }: TenantScope,
-  rate: Omit<RateRecord, 'type' | 'id' | 'orgId'>,
-): Promise<RateRecord> {
+  type: RateType,
+): SelectQueryBuilder<Tables, RateTable, Selectable<Tables[RateTable]>> {
+  return transaction.selectFrom(getRateTable(type)).selectAll().where('orgId', '=', orgId);
+}
+
+export async function listRates<Type extends RateType>(
+  scope: TenantScope,
+  type: Type,
+  ids: string[],
+): Promise<RateVersion<Type>[]> {
+  const rows = await selectRates(scope, type).where(matchAny('id', ids)).execute();
+  return rows.map((row) => ({ type, ...row }));
+}
+
+/** Lists every version between any terminal and any station of `routes`. */
+export async function listRouteRates<Type extends RateType>(
+  scope: TenantScope,
+  type: Type,
+  routes: Route[],
+): Promise<RateVersion<Type>[]> {
+  const stationIds = routes.map((route) => route.stationId);
+  const terminalIds = routes.map((route) => route.terminalId);
+  const rows = await selectRates(scope, type)
+    .where(matchAny('stationId', stationIds))
+    .where(matchAny('terminalId', terminalIds))
+    .execute();
+  return rows.map((row) => ({ type, ...row }));
+}
+
+export async function upsertRate<Type extends RateType>(
+  { transaction, orgId }: TenantScope,
+  type: Type,
+  rate: NewRateVersion,
+): Promise<RateVersion<Type>> {
   const values = { ...rate, orgId, adjustments: JSON.stringify(rate.adjustments) };
   const row = await transaction
-    .insertInto('rates')
+    .insertInto(getRateTable(type))
     .values(values)
     .onConflict((conflict) =>
       conflict.columns(['orgId', 'stationId', 'terminalId', 'effectiveFrom']).doUpdateSet(values),
     )
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { type: 'rate', ...row };
+  return { type, ...row };
 }
 
-/** Deletes the rates whose `column` has one of `values`, and returns them. */
+/** Deletes the versions whose `column` has one of `values`, and returns them. */
 export async function deleteRates(
   { transaction, orgId }: TenantScope,
+  type: RateType,
   column: 'id' | 'terminalId' | 'stationId',
   values: string[],
-): Promise<RateRecord[]> {
+): Promise<RateVersion[]> {
   const rows = await transaction
-    .deleteFrom('rates')
+    .deleteFrom(getRateTable(type))
     .where('orgId', '=', orgId)
     .where(matchAny(column, values))
     .returningAll()
     .execute();
-  return rows.map((row) => ({ type: 'rate', ...row }));
+  return rows.map((row) => ({ type, ...row }));
 }
 
-export async function clearRateStartDate({ transaction, orgId }: TenantScope, id: string): Promise<void> {
+export async function clearRateStartDate({ transaction, orgId }: TenantScope, rate: RateVersion): Promise<void> {
   await transaction
-    .updateTable('rates')
+    .updateTable(getRateTable(rate.type))
     .set({ effectiveFrom: null })
     .where('orgId', '=', orgId)
-    .where('id', '=', id)
+    .where('id', '=', rate.id)
     .execute();
 }
 

@@ -1,4 +1,0 @@
-import type { Dependencies } from '../../dependencies.ts';
-import type { App } from '../../http/app-type.ts';
-
-export function registerCustomerPriceRoutes(_app: App, _dependencies: Dependencies): void {}
