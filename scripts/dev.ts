@@ -1,5 +1,6 @@
 import { createServer } from 'vite';
 import { runDevServer } from '../apps/server/dev/main.ts';
+import { DEMO_MECHANIC_NAME } from '../apps/server/dev/seed/demo-conversations.ts';
 import {
   buildDemoEmail,
   DEMO_BROKER_NAME,
@@ -18,5 +19,6 @@ API       ${server.url}
 
 Broker    ${buildDemoEmail(DEMO_BROKER_NAME)}
 Driver    ${buildDemoEmail(DEMO_DRIVER_NAMES[0])}
+Mechanic  ${buildDemoEmail(DEMO_MECHANIC_NAME)}
 Password  ${DEMO_PASSWORD}
 `);

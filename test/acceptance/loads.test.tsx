@@ -10,17 +10,8 @@ import {
   server,
   waitFor,
 } from '../../apps/mobile/test/support/render-app.tsx';
+import { fillNewLoad } from '../support/load-screens.ts';
 import { approveLoad, createFleet, setRate, submitLoad } from '../support/test-fleet.ts';
-
-async function fillNewLoad(litres) {
-  await pressButton('New load');
-  await pressText('Choose a terminal');
-  await pressText('Oakville');
-  await pressText('Choose a station');
-  await pressText('Dixie & Derry');
-  await fillField('BOL number', 'BL-20931');
-  await fillField('Litres', litres);
-}
 
 test('check 4: a load saved offline with two photos is local, then synced after a restart and a reconnection', async () => {
   const fleet = await createFleet(server);

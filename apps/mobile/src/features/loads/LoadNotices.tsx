@@ -1,17 +1,15 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EarlierDecisionBanner } from '../../components/LoadHistoryLinks.tsx';
-import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { RecordStatusBanner } from '../../components/RecordStatusBanner.tsx';
 import { useLoadText } from '../../components/use-load-text.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import type { RecordEntry } from '../../data/sync/outbox-entry.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
-import { useAppNavigation } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -52,20 +50,10 @@ function OverruledEditCard({ entry }: { entry: RecordEntry<'load'> }): ReactNode
 export function LoadNotices({ load }: { load: LoadView }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useAppNavigation();
   const { status, refusal, outboxEntry } = load;
   return (
     <>
-      {refusal === null ? (
-        <StatusBanner />
-      ) : (
-        <Banner
-          tone="danger"
-          icon={CloudAlert}
-          title={t(`errors.${refusal.code}`)}
-          onPress={() => navigation.navigate('Sync')}
-        />
-      )}
+      <RecordStatusBanner refusal={refusal} />
       {status === 'approved' && outboxEntry?.refusal && <OverruledEditCard entry={outboxEntry} />}
       {status === 'rejected' && (
         <Banner
