@@ -56,8 +56,8 @@ export const SCENARIOS: Scenarios = {
     const stationInput = { name, city: 'Sainte-Anne-de-Bellevue', zoneId, companyId };
     const station = await createFleetRecord(dependencies, broker, 'station', stationInput);
     const route = { stationId: station.id, terminalId: pickItem(terminals, 2).id };
-    await setRate(dependencies, broker, { ...route, basis: 'per_litre', amount: '0.012345', adjustments: [] });
-    await setRate(dependencies, broker, {
+    await setRate(dependencies, broker, 'rate', { ...route, basis: 'per_litre', amount: '0.012345', adjustments: [] });
+    await setRate(dependencies, broker, 'rate', {
       ...route,
       basis: 'per_load',
       amount: '12345.67',
