@@ -22,7 +22,7 @@ interface RecordFilterChipProps extends FilterProps {
   options: PickerOption[];
 }
 
-function RecordFilterChip({ title, allLabel, options, selectedId, onChange }: RecordFilterChipProps): ReactNode {
+export function RecordFilterChip({ title, allLabel, options, selectedId, onChange }: RecordFilterChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -1,4 +1,5 @@
 import { addWeeks, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
+import { buildPeriod } from '@fuel-fleet/domain/insights';
 import { getWeekEnd } from '@fuel-fleet/domain/pay-weeks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -21,6 +22,8 @@ interface WeekPickerProps {
   caption?: string;
   firstWeekStart?: LocalDate;
   lastWeekStart?: LocalDate;
+  /** Picks a period of this many weeks, of which `weekStart` is the last. */
+  weekCount?: number;
 }
 
 /** The picker stays on screen while the content scrolls, so its text scales less than body text. */
@@ -51,34 +54,37 @@ function WeekLabel({ weekText, captionText }: { weekText: string; captionText: s
   );
 }
 
-/** The arrows move one week. The label opens a calendar, for a distant week. */
+/** The arrows move one period. The label opens a calendar, for a distant week. */
 export function WeekPicker({
   weekStart,
   onChange,
   caption,
   firstWeekStart,
   lastWeekStart,
+  weekCount = 1,
 }: WeekPickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const weekText = formatter.formatWeek(weekStart);
+  const weekText = formatter.formatPeriod(buildPeriod(weekStart, weekCount));
+  const isOneWeek = weekCount === 1;
+  const nextWeekStart = addWeeks(weekStart, weekCount);
   const currentWeekStart = getWeekStart(useToday());
   const relativeCaptions = {
     [addWeeks(currentWeekStart, -1)]: t('common.lastWeek'),
     [currentWeekStart]: t('common.thisWeek'),
     [addWeeks(currentWeekStart, 1)]: t('common.nextWeek'),
   };
-  const captionText = caption ?? relativeCaptions[weekStart];
+  const captionText = caption ?? (isOneWeek ? relativeCaptions[weekStart] : undefined);
   return (
     <Row gap="none" style={styles.picker}>
       <IconButton
         icon={ChevronLeft}
         color="text"
-        label={t('common.previousWeek')}
+        label={t(isOneWeek ? 'common.previousWeek' : 'common.previousPeriod')}
         isDisabled={weekStart === firstWeekStart}
-        onPress={() => onChange(addWeeks(weekStart, -1))}
+        onPress={() => onChange(addWeeks(weekStart, -weekCount))}
       />
       <Touchable
         aria-label={t('payroll.chooseWeekLabel', { week: weekText })}
@@ -92,9 +98,11 @@ export function WeekPicker({
       <IconButton
         icon={ChevronRight}
         color="text"
-        label={t('common.nextWeek')}
+        label={t(isOneWeek ? 'common.nextWeek' : 'common.nextPeriod')}
         isDisabled={weekStart === lastWeekStart}
-        onPress={() => onChange(addWeeks(weekStart, 1))}
+        onPress={() =>
+          onChange(lastWeekStart !== undefined && nextWeekStart > lastWeekStart ? lastWeekStart : nextWeekStart)
+        }
       />
       {isCalendarOpen && (
         <DateDialog

@@ -1,4 +1,5 @@
 import { addDays, getLocalDate, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
+import type { Period } from '@fuel-fleet/domain/insights';
 import { isNegativeAmount, isZeroAmount, shiftDecimalPoint, type Decimal, type Money } from '@fuel-fleet/domain/money';
 import type { TFunction } from 'i18next';
 import { DateTime } from 'luxon';
@@ -55,6 +56,16 @@ export class Formatter {
     return this.numberFormat.format(value);
   }
 
+  /** "950", "86.4k", "160k" or "5.9M". Hermes has no compact notation on iOS. */
+  formatCompactNumber(value: number): string {
+    const rounded = Number(value.toPrecision(3));
+    const formatScaled = (divisor: number): string => this.formatNumber(rounded / divisor).replace('-', '−');
+    if (Math.abs(rounded) >= 1e6) {
+      return this.t('format.millions', { value: formatScaled(1e6) });
+    }
+    return Math.abs(rounded) >= 1e3 ? this.t('format.thousands', { value: formatScaled(1e3) }) : formatScaled(1);
+  }
+
   /** "48,200 L" */
   formatLitres(litres: number): string {
     return this.t('format.litres', { value: this.formatNumber(litres) });
@@ -107,6 +118,17 @@ export class Formatter {
       start,
       end,
       year: weekEnd.slice(0, 4),
+    });
+  }
+
+  /** "Nov 16, 2026 – Jan 10" */
+  formatPeriod({ firstWeekStart, lastWeekStart }: Period): string {
+    if (firstWeekStart === lastWeekStart) {
+      return this.formatWeek(firstWeekStart);
+    }
+    return this.t('format.week', {
+      start: this.formatDate(firstWeekStart),
+      end: this.formatDate(addDays(lastWeekStart, 6)),
     });
   }
 

@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@fuel-fleet/domain/calendar';
-import { insertRepairRequest, updateRepairRequest } from '../../src/modules/repairs/repairs.repository.ts';
+import { insertRepairRequest } from '../../src/modules/repairs/repairs.repository.ts';
+import { applyRepairChanges } from '../../src/modules/repairs/repairs.service.ts';
 import { pickItem, type SeedContext } from './seed-context.ts';
 
 const DEMO_REPAIRS = [
@@ -47,7 +48,7 @@ export function seedRepairs({ dependencies, broker, trucks, now }: SeedContext, 
       const completedAt = status === 'done' ? addMilliseconds(createdAt, DAY_MS) : null;
       const input = { truckId: pickItem(trucks, truckIndex).id, description, mechanicId };
       const id = await insertRepairRequest(scope, input, createdAt);
-      await updateRepairRequest(scope, id, { status, invoiceAmount, completedAt });
+      await applyRepairChanges(scope, id, { status, invoiceAmount, completedAt });
     }
   });
 }

@@ -1,1 +1,1 @@
-export type InsightErrorCode = never;
+export type InsightErrorCode = 'EXPENSE_FROM_REPAIR';

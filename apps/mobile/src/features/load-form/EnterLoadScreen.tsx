@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@fuel-fleet/domain/calendar';
-import { getFileId } from '@fuel-fleet/domain/files';
 import type { LoadEntry, LoadRecord } from '@fuel-fleet/domain/loads';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -13,6 +11,7 @@ import { useLoads } from '../../data/queries/loads.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import type { Account } from '../../data/session/account.ts';
 import { useAccount } from '../../data/session/session-context.ts';
+import { uploadOriginals } from '../../data/uploads/upload-originals.ts';
 import { getValidationMessage } from '../../i18n/error-messages.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { SelectField } from '../../ui/SelectField.tsx';
@@ -23,15 +22,10 @@ import { RecentRoutes } from './RouteFields.tsx';
 
 /** How many of the fleet's newest loads supply the chosen driver's recent routes and truck. */
 const RECENT_FLEET_LOAD_COUNT = 300;
-const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** The photos go first, because no outbox would finish their upload later. Every request is safe to repeat. */
-async function sendLoadEntry({ api, fileStore }: Account, entry: LoadEntry): Promise<LoadRecord> {
-  for (const photoPath of entry.photoPaths) {
-    const content = await fileStore.readOriginal(getFileId(photoPath));
-    await api.sendRequest('PUT', `/${photoPath}`, { content, timeoutMs: UPLOAD_TIMEOUT_MS });
-  }
-  return api.sendRequest('POST', '/loads', { body: entry });
+async function sendLoadEntry(account: Account, entry: LoadEntry): Promise<LoadRecord> {
+  await uploadOriginals(account, entry.photoPaths);
+  return account.api.sendRequest('POST', '/loads', { body: entry });
 }
 
 /** A broker's form for a load that its driver could not log. */

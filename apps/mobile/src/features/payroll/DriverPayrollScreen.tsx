@@ -21,7 +21,7 @@ import { LoadPayList } from './LoadPayList.tsx';
 import type { ListedLoad } from './LoadPayRow.tsx';
 import { PayrollActions } from './PayrollActions.tsx';
 import { PendingLoadsBanner } from './PendingLoadsBanner.tsx';
-import { ReportBanner, ReportGate } from './ReportGate.tsx';
+import { ReportBanner, ReportGate } from '../../components/ReportGate.tsx';
 import { StatementCard } from './StatementCard.tsx';
 import { WeekPayHero } from './WeekPayHero.tsx';
 import { AdjustmentTotals, WeekTotalsCard } from './WeekTotalsCard.tsx';

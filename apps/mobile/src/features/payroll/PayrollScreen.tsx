@@ -16,7 +16,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { CloseWeekButton } from './CloseWeekButton.tsx';
 import { PayrollDriverList } from './PayrollDriverList.tsx';
 import { PayrollSummary } from './PayrollSummary.tsx';
-import { ReportBanner, ReportGate } from './ReportGate.tsx';
+import { ReportBanner, ReportGate } from '../../components/ReportGate.tsx';
 
 /** The selection stays when its week closes, and starts over each day, since the tab can stay mounted for weeks. */
 function useSelectedWeek(today: LocalDate): [LocalDate, (weekStart: LocalDate) => void] {

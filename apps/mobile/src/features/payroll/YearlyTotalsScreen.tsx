@@ -21,7 +21,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import type { RefreshHandler } from '../../ui/use-refresh-control.tsx';
 import { AmountListRow } from './AmountListRow.tsx';
-import { ReportBanner, ReportGate } from './ReportGate.tsx';
+import { ReportBanner, ReportGate } from '../../components/ReportGate.tsx';
 import { TotalsHero } from './TotalsHero.tsx';
 import { YearPicker } from './YearPicker.tsx';
 

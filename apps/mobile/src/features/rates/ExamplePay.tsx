@@ -1,7 +1,11 @@
+import type { RateType } from '@fuel-fleet/domain/customer-prices';
+import { subtractMoney } from '@fuel-fleet/domain/money';
 import { calculateLoadPay } from '@fuel-fleet/domain/pay';
+import type { RateTerms } from '@fuel-fleet/domain/rates';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow.tsx';
 import { PayBreakdownCard } from '../../components/PayBreakdownCard.tsx';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { Card } from '../../ui/Card.tsx';
@@ -11,8 +15,38 @@ import { typedAdjustmentSchema, typedRateAmountSchema, type RateFormHandle } fro
 
 const EXAMPLE_LITRES = 50_000;
 
-/** What a typical load would pay at the typed rate. A line without a valid amount is left out. */
-export function ExamplePay({ form }: { form: RateFormHandle }): ReactNode {
+interface RateComparison {
+  type: RateType;
+  /** The route's current customer price if `type` is 'rate', and its current driver rate otherwise. */
+  oppositeTerms: RateTerms | undefined;
+}
+
+function ExampleAmounts({ type, terms, oppositeTerms }: RateComparison & { terms: RateTerms }): ReactNode {
+  const { t } = useTranslation();
+  const pay = calculateLoadPay(terms, EXAMPLE_LITRES);
+  const oppositeAmount = oppositeTerms && calculateLoadPay(oppositeTerms, EXAMPLE_LITRES).payAmount;
+  return (
+    <>
+      <PayBreakdownCard pay={pay} totalLabel={t(`fleet.rates.${type}.name`)} />
+      {oppositeAmount !== undefined && (
+        <Card>
+          <AmountRow
+            kind="total"
+            label={t('fleet.rates.margin')}
+            amount={
+              type === 'rate'
+                ? subtractMoney(oppositeAmount, pay.payAmount)
+                : subtractMoney(pay.payAmount, oppositeAmount)
+            }
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+/** What a typical load would pay or bill at the typed rate. A line without a valid amount is left out. */
+export function ExamplePay({ form, type, oppositeTerms }: RateComparison & { form: RateFormHandle }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [basis, typedAmount, typedAdjustments] = useWatch({
@@ -32,13 +66,10 @@ export function ExamplePay({ form }: { form: RateFormHandle }): ReactNode {
       />
       {amount === undefined ? (
         <Card>
-          <Text color="textSecondary">{t('fleet.rates.examplePrompt')}</Text>
+          <Text color="textSecondary">{t(`fleet.rates.${type}.examplePrompt`)}</Text>
         </Card>
       ) : (
-        <PayBreakdownCard
-          pay={calculateLoadPay({ basis, amount, adjustments }, EXAMPLE_LITRES)}
-          totalLabel={t('fleet.rates.driverPay')}
-        />
+        <ExampleAmounts type={type} oppositeTerms={oppositeTerms} terms={{ basis, amount, adjustments }} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import type { RateType } from '@fuel-fleet/domain/customer-prices';
 import { rateBasisSchema } from '@fuel-fleet/domain/rates';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -7,7 +8,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { formatCents } from './format-cents.ts';
 import { typedRateAmountSchema, type RateFormHandle } from './rate-form-schema.ts';
 
-export function RateAmountFields({ form }: { form: RateFormHandle }): ReactNode {
+export function RateAmountFields({ form, type }: { form: RateFormHandle; type: RateType }): ReactNode {
   const { t } = useTranslation();
   const { field: basisField } = useController({ control: form.control, name: 'basis' });
   const amount = typedRateAmountSchema.safeParse(useWatch({ control: form.control, name: 'amount' })).data;
@@ -19,7 +20,7 @@ export function RateAmountFields({ form }: { form: RateFormHandle }): ReactNode 
   return (
     <>
       <SegmentedControl
-        label={t('fleet.rates.basisLabel')}
+        label={t(`fleet.rates.${type}.basisLabel`)}
         options={rateBasisSchema.options.map((value) => ({ value, label: t(`fleet.rates.basis.${value}`) }))}
         value={basisField.value}
         onChange={basisField.onChange}

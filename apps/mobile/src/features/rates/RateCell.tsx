@@ -17,6 +17,9 @@ export const MAX_MATRIX_FONT_SCALE = 1.5;
 /** The longest value that fits a cell at the body size. */
 const MAX_BODY_VALUE_LENGTH = 9;
 
+/** A missing rate blocks the approval of a route's loads. A missing price does not. */
+const MISSING_RATE_TONES = { rate: 'danger', customer_price: 'warning' } as const;
+
 interface CellText {
   value: string;
   detail: string;
@@ -33,7 +36,7 @@ function formatCellAmount(t: TFunction, formatter: Formatter, { basis, amount }:
 function findCellText(
   t: TFunction,
   formatter: Formatter,
-  { rate, submittedLoadCount }: MatrixCell,
+  { type, rate, submittedLoadCount }: MatrixCell,
 ): CellText | undefined {
   if (rate !== undefined) {
     const count = rate.adjustments.length;
@@ -46,7 +49,10 @@ function findCellText(
     };
   }
   if (submittedLoadCount > 0) {
-    return { value: t('fleet.rates.setRate'), detail: t('fleet.rates.waitingLoads', { count: submittedLoadCount }) };
+    return {
+      value: t(`fleet.rates.${type}.setRate`),
+      detail: t(`fleet.rates.${type}.waitingLoads`, { count: submittedLoadCount }),
+    };
   }
   return undefined;
 }
@@ -72,19 +78,19 @@ export function RateCell({ cell, onPress }: { cell: MatrixCell; onPress: (cell: 
       </Touchable>
     );
   }
-  const isBlocking = cell.rate === undefined;
+  const tone = cell.rate === undefined ? MISSING_RATE_TONES[cell.type] : undefined;
   return (
     <Touchable
       aria-label={t('fleet.rates.cell', { ...names, ...text })}
       onPress={() => onPress(cell)}
-      style={[styles.cell, isBlocking ? styles.blocking : styles.priced]}
+      style={[styles.cell, styles[tone ?? 'priced']]}
     >
       <Text
         variant={text.value.length > MAX_BODY_VALUE_LENGTH ? 'badge' : 'body'}
         weight="semibold"
         align="center"
         isTabular
-        color={isBlocking ? 'danger' : 'text'}
+        color={tone ?? 'text'}
         maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}
       >
         {text.value}
@@ -93,7 +99,7 @@ export function RateCell({ cell, onPress }: { cell: MatrixCell; onPress: (cell: 
         variant="badge"
         weight="regular"
         align="center"
-        color={isBlocking ? 'danger' : 'textSecondary'}
+        color={tone ?? 'textSecondary'}
         maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}
       >
         {text.detail}
@@ -113,6 +119,7 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
   },
   priced: { borderColor: colors.background, backgroundColor: colors.background },
-  blocking: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
+  danger: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
+  warning: { borderColor: colors.warningSoft, backgroundColor: colors.warningSoft },
   empty: { borderStyle: 'dashed', borderColor: colors.productOther },
 }));

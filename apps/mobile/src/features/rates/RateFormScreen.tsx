@@ -1,7 +1,10 @@
+import { RATE_PATHS, type RateType } from '@fuel-fleet/domain/customer-prices';
 import { findEffectiveVersion } from '@fuel-fleet/domain/effective-dates';
 import type { LoadRecord } from '@fuel-fleet/domain/loads';
-import { buildRouteKey, type RateRecord, type Route } from '@fuel-fleet/domain/rates';
+import { buildRouteKey, type RateTerms, type Route } from '@fuel-fleet/domain/rates';
+import Banknote from 'lucide-react-native/icons/banknote';
 import RouteIcon from 'lucide-react-native/icons/route';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
@@ -9,10 +12,10 @@ import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { useToday } from '../../data/queries/current-time.ts';
 import { useLoads } from '../../data/queries/loads.ts';
-import { useRecords } from '../../data/queries/records.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
-import type { RouteProps } from '../../routes/routes.ts';
+import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
 import { ListCard } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -22,15 +25,26 @@ import { RateAdjustmentFields } from './RateAdjustmentFields.tsx';
 import { RateAmountFields } from './RateAmountFields.tsx';
 import { RateHistory } from './RateHistory.tsx';
 import { RateStartFields } from './RateStartFields.tsx';
+import { OPPOSITE_RATE_TYPES, useRouteRates, type RouteRates } from './use-route-rates.ts';
 
 interface RateFormProps {
   route: Route;
-  rates: RateRecord[];
+  type: RateType;
+  routeRates: RouteRates;
   submittedLoads: LoadRecord[];
 }
 
-function RouteSummary({ route }: { route: Route }): ReactNode {
+interface RouteSummaryProps {
+  route: Route;
+  oppositeType: RateType;
+  oppositeTerms: RateTerms | undefined;
+}
+
+/** The opposite form opens on top of this one, which keeps what was typed here. */
+function RouteSummary({ route, oppositeType, oppositeTerms }: RouteSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
   const { terminals, stations, companies } = useReferenceData();
   const station = stations.get(route.stationId);
   const removed = t('common.removed');
@@ -44,28 +58,45 @@ function RouteSummary({ route }: { route: Route }): ReactNode {
         })}
         subtitle={station && joinDetails(station.city, companies.get(station.companyId)?.name)}
       />
+      <ListRow
+        icon={oppositeType === 'rate' ? Banknote : Tag}
+        title={t(`fleet.rates.${oppositeType}.name`)}
+        value={
+          oppositeTerms === undefined
+            ? t('fleet.rates.notSet')
+            : t(`fleet.rates.terms.${oppositeTerms.basis}`, { amount: formatter.formatMoney(oppositeTerms.amount) })
+        }
+        onPress={() => navigation.push('RateForm', { ...route, type: oppositeType })}
+      />
     </ListCard>
   );
 }
 
-function RateForm({ route, rates, submittedLoads }: RateFormProps): ReactNode {
+function RateForm({ route, type, routeRates, submittedLoads }: RateFormProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const rates = routeRates[type];
+  const oppositeType = OPPOSITE_RATE_TYPES[type];
+  const oppositeTerms = findEffectiveVersion(routeRates[oppositeType], today);
   const { basis = 'per_load', amount = '', adjustments = [] } = findEffectiveVersion(rates, today) ?? {};
   const { form, submission } = useCommandForm({
     schema: rateFormSchema,
     defaultValues: { basis, amount, adjustments, effectiveFrom: today, includesEarlierLoads: false },
-    sendCommand: (api, values) => api.sendRequest('POST', '/rates', { body: { ...route, ...values } }),
-    successMessage: t('fleet.rates.saved'),
+    sendCommand: (api, values) => api.sendRequest('POST', RATE_PATHS[type], { body: { ...route, ...values } }),
+    successMessage: t(`fleet.rates.${type}.saved`),
   });
 
   return (
-    <FormScreen title={t('fleet.rates.formTitle')} submitLabel={t('fleet.rates.save')} submission={submission}>
-      <RouteSummary route={route} />
-      <RateAmountFields form={form} />
+    <FormScreen
+      title={t(`fleet.rates.${type}.formTitle`)}
+      submitLabel={t(`fleet.rates.${type}.save`)}
+      submission={submission}
+    >
+      <RouteSummary route={route} oppositeType={oppositeType} oppositeTerms={oppositeTerms} />
+      <RateAmountFields form={form} type={type} />
       <RateAdjustmentFields form={form} />
-      <RateStartFields form={form} rates={rates} submittedLoads={submittedLoads} />
-      <ExamplePay form={form} />
+      <RateStartFields form={form} type={type} rates={rates} submittedLoads={submittedLoads} />
+      <ExamplePay form={form} type={type} oppositeTerms={oppositeTerms} />
       {rates.length > 0 && <RateHistory rates={rates} />}
     </FormScreen>
   );
@@ -73,11 +104,20 @@ function RateForm({ route, rates, submittedLoads }: RateFormProps): ReactNode {
 
 export function RateFormScreen({ route: { params } }: RouteProps<'RateForm'>): ReactNode {
   const { t } = useTranslation();
-  const routeKey = buildRouteKey(params);
-  const rates = useRecords('rate', routeKey);
+  const { type = 'rate', ...route } = params;
+  const routeKey = buildRouteKey(route);
+  const routeRates = useRouteRates(route);
   const submittedLoads = useLoads({ status: 'submitted' })?.filter((load) => buildRouteKey(load) === routeKey);
-  if (rates === undefined || submittedLoads === undefined) {
-    return <SkeletonScreen title={t('fleet.rates.formTitle')} isForm />;
+  if (routeRates === undefined || submittedLoads === undefined) {
+    return <SkeletonScreen title={t(`fleet.rates.${type}.formTitle`)} isForm />;
   }
-  return <RateForm key={routeKey} route={params} rates={rates} submittedLoads={submittedLoads} />;
+  return (
+    <RateForm
+      key={`${type}:${routeKey}`}
+      route={route}
+      type={type}
+      routeRates={routeRates}
+      submittedLoads={submittedLoads}
+    />
+  );
 }

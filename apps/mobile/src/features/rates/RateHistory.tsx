@@ -1,5 +1,5 @@
+import { RATE_PATHS, type RateVersion } from '@fuel-fleet/domain/customer-prices';
 import { getSignedAmount } from '@fuel-fleet/domain/pay';
-import type { RateRecord } from '@fuel-fleet/domain/rates';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,23 +12,23 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 
 interface RemoveRateButtonProps {
-  rateId: string;
+  rate: RateVersion;
   terms: string;
   isOnlyRate: boolean;
 }
 
-function RemoveRateButton({ rateId, terms, isOnlyRate }: RemoveRateButtonProps): ReactNode {
+function RemoveRateButton({ rate: { type, id }, terms, isOnlyRate }: RemoveRateButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { onPress, isBusy } = useCommandButton({
     confirmation: {
-      title: t('fleet.rates.removeTitle', { terms }),
-      message: t(isOnlyRate ? 'fleet.rates.removeOnlyRateMessage' : 'fleet.rates.removeMessage'),
-      confirmLabel: t('fleet.rates.removeConfirm'),
+      title: t(`fleet.rates.${type}.removeTitle`, { terms }),
+      message: t(isOnlyRate ? `fleet.rates.${type}.removeOnlyRateMessage` : `fleet.rates.${type}.removeMessage`),
+      confirmLabel: t(`fleet.rates.${type}.removeConfirm`),
       isDestructive: true,
     },
-    sendCommand: (api) => api.sendRequest('DELETE', `/rates/${rateId}`),
-    successMessage: t('fleet.rates.removed'),
+    sendCommand: (api) => api.sendRequest('DELETE', `${RATE_PATHS[type]}/${id}`),
+    successMessage: t(`fleet.rates.${type}.removed`),
     // The form's fields may still hold the removed rate.
     onSuccess: () => navigation.goBack(),
   });
@@ -36,22 +36,22 @@ function RemoveRateButton({ rateId, terms, isOnlyRate }: RemoveRateButtonProps):
     <IconButton
       icon={Trash}
       color="textSecondary"
-      label={t('fleet.rates.remove', { terms })}
+      label={t(`fleet.rates.${type}.remove`, { terms })}
       isDisabled={isBusy}
       onPress={onPress}
     />
   );
 }
 
-export function RateHistory({ rates }: { rates: RateRecord[] }): ReactNode {
+export function RateHistory({ rates }: { rates: RateVersion[] }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
 
-  function formatTerms({ basis, amount }: RateRecord): string {
+  function formatTerms({ basis, amount }: RateVersion): string {
     return t(`fleet.rates.terms.${basis}`, { amount: formatter.formatMoney(amount) });
   }
 
-  function formatAdjustments({ adjustments }: RateRecord): string {
+  function formatAdjustments({ adjustments }: RateVersion): string {
     const summaries = adjustments.map((adjustment) =>
       t('fleet.rates.adjustmentSummary', {
         label: adjustment.label,
@@ -68,7 +68,7 @@ export function RateHistory({ rates }: { rates: RateRecord[] }): ReactNode {
         versions={rates}
         describeVersion={(rate) => ({ title: formatTerms(rate), detail: formatAdjustments(rate) })}
         renderAction={(rate) => (
-          <RemoveRateButton rateId={rate.id} terms={formatTerms(rate)} isOnlyRate={rates.length === 1} />
+          <RemoveRateButton rate={rate} terms={formatTerms(rate)} isOnlyRate={rates.length === 1} />
         )}
       />
     </>

@@ -1,5 +1,5 @@
+import type { RateType, RateVersion } from '@fuel-fleet/domain/customer-prices';
 import type { LoadRecord } from '@fuel-fleet/domain/loads';
-import type { RateRecord } from '@fuel-fleet/domain/rates';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -14,12 +14,13 @@ import type { RateFormHandle } from './rate-form-schema.ts';
 
 interface RateStartFieldsProps {
   form: RateFormHandle;
+  type: RateType;
   /** The route's rate versions and submitted loads. */
-  rates: RateRecord[];
+  rates: RateVersion[];
   submittedLoads: LoadRecord[];
 }
 
-export function RateStartFields({ form, rates, submittedLoads }: RateStartFieldsProps): ReactNode {
+export function RateStartFields({ form, type, rates, submittedLoads }: RateStartFieldsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const effectiveFrom = useWatch({ control: form.control, name: 'effectiveFrom' });
@@ -29,7 +30,7 @@ export function RateStartFields({ form, rates, submittedLoads }: RateStartFields
       <Banner
         tone="info"
         icon={Info}
-        title={t('fleet.rates.firstRateTitle')}
+        title={t(`fleet.rates.${type}.firstRateTitle`)}
         message={t('fleet.rates.firstRateMessage')}
       />
     );
@@ -45,13 +46,13 @@ export function RateStartFields({ form, rates, submittedLoads }: RateStartFields
         name="effectiveFrom"
         mode="date"
         label={t('fleet.rates.effectiveFrom')}
-        hint={t('fleet.rates.effectiveFromHint')}
+        hint={t(`fleet.rates.${type}.startHint`)}
       />
       {earliestDate !== undefined && (
         <ListCard>
           <SwitchRow
             title={t('fleet.rates.earlierLoads', { count })}
-            subtitle={t('fleet.rates.includeEarlierLoads', { count, date: formatter.formatDate(earliestDate) })}
+            subtitle={t(`fleet.rates.${type}.includeEarlierLoads`, { count, date: formatter.formatDate(earliestDate) })}
             value={inclusionField.value}
             onChange={inclusionField.onChange}
           />

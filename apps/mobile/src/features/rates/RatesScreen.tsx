@@ -1,6 +1,8 @@
+import { RATE_TYPES, type RateType } from '@fuel-fleet/domain/customer-prices';
 import { filterBySearch } from '@fuel-fleet/domain/text-search';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +10,17 @@ import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
-import { useAppNavigation } from '../../routes/routes.ts';
+import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
 import { EmptyState, NoResults } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { RateMatrix } from './RateMatrix.tsx';
+import { RatesHeader } from './RatesHeader.tsx';
 import { useRateMatrix, type Matrix, type MatrixCell, type MatrixRow } from './use-rate-matrix.ts';
 
 function listUnsetCells(row: MatrixRow): MatrixCell[] {
@@ -36,7 +38,12 @@ function listUnsetRows(rows: MatrixRow[]): MatrixRow[] {
     .sort((first, second) => countWaitingLoads(second) - countWaitingLoads(first));
 }
 
-function FilterableMatrix({ terminals, rows }: Matrix): ReactNode {
+interface FilterableMatrixProps extends Matrix {
+  type: RateType;
+  onChangeType: (type: RateType) => void;
+}
+
+function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMatrixProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { syncEngine } = useAccount();
@@ -60,8 +67,8 @@ function FilterableMatrix({ terminals, rows }: Matrix): ReactNode {
           <EmptyState
             icon={CircleCheck}
             tone="success"
-            title={t('fleet.rates.allSetTitle')}
-            message={t('fleet.rates.allSetMessage')}
+            title={t(`fleet.rates.${type}.allSetTitle`)}
+            message={t(`fleet.rates.${type}.allSetMessage`)}
           >
             <Button variant="secondary" label={t('common.showAll')} onPress={clearFilters} />
           </EmptyState>
@@ -90,7 +97,7 @@ function FilterableMatrix({ terminals, rows }: Matrix): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('fleet.rates.title')} />}
+      header={<RatesHeader type={type} />}
       toolbar={
         <>
           <StatusBanner />
@@ -100,15 +107,23 @@ function FilterableMatrix({ terminals, rows }: Matrix): ReactNode {
             onChangeText={setQuery}
           />
           <ChipRow>
-            <Chip
-              label={t('fleet.rates.driverPay')}
-              isSelected={!showsUnsetOnly}
-              onPress={() => setShowsUnsetOnly(false)}
-            />
+            {RATE_TYPES.map((option) => (
+              <Chip
+                key={option}
+                label={t(`fleet.rates.${option}.name`)}
+                isSelected={option === type}
+                onPress={() => onChangeType(option)}
+              />
+            ))}
             <Chip
               label={t('fleet.rates.notSetFilter', { count: unsetCount })}
               isSelected={showsUnsetOnly}
               onPress={() => setShowsUnsetOnly(!showsUnsetOnly)}
+            />
+            <Chip
+              icon={Percent}
+              label={t('fleet.rates.bulkChange')}
+              onPress={() => navigation.navigate('BulkRateChange')}
             />
           </ChipRow>
         </>
@@ -133,14 +148,15 @@ function NoRoutes({ missingType }: { missingType: 'terminal' | 'station' }): Rea
   );
 }
 
-export function RatesScreen(): ReactNode {
+export function RatesScreen({ route }: RouteProps<'Rates'>): ReactNode {
   const { t } = useTranslation();
-  const matrix = useRateMatrix();
+  const [type, setType] = useState(route.params?.type ?? 'rate');
+  const matrix = useRateMatrix(type);
   if (matrix !== undefined && matrix.terminals.length > 0 && matrix.rows.length > 0) {
-    return <FilterableMatrix {...matrix} />;
+    return <FilterableMatrix {...matrix} type={type} onChangeType={setType} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('fleet.rates.title')} />}>
+    <Screen header={<RatesHeader type={type} />}>
       <ScrollContent>
         <StatusBanner />
         {matrix === undefined ? (

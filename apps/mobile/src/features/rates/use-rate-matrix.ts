@@ -1,4 +1,5 @@
 import { groupItems } from '@fuel-fleet/domain/collections';
+import type { RateType, RateVersion } from '@fuel-fleet/domain/customer-prices';
 import { findEffectiveVersion } from '@fuel-fleet/domain/effective-dates';
 import type { StationRecord, TerminalRecord } from '@fuel-fleet/domain/fleet';
 import { buildRouteKey, type RateTerms } from '@fuel-fleet/domain/rates';
@@ -10,6 +11,7 @@ import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 
 export interface MatrixCell {
+  type: RateType;
   terminal: TerminalRecord;
   station: StationRecord;
   /** The rate that is effective today. */
@@ -29,11 +31,13 @@ export interface Matrix {
 }
 
 /** An archived site stays in the matrix while it has submitted loads, which need its rates. Undefined while reading. */
-export function useRateMatrix(): Matrix | undefined {
+export function useRateMatrix(type: RateType): Matrix | undefined {
   const formatter = useFormatter();
   const today = useToday();
   const { terminals, stations } = useReferenceData();
-  const rates = useRecords('rate');
+  // Both types stay observed, so that switching between them shows no loading state.
+  const versions = { rate: useRecords('rate'), customer_price: useRecords('customer_price') };
+  const rates: RateVersion[] | undefined = versions[type];
   const submittedLoads = useLoads({ status: 'submitted' });
 
   return useMemo(() => {
@@ -53,7 +57,7 @@ export function useRateMatrix(): Matrix | undefined {
     function buildCell(terminal: TerminalRecord, station: StationRecord): MatrixCell {
       const routeKey = buildRouteKey({ terminalId: terminal.id, stationId: station.id });
       const rate = findEffectiveVersion(ratesByRoute.get(routeKey) ?? [], today);
-      return { terminal, station, rate, submittedLoadCount: loadsByRoute.get(routeKey)?.length ?? 0 };
+      return { type, terminal, station, rate, submittedLoadCount: loadsByRoute.get(routeKey)?.length ?? 0 };
     }
 
     const listedTerminals = listSites(terminals);
@@ -62,5 +66,5 @@ export function useRateMatrix(): Matrix | undefined {
       cells: listedTerminals.map((terminal) => buildCell(terminal, station)),
     }));
     return { terminals: listedTerminals, rows };
-  }, [formatter, today, terminals, stations, rates, submittedLoads]);
+  }, [type, formatter, today, terminals, stations, rates, submittedLoads]);
 }

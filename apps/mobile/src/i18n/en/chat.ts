@@ -35,7 +35,7 @@ const repairs = {
     markDone: 'Mark done',
     reopen: 'Reopen',
     reopenTitle: 'Reopen the repair of unit {{unitNumber}}?',
-    reopenMessage: 'Its invoice amount of {{amount}} will be removed.',
+    reopenMessage: 'Its invoice amount of {{amount}} will be removed, along with its expense.',
     statusChanged: { open: 'Request reopened', accepted: 'Marked accepted', done: 'Marked done' },
     delete: 'Delete request',
     deleteTitle: 'Delete the request for unit {{unitNumber}}?',
@@ -44,7 +44,7 @@ const repairs = {
   },
   completion: {
     title: 'Finish repair',
-    invoiceHint: 'Optional. You can add it when the invoice arrives.',
+    invoiceHint: 'Optional. It’s added to your expenses, now or when the invoice arrives.',
     invoiceSaved: 'Invoice amount saved',
   },
   home: {

@@ -33,6 +33,8 @@ export const common = {
   keepEditing: 'Keep editing',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
+  previousPeriod: 'Previous period',
+  nextPeriod: 'Next period',
   thisWeek: 'This week',
   lastWeek: 'Last week',
   taxKind: { hst: 'HST', gst: 'GST', gst_qst: 'GST + QST' },
@@ -56,6 +58,9 @@ export const tabs = {
 export const format = {
   litres: '{{value}}\u00a0L',
   percentage: '{{value}}%',
+  thousands: '{{value}}k',
+  millions: '{{value}}M',
+  dollars: '${{value}}',
   timePattern: 'h:mm\u00a0a',
   datePattern: 'LLL d',
   dateWithYearPattern: 'LLL d, yyyy',

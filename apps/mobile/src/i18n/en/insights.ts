@@ -1,5 +1,67 @@
-export const insights = {};
+import { expenses } from './expenses.ts';
 
-export const insightsErrors = {};
+export const insights = {
+  title: 'Insights',
+  period: { week: 'Week', eightWeeks: '8 weeks', quarter: 'Quarter', year: 'Year' },
+  export: 'Export as CSV',
+  exportName: '{{title}} {{firstDate}} to {{lastDate}}',
+  emptyTitle: 'Nothing in this period',
+  emptyMessage: 'Approved loads and expenses show up here, by pay week.',
+  approveLoads: 'Approve loads',
+  loads: 'Loads',
+  litres: 'Litres',
+  income: 'Income',
+  driverPay: 'Driver pay',
+  margin: 'Margin',
+  netIncome: 'Left after pay and expenses',
+  loadCount_one: '{{count, number}} load',
+  loadCount_other: '{{count, number}} loads',
+  unpriced_one: '{{count, number}} load has no customer price',
+  unpriced_other: '{{count, number}} loads have no customer price',
+  unpricedMessage_one: 'Its income counts at its driver pay.',
+  unpricedMessage_other: 'Their income counts at their driver pay.',
+  unpricedCount: '{{count, number}} without a price',
+  noPrice: 'No customer price',
+  growth: {
+    up: 'Up {{percentage}} on the previous period',
+    down: 'Down {{percentage}} on the previous period',
+    unchanged: 'Same as the previous period',
+  },
+  breakdown: {
+    weeks: 'Income by week',
+    drivers: 'Top drivers',
+    trucks: 'Trucks',
+    companies: 'Margin by company',
+    routes: 'Margin by route',
+  },
+  showAll: {
+    weeks: 'All weeks',
+    drivers: 'All drivers',
+    trucks: 'All trucks',
+    companies: 'All companies',
+    routes: 'All routes',
+  },
+  ranking: { litres: 'By litres', loadCount: 'By loads', margin: 'Best first', lowestMargin: 'Worst first' },
+  changeRanking: '{{ranking}}. Change the order',
+  incomeChart:
+    'Bar chart of income by week. Highest: {{highestAmount}}, {{highestWeek}}. Lowest: {{lowestAmount}}, {{lowestWeek}}.',
+  expenseChart: 'Ring chart of expenses by category, {{total}} in all. The amounts follow.',
+  remainingCategories: 'All others',
+  noExpenses: 'No expenses in this period.',
+  paidToDrivers: '{{amount}} driver pay',
+  marginOfBilled: '{{percentage}} of {{amount}}',
+  noMarginTitle: 'Add customer prices to see your margin',
+  noMarginMessage: 'Loads you approve after that show what each company and route earns you.',
+  noLoadsTitle: 'No approved loads',
+  noLoadsMessage: 'A load counts here once it’s approved.',
+  footnote: 'Loads count in their pay week. Driver pay is for loads only, before bonuses, deductions and tax.',
+  expenses,
+};
 
-export const insightsValidation = {};
+export const insightsErrors = {
+  EXPENSE_FROM_REPAIR: 'This expense comes from a repair. Change the repair instead.',
+};
+
+export const insightsValidation = {
+  EXPENSE_AMOUNT_ZERO: 'The amount must be more than 0.',
+};

@@ -3,6 +3,7 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ValidationError } from '../../http/errors.ts';
+import { reconcileRepairExpense } from '../expenses/expenses.service.ts';
 import { listFleetRows } from '../fleet/fleet.repository.ts';
 import { listUsers } from '../users/users.repository.ts';
 import {
@@ -32,6 +33,18 @@ async function assertReferencesUsable(
   }
 }
 
+/** Updates a request together with the expense of its invoice. */
+export async function applyRepairChanges(
+  scope: TenantScope,
+  id: string,
+  changes: RepairRequestInput | Pick<RepairRequestRecord, 'status' | 'invoiceAmount' | 'completedAt'>,
+): Promise<RepairRequestRecord> {
+  await updateRepairRequest(scope, id, changes);
+  const request = await getRepairRequest(scope, id);
+  await reconcileRepairExpense(scope, request);
+  return request;
+}
+
 export function createRepairRequest(
   { database, clock }: Dependencies,
   caller: Caller,
@@ -51,8 +64,7 @@ export function editRepairRequest(
 ): Promise<RepairRequestRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
     await assertReferencesUsable(scope, input, await getRepairRequest(scope, id));
-    await updateRepairRequest(scope, id, input);
-    return getRepairRequest(scope, id);
+    return applyRepairChanges(scope, id, input);
   });
 }
 
@@ -66,8 +78,7 @@ export function changeRepairStatus(
   return database.runTenantTransaction(caller.orgId, async (scope) => {
     const previous = await getRepairRequest(scope, id);
     const completedAt = change.status === 'done' ? (previous.completedAt ?? clock.getNow()) : null;
-    await updateRepairRequest(scope, id, { ...change, completedAt });
-    return getRepairRequest(scope, id);
+    return applyRepairChanges(scope, id, { ...change, completedAt });
   });
 }
 

@@ -2,15 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState.tsx';
-import { StatusBanner } from '../../components/StatusBanner.tsx';
-import { hasStatusCode } from '../../data/api/api-error.ts';
-import type { Report } from '../../data/api/use-report.ts';
-import { useSyncStatus } from '../../data/queries/sync-status.ts';
-import { useFormatter } from '../../i18n/formatter-context.ts';
-import { Banner } from '../../ui/Banner.tsx';
-import { ScrollContent } from '../../ui/ScrollContent.tsx';
-import { PaySkeleton } from './PaySkeleton.tsx';
+import { ErrorState } from './ErrorState.tsx';
+import { StatusBanner } from './StatusBanner.tsx';
+import { hasStatusCode } from '../data/api/api-error.ts';
+import type { Report } from '../data/api/use-report.ts';
+import { useSyncStatus } from '../data/queries/sync-status.ts';
+import { useFormatter } from '../i18n/formatter-context.ts';
+import { Banner } from '../ui/Banner.tsx';
+import { ScrollContent } from '../ui/ScrollContent.tsx';
+import { ListSkeleton } from '../ui/Skeleton.tsx';
 
 interface ReportGateProps<Result> {
   query: UseQueryResult<Report<Result>>;
@@ -27,7 +27,14 @@ export function ReportGate<Result>({ query, renderReport }: ReportGateProps<Resu
       </ScrollContent>
     );
   }
-  return query.isPending ? <PaySkeleton /> : renderReport(query.data);
+  if (query.isPending) {
+    return (
+      <ScrollContent>
+        <ListSkeleton heroHeight={160} />
+      </ScrollContent>
+    );
+  }
+  return renderReport(query.data);
 }
 
 /** Dates the figures whenever the server is unreachable, even before the sync engine has noticed. */

@@ -1,0 +1,18 @@
+import type { RateType } from '@fuel-fleet/domain/customer-prices';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { TextButton } from '../../ui/Button.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+
+export function RatesHeader({ type }: { type: RateType }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const kind = type === 'rate' ? 'rates' : 'customer-prices';
+  return (
+    <ScreenHeader
+      title={t('fleet.rates.title')}
+      action={<TextButton label={t('fleet.rates.import')} onPress={() => navigation.navigate('Import', { kind })} />}
+    />
+  );
+}
