@@ -34,11 +34,16 @@ export interface CoreTables {
     uploadedAt: Instant | null;
     contentHash: string | null;
     contentType: string | null;
+    /** When the daily clean-up first found that no record names the file. */
+    unreferencedAt: Instant | null;
   };
   fileReferences: {
     orgId: string;
     recordId: string;
     recordType: RecordType;
     fileId: string;
+  };
+  restores: {
+    restoredAt: Instant;
   };
 }

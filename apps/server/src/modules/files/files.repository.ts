@@ -14,7 +14,7 @@ export async function listFiles({ transaction, orgId }: TenantScope, ids: string
   return transaction.selectFrom('files').selectAll().where('orgId', '=', orgId).where(matchAny('id', ids)).execute();
 }
 
-/** Leaves an id that already has an owner, in any organisation, unchanged. */
+/** An id that already has an owner, in any organisation, keeps it. Naming a file restarts its retention period. */
 export async function insertFileClaims(
   { transaction, orgId }: TenantScope,
   ownerId: string,
@@ -22,6 +22,10 @@ export async function insertFileClaims(
   now: Instant,
 ): Promise<void> {
   await sql`
+    with named_files as (
+      update files set unreferenced_at = null
+      where org_id = ${orgId} and id = any(${ids}::uuid[]) and unreferenced_at is not null
+    )
     insert into files (id, org_id, owner_id, claimed_at)
     select unnest(${ids}::uuid[]), ${orgId}, ${ownerId}, ${now}
     on conflict do nothing
