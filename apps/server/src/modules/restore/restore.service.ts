@@ -1,0 +1,57 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import type { LastRestore } from '@fuel-fleet/domain/restore';
+import { migrateDatabase } from '../../database/migrate.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import {
+  createTenantRoleIfAbsent,
+  findLastRestoredAt,
+  flagPendingLoads,
+  hasTables,
+  insertRestore,
+  revokeAllCredentials,
+  rotateSyncEpochs,
+} from './restore.repository.ts';
+
+type RestoreDependencies = Pick<Dependencies, 'database' | 'clock'>;
+
+export interface RestoreSummary {
+  organisationCount: number;
+  flaggedLoadCount: number;
+}
+
+/** The password goes in the environment, because other users of the machine can read a process's arguments. */
+async function runPgRestore(connectionString: string, dumpPath: string): Promise<void> {
+  const url = new URL(connectionString);
+  const env = url.password === '' ? process.env : { ...process.env, PGPASSWORD: decodeURIComponent(url.password) };
+  url.password = '';
+  const options = ['--single-transaction', '--no-owner', '--no-password', '--dbname', url.href];
+  await promisify(execFile)('pg_restore', [...options, '--', dumpPath], { env });
+}
+
+/** Loads a `pg_dump --format custom` file into an empty database, entirely or not at all. */
+export async function importDump({ database }: RestoreDependencies, dumpPath: string): Promise<void> {
+  await database.runSystemTransaction(async (scope) => {
+    if (await hasTables(scope)) {
+      throw new Error('The database at DATABASE_URL is not empty. Restore into a new database.');
+    }
+    await createTenantRoleIfAbsent(scope);
+  });
+  await runPgRestore(database.connectionString, dumpPath);
+}
+
+/** Makes a restored database safe to serve. No server may use the database before this has succeeded. */
+export async function finishRestore({ database, clock }: RestoreDependencies): Promise<RestoreSummary> {
+  await migrateDatabase(database.connectionString);
+  const now = clock.getNow();
+  return database.runSystemTransaction(async (scope) => {
+    const organisationCount = await rotateSyncEpochs(scope);
+    await revokeAllCredentials(scope, now);
+    await insertRestore(scope, now);
+    return { organisationCount, flaggedLoadCount: await flagPendingLoads(scope) };
+  });
+}
+
+export async function fetchLastRestore({ database }: RestoreDependencies): Promise<LastRestore> {
+  return { restoredAt: (await database.runSystemQuery(findLastRestoredAt)) ?? null };
+}
