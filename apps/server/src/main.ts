@@ -4,6 +4,7 @@ import { disabledPushService } from './adapters/disabled-push-service.ts';
 import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
 import { createFcmPushService, FCM_API_URL } from './adapters/fcm-push-service.ts';
 import { parseServiceAccount } from './adapters/google-access-token-cache.ts';
+import { createS3FileStorage } from './adapters/s3-file-storage.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { buildApp } from './app.ts';
@@ -11,27 +12,33 @@ import { parseConfig } from './config.ts';
 import { Database } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import type { Dependencies } from './dependencies.ts';
+import type { FileStorageConfig } from './file-storage-config.ts';
 import { startWorker } from './jobs/worker.ts';
+import { buildMetricsApp } from './modules/status/metrics-app.ts';
+import { checkDatabase, checkFileStorage } from './modules/status/status.service.ts';
+import { registerShutdownHandler, runStartupStep } from './process-lifecycle.ts';
+import type { FileStorage } from './services/file-storage.ts';
 import type { PushService } from './services/push-service.ts';
 
-const config = parseConfig(process.env);
-const logger = pino();
+const config = await runStartupStep('the configuration is invalid', () => parseConfig(process.env));
+const logger = pino({ level: config.LOG_LEVEL });
 
 async function createPushService(credentialsPath: string | undefined): Promise<PushService> {
-  if (!credentialsPath) {
+  if (credentialsPath === undefined) {
     logger.warn('FCM_CREDENTIALS_FILE is not set, so push notifications are off');
     return disabledPushService;
   }
-  try {
-    const serviceAccount = parseServiceAccount(await fs.readFile(credentialsPath, 'utf8'));
-    return createFcmPushService({ serviceAccount, apiUrl: FCM_API_URL, clock: systemClock });
-  } catch (error) {
-    throw new Error(`FCM_CREDENTIALS_FILE=${credentialsPath} is not a service account's key file`, { cause: error });
-  }
+  const serviceAccount = parseServiceAccount(await fs.readFile(credentialsPath, 'utf8'));
+  return createFcmPushService({ serviceAccount, apiUrl: FCM_API_URL, clock: systemClock });
 }
 
-const pushService = await createPushService(config.FCM_CREDENTIALS_FILE);
-await migrateDatabase(config.DATABASE_URL);
+function createFileStorage(storage: FileStorageConfig): FileStorage {
+  return storage.kind === 's3' ? createS3FileStorage(storage) : createDiskFileStorage(storage.directory);
+}
+
+const pushService = await runStartupStep("FCM_CREDENTIALS_FILE is not a service account's key file", () =>
+  createPushService(config.FCM_CREDENTIALS_FILE),
+);
 
 const dependencies: Dependencies = {
   settings: {
@@ -44,19 +51,36 @@ const dependencies: Dependencies = {
   clock: systemClock,
   mailer: createSmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
   pushService,
-  fileStorage: createDiskFileStorage(config.FILE_STORAGE_DIRECTORY),
+  fileStorage: createFileStorage(config.fileStorage),
 };
 
-const app = await buildApp(dependencies);
-const worker = await startWorker(dependencies);
-await app.listen({ host: config.HOST, port: config.PORT });
+await runStartupStep('the database at DATABASE_URL is not usable', async () => {
+  await migrateDatabase(config.DATABASE_URL);
+  await checkDatabase(dependencies);
+});
+await runStartupStep('FILE_STORAGE_DIRECTORY or S3_BUCKET is not usable', () => checkFileStorage(dependencies));
 
-async function stopServer(): Promise<void> {
-  await app.close();
-  await worker.stop();
+const app = await buildApp(dependencies, {
+  trustedProxies: config.TRUSTED_PROXIES,
+  userRequestsPerMinute: config.USER_REQUESTS_PER_MINUTE,
+  ipRequestsPerMinute: config.IP_REQUESTS_PER_MINUTE,
+});
+if (config.METRICS_PORT !== undefined) {
+  await runStartupStep('METRICS_HOST and METRICS_PORT are not available', async () => {
+    const url = await buildMetricsApp(app, dependencies).listen({
+      host: config.METRICS_HOST,
+      port: config.METRICS_PORT,
+    });
+    logger.info(`Metrics listening at ${url}`);
+  });
+}
+await runStartupStep('HOST and PORT are not available', () => app.listen({ host: config.HOST, port: config.PORT }));
+
+// The worker starts last: a process that exits during a job leaves that job locked for 4 hours.
+const workerStartup = startWorker(dependencies);
+registerShutdownHandler(logger, config.SHUTDOWN_TIMEOUT_SECONDS * 1000, async () => {
+  const worker = await workerStartup;
+  await Promise.all([app.close(), worker.stop()]);
   await dependencies.database.close();
-}
-
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void stopServer());
-}
+});
+await workerStartup;
