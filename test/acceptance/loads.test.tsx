@@ -1,6 +1,5 @@
 import {
   createDevice,
-  fillField,
   launchApp,
   pressButton,
   pressText,
