@@ -26,11 +26,14 @@ export function createKeychainStorage(preferences: KeyValueStorage): KeyValueSto
       return credentials === false ? undefined : credentials.password;
     },
     async setValue(key, value) {
-      await setGenericPassword(key, value, {
+      const result = await setGenericPassword(key, value, {
         service: key,
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
+      if (result === false) {
+        throw new Error(`The keychain did not store key=${key}`);
+      }
       await preferences.setValue(buildMarkerKey(key), 'stored');
     },
     async deleteValue(key) {

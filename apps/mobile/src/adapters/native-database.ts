@@ -1,27 +1,38 @@
-import { open, Storage } from '@op-engineering/op-sqlite';
+import { open, Storage, type DB } from '@op-engineering/op-sqlite';
 import type { SqlDriver } from '../data/database/sqlite/sql-driver.ts';
 import { createSqliteStorage } from '../data/database/sqlite/sqlite-storage.ts';
 import type { KeyValueStorage } from '../services/key-value-storage.ts';
 import type { Services } from '../services/services.ts';
 import { PRIVATE_DIRECTORY } from './private-directory.ts';
+import { detectFullStorage } from './storage-errors.ts';
 
-function openSqlDriver(databaseName: string): SqlDriver {
-  const database = open({ name: `${databaseName}.sqlite`, location: PRIVATE_DIRECTORY });
+// op-sqlite opens a file synchronously. Both adapters open theirs on first use, so that a failure is a rejection.
+
+export function createSqlDriver(databaseName: string): SqlDriver {
+  let database: DB | undefined;
   return {
-    executeSql: async (statement, parameters) => (await database.execute(statement, parameters)).rows,
-    closeDatabase: async () => database.close(),
+    executeSql: (statement, parameters) =>
+      detectFullStorage(async () => {
+        database ??= open({ name: `${databaseName}.sqlite`, location: PRIVATE_DIRECTORY });
+        return (await database.execute(statement, parameters)).rows;
+      }),
+    closeDatabase: async () => database?.close(),
   };
 }
 
 export function createNativeDatabaseStorage(): Services['databaseStorage'] {
-  return createSqliteStorage(openSqlDriver);
+  return createSqliteStorage(createSqlDriver);
 }
 
 export function createNativePreferences(): KeyValueStorage {
-  const storage = new Storage({ name: 'preferences.sqlite', location: PRIVATE_DIRECTORY });
+  let storage: Storage | undefined;
+  function getStorage(): Storage {
+    storage ??= new Storage({ name: 'preferences.sqlite', location: PRIVATE_DIRECTORY });
+    return storage;
+  }
   return {
-    findValue: (key) => storage.getItem(key),
-    setValue: (key, value) => storage.setItem(key, value),
-    deleteValue: (key) => storage.removeItem(key),
+    findValue: (key) => detectFullStorage(() => getStorage().getItem(key)),
+    setValue: (key, value) => detectFullStorage(() => getStorage().setItem(key, value)),
+    deleteValue: (key) => detectFullStorage(() => getStorage().removeItem(key)),
   };
 }

@@ -1,29 +1,29 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
-import type { DocumentPicker, DocumentViewer, PickedDocument } from '../services/documents.ts';
+import type { DocumentPicker, DocumentViewer } from '../services/documents.ts';
 import { hasErrorCode } from './native-error.ts';
+import { detectFullStorage } from './storage-errors.ts';
 
 const DOCUMENT_TYPES = { pdf: [types.pdf], spreadsheet: [types.csv, types.plainText, types.xls, types.xlsx].flat() };
 
-async function pickLocalCopy(kind: keyof typeof DOCUMENT_TYPES): Promise<PickedDocument> {
-  const [document] = await pick({ type: DOCUMENT_TYPES[kind] });
-  const name = document.name ?? 'document';
-  const [copy] = await keepLocalCopy({
-    files: [{ uri: document.uri, fileName: name }],
-    destination: 'cachesDirectory',
-  });
+async function createLocalCopy(uri: string): Promise<string> {
+  // The copy has a fixed name, because on Android react-native-fs takes a path that has a colon for a URI.
+  const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'document' }], destination: 'cachesDirectory' });
   if (copy.status === 'error') {
     throw new Error(`Could not copy the picked document: ${copy.copyError}`);
   }
-  return { uri: copy.localUri, name, mimeType: document.type, sizeBytes: document.size };
+  return copy.localUri;
 }
 
 export const nativeDocumentPicker: DocumentPicker = {
   async pickDocument(kind) {
     try {
-      return await pickLocalCopy(kind);
+      const [document] = await pick({ type: DOCUMENT_TYPES[kind] });
+      const uri = await detectFullStorage(() => createLocalCopy(document.uri));
+      return { uri, name: document.name ?? 'document', mimeType: document.type, sizeBytes: document.size };
     } catch (error) {
-      if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
+      // IN_PROGRESS answers the second tap of a double tap.
+      if (hasErrorCode(error, errorCodes.OPERATION_CANCELED) || hasErrorCode(error, errorCodes.IN_PROGRESS)) {
         return undefined;
       }
       throw error;

@@ -1,59 +1,60 @@
-import { copyFile, downloadFile, exists, mkdir, moveFile, readdir, unlink } from '@dr.pogodin/react-native-fs';
+import { copyFile, downloadFile, exists, mkdir, moveFile, readdir } from '@dr.pogodin/react-native-fs';
 import { v4 as generateUuid } from 'uuid';
-import type { FileStorage } from '../services/file-storage.ts';
+import type { DownloadRequest, FileStorage } from '../services/file-storage.ts';
+import { deleteIfExists, fromFileUri, toFileUri } from './native-paths.ts';
 import { PRIVATE_DIRECTORY } from './private-directory.ts';
+import { detectFullStorage } from './storage-errors.ts';
 
+const DOWNLOAD_CONNECTION_TIMEOUT_MS = 30_000;
 const DOWNLOAD_READ_TIMEOUT_MS = 60_000;
 
 function toAbsolutePath(path: string): string {
   return `${PRIVATE_DIRECTORY}/${path}`;
 }
 
-export function toFileUri(absolutePath: string): string {
-  return `file://${encodeURI(absolutePath)}`;
-}
-
-export function fromFileUri(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
-}
-
-export async function deleteIfExists(absolutePath: string): Promise<void> {
-  if (await exists(absolutePath)) {
-    await unlink(absolutePath);
-  }
-}
-
 function createParentDirectory(absolutePath: string): Promise<void> {
   return mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
 }
 
-export const nativeFileStorage: FileStorage = {
-  async importFile(sourceUri, path) {
-    const destination = toAbsolutePath(path);
-    await createParentDirectory(destination);
-    await deleteIfExists(destination);
-    await copyFile(fromFileUri(sourceUri), destination);
-  },
+/** Resolves to the HTTP status. */
+function saveResponse({ url, headers }: DownloadRequest, toFile: string): Promise<number> {
+  return new Promise((resolve, reject) => {
+    const download = downloadFile({
+      fromUrl: url,
+      headers,
+      toFile,
+      cacheable: false,
+      connectionTimeout: DOWNLOAD_CONNECTION_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
+      // When iOS could resume an interrupted download, the library calls this and never settles its promise.
+      resumable: () => reject(new Error(`The download to toFile=${toFile} was interrupted`)),
+    });
+    download.promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
+}
 
-  async downloadFile({ url, headers, path }) {
-    const destination = toAbsolutePath(path);
-    const toFile = `${destination}.${generateUuid()}.partial`;
+export const nativeFileStorage: FileStorage = {
+  importFile: (sourceUri, path) =>
+    detectFullStorage(async () => {
+      const destination = toAbsolutePath(path);
+      await createParentDirectory(destination);
+      await deleteIfExists(destination);
+      await copyFile(fromFileUri(sourceUri), destination);
+    }),
+
+  async downloadFile(request) {
+    const destination = toAbsolutePath(request.path);
+    const partialPath = `${destination}.${generateUuid()}.partial`;
     await createParentDirectory(destination);
     try {
-      const { statusCode } = await downloadFile({
-        fromUrl: url,
-        headers,
-        toFile,
-        cacheable: false,
-        readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
-      }).promise;
+      const statusCode = await saveResponse(request, partialPath);
       if (statusCode === 200) {
         await deleteIfExists(destination);
-        await moveFile(toFile, destination);
+        await moveFile(partialPath, destination);
       }
       return statusCode;
     } finally {
-      await deleteIfExists(toFile);
+      await deleteIfExists(partialPath);
     }
   },
 

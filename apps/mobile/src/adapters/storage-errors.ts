@@ -1,0 +1,26 @@
+import { getFSInfo } from '@dr.pogodin/react-native-fs';
+import { StorageFullError } from '../services/storage-full-error.ts';
+import { hasErrorCode } from './native-error.ts';
+
+const SQLITE_FULL = 13;
+/** More than the largest file that the app writes. */
+const MIN_FREE_BYTES = 50 * 1024 * 1024;
+
+function isFreeSpaceLow(): Promise<boolean> {
+  return getFSInfo().then(
+    ({ freeSpace }) => freeSpace < MIN_FREE_BYTES,
+    () => false,
+  );
+}
+
+/** Most libraries report a full disk as a general failure, such as "Invalid image selected", so free space decides. */
+export async function detectFullStorage<Result>(operation: () => Promise<Result>): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (hasErrorCode(error, SQLITE_FULL) || (await isFreeSpaceLow())) {
+      throw new StorageFullError(`No free space for a write: ${String(error)}`, { cause: error });
+    }
+    throw error;
+  }
+}
