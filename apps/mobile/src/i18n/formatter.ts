@@ -5,6 +5,16 @@ import type { TFunction } from 'i18next';
 import { DateTime } from 'luxon';
 
 const CURRENCY_OPTIONS = { style: 'currency', currency: 'CAD' } as const;
+const NAME_TOKEN_OPTIONS: Record<string, Intl.DateTimeFormatOptions> = {
+  LLL: { month: 'short' },
+  LLLL: { month: 'long' },
+  LLLLL: { month: 'narrow' },
+  ccc: { weekday: 'short' },
+  cccc: { weekday: 'long' },
+  ccccc: { weekday: 'narrow' },
+};
+/** Matches a Luxon pattern's name tokens, and its quoted literals, whose letters are not tokens. */
+const NAME_TOKEN_OR_LITERAL = /a|L{3,5}|c{3,5}|'[^']*'/g;
 
 /** Formats values in the user's language and the organisation's time zone. Date patterns are in the catalogue. */
 export class Formatter {
@@ -132,9 +142,17 @@ export class Formatter {
     });
   }
 
-  /** Formats a date, an instant or a time of day with a Luxon pattern. */
+  /**
+   * Formats a date, an instant or a time of day with a Luxon pattern. Names are substituted first, because Luxon reads
+   * them from `formatToParts`, where Hermes on iOS finds no standalone month or weekday and cuts "a.m." to "a".
+   */
   formatPattern(isoText: string, pattern: string): string {
-    return DateTime.fromISO(isoText, { zone: this.timeZone, locale: this.locale }).toFormat(pattern);
+    const dateTime = DateTime.fromISO(isoText, { zone: this.timeZone, locale: this.locale });
+    return dateTime.toFormat(
+      pattern.replace(NAME_TOKEN_OR_LITERAL, (match) =>
+        match.startsWith("'") ? match : `'${this.formatNameToken(dateTime, match)}'`,
+      ),
+    );
   }
 
   /** "A, B and C". Hermes has no `Intl.ListFormat`. */
@@ -146,6 +164,13 @@ export class Formatter {
   /** Sorts a copy as people expect: without regard to case or accents, and with "9" before "10". */
   sortByName<Item>(items: Iterable<Item>, getName: (item: Item) => string): Item[] {
     return [...items].sort((first, second) => this.collator.compare(getName(first), getName(second)));
+  }
+
+  private formatNameToken(dateTime: DateTime, token: string): string {
+    if (token === 'a') {
+      return this.t(dateTime.hour < 12 ? 'format.beforeNoon' : 'format.afterNoon');
+    }
+    return dateTime.toLocaleString(NAME_TOKEN_OPTIONS[token]);
   }
 
   private isCurrentYear(date: LocalDate): boolean {

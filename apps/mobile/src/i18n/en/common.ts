@@ -54,7 +54,7 @@ export const tabs = {
   Repairs: 'Repairs',
 };
 
-/** The `…Pattern` entries are Luxon format strings. */
+/** The `…Pattern` entries are Luxon format strings. For names, use only the tokens `a`, `LLL…` and `ccc…`. */
 export const format = {
   litres: '{{value}}\u00a0L',
   percentage: '{{value}}%',
@@ -62,6 +62,8 @@ export const format = {
   millions: '{{value}}M',
   dollars: '${{value}}',
   timePattern: 'h:mm\u00a0a',
+  beforeNoon: 'a.m.',
+  afterNoon: 'p.m.',
   datePattern: 'LLL d',
   dateWithYearPattern: 'LLL d, yyyy',
   weekStartPattern: 'LLL d',
