@@ -13,6 +13,7 @@ import { registerErrorHandlers } from './http/error-handlers.ts';
 import { HttpError } from './http/errors.ts';
 import { registerIpRequestLimit, registerUserRequestLimit } from './http/request-limits.ts';
 import { setStandardHeaders } from './http/response-headers.ts';
+import { registerAppLinkRoutes } from './modules/app-links/app-links.routes.ts';
 import { registerApprovalRoutes } from './modules/approvals/approvals.routes.ts';
 import { registerAuthRoutes } from './modules/auth/auth.routes.ts';
 import { registerFileRoutes } from './modules/files/files.routes.ts';
@@ -91,6 +92,7 @@ export async function buildBaseApp(dependencies: Dependencies, options: HttpOpti
 }
 
 export function registerRoutes(app: App, dependencies: Dependencies): void {
+  registerAppLinkRoutes(app, dependencies);
   registerApprovalRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
   registerFileRoutes(app, dependencies);

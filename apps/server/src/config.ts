@@ -1,3 +1,4 @@
+import { appVersionSchema } from '@fuel-fleet/domain/app-version';
 import { z } from 'zod';
 import { selectFileStorageSchema, type FileStorageConfig } from './file-storage-config.ts';
 
@@ -33,6 +34,26 @@ const environmentSchema = z.object({
   /** The JSON key file of a Firebase service account. Without it, no pushes are sent. */
   FCM_CREDENTIALS_FILE: z.string().optional(),
   MECHANICS_ENABLED: z.stringbool().default(false),
+  MINIMUM_APP_VERSION: appVersionSchema.optional(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/)
+    .optional(),
+  /** The SHA-256 fingerprints of the app's signing certificates, separated by commas. */
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .trim()
+          .toUpperCase()
+          .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+      ),
+    )
+    .optional(),
   TRUSTED_PROXIES: addressRangesSchema.optional(),
   USER_REQUESTS_PER_MINUTE: positiveIntegerSchema.optional(),
   IP_REQUESTS_PER_MINUTE: positiveIntegerSchema.optional(),

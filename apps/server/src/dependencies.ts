@@ -9,6 +9,10 @@ export interface Settings {
   publicUrl: string;
   jwtSecret: string;
   mechanicsEnabled: boolean;
+  minimumAppVersion?: string;
+  appStoreUrl?: string;
+  appleTeamId?: string;
+  androidCertificateFingerprints?: string[];
 }
 
 /** What an entry point passes in: real adapters in production, fakes in development and tests. */

@@ -3,4 +3,8 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 
 export interface RemoteConfig {
   mechanics_enabled: boolean;
+  /** An app below this version shows only the update screen. */
+  minimum_app_version?: string;
+  /** The App Store listing, whose address does not follow from the bundle identifier. */
+  app_store_url?: string;
 }

@@ -4,6 +4,7 @@ import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 import { systemClock } from '../../src/adapters/system-clock.ts';
 import { App } from '../../src/App.tsx';
 import type { Services } from '../../src/services/services.ts';
+import { simulateFullDisk } from '../fakes/fake-disk.ts';
 import { createFakeDeviceServices } from '../fakes/fake-services.ts';
 import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog.tsx';
 import {
@@ -32,6 +33,7 @@ const services: Services = {
   secureStorage: createTabStorage('secure'),
   shareSheet: { shareText: async (text) => void window.prompt('Share', text), shareDocument: downloadDocument },
 };
+simulateFullDisk(services, () => isSwitchOn('storageFull'));
 
 function applySwitches(): void {
   fakes.transport.setAirplaneMode(isSwitchOn('airplaneMode'));

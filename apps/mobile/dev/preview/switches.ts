@@ -1,5 +1,6 @@
 export const SWITCH_LABELS = {
   airplaneMode: 'Airplane mode',
+  storageFull: 'Storage is full',
   camera: 'Deny the camera',
   photos: 'Deny photos',
   notifications: 'Deny notifications',

@@ -1,11 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { ErrorState } from '../components/ErrorState.tsx';
 import { useSubjectValue } from '../data/queries/use-observable.ts';
 import { SessionManagerContext, useSessionManager } from '../data/session/session-context.ts';
 import type { SessionManager } from '../data/session/session-manager.ts';
 import { PushTokenCleanup } from '../features/push/PushTokenCleanup.tsx';
-import { Screen } from '../ui/Screen.tsx';
-import { ScrollContent } from '../ui/ScrollContent.tsx';
+import { ErrorBoundary } from '../features/recovery/ErrorBoundary.tsx';
+import { RecoveryScreen } from '../features/recovery/RecoveryScreen.tsx';
 import { SignedInApp } from './SignedInApp.tsx';
 import { StackNavigator } from './StackNavigator.tsx';
 
@@ -16,13 +15,7 @@ function SessionScreens(): ReactNode {
     case 'starting':
       return null;
     case 'failed':
-      return (
-        <Screen>
-          <ScrollContent>
-            <ErrorState error={session.error} onRetry={() => void sessionManager.restoreSession()} />
-          </ScrollContent>
-        </Screen>
-      );
+      return <RecoveryScreen error={session.error} onReopen={() => void sessionManager.restoreSession()} />;
     case 'signed_out':
       return (
         <StackNavigator audience="signed_out">
@@ -42,7 +35,10 @@ export function RootNavigator({ sessionManager }: { sessionManager: SessionManag
 
   return (
     <SessionManagerContext value={sessionManager}>
-      <SessionScreens />
+      {/* Below the session's effect, so that the outbox keeps sending after a render error. */}
+      <ErrorBoundary>
+        <SessionScreens />
+      </ErrorBoundary>
     </SessionManagerContext>
   );
 }

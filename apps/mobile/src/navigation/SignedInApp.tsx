@@ -9,6 +9,7 @@ import { useObservable } from '../data/queries/use-observable.ts';
 import type { Account } from '../data/session/account.ts';
 import { AccountContext, useAccount } from '../data/session/session-context.ts';
 import { PushListener } from '../features/push/PushListener.tsx';
+import { UpdateGate } from '../features/recovery/UpdateGate.tsx';
 import { DeactivatedScreen } from '../features/sync/DeactivatedScreen.tsx';
 import { FirstSyncScreen } from '../features/sync/FirstSyncScreen.tsx';
 import { FormatterContext } from '../i18n/formatter-context.ts';
@@ -52,11 +53,13 @@ export function SignedInApp({ account }: { account: Account }): ReactNode {
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={useAccountQueryClient(account)}>
-        <ReferenceDataProvider>
-          <FormatterProvider>
-            <AccountScreens />
-          </FormatterProvider>
-        </ReferenceDataProvider>
+        <UpdateGate>
+          <ReferenceDataProvider>
+            <FormatterProvider>
+              <AccountScreens />
+            </FormatterProvider>
+          </ReferenceDataProvider>
+        </UpdateGate>
       </QueryClientProvider>
     </AccountContext>
   );

@@ -1,6 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../data/api/api-error.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useServices } from '../../services/services-context.ts';
 import { useConfirm } from '../../ui/ConfirmDialog.tsx';
@@ -41,8 +42,8 @@ export function usePhotoCapture(): (source: PhotoSource, maxCount: number) => Pr
       }
       const uris = source === 'camera' ? await photoPicker.takePhoto() : await photoPicker.choosePhotos(maxCount);
       return await Promise.all(uris.slice(0, maxCount).map((uri) => fileStore.importFile(uri, 'jpg')));
-    } catch {
-      showToast(t('photos.failed'), 'error');
+    } catch (error) {
+      showToast(t(getErrorCode(error) === 'STORAGE_FULL' ? 'errors.STORAGE_FULL' : 'photos.failed'), 'error');
       return [];
     }
   };

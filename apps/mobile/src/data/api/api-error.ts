@@ -1,7 +1,9 @@
 import type { ErrorCode, FieldErrors } from '@fuel-fleet/domain/errors';
+import { StorageFullError } from '../../services/storage-full-error.ts';
 
 /** The server's codes, and those of failures that the phone detects. */
-export type AppErrorCode = ErrorCode | 'NETWORK_UNAVAILABLE' | 'LOCAL_FILE_MISSING' | 'UNEXPECTED_ERROR';
+export type AppErrorCode =
+  ErrorCode | 'NETWORK_UNAVAILABLE' | 'LOCAL_FILE_MISSING' | 'STORAGE_FULL' | 'UNEXPECTED_ERROR';
 
 export class ApiError extends Error {
   /** 0 when the server did not answer. */
@@ -18,6 +20,9 @@ export class ApiError extends Error {
 }
 
 export function getErrorCode(error: unknown): AppErrorCode {
+  if (error instanceof StorageFullError) {
+    return 'STORAGE_FULL';
+  }
   return error instanceof ApiError ? error.code : 'UNEXPECTED_ERROR';
 }
 

@@ -50,6 +50,8 @@ export function useFilePicker(onPicked: (file: AttachedFile) => void): FilePicke
         return t('documents.file.tooLarge', { maxMegabytes: MAX_FILE_BYTES / 1024 ** 2 });
       case 'FILE_TYPE_UNSUPPORTED':
         return t('documents.file.unsupported');
+      case 'STORAGE_FULL':
+        return t('errors.STORAGE_FULL');
       default:
         return t('documents.file.failed');
     }

@@ -44,14 +44,18 @@ function NewLoadForm({ restoredDraft, recentLoads, onStartOver }: NewLoadFormPro
         values: createEmptyFormValues(userId, trucks, recentLoads, clock.getNow()),
       },
   );
-  const { form, submission } = useLoadForm({ loadId, defaultValues, isNew: true });
+  const [draftError, setDraftError] = useState<unknown>();
+  const isDraftStale = draftError !== undefined;
+  const { form, submission } = useLoadForm({ loadId, defaultValues, isNew: true, isDraftStale });
 
   // Every change is written at once, because Android can kill the app while the camera is open.
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => void saveLoadDraft(drafts, { loadId, values }),
+        callback({ values }) {
+          saveLoadDraft(drafts, { loadId, values }).then(() => setDraftError(undefined), setDraftError);
+        },
       }),
     [drafts, form, loadId],
   );
@@ -62,7 +66,7 @@ function NewLoadForm({ restoredDraft, recentLoads, onStartOver }: NewLoadFormPro
       submitLabel={t('loads.form.save')}
       loadId={loadId}
       form={form}
-      submission={submission}
+      submission={{ ...submission, submitError: submission.submitError ?? draftError }}
       recentLoads={recentLoads}
     >
       {restoredDraft && (

@@ -20,10 +20,12 @@ interface LoadFormOptions {
   defaultValues: LoadFormValues;
   /** A new load has a draft, so leaving its form loses nothing. */
   isNew: boolean;
+  /** The last write of the draft failed, so leaving would lose input after all. */
+  isDraftStale?: boolean;
 }
 
 /** The driver's load form. It saves to the outbox, shows the estimated pay and closes the screen. */
-export function useLoadForm({ loadId, defaultValues, isNew }: LoadFormOptions): {
+export function useLoadForm({ loadId, defaultValues, isNew, isDraftStale = false }: LoadFormOptions): {
   form: LoadFormHandle;
   submission: Submission;
 } {
@@ -39,7 +41,8 @@ export function useLoadForm({ loadId, defaultValues, isNew }: LoadFormOptions): 
     const rates = await firstValueFrom(observeRecords(database, 'rate', buildRouteKey(input)));
     await outbox.saveRecord('load', loadId, pickLoadInput(input));
     if (isNew) {
-      await deleteLoadDraft(drafts);
+      // The load is saved whether or not this succeeds, and `findUnsavedLoadDraft` ignores the draft of a saved load.
+      await deleteLoadDraft(drafts).catch(() => undefined);
     }
     return estimateLoadPay(rates, getLocalDate(input.loadedAt, referenceData.organisation.timeZone), input.litres);
   }
@@ -47,7 +50,7 @@ export function useLoadForm({ loadId, defaultValues, isNew }: LoadFormOptions): 
   return useSubmittableForm({
     schema,
     defaultValues,
-    guardsUnsavedChanges: !isNew,
+    guardsUnsavedChanges: !isNew || isDraftStale,
     submitValues: saveLoad,
     onSuccess(pay) {
       showToast(t('loads.form.saved', { pay: pay ? formatter.formatMoney(pay.payAmount) : t('loads.rateNotSet') }));

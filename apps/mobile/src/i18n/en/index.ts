@@ -1,6 +1,7 @@
 import type { AppErrorCode } from '../../data/api/api-error.ts';
 import { common, commonErrors, commonValidation, format, photos, status, tabs } from './common.ts';
 import { dashboard } from './dashboard.ts';
+import { recovery, recoveryErrors } from './recovery.ts';
 import { sync } from './sync.ts';
 import { loads, loadsErrors, loadsValidation } from './loads.ts';
 import { accounts, accountsErrors, accountsValidation } from './accounts.ts';
@@ -24,6 +25,7 @@ export const en = {
   status,
   photos,
   sync,
+  recovery,
   dashboard,
   loads,
   accounts,
@@ -40,6 +42,7 @@ export const en = {
   privacy,
   errors: {
     ...commonErrors,
+    ...recoveryErrors,
     ...privacyErrors,
     ...billingErrors,
     ...importsErrors,

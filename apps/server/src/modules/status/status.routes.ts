@@ -19,5 +19,7 @@ export function registerStatusRoutes(app: App, dependencies: Dependencies): void
 
   app.get('/config', { config: { access: 'public' } }, (): RemoteConfig => ({
     mechanics_enabled: settings.mechanicsEnabled,
+    minimum_app_version: settings.minimumAppVersion,
+    app_store_url: settings.appStoreUrl,
   }));
 }
