@@ -15,8 +15,12 @@ function buildDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
-  const client = new pg.Client({ connectionString: buildDatabaseUrl('postgres'), connectionTimeoutMillis: 10_000 });
+export async function runAdminQuery(
+  text: string,
+  values: string[] = [],
+  connectionString = buildDatabaseUrl('postgres'),
+): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
     return await client.query(text, values);

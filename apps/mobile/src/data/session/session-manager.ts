@@ -1,9 +1,11 @@
 import type { AuthResponse } from '@fuel-fleet/domain/auth';
+import type { LastRestore } from '@fuel-fleet/domain/restore';
 import { Mutex } from 'async-mutex';
 import { BehaviorSubject } from 'rxjs';
 import type { Services } from '../../services/services.ts';
 import { HttpClient } from '../api/http-client.ts';
 import { ServerClock } from '../api/server-clock.ts';
+import { enqueueIfRestoredSince } from '../sync/lost-records.ts';
 import { clearAccount, closeAccount, openAccount, type Account } from './account.ts';
 
 const SESSION_KEY = 'session';
@@ -86,8 +88,12 @@ export class SessionManager {
     if (account === undefined) {
       return;
     }
+    const lastRestoreRequest = this.http
+      .sendRequest<LastRestore>('GET', '/last-restore', { timeoutMs: SIGN_OUT_TIMEOUT_MS })
+      .catch((): LastRestore => ({ restoredAt: null }));
     // Offline, the server's session stays until it expires; this phone held its only token.
     await account.api.sendRequest('POST', '/auth/sign-out', { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+    await enqueueIfRestoredSince(account, account.syncEngine.status.value.lastSyncedAt, await lastRestoreRequest);
     await this.services.secureStorage.deleteValue(SESSION_KEY);
     this.state.next({ status: 'signed_out' });
     await clearAccount(account);

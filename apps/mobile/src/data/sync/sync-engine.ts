@@ -38,6 +38,7 @@ export class SyncEngine {
     uploadPendingFiles(this.context, () => void this.recordTask.requestRun()),
   );
   private isForeground = true;
+  private hasSessionEnded = false;
 
   constructor(context: SyncContext, services: Services) {
     this.context = context;
@@ -60,7 +61,12 @@ export class SyncEngine {
         this.setConnected(isForeground);
       }),
     );
-    this.subscriptions.add(api.sessionStatus.pipe(distinctUntilChanged()).subscribe(() => this.setConnected(true)));
+    this.subscriptions.add(
+      api.sessionStatus.pipe(distinctUntilChanged()).subscribe((sessionStatus) => {
+        this.hasSessionEnded ||= sessionStatus !== 'active';
+        this.setConnected(true);
+      }),
+    );
     this.subscriptions.add(
       networkMonitor.observeIsOnline().subscribe((isOnline) => {
         if (isOnline) {
@@ -124,6 +130,11 @@ export class SyncEngine {
   }
 
   private async pushAndPull(): Promise<void> {
+    // A server restore ends every session. Only a pull detects it, and marks the queued edits as sent after it.
+    if (this.hasSessionEnded) {
+      await this.pullRecords();
+      this.hasSessionEnded = false;
+    }
     try {
       await pushPendingRecords(this.context);
     } catch (error) {

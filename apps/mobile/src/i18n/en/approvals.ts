@@ -67,7 +67,7 @@ export const approvals = {
     archived_reference: 'Its terminal, station or truck was archived before this load arrived.',
     changed_reference: 'Its terminal, station or truck was edited while the driver was offline.',
     clock_skew: 'The clock on the driver’s phone was wrong. Compare the time with the BOL.',
-    restored: 'This load was sent again after a backup was restored. Check your past payments first.',
+    restored: 'A backup was restored, so an earlier approval may be missing. Check your past payments first.',
   },
   review: {
     title: 'Review',

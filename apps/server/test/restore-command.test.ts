@@ -1,0 +1,94 @@
+import { execFile } from 'node:child_process';
+import fs from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+import { signInAgain } from '../../../test/support/device-loads.ts';
+import { approveLoad, createFleet, setRate, signUpUser, submitLoad } from '../../../test/support/test-fleet.ts';
+import { runAdminQuery } from '../dev/databases.ts';
+import { startDevServer } from '../dev/dev-server.ts';
+import { finishRestore } from '../src/modules/restore/restore.service.ts';
+import { dumpDatabase } from './support/backups.ts';
+import { createOwnedDatabase } from './support/owned-database.ts';
+import { createTestServer } from './support/test-server.ts';
+
+const { EMPTY_CLUSTER_TEST_URL } = process.env;
+const server = await createTestServer();
+
+function runOperatorCommand(databaseUrl, ...commandArguments) {
+  const env = { PATH: process.env.PATH, DATABASE_URL: databaseUrl };
+  return promisify(execFile)(process.execPath, ['apps/server/src/cli/main.ts', ...commandArguments], { env });
+}
+
+async function restoreAndPullLoads({ broker }, databaseUrl) {
+  await runOperatorCommand(databaseUrl, 'restore', await dumpDatabase(server.databaseUrl));
+  const restoredServer = await startDevServer({
+    databaseUrl,
+    fileDirectory: server.fileDirectory,
+    clock: server.clock,
+  });
+  onTestFinished(() => restoredServer.stopServer());
+  return (await signInAgain({ server: restoredServer, user: broker.user })).pullRecords('load');
+}
+
+test('restore keeps the pay of a load that was approved before the backup', async () => {
+  const fleet = await createFleet(server);
+  await setRate(fleet);
+  await approveLoad(fleet, await submitLoad(fleet));
+
+  const loads = await restoreAndPullLoads(fleet, await createOwnedDatabase());
+
+  expect(loads).toMatchObject([{ status: 'approved', payAmount: '250.00', reviewFlags: [] }]);
+});
+
+test.runIf(EMPTY_CLUSTER_TEST_URL)('restore works in a cluster that has no tenant role', async () => {
+  const fleet = await createFleet(server);
+  const { id } = await submitLoad(fleet);
+  onTestFinished(() => runAdminQuery('drop role if exists fuel_fleet_tenant', [], EMPTY_CLUSTER_TEST_URL));
+  const databaseUrl = await createOwnedDatabase({ clusterUrl: EMPTY_CLUSTER_TEST_URL, roleOptions: 'createrole' });
+
+  expect(await restoreAndPullLoads(fleet, databaseUrl)).toMatchObject([{ id }]);
+});
+
+test('restore refuses a database that has tables', async () => {
+  const command = runOperatorCommand(server.databaseUrl, 'restore', await dumpDatabase(server.databaseUrl));
+
+  await expect(command).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining('is not empty') });
+});
+
+test('restore of a truncated dump leaves the database empty', async () => {
+  const databaseUrl = await createOwnedDatabase();
+  const dumpPath = await dumpDatabase(server.databaseUrl);
+  await fs.truncate(dumpPath, (await fs.stat(dumpPath)).size - 100);
+
+  await expect(runOperatorCommand(databaseUrl, 'restore', dumpPath)).rejects.toThrow('Nothing was restored');
+
+  expect((await runAdminQuery('select from pg_stat_user_tables', [], databaseUrl)).rowCount).toBe(0);
+});
+
+test('finish-restore revokes every session', async () => {
+  const { driver } = await createFleet(server);
+
+  await runOperatorCommand(server.databaseUrl, 'finish-restore');
+
+  expect((await driver.sendRequest('GET', '/sync/changes')).body.code).toBe('SESSION_EXPIRED');
+});
+
+test('a load that is pending in the backup is flagged once, since it may have been paid afterwards', async () => {
+  const fleet = await createFleet(server);
+  await setRate(fleet);
+  await submitLoad(fleet);
+
+  await finishRestore(server.dependencies);
+  await finishRestore(server.dependencies);
+
+  expect(await (await signInAgain(fleet.broker)).pullRecords('load')).toMatchObject([{ reviewFlags: ['restored'] }]);
+});
+
+test('an invite in the backup is void, since it may have been revoked afterwards', async () => {
+  const { broker } = await createFleet(server);
+  const { code } = await broker.fetchBody('POST', '/invites', { role: 'broker' });
+
+  await finishRestore(server.dependencies);
+
+  await expect(signUpUser(server, { fullName: 'Ali Hassan', inviteCode: code })).rejects.toThrow('INVITE_INVALID');
+});
