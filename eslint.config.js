@@ -47,12 +47,20 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         ...['toSorted', 'formatToParts', 'formatRange'].map((property) => ({ property, message: HERMES_MESSAGE })),
-        ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map((property) => ({
+        ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'].map((property) => ({
           object: 'Intl',
           property,
           message: HERMES_MESSAGE,
         })),
-        ...['toRelative', 'toRelativeCalendar', 'toHuman'].map((property) => ({
+        ...[
+          'toRelative',
+          'toRelativeCalendar',
+          'toHuman',
+          'monthShort',
+          'monthLong',
+          'weekdayShort',
+          'weekdayLong',
+        ].map((property) => ({
           property,
           message: 'Luxon implements this with an Intl API that Hermes lacks.',
         })),
