@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import zlib from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
@@ -44,6 +45,8 @@ import { registerExpenseRoutes } from './modules/expenses/expenses.routes.ts';
 
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
+/** On sync pages, a higher quality takes twice the time to save about 1% of the bytes. */
+const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 2 } };
 /** The time to receive a request. It exceeds the app's upload timeout of 5 minutes. */
 const REQUEST_TIMEOUT_MS = 6 * MINUTE_MS;
 
@@ -77,7 +80,11 @@ export async function buildBaseApp(dependencies: Dependencies, options: HttpOpti
   app.setValidatorCompiler(validatorCompiler);
 
   await app.register(helmet);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    brotliOptions: BROTLI_OPTIONS,
+    globalDecompression: false,
+  });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   app.addHook('onRequest', (_request, reply, done) => {
     setStandardHeaders(reply, dependencies.clock);
