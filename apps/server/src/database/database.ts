@@ -1,11 +1,18 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
+import { Kysely, PostgresDialect, sql, type TransactionBuilder } from 'kysely';
+import { columnNamePlugin } from './column-names.ts';
 import { EventBus } from './event-bus.ts';
+import { OrganisationQueue } from './organisation-queue.ts';
 import { createPool } from './pool.ts';
 import type { Tables } from './tables.ts';
 
+// Together these limit one organisation to half of a process's pool.
+/** One write holds the organisation's lock, and the next is ready to take it. */
+const LOCKED_CONNECTIONS_PER_ORGANISATION = 2;
+const UNLOCKED_CONNECTIONS_PER_ORGANISATION = 3;
+
 export interface SystemScope {
-  transaction: Transaction<Tables>;
+  transaction: Kysely<Tables>;
 }
 
 /** Repositories filter by `orgId`; row-level security applies the same filter as a second line of isolation. */
@@ -35,6 +42,8 @@ export class Database {
   readonly connectionString: string;
   readonly events: EventBus;
   private readonly kysely: Kysely<Tables>;
+  private readonly lockedQueue = new OrganisationQueue(LOCKED_CONNECTIONS_PER_ORGANISATION);
+  private readonly unlockedQueue = new OrganisationQueue(UNLOCKED_CONNECTIONS_PER_ORGANISATION);
 
   constructor(connectionString: string, logger: FastifyBaseLogger) {
     const pool = createPool(connectionString, logger);
@@ -42,7 +51,7 @@ export class Database {
     this.events = new EventBus(pool, connectionString, logger);
     this.kysely = new Kysely<Tables>({
       dialect: new PostgresDialect({ pool }),
-      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+      plugins: [columnNamePlugin],
     });
   }
 
@@ -51,12 +60,14 @@ export class Database {
    * sync sequence numbers commit in order. Do no SMTP, file or hashing work in `operation`.
    */
   runTenantTransaction<Result>(orgId: string, operation: (scope: TenantScope) => Promise<Result>): Promise<Result> {
-    return this.runSystemTransaction(async ({ transaction }) => {
-      const scope = { transaction, orgId };
-      await assumeTenantRole(scope);
-      await lockOrganisation(scope);
-      return operation(scope);
-    });
+    return this.lockedQueue.runOperation(orgId, () =>
+      this.runSystemTransaction(async ({ transaction }) => {
+        const scope = { transaction, orgId };
+        await assumeTenantRole(scope);
+        await lockOrganisation(scope);
+        return operation(scope);
+      }),
+    );
   }
 
   /** Writes without the organisation's lock. Only for tables whose changes do not sync. */
@@ -64,24 +75,13 @@ export class Database {
     orgId: string,
     operation: (scope: TenantScope) => Promise<Result>,
   ): Promise<Result> {
-    return this.kysely.transaction().execute(async (transaction) => {
-      const scope = { transaction, orgId };
-      await assumeTenantRole(scope);
-      return operation(scope);
-    });
+    return this.runWithoutLock(this.kysely.transaction(), orgId, operation);
   }
 
   /** Reads one consistent snapshot of an organisation, without its lock. */
   runTenantQuery<Result>(orgId: string, operation: (scope: TenantScope) => Promise<Result>): Promise<Result> {
-    return this.kysely
-      .transaction()
-      .setAccessMode('read only')
-      .setIsolationLevel('repeatable read')
-      .execute(async (transaction) => {
-        const scope = { transaction, orgId };
-        await assumeTenantRole(scope);
-        return operation(scope);
-      });
+    const builder = this.kysely.transaction().setAccessMode('read only').setIsolationLevel('repeatable read');
+    return this.runWithoutLock(builder, orgId, operation);
   }
 
   /**
@@ -97,15 +97,26 @@ export class Database {
     return result;
   }
 
-  /** The read-only form of `runSystemTransaction`. */
+  /** Like `runSystemTransaction`, for reads. Each statement is its own transaction, which saves two round trips. */
   runSystemQuery<Result>(operation: (scope: SystemScope) => Promise<Result>): Promise<Result> {
-    return this.kysely
-      .transaction()
-      .setAccessMode('read only')
-      .execute((transaction) => operation({ transaction }));
+    return operation({ transaction: this.kysely });
   }
 
   close(): Promise<void> {
     return this.kysely.destroy();
+  }
+
+  private runWithoutLock<Result>(
+    builder: TransactionBuilder<Tables>,
+    orgId: string,
+    operation: (scope: TenantScope) => Promise<Result>,
+  ): Promise<Result> {
+    return this.unlockedQueue.runOperation(orgId, () =>
+      builder.execute(async (transaction) => {
+        const scope = { transaction, orgId };
+        await assumeTenantRole(scope);
+        return operation(scope);
+      }),
+    );
   }
 }

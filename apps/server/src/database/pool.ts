@@ -1,16 +1,41 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
+
+export const POOL_SIZE = 10;
+export const CONNECTION_TIMEOUT_MS = 15_000;
+
+/**
+ * With PostgreSQL's default page cost, which models a spinning disk, a lookup of 1,000 ids scans the whole table.
+ * JIT compilation takes longer than our queries run.
+ */
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
+
+/** Rearranges a UTC value such as "2027-01-08 11:42:00.5+00" as text, which is much faster than `Date`. */
+function parseTimestamp(text: string): Instant {
+  if (!text.endsWith('+00')) {
+    return new Date(text).toISOString();
+  }
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
 
 /** Returns `date` and `timestamptz` columns as the ISO strings that the domain package uses. */
 function createTypeParsers(): pg.TypeOverrides {
   const typeParsers = new pg.TypeOverrides();
   typeParsers.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
-  typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
   return typeParsers;
 }
 
 export function createPool(connectionString: string, logger: FastifyBaseLogger): pg.Pool {
-  const pool = new pg.Pool({ connectionString, types: createTypeParsers(), connectionTimeoutMillis: 15_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types: createTypeParsers(),
+    max: POOL_SIZE,
+    options: PLANNER_OPTIONS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection failed');
   // Without listeners, a terminated connection is an unhandled 'error' event that ends the process.
   pool.on('error', logConnectionError);

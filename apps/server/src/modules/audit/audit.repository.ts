@@ -2,6 +2,7 @@ import type { AuditEntry, AuditQuery } from '@fuel-fleet/domain/audit';
 import type { Instant } from '@fuel-fleet/domain/calendar';
 import { buildPage, type Page } from '@fuel-fleet/domain/paging';
 import type { SelectQueryBuilder } from 'kysely';
+import { buildBulkInsert } from '../../database/bulk-insert.ts';
 import type { TenantScope } from '../../database/database.ts';
 import { selectPageRows } from '../../database/paging.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -16,14 +17,12 @@ export interface NewAuditEntry {
   createdAt: Instant;
 }
 
-export async function insertAuditEntries({ transaction, orgId }: TenantScope, entries: NewAuditEntry[]): Promise<void> {
+export async function insertAuditEntries(scope: TenantScope, entries: NewAuditEntry[]): Promise<void> {
   if (entries.length === 0) {
     return;
   }
-  await transaction
-    .insertInto('auditEntries')
-    .values(entries.map((entry) => ({ ...entry, orgId, details: JSON.stringify(entry.details) })))
-    .execute();
+  const rows = entries.map((entry) => ({ orgId: scope.orgId, ...entry }));
+  await buildBulkInsert(scope, 'auditEntries', rows).execute();
 }
 
 function selectAuditEntries({

@@ -4,7 +4,13 @@ import { buildFilePath, getFileId } from '@fuel-fleet/domain/files';
 import type { RecordType } from '@fuel-fleet/domain/records';
 import type { TenantScope } from '../../database/database.ts';
 import { ForbiddenError } from '../../http/errors.ts';
-import { deleteFileReferences, insertFileClaims, insertFileReferences, listFiles } from './files.repository.ts';
+import {
+  deleteFileReferences,
+  insertFileClaims,
+  insertFileReferences,
+  listFiles,
+  listMissingFileIds,
+} from './files.repository.ts';
 
 /** A file id belongs to the first user who names it. Returns those of `filePaths` that `userId` owns. */
 export async function claimFiles(
@@ -17,9 +23,10 @@ export async function claimFiles(
     return new Set();
   }
   const fileIds = filePaths.map(getFileId);
-  await insertFileClaims(scope, userId, fileIds, now);
-  const files = await listFiles(scope, fileIds);
-  return new Set(files.filter((file) => file.ownerId === userId).map((file) => buildFilePath(file.id)));
+  const newIds = new Set(await insertFileClaims(scope, userId, fileIds, now));
+  const knownIds = fileIds.filter((id) => !newIds.has(id));
+  const ownedFiles = (await listFiles(scope, knownIds)).filter((file) => file.ownerId === userId);
+  return new Set([...newIds, ...ownedFiles.map((file) => file.id)].map(buildFilePath));
 }
 
 export function assertFilesOwned(filePaths: string[], ownedFilePaths: Set<string>): void {
@@ -45,8 +52,7 @@ export async function replaceFileReferences(
 
 /** Returns the ids of those `filePaths` whose bytes have not arrived. */
 export async function findMissingFileIds(scope: TenantScope, filePaths: string[]): Promise<Set<string>> {
-  const files = await listFiles(scope, filePaths.map(getFileId));
-  return new Set(files.filter((file) => file.uploadedAt === null).map((file) => file.id));
+  return new Set(await listMissingFileIds(scope, filePaths.map(getFileId)));
 }
 
 export interface UploadedFile {

@@ -1,6 +1,7 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
 import type { RecordReference, RecordType } from '@fuel-fleet/domain/records';
 import { sql, type Selectable } from 'kysely';
+import { buildBulkInsert } from '../../database/bulk-insert.ts';
 import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -14,14 +15,31 @@ export async function listFiles({ transaction, orgId }: TenantScope, ids: string
   return transaction.selectFrom('files').selectAll().where('orgId', '=', orgId).where(matchAny('id', ids)).execute();
 }
 
-/** An id that already has an owner, in any organisation, keeps it. Naming a file restarts its retention period. */
+export async function listMissingFileIds({ transaction, orgId }: TenantScope, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const rows = await transaction
+    .selectFrom('files')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where(matchAny('id', ids))
+    .where('uploadedAt', 'is', null)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/**
+ * Returns the ids that had no owner. An id that has one, in any organisation, keeps it. Naming a file restarts its
+ * retention period.
+ */
 export async function insertFileClaims(
   { transaction, orgId }: TenantScope,
   ownerId: string,
   ids: string[],
   now: Instant,
-): Promise<void> {
-  await sql`
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
     with named_files as (
       update files set unreferenced_at = null
       where org_id = ${orgId} and id = any(${ids}::uuid[]) and unreferenced_at is not null
@@ -29,7 +47,9 @@ export async function insertFileClaims(
     insert into files (id, org_id, owner_id, claimed_at)
     select unnest(${ids}::uuid[]), ${orgId}, ${ownerId}, ${now}
     on conflict do nothing
+    returning id
   `.execute(transaction);
+  return rows.map((row) => row.id);
 }
 
 export async function markFileUploaded(
@@ -63,15 +83,14 @@ export async function deleteFileReferences(
 }
 
 export async function insertFileReferences(
-  { transaction, orgId }: TenantScope,
+  scope: TenantScope,
   references: { recordType: RecordType; recordId: string; fileId: string }[],
 ): Promise<void> {
   if (references.length === 0) {
     return;
   }
-  await transaction
-    .insertInto('fileReferences')
-    .values(references.map((reference) => ({ ...reference, orgId })))
+  const rows = references.map((reference) => ({ orgId: scope.orgId, ...reference }));
+  await buildBulkInsert(scope, 'fileReferences', rows)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

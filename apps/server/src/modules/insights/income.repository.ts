@@ -12,7 +12,7 @@ import { buildPage, type Page } from '@fuel-fleet/domain/paging';
 import { sql, type RawBuilder } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
 import { selectPageRows } from '../../database/paging.ts';
-import { toStoredLoad, type StoredLoad } from '../loads/loads.repository.ts';
+import { STORED_LOAD_COLUMNS, type StoredLoad } from '../loads/loads.repository.ts';
 
 // The aggregates read only columns of the index `loads_income`. An approved load's `updated_at` is its approval time.
 
@@ -123,10 +123,10 @@ export async function getIncomeLoadPage(
 ): Promise<Page<StoredLoad>> {
   const matchingLoads = transaction
     .selectFrom('loads')
-    .selectAll()
+    .select(STORED_LOAD_COLUMNS)
     .where(matchIncomeLoads(orgId, query))
     // No load is paid before its own week, so this bound only limits the index scan.
     .where('loadedAt', '<', addWeeks(query.lastWeekStart, 2));
   const rows = await selectPageRows(matchingLoads, { time: 'loadedAt', id: 'id' }, query).execute();
-  return buildPage(rows.map(toStoredLoad), query.limit, (load) => load.loadedAt);
+  return buildPage(rows, query.limit, (load) => load.loadedAt);
 }

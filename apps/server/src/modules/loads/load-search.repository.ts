@@ -2,19 +2,20 @@ import { addMilliseconds, DAY_MS } from '@fuel-fleet/domain/calendar';
 import { EXACT_SEARCH_FIELDS, type LoadSearchQuery } from '@fuel-fleet/domain/load-search';
 import { normalizeBolNumber } from '@fuel-fleet/domain/loads';
 import { buildPage, type Page } from '@fuel-fleet/domain/paging';
-import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
 import { selectPageRows } from '../../database/paging.ts';
 import type { Tables } from '../../database/tables.ts';
-import { toStoredLoad, type StoredLoad } from './loads.repository.ts';
+import { STORED_LOAD_COLUMNS, type StoredLoad } from './loads.repository.ts';
 
 const MAX_DUPLICATES = 20;
 
-function selectLoads({
-  transaction,
-  orgId,
-}: TenantScope): SelectQueryBuilder<Tables, 'loads', Selectable<Tables['loads']>> {
-  return transaction.selectFrom('loads').selectAll().where('orgId', '=', orgId).where('isDeleted', '=', false);
+function selectLoads({ transaction, orgId }: TenantScope): SelectQueryBuilder<Tables, 'loads', StoredLoad> {
+  return transaction
+    .selectFrom('loads')
+    .select(STORED_LOAD_COLUMNS)
+    .where('orgId', '=', orgId)
+    .where('isDeleted', '=', false);
 }
 
 /** A range, because LIKE cannot use an index under row-level security. "~" sorts after every BOL character. */
@@ -49,16 +50,15 @@ export async function searchStoredLoads(scope: TenantScope, search: LoadSearchQu
     query = query.where('localDate', '<=', lastDate).where('loadedAt', '<', addMilliseconds(lastDate, 2 * DAY_MS));
   }
   const rows = await selectPageRows(query, { time: 'loadedAt', id: 'id' }, search).execute();
-  return buildPage(rows.map(toStoredLoad), search.limit, (load) => load.loadedAt);
+  return buildPage(rows, search.limit, (load) => load.loadedAt);
 }
 
 /** Lists the newest other loads with the BOL number of `load`. */
-export async function listStoredDuplicates(scope: TenantScope, load: StoredLoad): Promise<StoredLoad[]> {
-  const rows = await selectLoads(scope)
+export function listStoredDuplicates(scope: TenantScope, load: StoredLoad): Promise<StoredLoad[]> {
+  return selectLoads(scope)
     .where('normalizedBolNumber', '=', normalizeBolNumber(load.bolNumber))
     .where('id', '<>', load.id)
     .orderBy('loadedAt', 'desc')
     .limit(MAX_DUPLICATES)
     .execute();
-  return rows.map(toStoredLoad);
 }

@@ -1,5 +1,6 @@
 import { normalizeBolNumber, type DuplicateBolQuery } from '@fuel-fleet/domain/loads';
 import { sql, type Selectable } from 'kysely';
+import { buildBulkInsert } from '../../database/bulk-insert.ts';
 import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -8,55 +9,89 @@ type LoadRow = Selectable<Tables['loads']>;
 
 export type StoredLoad = Omit<LoadRow, 'litres' | 'normalizedBolNumber' | 'reversedBolNumber'> & { litres: number };
 
-export function toStoredLoad({ normalizedBolNumber, reversedBolNumber, ...row }: LoadRow): StoredLoad {
-  return { ...row, litres: Number(row.litres) };
-}
+/** Selects a `StoredLoad`, so that no row has to be copied. */
+export const STORED_LOAD_COLUMNS = [
+  'orgId',
+  'id',
+  'driverId',
+  'truckId',
+  'terminalId',
+  'stationId',
+  'bolNumber',
+  'product',
+  sql<number>`litres::float8`.as('litres'),
+  'productLines',
+  'loadedAt',
+  'localDate',
+  'payWeekStart',
+  'notes',
+  'photoPaths',
+  'accessorials',
+  'accessorialAmounts',
+  'status',
+  'rejectReason',
+  'payAmount',
+  'payBreakdown',
+  'billedAmount',
+  'entryFlags',
+  'isDuplicateBol',
+  'version',
+  'editSeriesId',
+  'editNumber',
+  'editedAt',
+  'updatedAt',
+  'isDeleted',
+] as const;
 
 /** Includes deleted loads. */
-export async function listStoredLoads({ transaction, orgId }: TenantScope, ids: string[]): Promise<StoredLoad[]> {
-  const rows = await transaction
+export function listStoredLoads({ transaction, orgId }: TenantScope, ids: string[]): Promise<StoredLoad[]> {
+  return transaction
     .selectFrom('loads')
-    .selectAll()
+    .select(STORED_LOAD_COLUMNS)
     .where('orgId', '=', orgId)
     .where(matchAny('id', ids))
     .execute();
-  return rows.map(toStoredLoad);
 }
 
-export async function upsertLoads({ transaction, orgId }: TenantScope, loads: StoredLoad[]): Promise<void> {
+/** Cheaper than `upsertLoads`, which looks each id up first and also fires the update triggers. */
+export async function insertLoads(scope: TenantScope, loads: StoredLoad[]): Promise<void> {
+  if (loads.length > 0) {
+    await buildBulkInsert(scope, 'loads', loads).execute();
+  }
+}
+
+export async function upsertLoads(scope: TenantScope, loads: StoredLoad[]): Promise<void> {
   const [firstLoad] = loads;
   if (firstLoad === undefined) {
     return;
   }
-  const rows = loads.map((load) => ({
-    ...load,
-    orgId,
-    productLines: JSON.stringify(load.productLines),
-    accessorials: JSON.stringify(load.accessorials),
-    accessorialAmounts: JSON.stringify(load.accessorialAmounts),
-    payBreakdown: load.payBreakdown && JSON.stringify(load.payBreakdown),
-  }));
   const replacedColumns = Object.fromEntries(
     Object.keys(firstLoad).map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
-  await transaction
-    .insertInto('loads')
-    .values(rows)
+  await buildBulkInsert(scope, 'loads', loads)
     .onConflict((conflict) => conflict.columns(['orgId', 'id']).doUpdateSet(replacedColumns))
     .execute();
 }
 
 /** Recomputes `is_duplicate_bol` on every load that has one of `bolNumbers`. */
 export async function refreshDuplicateFlags({ transaction, orgId }: TenantScope, bolNumbers: string[]): Promise<void> {
-  await sql`
-    with matches as materialized (
+  const { rows } = await sql<{ id: string }>`
+    select id from (
       select id, is_duplicate_bol, count(*) over (partition by normalized_bol_number) > 1 as is_duplicate
       from loads
       where org_id = ${orgId} and normalized_bol_number = any(${bolNumbers.map(normalizeBolNumber)}) and not is_deleted
-    )
-    update loads set is_duplicate_bol = not is_duplicate_bol
-    where org_id = ${orgId} and id = any(array(select id from matches where is_duplicate_bol <> is_duplicate))
+    ) as matches
+    where is_duplicate_bol <> is_duplicate
   `.execute(transaction);
+  const outdatedIds = rows.map((row) => row.id);
+  if (outdatedIds.length > 0) {
+    await transaction
+      .updateTable('loads')
+      .set({ isDuplicateBol: sql`not is_duplicate_bol` })
+      .where('orgId', '=', orgId)
+      .where(matchAny('id', outdatedIds))
+      .execute();
+  }
 }
 
 export async function hasLoadWithBolNumber(
