@@ -96,6 +96,27 @@ test('deleting a zone removes it from the members who had it', async () => {
   expect(await driver.pullRecords('user')).toMatchObject([{ zoneIds: [zone.id] }]);
 });
 
+test('the only zone of an active member cannot be deleted', async () => {
+  const { broker, driver } = await createFleet(server);
+  const zone = await broker.fetchBody('POST', '/zones', { name: 'Niagara' });
+  await broker.fetchBody('PATCH', `/users/${driver.user.id}`, { zoneIds: [zone.id] });
+
+  const response = await broker.sendRequest('DELETE', `/zones/${zone.id}`);
+
+  expect(response).toMatchObject({ statusCode: 409, body: { code: 'RECORD_IN_USE' } });
+});
+
+test('the only zone of a deactivated member can be deleted', async () => {
+  const { broker, driver } = await createFleet(server);
+  const zone = await broker.fetchBody('POST', '/zones', { name: 'Niagara' });
+  await broker.fetchBody('PATCH', `/users/${driver.user.id}`, { zoneIds: [zone.id] });
+  await broker.fetchBody('POST', `/users/${driver.user.id}/deactivate`);
+
+  const response = await broker.sendRequest('DELETE', `/zones/${zone.id}`);
+
+  expect(response.statusCode).toBe(204);
+});
+
 test('deleting a station deletes its rates with an audit entry', async () => {
   const fleet = await createFleet(server);
   await setRate(fleet);

@@ -17,3 +17,9 @@ export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Ite
 export function listUniqueValues<Value>(values: readonly Value[]): Value[] {
   return [...new Set(values)];
 }
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -1,1 +1,8 @@
-export type ImportErrorCode = never;
+export type ImportErrorCode =
+  | 'IMPORT_FILE_EMPTY'
+  | 'IMPORT_FILE_UNREADABLE'
+  | 'IMPORT_FILE_TOO_LARGE'
+  | 'IMPORT_QUOTE_UNCLOSED'
+  | 'IMPORT_TOO_MANY_ROWS'
+  | 'IMPORT_TOO_MANY_COLUMNS'
+  | 'RATES_CHANGED';

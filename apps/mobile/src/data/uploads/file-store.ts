@@ -85,6 +85,17 @@ export class FileStore {
     return uri;
   }
 
+  /** Reads a picked file without keeping a copy. */
+  async readPickedFile(sourceUri: string): Promise<Blob> {
+    const path = `${this.downloadsDirectory}/${generateUuid()}`;
+    try {
+      await this.storage.importFile(sourceUri, path);
+      return await this.storage.readFile(path);
+    } finally {
+      await this.storage.deletePath(path);
+    }
+  }
+
   async readOriginal(fileId: string): Promise<Blob> {
     return this.storage.readFile(await this.getOriginalPath(fileId));
   }

@@ -40,7 +40,7 @@ export const fleet = {
       title: 'Stations',
       add: 'Add station',
       emptyTitle: 'No stations yet',
-      emptyMessage: 'Add the sites you deliver to, then set a rate for each route.',
+      emptyMessage: 'Add the stations you deliver to, or bring in the list you already have.',
     },
     zone: {
       title: 'Zones',
@@ -108,7 +108,7 @@ export const fleet = {
       truck: 'This can’t be undone.',
       terminal: 'Its rates are deleted too. This can’t be undone.',
       station: 'Its rates are deleted too. This can’t be undone.',
-      zone: 'Anyone left without a zone will get every alert. This can’t be undone.',
+      zone: 'It’s removed from everyone who has it. This can’t be undone.',
     },
     deleteConfirm: 'Delete for good',
     deleted: '{{name}} deleted',

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FleetRecord, FleetRecordType } from '@fuel-fleet/domain/fleet';
+import type { RecordOfType } from '@fuel-fleet/domain/records';
 import { isForeignKeyViolation } from '../../database/database-errors.ts';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { deleteSiteRates } from '../rates/rates.service.ts';
-import { removeZoneFromUsers } from '../users/users.repository.ts';
+import { listUsers, removeZoneFromUsers } from '../users/users.repository.ts';
 import { toFleetRecord } from './fleet-records.ts';
 import { deleteFleetRow, insertFleetRow, listFleetRows, updateFleetRow } from './fleet.repository.ts';
 
@@ -21,6 +22,14 @@ async function getFleetRecord(scope: TenantScope, caller: Caller, { type, id }: 
     throw new NotFoundError(`No ${type} with id=${id}`);
   }
   return toFleetRecord(type, row, caller.role);
+}
+
+/** Lists every record of `type` as a broker sees it, archived ones included. */
+export async function listFleetRecords<Type extends FleetRecordType>(
+  scope: TenantScope,
+  type: Type,
+): Promise<RecordOfType<Type>[]> {
+  return (await listFleetRows(scope, type)).map((row) => toFleetRecord(type, row, 'broker'));
 }
 
 export async function createFleetRecord(
@@ -62,6 +71,16 @@ export function setFleetRecordActive(
   });
 }
 
+/** A member without zones gets every alert, so removing their last zone would widen their audience. */
+async function assertMembersHaveOtherZones(scope: TenantScope, zoneId: string): Promise<void> {
+  const member = (await listUsers(scope)).find(
+    ({ active, zoneIds }) => active && zoneIds.length > 0 && zoneIds.every((id) => id === zoneId),
+  );
+  if (member !== undefined) {
+    throw new ConflictError('RECORD_IN_USE', `The zone with id=${zoneId} is the only zone of userId=${member.id}`);
+  }
+}
+
 export function deleteFleetRecord(
   { database, clock }: Dependencies,
   caller: Caller,
@@ -70,6 +89,7 @@ export function deleteFleetRecord(
   return database.runTenantTransaction(caller.orgId, async (scope) => {
     const { type, id } = await getFleetRecord(scope, caller, reference);
     if (type === 'zone') {
+      await assertMembersHaveOtherZones(scope, id);
       await removeZoneFromUsers(scope, id);
     }
     if (type === 'terminal' || type === 'station') {

@@ -1,20 +1,31 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
 import type { InviteRecord } from '@fuel-fleet/domain/invites';
+import type { Role } from '@fuel-fleet/domain/users';
 import type { SystemScope, TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
 
-/** Returns undefined when `values.code` is taken. */
-export async function insertInvite(
+/** Skips each invite whose code is taken, and returns the others. `invites` must not be empty. */
+export async function insertInvites(
   { transaction, orgId }: TenantScope,
-  values: Pick<InviteRecord, 'code' | 'role' | 'label' | 'expiresAt'>,
-): Promise<InviteRecord | undefined> {
-  const row = await transaction
+  invites: Pick<InviteRecord, 'id' | 'code' | 'role' | 'label' | 'expiresAt'>[],
+): Promise<InviteRecord[]> {
+  const rows = await transaction
     .insertInto('invites')
-    .values({ ...values, orgId })
+    .values(invites.map((invite) => ({ ...invite, orgId })))
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
-    .executeTakeFirst();
-  return row && { type: 'invite', ...row };
+    .execute();
+  return rows.map((row) => ({ type: 'invite', ...row }));
+}
+
+export async function listRoleInvites({ transaction, orgId }: TenantScope, role: Role): Promise<InviteRecord[]> {
+  const rows = await transaction
+    .selectFrom('invites')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('role', '=', role)
+    .execute();
+  return rows.map((row) => ({ type: 'invite', ...row }));
 }
 
 export async function listInvites({ transaction, orgId }: TenantScope, ids: string[]): Promise<InviteRecord[]> {

@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS, type Instant } from '@fuel-fleet/domain/calendar';
 import {
   INVITE_CODE_ALPHABET,
@@ -8,10 +8,11 @@ import {
   type InviteRecord,
 } from '@fuel-fleet/domain/invites';
 import type { TenantScope } from '../../database/database.ts';
+import { splitIntoInsertBatches } from '../../database/insert-batches.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
-import { deleteInvite, insertInvite, listInvites } from './invites.repository.ts';
+import { deleteInvite, insertInvites, listInvites } from './invites.repository.ts';
 
 function generateInviteCode(): string {
   return Array.from(
@@ -20,10 +21,23 @@ function generateInviteCode(): string {
   ).join('');
 }
 
-export async function issueInvite(scope: TenantScope, input: InviteInput, now: Instant): Promise<InviteRecord> {
+/** An invite whose random code is taken is issued again with another. */
+export async function issueInvites(scope: TenantScope, inputs: InviteInput[], now: Instant): Promise<InviteRecord[]> {
   const expiresAt = addMilliseconds(now, INVITE_VALIDITY_DAYS * DAY_MS);
-  const invite = await insertInvite(scope, { ...input, code: generateInviteCode(), expiresAt });
-  return invite ?? issueInvite(scope, input, now);
+  const invites: InviteRecord[] = [];
+  for (const batch of splitIntoInsertBatches(inputs)) {
+    const candidates = batch.map((input) => ({ ...input, id: randomUUID(), code: generateInviteCode(), expiresAt }));
+    const insertedInvites = await insertInvites(scope, candidates);
+    const insertedIds = new Set(insertedInvites.map((invite) => invite.id));
+    const collisions = candidates.filter((candidate) => !insertedIds.has(candidate.id));
+    invites.push(...insertedInvites, ...(await issueInvites(scope, collisions, now)));
+  }
+  return invites;
+}
+
+export async function issueInvite(scope: TenantScope, input: InviteInput, now: Instant): Promise<InviteRecord> {
+  const [invite] = await issueInvites(scope, [input], now);
+  return invite as InviteRecord;
 }
 
 export function createInvite(

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { RateType, RateVersion } from '@fuel-fleet/domain/customer-prices';
 import type { Route } from '@fuel-fleet/domain/rates';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
 import { matchAny } from '../../database/expressions.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -31,6 +31,11 @@ export async function listRates<Type extends RateType>(
   return rows.map((row) => ({ type, ...row }));
 }
 
+export async function listAllRates(scope: TenantScope, type: RateType): Promise<RateVersion[]> {
+  const rows = await selectRates(scope, type).orderBy('stationId').orderBy('terminalId').execute();
+  return rows.map((row) => ({ type, ...row }));
+}
+
 /** Lists every version between any terminal and any station of `routes`. */
 export async function listRouteRates<Type extends RateType>(
   scope: TenantScope,
@@ -46,21 +51,34 @@ export async function listRouteRates<Type extends RateType>(
   return rows.map((row) => ({ type, ...row }));
 }
 
-export async function upsertRate<Type extends RateType>(
+/** `rates` must not be empty, and must not repeat a route and start date. */
+export async function upsertRates(
   { transaction, orgId }: TenantScope,
+  type: RateType,
+  rates: NewRateVersion[],
+): Promise<RateVersion[]> {
+  const rows = await transaction
+    .insertInto(getRateTable(type))
+    .values(rates.map((rate) => ({ ...rate, orgId, adjustments: JSON.stringify(rate.adjustments) })))
+    .onConflict((conflict) =>
+      conflict.columns(['orgId', 'stationId', 'terminalId', 'effectiveFrom']).doUpdateSet(({ ref }) => ({
+        basis: ref('excluded.basis'),
+        amount: ref('excluded.amount'),
+        adjustments: sql`excluded.adjustments`,
+      })),
+    )
+    .returningAll()
+    .execute();
+  return rows.map((row) => ({ type, ...row }));
+}
+
+export async function upsertRate<Type extends RateType>(
+  scope: TenantScope,
   type: Type,
   rate: NewRateVersion,
 ): Promise<RateVersion<Type>> {
-  const values = { ...rate, orgId, adjustments: JSON.stringify(rate.adjustments) };
-  const row = await transaction
-    .insertInto(getRateTable(type))
-    .values(values)
-    .onConflict((conflict) =>
-      conflict.columns(['orgId', 'stationId', 'terminalId', 'effectiveFrom']).doUpdateSet(values),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { type, ...row };
+  const [savedRate] = await upsertRates(scope, type, [rate]);
+  return savedRate as RateVersion<Type>;
 }
 
 /** Deletes the versions whose `column` has one of `values`, and returns them. */

@@ -3,6 +3,7 @@ import { RATE_TYPES, type RateType, type RateVersion } from '@fuel-fleet/domain/
 import type { RateInput, Route } from '@fuel-fleet/domain/rates';
 import { findNextVersion } from '@fuel-fleet/domain/version-history';
 import type { TenantScope } from '../../database/database.ts';
+import { splitIntoInsertBatches } from '../../database/insert-batches.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
@@ -14,6 +15,8 @@ import {
   findEarliestSubmittedDate,
   listRouteRates,
   upsertRate,
+  upsertRates,
+  type NewRateVersion,
 } from './rates.repository.ts';
 
 interface RateChangeContext {
@@ -38,6 +41,17 @@ function auditRates(
       createdAt: now,
     })),
   );
+}
+
+/** Writes and audits `versions`. Each replaces any version with its route and start date. */
+export async function saveRateVersions(
+  context: RateChangeContext,
+  type: RateType,
+  versions: NewRateVersion[],
+): Promise<void> {
+  for (const batch of splitIntoInsertBatches(versions)) {
+    await auditRates(context, 'set', await upsertRates(context.scope, type, batch));
+  }
 }
 
 /**
