@@ -9,16 +9,16 @@ import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { TabHeader } from '../../components/TabHeader.tsx';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useAppNavigation, type TabRoutes } from '../../routes/routes.ts';
-import { EmptyState, NoResults } from '../../ui/EmptyState.tsx';
-import { FloatingButton } from '../../ui/FloatingButton.tsx';
+import { NoResults } from '../../ui/EmptyState.tsx';
 import { GroupedList, type ListGroup } from '../../ui/GroupedList.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { FleetItemRow } from './FleetItemRow.tsx';
+import { EmptySegment, FloatingAddButton, SpreadsheetActions } from './SegmentActions.tsx';
 import { SegmentGrid } from './SegmentGrid.tsx';
-import { isRole, SEGMENT_ICONS, SEGMENTS, type Segment } from './segments.ts';
+import { isRole, SEGMENT_IMPORT_KINDS, SEGMENTS, type Segment } from './segments.ts';
 import { useFleetItems, usePendingInviteItems, type FleetItem } from './use-fleet-items.ts';
 
 function HeaderActions(): ReactNode {
@@ -39,21 +39,6 @@ function HeaderActions(): ReactNode {
         onPress={() => navigation.navigate('TaxSettings')}
       />
     </>
-  );
-}
-
-function AddButton({ segment }: { segment: Segment }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <FloatingButton
-      label={t(`fleet.segment.${segment}.add`)}
-      onPress={() =>
-        isRole(segment)
-          ? navigation.navigate('Invite', { role: segment })
-          : navigation.navigate('FleetRecordForm', { type: segment })
-      }
-    />
   );
 }
 
@@ -98,6 +83,8 @@ export function FleetScreen(): ReactNode {
   }));
   const isSearching = query.trim() !== '';
   const groups = isSearching ? [...statusGroups, ...otherSegmentGroups] : statusGroups;
+  const hasItems = inviteItems !== undefined && groups.some((group) => group.items.length > 0);
+  const importKind = SEGMENT_IMPORT_KINDS[selectedSegment];
 
   /** A search counts every match. Otherwise invites and inactive records are left out. */
   function countItems(segment: Segment): number {
@@ -111,20 +98,14 @@ export function FleetScreen(): ReactNode {
     if (isSearching) {
       return <NoResults onClear={() => setQuery('')} />;
     }
-    return (
-      <EmptyState
-        icon={SEGMENT_ICONS[selectedSegment]}
-        title={t(`fleet.segment.${selectedSegment}.emptyTitle`)}
-        message={t(`fleet.segment.${selectedSegment}.emptyMessage`)}
-      />
-    );
+    return <EmptySegment segment={selectedSegment} />;
   }
 
   return (
     <Screen
       header={<TabHeader title={t('tabs.Fleet')} action={<HeaderActions />} />}
       toolbar={<SearchField placeholder={t('fleet.search')} value={query} onChangeText={setQuery} />}
-      floatingButton={<AddButton segment={selectedSegment} />}
+      floatingButton={(hasItems || isSearching) && <FloatingAddButton segment={selectedSegment} />}
     >
       <GroupedList
         groups={inviteItems === undefined ? [] : groups}
@@ -138,6 +119,7 @@ export function FleetScreen(): ReactNode {
               getCount={countItems}
               onSelect={(segment) => tabNavigation.setParams({ segment })}
             />
+            {hasItems && !isSearching && importKind && <SpreadsheetActions kind={importKind} />}
           </>
         }
         empty={renderEmptyState()}

@@ -1,4 +1,5 @@
 import type { FleetRecordType } from '@fuel-fleet/domain/fleet';
+import type { ImportKind } from '@fuel-fleet/domain/imports';
 import { roleSchema, type Role } from '@fuel-fleet/domain/users';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Building from 'lucide-react-native/icons/building';
@@ -23,6 +24,15 @@ export const SEGMENT_ICONS: Record<Segment, IconComponent> = {
   zone: MapPin,
   mechanic: Wrench,
   broker: BriefcaseBusiness,
+};
+
+export const SEGMENT_IMPORT_KINDS: Partial<Record<Segment, ImportKind>> = {
+  driver: 'drivers',
+  company: 'companies',
+  truck: 'trucks',
+  terminal: 'terminals',
+  station: 'stations',
+  zone: 'zones',
 };
 
 export function isRole(segment: Segment): segment is Role {

@@ -5,7 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { formatCents } from './format-cents.ts';
+import { formatCents } from '../../components/format-cents.ts';
 import { typedRateAmountSchema, type RateFormHandle } from './rate-form-schema.ts';
 
 export function RateAmountFields({ form, type }: { form: RateFormHandle; type: RateType }): ReactNode {

@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { formatCents } from './format-cents.ts';
+import { formatCents } from '../../components/format-cents.ts';
 import type { MatrixCell } from './use-rate-matrix.ts';
 
 /** Beyond this, a 320 dp screen has no room for a whole cell beside the station column. */

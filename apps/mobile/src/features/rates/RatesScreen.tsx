@@ -123,7 +123,7 @@ function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMat
             <Chip
               icon={Percent}
               label={t('fleet.rates.bulkChange')}
-              onPress={() => navigation.navigate('BulkRateChange')}
+              onPress={() => navigation.navigate('BulkRateChange', { type })}
             />
           </ChipRow>
         </>
