@@ -39,6 +39,7 @@ import { registerAuditRoutes } from './modules/audit/audit.routes.ts';
 import { registerOrganisationRoutes } from './modules/organisations/organisations.routes.ts';
 import { registerInsightRoutes } from './modules/insights/insights.routes.ts';
 import { registerImportRoutes } from './modules/imports/imports.routes.ts';
+import { registerBulkRateChangeRoutes } from './modules/bulk-rate-changes/bulk-rate-changes.routes.ts';
 import { registerBillingRoutes } from './modules/billing/billing.routes.ts';
 import { registerPrivacyRoutes } from './modules/privacy/privacy.routes.ts';
 import { registerExpenseRoutes } from './modules/expenses/expenses.routes.ts';
@@ -124,6 +125,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
   registerOrganisationRoutes(app, dependencies);
   registerInsightRoutes(app, dependencies);
   registerImportRoutes(app, dependencies);
+  registerBulkRateChangeRoutes(app, dependencies);
   registerBillingRoutes(app, dependencies);
   registerPrivacyRoutes(app, dependencies);
   registerExpenseRoutes(app, dependencies);
