@@ -5,6 +5,7 @@ import { idSchema, weekStartSchema } from './fields.ts';
 import type { LoadRecord } from './loads.ts';
 import { subtractMoney, ZERO_MONEY, type Decimal, type Money } from './money.ts';
 import { createCursorSchema, pageLimitSchema } from './paging.ts';
+import { parseRouteKey } from './rates.ts';
 
 export const MAX_PERIOD_WEEK_COUNT = 106;
 
@@ -119,13 +120,12 @@ export function buildGroupFilter(
   breakdown: Breakdown,
   key: string,
 ): IncomeFilter {
-  const [terminalId, stationId] = key.split(':');
   const conditions: Record<Breakdown, Partial<IncomeFilter>> = {
     weeks: { firstWeekStart: key, lastWeekStart: key },
     drivers: { driverId: key },
     trucks: { truckId: key },
     companies: { companyId: key },
-    routes: { terminalId, stationId },
+    routes: parseRouteKey(key),
   };
   return { firstWeekStart, lastWeekStart, ...conditions[breakdown] };
 }

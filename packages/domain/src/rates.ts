@@ -52,3 +52,8 @@ export interface RateRecord extends Route, RateTerms {
 export function buildRouteKey(route: Route): string {
   return `${route.terminalId}:${route.stationId}`;
 }
+
+export function parseRouteKey(routeKey: string): Route {
+  const [terminalId = '', stationId = ''] = routeKey.split(':');
+  return { terminalId, stationId };
+}

@@ -1,61 +1,34 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Grid from 'lucide-react-native/icons/grid-3x3';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Search from 'lucide-react-native/icons/search';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Wrench from 'lucide-react-native/icons/wrench';
+import type { DashboardIncome } from '@fuel-fleet/domain/insights';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { TabHeader } from '../../components/TabHeader.tsx';
+import { useReport } from '../../data/api/use-report.ts';
 import { useAccount } from '../../data/session/session-context.ts';
-import { useAppNavigation } from '../../routes/routes.ts';
-import { ActionTile } from '../../ui/ActionTile.tsx';
-import { Column, EqualColumns } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { IncomeHero } from './IncomeHero.tsx';
+import { ManageTiles } from './ManageTiles.tsx';
+import { SetupChecklist } from './SetupChecklist.tsx';
 import { TaskList } from './TaskList.tsx';
+import { useSetupSteps } from './use-setup-steps.ts';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { syncEngine } = useAccount();
+  const incomeQuery = useReport<DashboardIncome>('/insights/dashboard');
+  const setupSteps = useSetupSteps() ?? [];
+  const isSetUp = setupSteps.every((step) => step.isDone);
   return (
     <Screen header={<TabHeader title={t('tabs.Dashboard')} />}>
-      <ScrollContent onRefresh={() => syncEngine.synchronize()}>
+      <ScrollContent onRefresh={() => Promise.all([syncEngine.synchronize(), incomeQuery.refetch()])}>
         <StatusBanner />
+        {isSetUp ? <IncomeHero query={incomeQuery} /> : <SetupChecklist steps={setupSteps} />}
         <SectionHeader title={t('dashboard.needsYou')} />
-        <TaskList />
+        <TaskList showsZeroCounts={isSetUp} />
         <SectionHeader title={t('dashboard.manage')} />
-        <Column gap="sm">
-          <EqualColumns>
-            <ActionTile
-              icon={CalendarDays}
-              label={t('dashboard.schedule')}
-              onPress={() => navigation.navigate('ScheduleBuilder')}
-            />
-            <ActionTile icon={Grid} label={t('dashboard.rates')} onPress={() => navigation.navigate('Rates')} />
-            <ActionTile
-              icon={Inbox}
-              label={t('dashboard.requests')}
-              onPress={() => navigation.navigate('RequestInbox')}
-            />
-          </EqualColumns>
-          <EqualColumns>
-            <ActionTile
-              icon={Wrench}
-              label={t('dashboard.repairs')}
-              onPress={() => navigation.navigate('RepairRequests')}
-            />
-            <ActionTile
-              icon={Search}
-              label={t('dashboard.findLoad')}
-              onPress={() => navigation.navigate('LoadSearch')}
-            />
-            <ActionTile icon={UserPlus} label={t('dashboard.invite')} onPress={() => navigation.navigate('Invite')} />
-          </EqualColumns>
-        </Column>
+        <ManageTiles />
       </ScrollContent>
     </Screen>
   );

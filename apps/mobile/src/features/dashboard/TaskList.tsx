@@ -1,10 +1,13 @@
 import { listReviewFlags } from '@fuel-fleet/domain/approvals';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useComplianceCounts } from '../../data/queries/compliance-counts.ts';
 import { useLoads } from '../../data/queries/loads.ts';
+import { usePendingRequests } from '../../data/queries/pending-requests.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { ListCard } from '../../ui/Card.tsx';
@@ -20,17 +23,18 @@ interface TaskRowProps {
   title: string;
   subtitle: string;
   count: number;
+  showsZeroCounts: boolean;
   onPress: () => void;
 }
 
-function TaskRow({ icon, tone, title, subtitle, count, onPress }: TaskRowProps): ReactNode {
+function TaskRow({ icon, tone, title, subtitle, count, showsZeroCounts, onPress }: TaskRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
       subtitle={subtitle}
-      trailing={<Text variant="figure">{count}</Text>}
+      trailing={(count > 0 || showsZeroCounts) && <Text variant="figure">{count}</Text>}
       accessibilityLabel={t('dashboard.countLabel', { title, count })}
       onPress={onPress}
     />
@@ -38,18 +42,21 @@ function TaskRow({ icon, tone, title, subtitle, count, onPress }: TaskRowProps):
 }
 
 /** The counts of what waits for the broker, each opening its list. */
-export function TaskList(): ReactNode {
+export function TaskList({ showsZeroCounts }: Pick<TaskRowProps, 'showsZeroCounts'>): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useAppNavigation();
   const loads = useLoads({ status: 'submitted' });
   const compliance = useComplianceCounts();
-  if (loads === undefined || compliance === undefined) {
+  const requests = usePendingRequests();
+  if (loads === undefined || compliance === undefined || requests === undefined) {
     return <ListSkeleton rowCount={3} />;
   }
 
   const flaggedCount = loads.filter((load) => listReviewFlags(load, load.pay).length > 0).length;
   const unflaggedSubtitle = t(loads.length > 0 ? 'dashboard.allReady' : 'dashboard.nothingWaiting');
   const { expiringCount, expiredCount } = compliance;
+  const [earliestRequest] = requests;
   return (
     <ListCard>
       <TaskRow
@@ -57,6 +64,7 @@ export function TaskList(): ReactNode {
         tone="info"
         title={t('dashboard.loadsToApprove')}
         subtitle={flaggedCount > 0 ? t('dashboard.toCheckFirst', { count: flaggedCount }) : unflaggedSubtitle}
+        showsZeroCounts={showsZeroCounts}
         count={loads.length}
         onPress={() => navigation.navigate('Approvals')}
       />
@@ -68,8 +76,22 @@ export function TaskList(): ReactNode {
           t('dashboard.withinThirtyDays'),
           expiredCount > 0 && t('dashboard.plusExpired', { count: expiredCount }),
         )}
+        showsZeroCounts={showsZeroCounts}
         count={expiringCount}
         onPress={() => navigation.navigate('Compliance')}
+      />
+      <TaskRow
+        icon={CalendarClock}
+        tone="primary"
+        title={t('dashboard.openRequests')}
+        subtitle={
+          earliestRequest === undefined
+            ? t('dashboard.nothingWaiting')
+            : t('dashboard.earliestRequest', { date: formatter.formatDate(earliestRequest.date) })
+        }
+        showsZeroCounts={showsZeroCounts}
+        count={requests.length}
+        onPress={() => navigation.navigate('RequestInbox')}
       />
     </ListCard>
   );

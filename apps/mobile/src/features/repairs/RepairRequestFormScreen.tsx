@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSelectField, FormTextField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useFleetTruckOptions } from '../../components/use-fleet-truck-options.ts';
 import { useCommand } from '../../data/api/use-command.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -21,17 +22,14 @@ import { RepairRequestGate } from './RepairRequestGate.tsx';
 
 /** The active trucks and mechanics, and those that `request` already names. */
 function useRepairOptions(request: RepairRequestRecord | undefined): Record<'trucks' | 'mechanics', PickerOption[]> {
-  const { t } = useTranslation();
   const formatter = useFormatter();
-  const { trucks, users } = useReferenceData();
-  const truckOptions = [...trucks.values()]
-    .filter((truck) => truck.active || truck.id === request?.truckId)
-    .map(({ id, unitNumber, plate }) => ({ value: id, label: t('common.unit', { unitNumber }), detail: plate }));
+  const { users } = useReferenceData();
+  const truckOptions = useFleetTruckOptions((truck) => truck.active || truck.id === request?.truckId);
   const mechanicOptions = [...users.values()]
     .filter((user) => user.role === 'mechanic' && (user.active || user.id === request?.mechanicId))
     .map(({ id, fullName }) => ({ value: id, label: fullName }));
   return {
-    trucks: formatter.sortByName(truckOptions, (option) => option.label),
+    trucks: truckOptions,
     mechanics: formatter.sortByName(mechanicOptions, (option) => option.label),
   };
 }

@@ -9,6 +9,7 @@ import {
   type Period,
 } from '@fuel-fleet/domain/insights';
 import type { PageCursor } from '@fuel-fleet/domain/paging';
+import { parseRouteKey } from '@fuel-fleet/domain/rates';
 import { createCsvStream, type CsvColumn } from '../../csv/write-csv.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
@@ -35,8 +36,8 @@ const SUMMARY_COLUMNS: CsvColumn<SummaryRow>[] = [
 
 function getGroupName(names: Map<string, string>, breakdown: Breakdown, key: string): string {
   if (breakdown === 'routes') {
-    const [terminalName = '', stationName = ''] = key.split(':').map((id) => names.get(id));
-    return formatRouteName(terminalName, stationName);
+    const { terminalId, stationId } = parseRouteKey(key);
+    return formatRouteName(names.get(terminalId) ?? '', names.get(stationId) ?? '');
   }
   return breakdown === 'weeks' ? key : (names.get(key) ?? '');
 }
