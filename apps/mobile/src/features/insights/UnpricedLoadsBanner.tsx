@@ -5,6 +5,7 @@ import { Banner } from '../../ui/Banner.tsx';
 
 /** Says how many loads an income figure counts at their driver pay. Renders nothing for none. */
 export function UnpricedLoadsBanner({ count, onPress }: { count: number; onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
   return (
     count > 0 && (
       <Banner
