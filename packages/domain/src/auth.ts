@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import type { Instant } from './calendar.ts';
 import { emailSchema, nameSchema } from './fields.ts';
 import { inviteCodeSchema } from './invites.ts';
+import { noticeVersionSchema } from './privacy.ts';
 import { provinceSchema } from './provinces.ts';
 import type { UserRecord } from './users.ts';
 
@@ -29,6 +31,12 @@ export const identityProofSchema = z
   });
 export type IdentityProof = z.infer<typeof identityProofSchema>;
 
+export const passwordChangeSchema = identityProofSchema.safeExtend({ newPassword: newPasswordSchema });
+export type PasswordChangeInput = z.infer<typeof passwordChangeSchema>;
+
+export const organisationDeletionSchema = identityProofSchema.safeExtend({ organisationName: nameSchema });
+export type OrganisationDeletionInput = z.infer<typeof organisationDeletionSchema>;
+
 const deviceNameSchema = nameSchema.optional();
 
 export const signInSchema = identityProofSchema.safeExtend({ email: emailSchema, deviceName: deviceNameSchema });
@@ -41,6 +49,8 @@ export const signUpSchema = signInSchema
     organisationName: nameSchema.optional(),
     province: provinceSchema.default('ON'),
     inviteCode: inviteCodeSchema.optional(),
+    /** Records the user's consent to this version of the notice. */
+    privacyNoticeVersion: noticeVersionSchema.optional(),
   })
   .refine((input) => (input.organisationName === undefined) !== (input.inviteCode === undefined), {
     path: ['organisationName'],
@@ -54,7 +64,8 @@ export type MagicLinkPurpose = z.infer<typeof magicLinkPurposeSchema>;
 
 export const magicLinkRequestSchema = z.object({
   email: emailSchema,
-  purpose: magicLinkPurposeSchema.default('sign_in'),
+  /** 'confirmation' sends a code without a link, for a password change or a deletion. */
+  purpose: z.enum([...magicLinkPurposeSchema.options, 'confirmation']).default('sign_in'),
 });
 export type MagicLinkRequest = z.infer<typeof magicLinkRequestSchema>;
 
@@ -90,4 +101,18 @@ export interface AuthResponse {
   accessToken: string;
   refreshToken: string;
   user: UserRecord;
+}
+
+export interface SignedInDevice {
+  /** The session's id. */
+  id: string;
+  deviceName: string | null;
+  createdAt: Instant;
+  /** The last refresh of its access token. */
+  lastUsedAt: Instant;
+  isCurrent: boolean;
+}
+
+export interface SignedInDeviceList {
+  sessions: SignedInDevice[];
 }

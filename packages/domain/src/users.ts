@@ -15,6 +15,14 @@ export interface UserRecord {
   /** The newest setting. Pay uses the `driver_tax_setting` record that is effective in its week. */
   hstRegistered: boolean;
   active: boolean;
+  /** The user deleted their account, so `email` is empty. */
+  isErased: boolean;
+}
+
+export function isLastBroker(user: UserRecord, members: UserRecord[]): boolean {
+  const isOtherBroker = (member: UserRecord): boolean =>
+    member.role === 'broker' && member.active && member.id !== user.id;
+  return user.role === 'broker' && !members.some(isOtherBroker);
 }
 
 /** All that a driver receives about another active driver. */

@@ -1,1 +1,1 @@
-export type PrivacyErrorCode = never;
+export type PrivacyErrorCode = 'ACCOUNT_ERASED' | 'ORGANISATION_NAME_MISMATCH';

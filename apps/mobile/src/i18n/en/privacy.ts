@@ -1,5 +1,105 @@
-export const privacy = {};
+import { DELETION_EFFECTS, PRIVACY_NOTICE } from '@fuel-fleet/domain/privacy.messages';
 
-export const privacyErrors = {};
+export const privacy = {
+  title: 'Privacy and data',
+  offline: 'Downloads and deletion need a connection.',
+  notice: PRIVACY_NOTICE,
+  consent: {
+    agreedAt: 'You agreed: {{time}}',
+    needed: 'Please read it and agree',
+    agree: 'I agree',
+    recorded: 'Your consent is recorded',
+  },
+  exports: {
+    personalSection: 'Your data',
+    personal: 'Download my data',
+    personalSummary: 'Your records, messages and files in one ZIP',
+    fleetSection: 'Your fleet’s data',
+    fleetRecords: 'Export all records',
+    fleetRecordsSummary: 'Spreadsheets of everything except conversations',
+    fleetFiles: 'Export records and files',
+    fleetFilesSummary: 'Adds every photo and document. Use Wi-Fi',
+  },
+  identity: {
+    title: 'Confirm that it’s you',
+    withPassword: 'With password',
+    withCode: 'With e-mail code',
+    currentPassword: 'Current password',
+    sendCode: 'E-mail me a code',
+    resendCode: 'Send a new code',
+    codeUnsent: 'We’ll send it to {{email}}.',
+    codeSent: 'Sent to {{email}}. It works for {{minuteCount}} minutes.',
+  },
+  password: {
+    changeTitle: 'Change password',
+    setTitle: 'Set a password',
+    otherDevices: 'Your other devices will be signed out',
+    otherDevicesMessage: 'Anything they haven’t sent waits there until you sign in again.',
+    submit: 'Save password',
+    saved: 'Password saved',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    offline: 'Signing out a device needs a connection.',
+    unnamed: 'Unknown device',
+    current: 'This phone',
+    others: 'Other devices',
+    signedInAt: 'Signed in: {{time}}',
+    lastUsedAt: 'Last used: {{time}}',
+    noOthersTitle: 'No other devices',
+    noOthersMessage: 'Only this phone is signed in to your account.',
+    signOut: 'Sign out',
+    signOutLabel: 'Sign out {{name}}',
+    signOutTitle: 'Sign out {{name}}?',
+    signOutMessage: 'It stops syncing at once. What it has already downloaded, or hasn’t sent yet, stays on it.',
+    signOutConfirm: 'Sign out device',
+    signedOut: '{{name}} signed out',
+    signOutOthers: 'Sign out all other devices',
+    signOutOthersTitle: 'Sign out all other devices?',
+    signOutOthersMessage:
+      'They stop syncing at once. What they have already downloaded, or haven’t sent yet, stays on them.',
+    signOutOthersConfirm: 'Sign out devices',
+    othersSignedOut: 'Other devices signed out',
+  },
+  deletion: {
+    section: 'Leaving',
+    effects: DELETION_EFFECTS,
+    permanent: 'This can’t be undone',
+    account: {
+      title: 'Delete account',
+      summary: 'Erases your personal data',
+      submit: 'Delete my account',
+      confirmTitle: 'Delete the account of {{name}}?',
+      confirmMessage: 'You’ll be signed out everywhere, and this phone’s copy will be erased.',
+      done: 'Your account is deleted',
+    },
+    organisation: {
+      title: 'Delete fleet',
+      summary: 'Erases every record and account',
+      submit: 'Delete this fleet',
+      confirmTitle: 'Delete {{name}}?',
+      confirmMessage: 'Everyone loses access at once, and loads that drivers haven’t sent will never arrive.',
+      done: 'Your fleet is deleted',
+    },
+    confirm: 'Delete for good',
+    unsentTitle_one: '{{count}} item hasn’t been sent',
+    unsentTitle_other: '{{count}} items haven’t been sent',
+    unsentMessage: 'Deleting erases unsent work, and a load that never arrives isn’t paid.',
+    confirmUnsent_one: '{{count}} unsent item will be lost.',
+    confirmUnsent_other: '{{count}} unsent items will be lost.',
+    lastBrokerTitle: 'You’re the only broker',
+    lastBrokerMessage: '{{name}} needs a broker. Invite another to take over, or delete the fleet with your account.',
+    inviteBroker: 'Invite a broker',
+    retentionTitle: 'Export your records first',
+    retentionMessage: 'You must keep pay and training records by law, and we can’t bring them back.',
+    organisationName: 'Fleet name',
+    organisationNameHint: 'Type “{{name}}” to confirm.',
+  },
+};
 
-export const privacyValidation = {};
+export const privacyValidation = { ORGANISATION_NAME_MISMATCH: 'That isn’t this fleet’s name.' };
+
+export const privacyErrors = {
+  ...privacyValidation,
+  ACCOUNT_ERASED: 'They deleted their account. Send them a new invite instead.',
+};

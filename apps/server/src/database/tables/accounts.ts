@@ -13,6 +13,7 @@ export interface AccountTables {
     zoneIds: Generated<string[]>;
     passwordHash: string | null;
     active: Generated<boolean>;
+    erasedAt: Instant | null;
   };
   sessions: {
     id: Generated<string>;

@@ -1,6 +1,7 @@
 import type { JobDefinition } from '../../jobs/job-definition.ts';
 import { deleteExpiredMagicLinks } from './magic-links.repository.ts';
 import { deleteExpiredCounters } from './rate-limits.repository.ts';
+import { deleteExpiredSessionTombstones } from './session-tombstones.repository.ts';
 
 export const AUTH_CLEANUP_JOB: JobDefinition = {
   name: 'delete_expired_auth_rows',
@@ -8,6 +9,7 @@ export const AUTH_CLEANUP_JOB: JobDefinition = {
   async runJob({ database, clock }) {
     await database.runSystemTransaction((scope) => deleteExpiredMagicLinks(scope, clock.getNow()));
     await database.runSystemTransaction((scope) => deleteExpiredCounters(scope, clock.getNow()));
+    await database.runSystemTransaction((scope) => deleteExpiredSessionTombstones(scope, clock.getNow()));
   },
 };
 

@@ -14,6 +14,10 @@ export const AUTH_MESSAGES = {
       introduction: 'Type this code into the app, or open the link on the phone that has Fuel Fleet.',
       linkLabel: 'Choose a new password',
     },
+    confirmation: {
+      title: 'Confirm that it’s you',
+      introduction: 'This code lets someone change your password or delete your account. Type it only into Fuel Fleet.',
+    },
     sign_up: {
       title: 'Confirm your e-mail address',
       introduction:

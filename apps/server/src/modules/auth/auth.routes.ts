@@ -14,6 +14,7 @@ import { signUp } from './auth.service.ts';
 import { registerLandingPageRoutes } from './landing-pages.routes.ts';
 import { sendMagicLink } from './magic-links.service.ts';
 import { limitFailures } from './rate-limits.service.ts';
+import { registerSecurityRoutes } from './security.routes.ts';
 import { endSession, refreshSession } from './sessions.service.ts';
 import { resetPassword, signIn, signInWithLinkToken } from './sign-in.service.ts';
 
@@ -54,5 +55,6 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
     return reply.status(204).send();
   });
 
+  registerSecurityRoutes(app, dependencies);
   registerLandingPageRoutes(app, dependencies);
 }

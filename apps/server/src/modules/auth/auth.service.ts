@@ -5,6 +5,7 @@ import { hash as hashPassword } from '@node-rs/argon2';
 import { lockOrganisation, type TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, UnprocessableError } from '../../http/errors.ts';
+import { insertConsent } from '../account/account.repository.ts';
 import { findUsableInvite, markInviteUsed } from '../invites/invites.repository.ts';
 import { createOrganisation } from '../organisations/organisations.service.ts';
 import { insertUser } from './auth.repository.ts';
@@ -62,12 +63,13 @@ export async function signUp(dependencies: Dependencies, input: SignUpInput): Pr
     if (magicLink !== undefined) {
       await consumeMagicLink(systemScope, magicLink);
     }
-    if (invite !== undefined) {
-      const scope = { ...systemScope, orgId: invite.orgId };
-      return startSession(dependencies, scope, await redeemInvite(scope, invite, user), deviceName);
-    }
-    const orgId = await createOrganisation(systemScope, organisationName, province, dependencies.clock.getNow());
+    const now = dependencies.clock.getNow();
+    const orgId = invite?.orgId ?? (await createOrganisation(systemScope, organisationName, province, now));
     const scope = { ...systemScope, orgId };
-    return startSession(dependencies, scope, await createUser(scope, user, 'broker'), deviceName);
+    const userId = invite ? await redeemInvite(scope, invite, user) : await createUser(scope, user, 'broker');
+    if (input.privacyNoticeVersion !== undefined) {
+      await insertConsent(scope, userId, { noticeVersion: input.privacyNoticeVersion, acceptedAt: now });
+    }
+    return startSession(dependencies, scope, userId, deviceName);
   });
 }

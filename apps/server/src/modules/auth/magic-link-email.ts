@@ -1,4 +1,4 @@
-import type { MagicLinkPurpose, MagicLinkQuery } from '@fuel-fleet/domain/auth';
+import type { MagicLinkQuery, MagicLinkRequest } from '@fuel-fleet/domain/auth';
 import { renderEmailHtml } from '../../html/email-layout.ts';
 import { buildHtml } from '../../html/html.ts';
 import type { Email } from '../../services/mailer.ts';
@@ -37,9 +37,18 @@ export function buildMagicLinkPath(query: MagicLinkQuery): string {
   return `auth/link?${new URLSearchParams(query)}`;
 }
 
-export function buildMagicLinkEmail(to: string, code: string, url: string, purpose: MagicLinkPurpose): Email {
+export function buildMagicLinkEmail(
+  { email, purpose }: MagicLinkRequest,
+  code: string,
+  token: string,
+  publicUrl: string,
+): Email {
+  if (purpose === 'confirmation') {
+    return buildCodeEmail(email, code, MESSAGES.confirmation);
+  }
   const { linkLabel, ...content } = MESSAGES[purpose];
-  return buildCodeEmail(to, code, { ...content, link: { label: linkLabel, url } });
+  const url = `${publicUrl.replace(/\/$/, '')}/${buildMagicLinkPath({ token, purpose })}`;
+  return buildCodeEmail(email, code, { ...content, link: { label: linkLabel, url } });
 }
 
 /** Has no link, because there is no account that it could sign in to. */

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, HttpError, UnprocessableError } from '../../http/errors.ts';
 import type { Email } from '../../services/mailer.ts';
 import { findActiveCredentials } from './auth.repository.ts';
-import { buildMagicLinkEmail, buildMagicLinkPath, buildSignUpEmail } from './magic-link-email.ts';
+import { buildMagicLinkEmail, buildSignUpEmail } from './magic-link-email.ts';
 import {
   deleteMagicLinks,
   findMagicLink,
@@ -58,8 +58,9 @@ export async function sendMagicLink(
     return findActiveCredentials(scope, email);
   });
 
-  const url = `${settings.publicUrl.replace(/\/$/, '')}/${buildMagicLinkPath({ token, purpose })}`;
-  const message = credentials ? buildMagicLinkEmail(email, code, url, purpose) : buildSignUpEmail(email, code);
+  const message = credentials
+    ? buildMagicLinkEmail({ email, purpose }, code, token, settings.publicUrl)
+    : buildSignUpEmail(email, code);
   await deliverEmail(dependencies, message);
 }
 

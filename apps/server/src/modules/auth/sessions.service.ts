@@ -6,8 +6,15 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { UnauthorizedError } from '../../http/errors.ts';
 import { getUser } from '../users/users.repository.ts';
+import { hasSessionTombstone } from './session-tombstones.repository.ts';
 import { findSession, insertSession, updateSession, type StoredSession } from './sessions.repository.ts';
-import { generateSecretToken, hashSecretToken, signAccessToken, verifyAccessToken } from './tokens.ts';
+import {
+  ACCESS_TOKEN_LIFETIME_MS,
+  generateSecretToken,
+  hashSecretToken,
+  signAccessToken,
+  verifyAccessToken,
+} from './tokens.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
@@ -18,6 +25,11 @@ function assertSessionValid(session: StoredSession | undefined, now: Instant): a
   if (session === undefined || session.revokedAt !== null || session.expiresAt <= now) {
     throw new UnauthorizedError('SESSION_EXPIRED', 'The session is unknown, revoked or expired');
   }
+}
+
+/** Call under the organisation's lock, so that a phone that was signed out during its request changes nothing. */
+export async function assertSessionUnrevoked(scope: TenantScope, caller: Caller, now: Instant): Promise<void> {
+  assertSessionValid(await findSession(scope, 'id', caller.sessionId), now);
 }
 
 export async function startSession(
@@ -49,7 +61,11 @@ export function refreshSession(
 ): Promise<AuthResponse> {
   const now = clock.getNow();
   return database.runSystemTransaction(async (scope) => {
-    const session = await findSession(scope, 'refreshTokenHash', hashSecretToken(refreshToken));
+    const refreshTokenHash = hashSecretToken(refreshToken);
+    const session = await findSession(scope, 'refreshTokenHash', refreshTokenHash);
+    if (session === undefined && (await hasSessionTombstone(scope, refreshTokenHash))) {
+      throw new UnauthorizedError('ACCOUNT_DEACTIVATED', 'The account or organisation of refreshToken was deleted');
+    }
     assertSessionValid(session, now);
     await updateSession(scope, session.sessionId, {
       lastUsedAt: now,
@@ -71,6 +87,12 @@ export async function authenticateAccessToken(
   assertSessionValid(session, now);
   const { userId, orgId, role, subscriptionStatus, trialEndsAt } = session;
   return { caller: { userId, orgId, role, sessionId }, subscription: { subscriptionStatus, trialEndsAt } };
+}
+
+/** For a session whose refresh token is discarded. */
+export function expireWithAccessToken({ database, clock }: Dependencies, caller: Caller): Promise<void> {
+  const expiresAt = addMilliseconds(clock.getNow(), ACCESS_TOKEN_LIFETIME_MS);
+  return database.runSystemTransaction((scope) => updateSession(scope, caller.sessionId, { expiresAt }));
 }
 
 export async function endSession({ database, clock }: Dependencies, caller: Caller): Promise<void> {

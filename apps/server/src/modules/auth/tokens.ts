@@ -5,7 +5,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Caller } from '../../http/caller.ts';
 import { UnauthorizedError } from '../../http/errors.ts';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const ACCESS_TOKEN_AUDIENCE = 'api';
 
 export function generateSecretToken(): string {

@@ -8,7 +8,7 @@ import { NotFoundError } from '../../http/errors.ts';
 export async function listUsers({ transaction, orgId }: TenantScope, ids?: string[]): Promise<UserRecord[]> {
   const query = transaction
     .selectFrom('users')
-    .select(['id', 'orgId', 'role', 'fullName', 'email', 'phone', 'zoneIds', 'active'])
+    .select(['id', 'orgId', 'role', 'fullName', 'email', 'phone', 'zoneIds', 'active', 'erasedAt'])
     .select((builder) =>
       builder
         .selectFrom('driverTaxSettings')
@@ -21,7 +21,12 @@ export async function listUsers({ transaction, orgId }: TenantScope, ids?: strin
     )
     .where('orgId', '=', orgId);
   const rows = await (ids === undefined ? query : query.where(matchAny('id', ids))).execute();
-  return rows.map((row) => ({ type: 'user', ...row, hstRegistered: row.hstRegistered ?? false }));
+  return rows.map(({ erasedAt, ...row }) => ({
+    type: 'user',
+    ...row,
+    hstRegistered: row.hstRegistered ?? false,
+    isErased: erasedAt !== null,
+  }));
 }
 
 export async function getUser(scope: TenantScope, userId: string): Promise<UserRecord> {

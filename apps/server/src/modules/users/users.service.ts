@@ -1,5 +1,6 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
 import type { MemberUpdate } from '@fuel-fleet/domain/members';
-import type { UserRecord } from '@fuel-fleet/domain/users';
+import { isLastBroker, type UserRecord } from '@fuel-fleet/domain/users';
 import { isUniqueViolation } from '../../database/database-errors.ts';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -20,13 +21,6 @@ async function assertZonesExist(scope: TenantScope, zoneIds: string[]): Promise<
   }
 }
 
-async function assertOtherBrokerExists(scope: TenantScope, brokerId: string): Promise<void> {
-  const users = await listUsers(scope);
-  if (!users.some((user) => user.role === 'broker' && user.active && user.id !== brokerId)) {
-    throw new ConflictError('LAST_BROKER', `userId=${brokerId} is the only active broker`);
-  }
-}
-
 export function editMember(
   { database }: Dependencies,
   caller: Caller,
@@ -40,6 +34,24 @@ export function editMember(
   });
 }
 
+/** After the commit, publish a `sessions_ended` event so that the member's sockets close. */
+export async function applyDeactivation(
+  scope: TenantScope,
+  caller: Caller,
+  member: UserRecord,
+  now: Instant,
+): Promise<void> {
+  if (isLastBroker(member, await listUsers(scope))) {
+    throw new ConflictError('LAST_BROKER', `userId=${member.id} is the only active broker`);
+  }
+  await updateUser(scope, member.id, { active: false });
+  await revokeUserSessions(scope, member.id, now);
+  if (member.role === 'driver') {
+    await deleteLaterAdjustments(scope, caller, member.id, now);
+    await deleteFutureSchedule(scope, caller, member.id, now);
+  }
+}
+
 export async function deactivateMember(
   { database, clock }: Dependencies,
   caller: Caller,
@@ -47,19 +59,8 @@ export async function deactivateMember(
 ): Promise<UserRecord> {
   const deactivatedMember = await database.runTenantTransaction(caller.orgId, async (scope) => {
     const member = await getUser(scope, userId);
-    if (!member.active) {
-      return member;
-    }
-    if (member.role === 'broker') {
-      await assertOtherBrokerExists(scope, userId);
-    }
-
-    const now = clock.getNow();
-    await updateUser(scope, userId, { active: false });
-    await revokeUserSessions(scope, userId, now);
-    if (member.role === 'driver') {
-      await deleteLaterAdjustments(scope, caller, userId, now);
-      await deleteFutureSchedule(scope, caller, userId, now);
+    if (member.active) {
+      await applyDeactivation(scope, caller, member, clock.getNow());
     }
     return getUser(scope, userId);
   });
@@ -70,6 +71,9 @@ export async function deactivateMember(
 /** Revoked sessions stay revoked, so the member signs in again. */
 export function reactivateMember({ database }: Dependencies, caller: Caller, userId: string): Promise<UserRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
+    if ((await getUser(scope, userId)).isErased) {
+      throw new ConflictError('ACCOUNT_ERASED', `userId=${userId} deleted their account`);
+    }
     try {
       await updateUser(scope, userId, { active: true });
     } catch (error) {
