@@ -1,9 +1,10 @@
-import { pino, type LevelWithSilent } from 'pino';
+import type { LevelWithSilent } from 'pino';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage.ts';
 import { buildApp } from '../src/app.ts';
 import { Database } from '../src/database/database.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import type { App } from '../src/http/app-type.ts';
+import { createLogger } from '../src/logging/create-logger.ts';
 import type { Clock } from '../src/services/clock.ts';
 import { registerDevRoutes, type Fakes } from './dev.routes.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
@@ -30,7 +31,7 @@ export interface DevServer extends Fakes {
 /** Starts the production app with fakes in place of the external services. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { port = 0, host = '127.0.0.1', logLevel = 'error' } = options;
-  const logger = pino({ level: logLevel });
+  const logger = createLogger(logLevel);
   const fakes: Fakes = { mailer: new FakeMailer(), pushService: new FakePushService() };
   const dependencies: Dependencies = {
     settings: {

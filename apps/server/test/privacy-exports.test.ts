@@ -24,7 +24,7 @@ const server = await createTestServer({ logLevel: 'silent' });
 const UNEXPORTED_TABLES = {
   privateToMembers: ['conversations', 'messages', 'push_settings'],
   credentials: ['magic_links', 'push_tokens', 'rate_limit_counters', 'session_tombstones', 'sessions'],
-  internalState: ['document_reminders', 'file_references', 'files', 'socket_leases', 'sync_changes'],
+  internalState: ['document_reminders', 'file_references', 'files', 'restores', 'socket_leases', 'sync_changes'],
 };
 
 function parseRows(csvText) {

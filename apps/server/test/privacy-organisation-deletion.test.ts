@@ -28,6 +28,7 @@ test('only the listed tables lack the org_id column by which deletion finds rows
     'magic_links',
     'organisations',
     'rate_limit_counters',
+    'restores',
     'session_tombstones',
   ]);
 });

@@ -1,5 +1,6 @@
 import type { SignUpInput } from '@fuel-fleet/domain/auth';
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
+import { PRIVACY_NOTICE_VERSION } from '@fuel-fleet/domain/privacy';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Caller } from '../../src/http/caller.ts';
 import { signUp } from '../../src/modules/auth/auth.service.ts';
@@ -18,7 +19,13 @@ async function signUpMember(
   fullName: string,
   membership: Pick<SignUpInput, 'organisationName' | 'inviteCode'>,
 ): Promise<Caller> {
-  const account = { email: buildDemoEmail(fullName), fullName, password: DEMO_PASSWORD };
+  const account = {
+    email: buildDemoEmail(fullName),
+    fullName,
+    password: DEMO_PASSWORD,
+    deviceName: 'Pixel 9',
+    privacyNoticeVersion: PRIVACY_NOTICE_VERSION,
+  };
   const { accessToken } = await signUp(dependencies, { ...account, ...membership, province: 'ON' });
   return (await authenticateAccessToken(dependencies, accessToken)).caller;
 }

@@ -1,6 +1,6 @@
-import { pino } from 'pino';
 import { systemClock } from '../adapters/system-clock.ts';
 import { Database } from '../database/database.ts';
+import { createLogger } from '../logging/create-logger.ts';
 import { OperatorError } from './operator-command.ts';
 import { getOperatorCommand } from './operator-commands.ts';
 
@@ -10,7 +10,7 @@ async function runOperatorCommand([name, ...commandArguments]: string[]): Promis
   if (!databaseUrl) {
     throw new OperatorError('DATABASE_URL is not set');
   }
-  const database = new Database(databaseUrl, pino(process.stderr));
+  const database = new Database(databaseUrl, createLogger('info', process.stderr));
   try {
     console.log(await command.runCommand({ database, clock: systemClock }, commandArguments));
   } finally {

@@ -15,8 +15,10 @@ function buildRunnerOptions(dependencies: Dependencies): RunnerOptions {
     noHandleSignals: true,
     // A runner that stops waits for its jobs' outcomes to be written only when those writes are batched.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    logger: new Logger(() => (level, message) => {
-      dependencies.logger[String(level) === 'error' ? 'error' : 'debug'](message);
+    logger: new Logger(() => (level, message, meta) => {
+      // After these words, the message of a failed job repeats the error's unfiltered text.
+      const [summary] = message.split(' with error ');
+      dependencies.logger[String(level) === 'error' ? 'error' : 'debug']({ err: meta?.error }, summary);
     }),
   };
 }

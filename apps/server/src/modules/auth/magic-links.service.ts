@@ -27,8 +27,7 @@ async function deliverEmail({ mailer, logger }: Dependencies, email: Email): Pro
   try {
     await mailer.sendEmail(email);
   } catch (error) {
-    // The error's message can quote the recipient's address.
-    logger.error({ errorCode: (error as NodeJS.ErrnoException).code }, 'Could not send a magic link');
+    logger.error({ err: error }, 'Could not send a magic link');
     throw new HttpError(424, 'MAGIC_LINK_NOT_SENT', 'The mail server refused the message or timed out');
   }
 }

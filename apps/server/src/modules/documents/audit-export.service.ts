@@ -1,18 +1,17 @@
-import { Readable } from 'node:stream';
 import { getLocalDate } from '@fuel-fleet/domain/calendar';
 import { groupByOwnerId } from '@fuel-fleet/domain/compliance';
 import { getDocumentOwner, type DocumentExportQuery, type DocumentOwner } from '@fuel-fleet/domain/documents';
-import { ZipFile } from 'yazl';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { Download } from '../../http/send-download.ts';
+import { createZipStream } from '../../zip/write-zip.ts';
 import { fetchUploadedFiles } from '../files/file-references.service.ts';
 import { readUploadedFile } from '../files/files.service.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { renderAuditIndex } from './audit-index.ts';
-import { buildAuditSections, formatOwnerName, type ArchivedFile, type AuditRecords } from './audit-sections.ts';
+import { buildAuditSections, formatOwnerName, type AuditRecords } from './audit-sections.ts';
 import { DOCUMENT_MESSAGES } from './documents.messages.ts';
 import { listDocumentOwners, listOwnerDocuments, type StoredOwner } from './documents.repository.ts';
 
@@ -37,27 +36,6 @@ async function fetchAuditRecords(scope: TenantScope, selectedOwner: StoredOwner 
   return { owners, documents, filesByPath };
 }
 
-/** Reads each file when the archive reaches it, so that memory does not grow with the fleet. */
-function streamArchive(dependencies: Dependencies, index: Buffer, files: ArchivedFile[]): Readable {
-  const archive = new ZipFile();
-  const output = archive.outputStream as Readable;
-  archive.on('error', (error: Error) => output.destroy(error));
-
-  // JPEGs and PDFs are already compressed.
-  const options = { compress: false, mtime: new Date(dependencies.clock.getNow()) };
-  archive.addBuffer(index, DOCUMENT_MESSAGES.indexFileName, options);
-  for (const file of files) {
-    archive.addReadStreamLazy(file.archivePath, options, (onOpened) => {
-      readUploadedFile(dependencies, file).then(
-        (content) => onOpened(null, Readable.from(content)),
-        (error: Error) => output.destroy(error),
-      );
-    });
-  }
-  archive.end();
-  return output;
-}
-
 export async function exportDocuments(
   dependencies: Dependencies,
   caller: Caller,
@@ -73,9 +51,14 @@ export async function exportDocuments(
   const today = getLocalDate(clock.getNow(), organisation.timeZone);
   const sections = buildAuditSections(records, today);
   const files = sections.flatMap((section) => section.rows).flatMap((row) => row.file ?? []);
+  const index = await renderAuditIndex(sections, organisation, today);
+  const entries = [
+    { path: DOCUMENT_MESSAGES.indexFileName, readContent: async () => index },
+    ...files.map((file) => ({ path: file.archivePath, readContent: () => readUploadedFile(dependencies, file) })),
+  ];
   return {
     name: DOCUMENT_MESSAGES.formatArchiveName(owner ? formatOwnerName(owner) : organisation.name, today),
     extension: 'zip',
-    content: streamArchive(dependencies, await renderAuditIndex(sections, organisation, today), files),
+    content: createZipStream(entries, clock.getNow()),
   };
 }

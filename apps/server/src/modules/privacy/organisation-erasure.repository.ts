@@ -1,16 +1,13 @@
 import { sql } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
 
-/** The operator's accounting records. */
-const RETAINED_TABLE_NAMES = ['invoices'];
-
-/** Reads the catalogue, so that a table of a later migration is erased too. */
+/** Reads the catalogue, so that a table of a later migration is erased too. Invoices have no `org_id`, and stay. */
 async function listErasedTableNames({ transaction }: TenantScope): Promise<string[]> {
   const { rows } = await sql<{ tableName: string }>`
     select table_name from information_schema.columns join information_schema.tables using (table_schema, table_name)
     where table_schema = current_schema() and table_type = 'BASE TABLE' and column_name = 'org_id'
   `.execute(transaction);
-  return rows.map((row) => row.tableName).filter((tableName) => !RETAINED_TABLE_NAMES.includes(tableName));
+  return rows.map((row) => row.tableName);
 }
 
 /** Needs a system transaction, because the tenant role cannot delete audit entries or statements. */

@@ -1,5 +1,7 @@
 export interface ExportedTable {
   name: string;
+  /** The default is `orgId`. */
+  orgColumn?: string;
   /** Unique within an organisation, and indexed. The default is `id`. */
   keyColumns?: string[];
   /** Marks the rows that a user has deleted. */
@@ -22,7 +24,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   { name: 'invites', secretColumns: ['code'] },
   { name: 'loads', deletionColumn: 'isDeleted' },
   { name: 'member_syncs', keyColumns: ['userId'] },
-  { name: 'organisations', secretColumns: ['syncEpoch'] },
+  { name: 'organisations', orgColumn: 'id', secretColumns: ['syncEpoch'] },
   { name: 'pay_adjustments' },
   { name: 'pay_statements' },
   { name: 'privacy_consents', keyColumns: ['userId', 'noticeVersion'] },

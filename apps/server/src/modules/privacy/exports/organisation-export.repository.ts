@@ -9,11 +9,11 @@ type TableRow = Record<string, unknown>;
 /** Returns the page after `previousRow`, or the first page without it. */
 export async function listTablePage(
   { transaction, orgId }: TenantScope,
-  { name, keyColumns = ['id'], deletionColumn }: ExportedTable,
+  { name, orgColumn = 'orgId', keyColumns = ['id'], deletionColumn }: ExportedTable,
   previousRow?: TableRow,
 ): Promise<TableRow[]> {
   const key = sql.join(keyColumns.map((column) => sql.ref(column)));
-  const conditions = [sql`${sql.ref(name === 'organisations' ? 'id' : 'orgId')} = ${orgId}`];
+  const conditions = [sql`${sql.ref(orgColumn)} = ${orgId}`];
   if (deletionColumn !== undefined) {
     conditions.push(sql`not ${sql.ref(deletionColumn)}`);
   }
