@@ -1,9 +1,21 @@
-import fs from 'node:fs';
-import path from 'node:path';
-import { afterEach, expect, test } from 'vitest';
-import { createTestDevice, disposeTestDevices } from '../../apps/mobile/test/support/test-device.ts';
+import { filter, firstValueFrom, map } from 'rxjs';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { findReplicaRecord } from '../../apps/mobile/src/data/database/replica.ts';
+import {
+  createTestDevice,
+  disposeTestDevices,
+  killTestDevice,
+  readDatabaseFiles,
+} from '../../apps/mobile/test/support/test-device.ts';
 import { createTestServer } from '../../apps/server/test/support/test-server.ts';
-import { createDriverDevice, importPhoto, listDeviceLoads, saveLoad, signInAgain } from '../support/device-loads.ts';
+import {
+  createDriverDevice,
+  importPhoto,
+  interceptRequests,
+  listDeviceLoads,
+  saveLoad,
+  signInAgain,
+} from '../support/device-loads.ts';
 import { createFleet, inviteMember, submitLoad } from '../support/test-fleet.ts';
 
 const server = await createTestServer();
@@ -19,9 +31,18 @@ async function signOutWithUnsentLoad() {
 }
 
 function isTextOnDisk(device, text) {
-  return fs
-    .readdirSync(device.directory)
-    .some((fileName) => fs.readFileSync(path.join(device.directory, fileName)).includes(text));
+  return readDatabaseFiles(device).includes(text);
+}
+
+/** Kills the app during a sign-out, just before the write that matches `writePattern`, and returns it restarted. */
+async function killDuringSignOut(device, writePattern) {
+  const kill = device.storageWrites.pipe(
+    filter((write) => writePattern.test(write)),
+    map(() => killTestDevice(device)),
+  );
+  const [restartedDevice] = await Promise.all([firstValueFrom(kill), device.sessionManager.signOut()]);
+  await restartedDevice.sessionManager.restoreSession();
+  return restartedDevice;
 }
 
 test('the next user neither sees nor sends the unsent work of the previous one', async () => {
@@ -67,6 +88,57 @@ test('a sent load and its photo do not remain on the phone after sign-out', asyn
   await device.sessionManager.signOut();
 
   expect(isTextOnDisk(device, 'BL-CONFIDENTIAL')).toBe(false);
+  expect(device.files.size).toBe(0);
+});
+
+test('a sent load does not remain on disk after sign-out although the clock was set back', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  await saveLoad(device, fleet, { bolNumber: 'BL-CONFIDENTIAL' });
+  await device.account.syncEngine.flushOutbox();
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() - 3_600_000 });
+  onTestFinished(() => void vi.useRealTimers());
+
+  await device.sessionManager.signOut();
+
+  expect(isTextOnDisk(device, 'BL-CONFIDENTIAL')).toBe(false);
+});
+
+test('the next start erases the records that a killed sign-out left', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  await submitLoad(fleet, { bolNumber: 'BL-CONFIDENTIAL' });
+  await device.account.syncEngine.synchronize();
+
+  const restartedDevice = await killDuringSignOut(device, /^drop table/);
+
+  expect(restartedDevice.sessionManager.state.value.status).toBe('signed_out');
+  expect(isTextOnDisk(restartedDevice, 'BL-CONFIDENTIAL')).toBe(false);
+});
+
+test('a user gets their records back after a sign-out that was killed before it erased the cursor', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  const restartedDevice = await killDuringSignOut(device, /^drop table.*local-documents-records/);
+
+  await restartedDevice.signIn(await signInAgain(fleet.driver));
+
+  expect(await findReplicaRecord(restartedDevice.account.database, fleet.station)).toMatchObject({
+    name: 'Dixie & Derry',
+  });
+});
+
+test('a photo whose download ends after the sign-out does not remain on the phone', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  const photoPath = await importPhoto(device);
+  await saveLoad(device, fleet, { photoPaths: [photoPath] });
+  await device.account.syncEngine.flushOutbox();
+  await device.signIn(fleet.broker);
+  interceptRequests(device, '/files/', async (request) => {
+    const response = await request.forwardRequest();
+    await device.sessionManager.signOut();
+    return response;
+  });
+
+  await Promise.allSettled([device.account.fileStore.getFileUri(photoPath, 'original')]);
+
   expect(device.files.size).toBe(0);
 });
 

@@ -1,8 +1,7 @@
-import fs from 'node:fs';
 import { addRxPlugin } from 'rxdb/plugins/core';
 import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
 import { afterEach, expect, test } from 'vitest';
-import { disposeTestDevices, createTestDevice } from '../../apps/mobile/test/support/test-device.ts';
+import { disposeTestDevices, killTestDevice } from '../../apps/mobile/test/support/test-device.ts';
 import { createTestServer } from '../../apps/server/test/support/test-server.ts';
 import {
   createDriverDevice,
@@ -46,11 +45,7 @@ test('a load and its two photos arrive when the process is killed right after th
   const photoPaths = [await importPhoto(device), await importPhoto(device)];
   await saveLoad(device, fleet, { photoPaths });
 
-  // A copy of the files of the open database is what a kill leaves behind.
-  const restartedDevice = createTestDevice(server, { secureStorage: device.services.secureStorage });
-  fs.cpSync(device.directory, restartedDevice.directory, { recursive: true });
-  device.files.forEach((blob, path) => restartedDevice.files.set(path, blob));
-  await restartedDevice.sessionManager.restoreSession();
+  await killTestDevice(device).sessionManager.restoreSession();
 
   await expect.poll(() => fleet.broker.pullRecords('load')).toMatchObject([{ photoPaths, missingFileIds: [] }]);
 });

@@ -27,6 +27,10 @@ export class ApiClient {
     this.session = session;
   }
 
+  getSession(): AuthResponse {
+    return this.session;
+  }
+
   getAccessToken(): string {
     return this.session.accessToken;
   }
@@ -59,6 +63,11 @@ export class ApiClient {
       const statusCode = await this.fileStorage.downloadFile(request).catch((error: unknown) => {
         throw new ApiError(0, 'NETWORK_UNAVAILABLE', `GET ${path} failed: ${String(error)}`);
       });
+      // A download cannot be aborted, and a sign-out may have erased the user's files meanwhile.
+      if (this.closeController.signal.aborted) {
+        await this.fileStorage.deletePath(localPath);
+        throw new ApiError(0, 'NETWORK_UNAVAILABLE', `GET ${path} finished after the client closed`);
+      }
       if (statusCode !== 200) {
         throw new ApiError(
           statusCode,

@@ -36,7 +36,7 @@ async function deleteExpiredFiles(account: Account): Promise<void> {
   await account.fileStore.deleteExpiredFiles(new Set([...(await listUnsentFileIds(account)), ...documentFileIds]));
 }
 
-/** Needs no network: the stored session is enough. */
+/** Opens the user's database and starts nothing. Needs no network: the stored session is enough. */
 export async function openAccount(
   services: Services,
   http: HttpClient,
@@ -49,7 +49,7 @@ export async function openAccount(
   const cache = new LocalValues(database.records);
   const fileStore = new FileStore({ userId, storage: services.fileStorage, api, cache, clock });
   const context = { userId, api, clock, database, cache, fileStore, outbox: new Outbox(database, fileStore, clock) };
-  const account = {
+  return {
     ...context,
     orgId,
     role,
@@ -57,12 +57,13 @@ export async function openAccount(
     syncEngine: new SyncEngine(context, services),
     documentPrefetcher: role === 'driver' ? new DocumentPrefetcher(context) : undefined,
   };
+}
 
+export async function startAccount(account: Account): Promise<void> {
   // A failed clean-up must not keep a driver from their loads. The next start repeats it.
   await deleteExpiredFiles(account).catch(() => undefined);
   await account.syncEngine.start();
   account.documentPrefetcher?.start(account.syncEngine.status);
-  return account;
 }
 
 async function stopAccount(account: Account): Promise<void> {

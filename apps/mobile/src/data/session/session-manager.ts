@@ -6,9 +6,11 @@ import type { Services } from '../../services/services.ts';
 import { HttpClient } from '../api/http-client.ts';
 import { ServerClock } from '../api/server-clock.ts';
 import { enqueueIfRestoredSince } from '../sync/lost-records.ts';
-import { clearAccount, closeAccount, openAccount, type Account } from './account.ts';
+import { clearAccount, closeAccount, openAccount, startAccount, type Account } from './account.ts';
 
 const SESSION_KEY = 'session';
+/** Holds a session from the end of its use until its data is erased. */
+const ENDED_SESSION_KEY = 'endedSession';
 const SIGN_OUT_TIMEOUT_MS = 4000;
 
 export type SessionState =
@@ -35,6 +37,7 @@ export class SessionManager {
     return this.mutex.runExclusive(async () => {
       try {
         await this.clock.restoreOffset();
+        await this.finishInterruptedSignOut();
         const storedSession = await this.services.secureStorage.findValue(SESSION_KEY);
         if (storedSession === undefined) {
           this.state.next({ status: 'signed_out' });
@@ -80,7 +83,9 @@ export class SessionManager {
   }
 
   private async openSession(session: AuthResponse): Promise<void> {
-    this.state.next({ status: 'signed_in', account: await openAccount(this.services, this.http, this.clock, session) });
+    const account = await openAccount(this.services, this.http, this.clock, session);
+    await startAccount(account);
+    this.state.next({ status: 'signed_in', account });
   }
 
   private async clearSession(): Promise<void> {
@@ -94,9 +99,28 @@ export class SessionManager {
     // Offline, the server's session stays until it expires; this phone held its only token.
     await account.api.sendRequest('POST', '/auth/sign-out', { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
     await enqueueIfRestoredSince(account, account.syncEngine.status.value.lastSyncedAt, await lastRestoreRequest);
-    await this.services.secureStorage.deleteValue(SESSION_KEY);
-    this.state.next({ status: 'signed_out' });
-    await clearAccount(account);
+    await this.eraseSession(account);
+  }
+
+  /** If the app is killed at any step, the next start repeats them all. */
+  private async eraseSession(account: Account): Promise<void> {
+    const { secureStorage } = this.services;
+    await secureStorage.setValue(ENDED_SESSION_KEY, JSON.stringify(account.api.getSession()));
+    try {
+      await secureStorage.deleteValue(SESSION_KEY);
+      this.state.next({ status: 'signed_out' });
+      await clearAccount(account);
+    } finally {
+      await secureStorage.deleteValue(ENDED_SESSION_KEY);
+    }
+  }
+
+  private async finishInterruptedSignOut(): Promise<void> {
+    const endedSession = await this.services.secureStorage.findValue(ENDED_SESSION_KEY);
+    if (endedSession !== undefined) {
+      const session = JSON.parse(endedSession) as AuthResponse;
+      await this.eraseSession(await openAccount(this.services, this.http, this.clock, session));
+    }
   }
 }
 

@@ -151,8 +151,10 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<Docume
   }
 
   async cleanup(minimumDeletedTime: number): Promise<boolean> {
+    // 0 purges every deleted document, also those deleted before the phone's clock was set back.
+    const maxWriteTime = minimumDeletedTime === 0 ? Number.MAX_SAFE_INTEGER : Date.now() - minimumDeletedTime;
     await this.executeSql(`delete from "${this.tableName}" where deleted = 1 and data ->> '$._meta.lwt' < ?`, [
-      Date.now() - minimumDeletedTime,
+      maxWriteTime,
     ]);
     return true;
   }
