@@ -12,6 +12,7 @@ import {
   saveLoad,
   stopIntercepting,
 } from '../support/device-loads.ts';
+import { approveLoad, setRate } from '../support/test-fleet.ts';
 
 const server = await createTestServer();
 afterEach(disposeTestDevices);
@@ -79,6 +80,39 @@ test('an edit does not upload a photo again', async () => {
   await saveLoad(device, fleet, { id, photoPaths, notes: 'Edited' });
 
   expect(await device.account.outbox.listEntries()).toMatchObject([{ kind: 'record' }]);
+});
+
+test('a photo reaches an approved load although a refused edit removed it', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  await setRate(fleet);
+  interceptRequests(device, '/files/', dropRequest);
+  const photoPaths = [await importPhoto(device)];
+  const id = await saveLoad(device, fleet, { photoPaths });
+  await device.account.syncEngine.flushOutbox();
+  device.network.setAirplaneMode(true);
+  await approveLoad(fleet, { id, version: 1 });
+  await saveLoad(device, fleet, { id, photoPaths: [] });
+
+  stopIntercepting(device);
+  device.network.setAirplaneMode(false);
+  await device.account.syncEngine.flushOutbox();
+
+  expect(await fleet.broker.pullRecords('load')).toMatchObject([{ photoPaths, missingFileIds: [] }]);
+});
+
+test('a photo that is removed before its load is sent is never uploaded', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  device.network.setAirplaneMode(true);
+  const photoPath = await importPhoto(device);
+  const id = await saveLoad(device, fleet, { photoPaths: [photoPath] });
+  await saveLoad(device, fleet, { id, photoPaths: [] });
+  await device.account.syncEngine.flushOutbox();
+
+  device.network.setAirplaneMode(false);
+  await device.account.syncEngine.flushOutbox();
+
+  expect(await fleet.driver.sendRequest('GET', `/${photoPath}`)).toMatchObject({ statusCode: 404 });
+  expect(await device.account.outbox.listEntries()).toEqual([]);
 });
 
 test('a broker can open a photo offline after opening it once', async () => {

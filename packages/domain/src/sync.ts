@@ -38,7 +38,7 @@ export const pushEnvelopeSchema = z.object({
   /** The server version on which the edit is based. */
   version: z.int32().nullish(),
   deleted: z.boolean().default(false),
-  /** With `editNumber`, orders the successive edits of one outbox entry without a clock. */
+  /** With `editNumber`, orders one user's edits on one phone without a clock. */
   editSeriesId: idSchema.nullable().default(null),
   editNumber: z.int32().nonnegative().default(0),
   /** The correction that the phone applied to the times that it showed during the edit. */

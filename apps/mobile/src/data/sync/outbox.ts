@@ -1,15 +1,24 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
-import { getFileId } from '@fuel-fleet/domain/files';
 import { buildRecordKey } from '@fuel-fleet/domain/records';
 import { Mutex } from 'async-mutex';
 import { map, Subject, type Observable } from 'rxjs';
-import { v4 as generateUuid } from 'uuid';
 import type { ServerClock } from '../api/server-clock.ts';
 import { assertWritten, type LocalDatabase } from '../database/local-database.ts';
+import { LocalValues } from '../database/local-values.ts';
 import { findReplicaRecord } from '../database/replica.ts';
 import type { FileStore } from '../uploads/file-store.ts';
+import { allocateEditNumber } from './edit-series.ts';
 import type { OutboxEntry, RecordEntry, Refusal, UploadEntry } from './outbox-entry.ts';
-import { OUTBOX_TYPES, type OutboxInputs, type OutboxType } from './outbox-types.ts';
+import { listEntryFileIds, listWithdrawnUploads } from './outbox-files.ts';
+import type { OutboxInputs, OutboxType } from './outbox-types.ts';
+
+export interface EntryOutcome {
+  entry: OutboxEntry;
+  /** Null acknowledges the entry. */
+  refusal: Refusal | null;
+  /** The files that the server's copy of the record names and lacks. */
+  missingFileIds?: string[];
+}
 
 interface EditOptions {
   isDeleted?: boolean;
@@ -23,10 +32,6 @@ function toSortedEntries(documents: { toJSON(): { entry: unknown } }[]): OutboxE
     .sort((first, second) => first.queueIndex - second.queueIndex);
 }
 
-function listEntryFileIds<Type extends OutboxType>(entry: RecordEntry<Type>): string[] {
-  return OUTBOX_TYPES[entry.type].listFilePaths(entry.input).map(getFileId);
-}
-
 export function getRecordKey(entry: OutboxEntry): string {
   return entry.kind === 'record' ? entry.key : entry.recordKey;
 }
@@ -38,12 +43,14 @@ export class Outbox {
   private readonly database: LocalDatabase;
   private readonly fileStore: FileStore;
   private readonly clock: ServerClock;
+  private readonly localValues: LocalValues;
   private readonly mutex = new Mutex();
 
   constructor(database: LocalDatabase, fileStore: FileStore, clock: ServerClock) {
     this.database = database;
     this.fileStore = fileStore;
     this.clock = clock;
+    this.localValues = new LocalValues(database.outbox);
   }
 
   async listEntries(): Promise<OutboxEntry[]> {
@@ -74,11 +81,7 @@ export class Outbox {
       // A deletion keeps the uploads: if an approval overrules it, the load still needs its photos.
       const fileIds = listEntryFileIds(recordEntry);
       await this.writeEntries([recordEntry, ...(await this.buildUploadEntries(recordEntry, fileIds))]);
-      await this.removeEntries(
-        entries.filter(
-          (entry) => entry.kind === 'upload' && entry.recordKey === recordEntry.key && !fileIds.includes(entry.fileId),
-        ),
-      );
+      await this.removeEntries(listWithdrawnUploads(entries, [recordEntry]).filter(({ refusal }) => refusal !== null));
     });
     this.enqueued.next();
   }
@@ -88,15 +91,22 @@ export class Outbox {
     return this.saveRecord(type, id, input, { isDeleted: true });
   }
 
-  /** Stores the server's answers: null acknowledges an entry. An entry that was edited meanwhile stays queued. */
-  settleEntries(outcomes: { entry: OutboxEntry; refusal: Refusal | null }[]): Promise<void> {
+  /** Stores the server's answers. An entry that was edited meanwhile stays queued. */
+  settleEntries(outcomes: EntryOutcome[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const currentEditIds = new Set((await this.listEntries()).map(getEditId));
+      const entries = await this.listEntries();
+      const currentEditIds = new Set(entries.map(getEditId));
       const currentOutcomes = outcomes.filter(({ entry }) => currentEditIds.has(getEditId(entry)));
       await this.writeEntries(
         currentOutcomes.flatMap(({ entry, refusal }) => (refusal === null ? [] : { ...entry, refusal })),
       );
-      await this.removeEntries(currentOutcomes.flatMap(({ entry, refusal }) => (refusal === null ? entry : [])));
+
+      const acknowledgedEntries = currentOutcomes.flatMap(({ entry, refusal }) => (refusal === null ? entry : []));
+      const missingFileIds = new Set(currentOutcomes.flatMap((outcome) => outcome.missingFileIds ?? []));
+      const obsoleteUploads = listWithdrawnUploads(entries, acknowledgedEntries).filter(
+        ({ fileId }) => !missingFileIds.has(fileId),
+      );
+      await this.removeEntries([...acknowledgedEntries, ...obsoleteUploads]);
     });
   }
 
@@ -148,8 +158,7 @@ export class Outbox {
       isRestored: isRestored || previous?.isRestored === true,
       // Version numbers from before a restore say nothing about the restored rows.
       baseVersion: record !== undefined && 'version' in record && !isRestored ? record.version : null,
-      editSeriesId: previous?.editSeriesId ?? generateUuid(),
-      editNumber: (previous?.editNumber ?? 0) + 1,
+      ...(await allocateEditNumber(this.localValues)),
       updatedAt: options.restoredUpdatedAt ?? this.clock.getDeviceNow(),
       clockOffsetMs: this.clock.offsetMs,
     };

@@ -1,6 +1,7 @@
 import type { PushResponse, PushResult } from '@fuel-fleet/domain/sync';
 import { applyServerRecords } from '../database/replica.ts';
-import type { RecordEntry, Refusal } from './outbox-entry.ts';
+import type { RecordEntry } from './outbox-entry.ts';
+import type { EntryOutcome } from './outbox.ts';
 import type { SyncContext } from './sync-context.ts';
 
 const BATCH_SIZE = 100;
@@ -11,11 +12,12 @@ function toPushedRecord(entry: RecordEntry): object {
   return { ...entry.input, ...envelope, version: entry.baseVersion, deleted: entry.isDeleted };
 }
 
-function findRefusal(result: PushResult | undefined): Refusal | null {
-  if (result?.statusCode === 200) {
-    return null;
+function toOutcome(entry: RecordEntry, result: PushResult | undefined): EntryOutcome {
+  if (result?.statusCode !== 200) {
+    return { entry, refusal: { code: result?.code ?? 'UNEXPECTED_ERROR', fieldErrors: result?.fieldErrors ?? {} } };
   }
-  return { code: result?.code ?? 'UNEXPECTED_ERROR', fieldErrors: result?.fieldErrors ?? {} };
+  const { record } = result;
+  return { entry, refusal: null, missingFileIds: record && 'missingFileIds' in record ? record.missingFileIds : [] };
 }
 
 async function pushBatch({ api, clock, database, outbox }: SyncContext, entries: RecordEntry[]): Promise<void> {
@@ -27,7 +29,7 @@ async function pushBatch({ api, clock, database, outbox }: SyncContext, entries:
     database,
     results.flatMap((result) => result.record ?? []),
   );
-  await outbox.settleEntries(entries.map((entry, index) => ({ entry, refusal: findRefusal(results[index]) })));
+  await outbox.settleEntries(entries.map((entry, index) => toOutcome(entry, results[index])));
 }
 
 export async function pushPendingRecords(context: SyncContext): Promise<void> {

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@fuel-fleet/domain/calendar';
 import { buildFilePath } from '@fuel-fleet/domain/files';
 import { ApiError, hasStatusCode } from '../api/api-error.ts';
 import type { Refusal, UploadEntry } from '../sync/outbox-entry.ts';
+import { listWithdrawnUploads } from '../sync/outbox-files.ts';
 import type { SyncContext } from '../sync/sync-context.ts';
 
 const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -24,9 +25,10 @@ async function uploadFile({ api, fileStore }: SyncContext, fileId: string): Prom
 
 /** Uploads one file at a time, oldest first. A file on which the server fails does not hold back the others. */
 export async function uploadPendingFiles(context: SyncContext, onFileSettled: () => void): Promise<void> {
-  const entries = await context.outbox.listEntries();
+  const entries = (await context.outbox.listEntries()).filter((entry) => entry.refusal === null);
+  const withdrawnUploads = new Set(listWithdrawnUploads(entries, entries));
   const pendingEntries = entries.filter(
-    (entry): entry is UploadEntry => entry.kind === 'upload' && entry.refusal === null,
+    (entry): entry is UploadEntry => entry.kind === 'upload' && !withdrawnUploads.has(entry),
   );
   let serverError: ApiError | undefined;
   for (const entry of pendingEntries) {

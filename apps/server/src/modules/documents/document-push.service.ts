@@ -89,6 +89,20 @@ async function createDocument(context: PushContext, edit: PushedEdit): Promise<v
   await refreshCurrentDocuments(scope, owner);
 }
 
+/** The push that creates the document may still be in transit, so the deletion of an unknown one is stored too. */
+async function createDeletedDocument(context: PushContext, edit: PushedEdit): Promise<void> {
+  const { scope, caller, now } = context;
+  if (!documentInputSchema.safeParse(edit.fields).success) {
+    return;
+  }
+  const input = parseDocumentInput(context, edit);
+  if (await isExistingOwner(scope, getDocumentOwner(input))) {
+    const identity = { id: edit.id, orgId: caller.orgId, uploadedBy: caller.userId };
+    const deletedState = { name: null, number: null, isCurrent: false, isDeleted: true };
+    await insertDocuments(scope, [{ ...input, ...identity, ...buildEditColumns(edit, 1, now), ...deletedState }]);
+  }
+}
+
 async function correctDocument(context: PushContext, edit: PushedEdit, stored: StoredDocument): Promise<void> {
   const input = parseDocumentInput(context, edit);
   const changedField = IMMUTABLE_FIELDS.find((field) => input[field] !== stored[field]);
@@ -117,7 +131,7 @@ async function deleteDocument(context: PushContext, edit: PushedEdit, stored: St
 export async function applyDocumentEdit(context: PushContext, edit: PushedEdit): Promise<void> {
   const [stored] = await listStoredDocuments(context.scope, [edit.id]);
   if (stored === undefined) {
-    return edit.deleted ? undefined : createDocument(context, edit);
+    return edit.deleted ? createDeletedDocument(context, edit) : createDocument(context, edit);
   }
   if (!canEditDocument(context.caller, stored)) {
     throw new ForbiddenError(`Document id=${edit.id} was added by another user`);

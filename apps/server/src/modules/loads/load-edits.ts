@@ -11,7 +11,7 @@ import { ConflictError, ForbiddenError, UnprocessableError } from '../../http/er
 import { assertFilesOwned } from '../files/file-references.service.ts';
 import { isEditNewer, isEditReplayed, type EditStamp } from '../sync/edit-order.ts';
 import type { PushContext, PushedEdit } from '../sync/record-writer.ts';
-import { checkLoadReferences, type LoadReferences } from './load-references.ts';
+import { checkLoadReferences, hasAllReferences, type LoadReferences } from './load-references.ts';
 import type { StoredLoad } from './loads.repository.ts';
 
 const CLOCK_SKEW_TOLERANCE_MS = 10 * MINUTE_MS;
@@ -32,7 +32,7 @@ export interface LoadEditContext extends Omit<PushContext, 'scope'> {
 
 export interface LoadEdit {
   edit: PushedEdit;
-  /** Null for a deletion. */
+  /** Null for a deletion that does not carry the load's last values. */
   input: LoadInput | null;
 }
 
@@ -76,17 +76,41 @@ function buildEditStamp(edit: EditMetadata, stored: StoredLoad | undefined): Edi
   return { editSeriesId, editNumber, editedAt, version: (stored?.version ?? 0) + 1 };
 }
 
-function shouldReplaceLoad({ edit, input }: LoadEdit, stored: StoredLoad): boolean {
-  const isUnchanged = input === null ? stored.isDeleted : !stored.isDeleted && areLoadInputsEqual(input, stored);
+function isLoadUnchanged({ edit, input }: LoadEdit, stored: StoredLoad): boolean {
+  if (edit.deleted || input === null) {
+    return stored.isDeleted;
+  }
   // Sending a rejected load again without a change resubmits it.
-  const isResubmission = input !== null && stored.status === 'rejected' && !edit.isRestored;
-  if ((isUnchanged && !isResubmission) || isEditReplayed(edit, stored)) {
-    return false;
-  }
-  if (stored.status === 'approved') {
-    throw new ConflictError('LOAD_APPROVED', `Load id=${stored.id} is approved and keeps the server copy`);
-  }
-  return isEditNewer(edit, stored);
+  const isResubmission = stored.status === 'rejected' && !edit.isRestored;
+  return !stored.isDeleted && !isResubmission && areLoadInputsEqual(input, stored);
+}
+
+function buildStoredLoad(
+  { caller, now, timeZone }: LoadEditContext,
+  edit: EditOrigin,
+  input: LoadInput,
+  stored: StoredLoad | undefined,
+): StoredLoad {
+  const localDate = getLocalDate(input.loadedAt, timeZone);
+  return {
+    ...input,
+    ...buildEditStamp(edit, stored),
+    id: edit.id,
+    orgId: caller.orgId,
+    driverId: edit.driverId,
+    localDate,
+    payWeekStart: getWeekStart(localDate),
+    status: 'submitted',
+    rejectReason: null,
+    payAmount: null,
+    payBreakdown: null,
+    billedAmount: null,
+    accessorialAmounts: [],
+    entryFlags: listPersistentFlags(edit, stored),
+    isDuplicateBol: stored?.isDuplicateBol ?? false,
+    updatedAt: now,
+    isDeleted: false,
+  };
 }
 
 /** Validates `input` against the fleet's records and returns the load as submitted. Throws to refuse it. */
@@ -96,32 +120,28 @@ export function buildSubmittedLoad(
   input: LoadInput,
   stored: StoredLoad | undefined,
 ): StoredLoad {
-  const { caller, now } = context;
   const addedPhotoPaths = input.photoPaths.filter((path) => !stored?.photoPaths.includes(path));
   assertFilesOwned(addedPhotoPaths, context.ownedFilePaths);
   const referenceFlags = checkLoadReferences(input, context.references, edit.editedAt);
-  const loadedAt = resolveLoadedAt(input, edit, now);
-  const localDate = getLocalDate(loadedAt, context.timeZone);
-  return {
-    ...input,
-    ...buildEditStamp(edit, stored),
-    id: edit.id,
-    orgId: caller.orgId,
-    driverId: edit.driverId,
-    loadedAt,
-    localDate,
-    payWeekStart: getWeekStart(localDate),
-    status: 'submitted',
-    rejectReason: null,
-    payAmount: null,
-    payBreakdown: null,
-    billedAmount: null,
-    accessorialAmounts: [],
-    entryFlags: [...referenceFlags, ...listPersistentFlags(edit, stored)],
-    isDuplicateBol: stored?.isDuplicateBol ?? false,
-    updatedAt: now,
-    isDeleted: false,
-  };
+  const loadedAt = resolveLoadedAt(input, edit, context.now);
+  const load = buildStoredLoad(context, edit, { ...input, loadedAt }, stored);
+  return { ...load, entryFlags: [...referenceFlags, ...load.entryFlags] };
+}
+
+/** The push that creates the load may still be in transit, so the deletion of an unknown load is stored too. */
+function buildDeletedLoad(
+  context: LoadEditContext,
+  { edit, input }: LoadEdit,
+  stored: StoredLoad | undefined,
+): StoredLoad | undefined {
+  if (stored !== undefined) {
+    return { ...stored, ...buildEditStamp(edit, stored), updatedAt: context.now, isDeleted: true };
+  }
+  if (input === null || !hasAllReferences(input, context.references)) {
+    return undefined;
+  }
+  const load = buildStoredLoad(context, { ...edit, driverId: context.caller.userId }, input, undefined);
+  return { ...load, notes: null, photoPaths: [], isDeleted: true };
 }
 
 /** Returns the load as the edit leaves it, or undefined when the edit changes nothing. Throws to refuse the edit. */
@@ -130,16 +150,27 @@ export function resolveLoadEdit(
   loadEdit: LoadEdit,
   stored: StoredLoad | undefined,
 ): StoredLoad | undefined {
-  const { caller, now } = context;
+  const { caller } = context;
   const { edit, input } = loadEdit;
   if (stored !== undefined && stored.driverId !== caller.userId) {
     throw new ForbiddenError(`Load id=${edit.id} belongs to another driver`);
   }
-  if (stored !== undefined && !shouldReplaceLoad(loadEdit, stored)) {
+  if (stored?.status === 'approved') {
+    if (isLoadUnchanged(loadEdit, stored) || isEditReplayed(edit, stored)) {
+      return undefined;
+    }
+    throw new ConflictError('LOAD_APPROVED', `Load id=${stored.id} is approved and keeps the server copy`);
+  }
+  if (stored !== undefined && !isEditNewer(edit, stored)) {
     return undefined;
   }
-  if (input === null) {
-    return stored && { ...stored, ...buildEditStamp(edit, stored), updatedAt: now, isDeleted: true };
+  if (stored !== undefined && isLoadUnchanged(loadEdit, stored)) {
+    // The edit may undo an earlier one that is still in transit, which its stamp then outranks.
+    const stampedLoad = { ...stored, ...buildEditStamp(edit, stored), version: stored.version };
+    return edit.editSeriesId === null ? undefined : stampedLoad;
+  }
+  if (edit.deleted || input === null) {
+    return buildDeletedLoad(context, loadEdit, stored);
   }
   return buildSubmittedLoad(context, { ...edit, driverId: caller.userId }, input, stored);
 }

@@ -22,7 +22,10 @@ function parseLoadEdit(edit: PushedEdit, caller: Caller): LoadEdit {
   if (status === 'approved' || status === 'rejected' || payAmount !== null || driverId !== caller.userId) {
     throw new ForbiddenError('A driver may not set status, payAmount or driverId');
   }
-  return { edit, input: edit.deleted ? null : parseInput(loadInputSchema, edit.fields) };
+  if (edit.deleted) {
+    return { edit, input: loadInputSchema.safeParse(edit.fields).data ?? null };
+  }
+  return { edit, input: parseInput(loadInputSchema, edit.fields) };
 }
 
 export async function fetchEditContext(
@@ -52,6 +55,11 @@ function getAuditAction(edit: PushedEdit, previous: StoredLoad | undefined): Loa
   return previous.status === 'rejected' ? 'resubmitted' : 'edited';
 }
 
+/** False for the writes that only order edits: a new stamp, and the deletion of a load that never arrived. */
+function isAuditedChange({ previous, next }: LoadChange): boolean {
+  return previous === undefined ? !next.isDeleted : next.version !== previous.version;
+}
+
 export async function saveLoadChanges({ scope, caller, now }: PushContext, changes: LoadChange[]): Promise<void> {
   // A batch can edit one load several times; its last state is stored.
   const loads = [...indexById(changes.map((change) => change.next)).values()];
@@ -59,7 +67,7 @@ export async function saveLoadChanges({ scope, caller, now }: PushContext, chang
     previous ? [previous.bolNumber, next.bolNumber] : next.bolNumber,
   );
   const photoReferences = loads.map((load) => ({ id: load.id, filePaths: load.isDeleted ? [] : load.photoPaths }));
-  const auditEntries = changes.map((change): NewAuditEntry => ({
+  const auditEntries = changes.filter(isAuditedChange).map((change): NewAuditEntry => ({
     actorId: caller.userId,
     recordType: 'load',
     recordId: change.next.id,

@@ -22,6 +22,10 @@ export async function fetchLoadReferences(scope: TenantScope, inputs: LoadInput[
   };
 }
 
+export function hasAllReferences(input: LoadInput, { trucks, terminals, stations }: LoadReferences): boolean {
+  return trucks.has(input.truckId) && terminals.has(input.terminalId) && stations.has(input.stationId);
+}
+
 function getReference<Row>(rows: Map<string, Row>, input: LoadInput, field: ReferenceField): Row {
   const row = rows.get(input[field]);
   if (row === undefined) {
