@@ -1,5 +1,4 @@
 import fs from 'node:fs/promises';
-import { pino } from 'pino';
 import { disabledPushService } from './adapters/disabled-push-service.ts';
 import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
 import { createFcmPushService, FCM_API_URL } from './adapters/fcm-push-service.ts';
@@ -14,6 +13,7 @@ import { migrateDatabase } from './database/migrate.ts';
 import type { Dependencies } from './dependencies.ts';
 import type { FileStorageConfig } from './file-storage-config.ts';
 import { startWorker } from './jobs/worker.ts';
+import { createLogger } from './logging/create-logger.ts';
 import { buildMetricsApp } from './modules/status/metrics-app.ts';
 import { checkDatabase, checkFileStorage } from './modules/status/status.service.ts';
 import { registerShutdownHandler, runStartupStep } from './process-lifecycle.ts';
@@ -21,7 +21,7 @@ import type { FileStorage } from './services/file-storage.ts';
 import type { PushService } from './services/push-service.ts';
 
 const config = await runStartupStep('the configuration is invalid', () => parseConfig(process.env));
-const logger = pino({ level: config.LOG_LEVEL });
+const logger = createLogger(config.LOG_LEVEL);
 
 async function createPushService(credentialsPath: string | undefined): Promise<PushService> {
   if (credentialsPath === undefined) {

@@ -1,6 +1,9 @@
 import type { MagicLinkPurpose, SignUpInput } from '@fuel-fleet/domain/auth';
 
-type SignUpDetails = Pick<SignUpInput, 'fullName' | 'organisationName' | 'province' | 'inviteCode'>;
+type SignUpDetails = Pick<
+  SignUpInput,
+  'fullName' | 'organisationName' | 'province' | 'inviteCode' | 'privacyNoticeVersion'
+>;
 
 export type AccountRoutes = {
   Welcome: undefined;

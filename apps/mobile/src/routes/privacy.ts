@@ -1,1 +1,8 @@
-export type PrivacyRoutes = object;
+export type PrivacyRoutes = {
+  Privacy: undefined;
+  PrivacyNotice: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+  DeleteOrganisation: undefined;
+};

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/Button.tsx';
+import { Button, type ButtonProps } from '../../ui/Button.tsx';
 import { FormContent } from '../../ui/FormContent.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
@@ -11,6 +11,7 @@ import type { Submission } from './use-submittable-form.ts';
 interface FormScreenProps {
   title: string;
   submitLabel: string;
+  submitVariant?: ButtonProps['variant'];
   submission: Submission;
   /** True for a form that saves to the outbox. Otherwise the offline banner says that saving needs a connection. */
   worksOffline?: boolean;
@@ -22,6 +23,7 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   submitLabel,
+  submitVariant,
   submission,
   worksOffline,
   headerAction,
@@ -34,7 +36,12 @@ export function FormScreen({
       footer={
         <>
           <ErrorBanner error={submission.submitError} />
-          <Button label={submitLabel} isBusy={submission.isSubmitting} onPress={submission.submitForm} />
+          <Button
+            label={submitLabel}
+            variant={submitVariant}
+            isBusy={submission.isSubmitting}
+            onPress={submission.submitForm}
+          />
         </>
       }
     >

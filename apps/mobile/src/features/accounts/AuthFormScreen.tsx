@@ -15,11 +15,20 @@ interface AuthFormScreenProps {
   message: string;
   submitLabel: string;
   submission: Submission;
+  /** Stays directly above the submit button. */
+  submitNote?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a form that works without an open account, which `FormScreen` needs. */
-export function AuthFormScreen({ title, message, submitLabel, submission, children }: AuthFormScreenProps): ReactNode {
+export function AuthFormScreen({
+  title,
+  message,
+  submitLabel,
+  submission,
+  submitNote,
+  children,
+}: AuthFormScreenProps): ReactNode {
   const { submitError, submitCount, isSubmitting, submitForm } = submission;
   return (
     <Screen
@@ -27,6 +36,7 @@ export function AuthFormScreen({ title, message, submitLabel, submission, childr
       footer={
         <>
           <ErrorBanner error={submitError} />
+          {submitNote}
           <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
         </>
       }

@@ -32,7 +32,7 @@ export function FleetSignUpScreen(): ReactNode {
         name="province"
         label={t('accounts.fields.province')}
         hint={t('accounts.fields.provinceHint', { tax: t(`common.taxKind.${taxKind}`), rate: Number(hstRate) })}
-        options={provinceSchema.options.map((value) => ({ value, label: t(`fleet.tax.provinces.${value}`) }))}
+        options={provinceSchema.options.map((value) => ({ value, label: t(`common.provinces.${value}`) }))}
       />
     </SignUpLayout>
   );

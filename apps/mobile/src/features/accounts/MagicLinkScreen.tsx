@@ -13,7 +13,7 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
 import { AuthHeader } from './AuthHeader.tsx';
-import { usePasswordFieldProps } from './credential-fields.tsx';
+import { usePasswordFieldProps } from '../../components/forms/credential-fields.tsx';
 import { isLinkRefusal, MagicLinkFailure } from './MagicLinkFailure.tsx';
 import { useAuthentication } from './use-authentication.ts';
 

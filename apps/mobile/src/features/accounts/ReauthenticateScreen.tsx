@@ -6,7 +6,7 @@ import { Avatar } from '../../ui/Avatar.tsx';
 import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
-import { usePasswordFieldProps } from './credential-fields.tsx';
+import { usePasswordFieldProps } from '../../components/forms/credential-fields.tsx';
 import { PasswordAlternatives } from './PasswordAlternatives.tsx';
 import { usePasswordSignInForm } from './use-password-sign-in-form.ts';
 

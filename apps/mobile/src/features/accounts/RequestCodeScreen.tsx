@@ -5,7 +5,7 @@ import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
-import { useEmailFieldProps } from './credential-fields.tsx';
+import { useEmailFieldProps } from '../../components/forms/credential-fields.tsx';
 import { useAuthentication } from './use-authentication.ts';
 
 export function RequestCodeScreen({ route, navigation }: RouteProps<'RequestCode'>): ReactNode {

@@ -7,7 +7,7 @@ import { useSubmittableForm } from '../../components/forms/use-submittable-form.
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
-import { usePasswordFieldProps } from './credential-fields.tsx';
+import { usePasswordFieldProps } from '../../components/forms/credential-fields.tsx';
 import { EmailCodeField } from './EmailCodeField.tsx';
 import { ResendCode } from './ResendCode.tsx';
 import { useAuthentication } from './use-authentication.ts';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
-import { useEmailFieldProps, usePasswordFieldProps } from './credential-fields.tsx';
+import { useEmailFieldProps, usePasswordFieldProps } from '../../components/forms/credential-fields.tsx';
 import { PasswordAlternatives } from './PasswordAlternatives.tsx';
 import { usePasswordSignInForm } from './use-password-sign-in-form.ts';
 

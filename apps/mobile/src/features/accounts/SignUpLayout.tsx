@@ -5,7 +5,8 @@ import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
-import { useEmailFieldProps, usePasswordFieldProps } from './credential-fields.tsx';
+import { ConsentLink } from './ConsentLink.tsx';
+import { useEmailFieldProps, usePasswordFieldProps } from '../../components/forms/credential-fields.tsx';
 import type { SignUpForm } from './use-sign-up-form.ts';
 
 interface SignUpLayoutProps {
@@ -29,6 +30,7 @@ export function SignUpLayout({ title, message, submitLabel, signUpForm, children
       message={message}
       submitLabel={hasPassword ? submitLabel : t('accounts.requestCode.submit')}
       submission={submission}
+      submitNote={<ConsentLink />}
     >
       {children}
       <FormTextField

@@ -1,10 +1,12 @@
 import { newPasswordSchema } from '@fuel-fleet/domain/auth';
 import { emailSchema, nameSchema } from '@fuel-fleet/domain/fields';
 import { inviteCodeSchema } from '@fuel-fleet/domain/invites';
+import { PRIVACY_NOTICE_VERSION } from '@fuel-fleet/domain/privacy';
 import { provinceSchema, type Province } from '@fuel-fleet/domain/provinces';
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { hiddenFieldSchema } from '../../components/forms/hidden-field-schema.ts';
 import { useSubmittableForm, type Submission } from '../../components/forms/use-submittable-form.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { useAuthentication } from './use-authentication.ts';
@@ -27,9 +29,6 @@ export interface SignUpForm {
   setMethod: (method: SignUpMethod) => void;
 }
 
-/** A field that the form does not show is left out of the request. */
-const hiddenFieldSchema = z.string().transform(() => undefined);
-
 export function useSignUpForm(kind: 'fleet' | 'invite', inviteCode = ''): SignUpForm {
   const navigation = useAppNavigation();
   const { requestSession, requestMagicLink } = useAuthentication();
@@ -45,7 +44,8 @@ export function useSignUpForm(kind: 'fleet' | 'invite', inviteCode = ''): SignUp
       password: method === 'password' ? newPasswordSchema : hiddenFieldSchema,
     }),
     defaultValues: { organisationName: '', province: 'ON', inviteCode, fullName: '', email: '', password: '' },
-    async submitValues({ email, password, ...signUpDetails }) {
+    async submitValues({ email, password, ...fields }) {
+      const signUpDetails = { ...fields, privacyNoticeVersion: PRIVACY_NOTICE_VERSION };
       if (password === undefined) {
         await requestMagicLink({ email, purpose: 'sign_in' });
         navigation.navigate('EmailCode', { email, signUpDetails });

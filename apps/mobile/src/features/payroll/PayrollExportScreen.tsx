@@ -20,7 +20,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { ExportRow } from './ExportRow.tsx';
+import { ExportRow } from '../../components/ExportRow.tsx';
 
 function WeekExports({ query, driverName }: { query: PayrollQuery; driverName: string | undefined }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { ListCard } from '../../ui/Card.tsx';
-import { ExportRow } from './ExportRow.tsx';
+import { ExportRow } from '../../components/ExportRow.tsx';
 import { usePaymentText } from './use-payment-text.ts';
 
 export function StatementCard({

@@ -1,9 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Building from 'lucide-react-native/icons/building';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapIcon from 'lucide-react-native/icons/map';
 import Percent from 'lucide-react-native/icons/percent';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,7 @@ import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useOutboxEntries, useSyncStatus } from '../../data/queries/sync-status.ts';
 import { useAccount } from '../../data/session/session-context.ts';
+import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Badge } from '../../ui/Badge.tsx';
@@ -24,7 +27,8 @@ import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { useThemeSetting, type ThemePreference } from '../../ui/ThemeProvider.tsx';
 import { ProfileCard } from './ProfileCard.tsx';
-import { countUnsentRecords, useSignOut } from './use-sign-out.ts';
+import { SecuritySection } from './SecuritySection.tsx';
+import { useSignOut } from './use-sign-out.ts';
 
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
 
@@ -71,9 +75,20 @@ function FleetSection(): ReactNode {
       <SectionHeader title={t('accounts.settings.fleet')} />
       <ListCard>
         <ListRow
+          icon={Building}
+          title={t('accounts.settings.organisation')}
+          subtitle={t('accounts.settings.organisationSummary')}
+          onPress={() => navigation.navigate('OrganisationForm')}
+        />
+        <ListRow
           icon={Percent}
           title={t('accounts.settings.taxSettings')}
           onPress={() => navigation.navigate('TaxSettings')}
+        />
+        <ListRow
+          icon={Tag}
+          title={t('approvals.pricing.title')}
+          onPress={() => navigation.navigate('AccessorialPrices')}
         />
         <ListRow
           icon={ScrollText}
@@ -142,6 +157,7 @@ export function SettingsScreen(): ReactNode {
         <ProfileCard />
         <AccountSection />
         {role === 'broker' && <FleetSection />}
+        <SecuritySection />
         <ThemeSection />
         <SyncSection />
         <Button

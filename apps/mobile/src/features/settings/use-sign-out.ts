@@ -4,16 +4,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
-import type { OutboxEntry } from '../../data/sync/outbox-entry.ts';
-import { getRecordKey } from '../../data/sync/outbox.ts';
+import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
 import { getErrorMessage } from '../../i18n/error-messages.ts';
 import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
 import { useToast } from '../../ui/Toast.tsx';
-
-/** A record and its files count as one. */
-export function countUnsentRecords(entries: OutboxEntry[]): number {
-  return new Set(entries.map(getRecordKey)).size;
-}
 
 export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOut: boolean } {
   const { t } = useTranslation();

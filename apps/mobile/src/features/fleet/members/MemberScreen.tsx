@@ -47,9 +47,11 @@ function MemberCard({ member }: { member: UserRecord }): ReactNode {
           <Text variant="figure" color="onHero" role="heading">
             {member.fullName}
           </Text>
-          <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={1.5} selectable>
-            {member.email}
-          </Text>
+          {!member.isErased && (
+            <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={1.5} selectable>
+              {member.email}
+            </Text>
+          )}
         </Column>
       </Row>
     </HeroCard>
@@ -74,8 +76,8 @@ function MemberProfile({ member }: { member: UserRecord }): ReactNode {
           <Banner
             tone="warning"
             icon={UserX}
-            title={t('fleet.deactivated')}
-            message={t('fleet.member.deactivatedNotice')}
+            title={t(member.isErased ? 'privacy.deletion.erasedMemberTitle' : 'fleet.deactivated')}
+            message={t(member.isErased ? 'privacy.deletion.erasedMemberMessage' : 'fleet.member.deactivatedNotice')}
           />
         )}
         <EqualColumns>
@@ -113,7 +115,7 @@ function MemberProfile({ member }: { member: UserRecord }): ReactNode {
         {isActiveColleague && lastSyncText !== undefined && (
           <DeactivateButton member={member} lastSyncText={lastSyncText} />
         )}
-        {!member.active && <ReactivateButton member={member} />}
+        {!member.active && !member.isErased && <ReactivateButton member={member} />}
       </ScrollContent>
     </Screen>
   );

@@ -46,7 +46,7 @@ export function OrganisationFormScreen(): ReactNode {
       <SelectField
         label={t('fleet.tax.province')}
         hint={provinceField.value === province ? undefined : provinceHint}
-        options={provinceSchema.options.map((value) => ({ value, label: t(`fleet.tax.provinces.${value}`) }))}
+        options={provinceSchema.options.map((value) => ({ value, label: t(`common.provinces.${value}`) }))}
         value={provinceField.value}
         onChange={selectProvince}
       />

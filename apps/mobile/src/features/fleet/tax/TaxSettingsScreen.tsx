@@ -34,7 +34,7 @@ function OrganisationRow(): ReactNode {
     <ListRow
       leading={<IconTile icon={Building} />}
       title={name}
-      subtitle={`${t(`fleet.tax.provinces.${province}`)}\n${timeZoneName}`}
+      subtitle={`${t(`common.provinces.${province}`)}\n${timeZoneName}`}
       onPress={() => navigation.navigate('OrganisationForm')}
     />
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useDocumentExport, type DocumentExport } from '../../components/use-document-export.ts';
-import { IconTile, type IconComponent } from '../../ui/Icon.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { useColors } from '../../ui/theme.ts';
+import { useDocumentExport, type DocumentExport } from './use-document-export.ts';
+import { IconTile, type IconComponent } from '../ui/Icon.tsx';
+import { ListRow } from '../ui/ListRow.tsx';
+import { useColors } from '../ui/theme.ts';
 
 interface ExportRowProps {
   icon: IconComponent;

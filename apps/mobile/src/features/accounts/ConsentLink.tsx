@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Trans } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../routes/routes.ts';
+import { Text } from '../../ui/Text.tsx';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+
+/** The footer stays above the keyboard, so larger text would leave no room for the form. */
+const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 } as const;
+
+export function ConsentLink(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Touchable role="link" style={styles.link} onPress={() => navigation.navigate('PrivacyNotice')}>
+      <Text {...TEXT_PROPS} color="textSecondary" align="center">
+        <Trans
+          i18nKey="accounts.signUp.consent"
+          components={{ notice: <Text {...TEXT_PROPS} color="primary" weight="semibold" /> }}
+        />
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_TARGET_SIZE, marginVertical: -SPACING.sm, justifyContent: 'center' },
+});
