@@ -88,3 +88,15 @@ export async function clearAccount(account: Account): Promise<void> {
     await account.database.close();
   }
 }
+
+/** Closes the account and erases all of its data, including unsent work. */
+export async function clearDeletedAccount(account: Account): Promise<void> {
+  await stopAccount(account);
+  try {
+    await removeReplica(account.database);
+    await account.database.outbox.remove();
+    await account.fileStore.deleteUnusedFiles(new Set());
+  } finally {
+    await account.database.close();
+  }
+}

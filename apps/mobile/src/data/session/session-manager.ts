@@ -6,7 +6,7 @@ import type { Services } from '../../services/services.ts';
 import { HttpClient } from '../api/http-client.ts';
 import { ServerClock } from '../api/server-clock.ts';
 import { enqueueIfRestoredSince } from '../sync/lost-records.ts';
-import { clearAccount, closeAccount, openAccount, startAccount, type Account } from './account.ts';
+import { clearAccount, clearDeletedAccount, closeAccount, openAccount, startAccount, type Account } from './account.ts';
 
 const SESSION_KEY = 'session';
 /** Holds a session from the end of its use until its data is erased. */
@@ -17,6 +17,10 @@ export type SessionState =
   | { status: 'starting' | 'signed_out'; account?: undefined }
   | { status: 'failed'; error: unknown; account?: undefined }
   | { status: 'signed_in'; account: Account };
+
+interface SessionEnding {
+  isAccountDeleted: boolean;
+}
 
 /** Owns the stored session and the one open account. */
 export class SessionManager {
@@ -71,6 +75,15 @@ export class SessionManager {
     return this.mutex.runExclusive(() => this.clearSession());
   }
 
+  /** Call once the server has deleted `account`. Does nothing unless it is still the open one. */
+  signOutDeletedAccount(account: Account): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (account === this.state.value.account) {
+        await this.eraseSession(account, { isAccountDeleted: true });
+      }
+    });
+  }
+
   /** Releases the database and the network, and keeps the session for the next start. */
   close(): Promise<void> {
     return this.mutex.runExclusive(async () => {
@@ -99,17 +112,17 @@ export class SessionManager {
     // Offline, the server's session stays until it expires; this phone held its only token.
     await account.api.sendRequest('POST', '/auth/sign-out', { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
     await enqueueIfRestoredSince(account, account.syncEngine.status.value.lastSyncedAt, await lastRestoreRequest);
-    await this.eraseSession(account);
+    await this.eraseSession(account, { isAccountDeleted: false });
   }
 
   /** If the app is killed at any step, the next start repeats them all. */
-  private async eraseSession(account: Account): Promise<void> {
+  private async eraseSession(account: Account, { isAccountDeleted }: SessionEnding): Promise<void> {
     const { secureStorage } = this.services;
-    await secureStorage.setValue(ENDED_SESSION_KEY, JSON.stringify(account.api.getSession()));
+    await secureStorage.setValue(ENDED_SESSION_KEY, JSON.stringify({ ...account.api.getSession(), isAccountDeleted }));
     try {
       await secureStorage.deleteValue(SESSION_KEY);
       this.state.next({ status: 'signed_out' });
-      await clearAccount(account);
+      await (isAccountDeleted ? clearDeletedAccount(account) : clearAccount(account));
     } finally {
       await secureStorage.deleteValue(ENDED_SESSION_KEY);
     }
@@ -118,8 +131,8 @@ export class SessionManager {
   private async finishInterruptedSignOut(): Promise<void> {
     const endedSession = await this.services.secureStorage.findValue(ENDED_SESSION_KEY);
     if (endedSession !== undefined) {
-      const session = JSON.parse(endedSession) as AuthResponse;
-      await this.eraseSession(await openAccount(this.services, this.http, this.clock, session));
+      const session = JSON.parse(endedSession) as AuthResponse & SessionEnding;
+      await this.eraseSession(await openAccount(this.services, this.http, this.clock, session), session);
     }
   }
 }

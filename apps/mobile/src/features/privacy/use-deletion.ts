@@ -37,7 +37,7 @@ export function useDeletion(kind: DeletionKind): (body: IdentityProof) => Promis
     const unsentCount = countUnsentRecords(await account.outbox.listEntries());
     if (await requestConfirmation(buildConfirmation(unsentCount))) {
       await account.api.sendRequest('DELETE', `/${kind}`, { body, timeoutMs: DELETION_TIMEOUT_MS });
-      await sessionManager.eraseSession(account);
+      await sessionManager.signOutDeletedAccount(account);
       showToast(t(`privacy.deletion.${kind}.done`));
     }
   };
