@@ -2,6 +2,7 @@ import { FLEET_RESOURCE_PATHS } from '@fuel-fleet/domain/fleet';
 import { describeDownload, describePage, type Operations } from './operation.ts';
 
 const SESSION = '`{ accessToken, refreshToken, user }`';
+const BULK_PREVIEW = '`{ changedCount, laterVersionCount, changes, previewHash }`';
 
 function describeFleetResources(): Operations {
   const operations: Operations = {};
@@ -37,6 +38,23 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
     'POST /auth/sign-out': { summary: 'End the current session' },
     'GET /auth/link': describePage('Open an e-mailed link in the app'),
     'PATCH /account': { summary: "Edit the caller's profile", result: 'The user' },
+    'POST /auth/password': { summary: "Change the caller's password" },
+    'GET /auth/sessions': { summary: "List the caller's signed-in devices", result: 'The sessions' },
+    'DELETE /auth/sessions': { summary: 'Sign out every other device' },
+    'DELETE /auth/sessions/:id': { summary: 'Sign out one device' },
+  },
+  Privacy: {
+    'GET /account': { summary: "Get the caller's consent and account status", result: 'The status' },
+    'POST /account/consent': { summary: 'Accept a version of the privacy notice', result: 'The status' },
+    'GET /account/export': describeDownload("Export the caller's personal data", 'application/zip'),
+    'GET /organisation/export': describeDownload("Export the organisation's data", 'application/zip'),
+    'DELETE /account': { summary: "Delete the caller's account" },
+    'DELETE /organisation': { summary: 'Delete the organisation and all of its data' },
+    'GET /privacy': describePage('Show the privacy notice'),
+    'GET /delete-account': describePage('Show the account deletion form'),
+    'POST /delete-account': describePage('E-mail a code for the deletion'),
+    'POST /delete-account/code': describePage('Check the code, and ask for confirmation'),
+    'POST /delete-account/confirm': describePage('Confirm the deletion'),
   },
   Sync: {
     'GET /sync/changes': {
@@ -71,6 +89,18 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
     'PUT /accessorial-prices': { summary: 'Set the prices of wait time and split drops', result: 'The prices' },
     'PUT /organisation/tax-rate': { summary: "Set the organisation's tax rate from a week", result: 'The tax rate' },
     'PUT /users/:id/tax-settings': { summary: "Set a driver's tax registration from a week", result: 'The settings' },
+  },
+  'Bulk changes': {
+    'POST /imports/:kind': {
+      summary: 'Import a CSV or XLSX file, or preview the import',
+      result: '`{ createdCount, updatedCount, previewRows, errors }`',
+      hasRawBody: true,
+    },
+    'GET /exports/:kind': describeDownload('Export a list in the format that the import takes', 'text/csv'),
+    'POST /rates/bulk-change/preview': { summary: 'Preview a change to many driver rates', result: BULK_PREVIEW },
+    'POST /rates/bulk-change': { summary: 'Change many driver rates', result: '`{ changedCount }`' },
+    'POST /customer-prices/bulk-change/preview': { summary: 'Preview a change to many prices', result: BULK_PREVIEW },
+    'POST /customer-prices/bulk-change': { summary: 'Change many customer prices', result: '`{ changedCount }`' },
   },
   Loads: {
     'GET /loads': { summary: 'Search loads', result: 'A page of loads, newest first' },
