@@ -59,9 +59,9 @@ function RouteSummary({ route, oppositeType, oppositeTerms }: RouteSummaryProps)
         subtitle={station && joinDetails(station.city, companies.get(station.companyId)?.name)}
       />
       <ListRow
-        icon={oppositeType === 'rate' ? Banknote : Tag}
+        leading={<IconTile tone="neutral" icon={oppositeType === 'rate' ? Banknote : Tag} />}
         title={t(`fleet.rates.${oppositeType}.name`)}
-        value={
+        subtitle={
           oppositeTerms === undefined
             ? t('fleet.rates.notSet')
             : t(`fleet.rates.terms.${oppositeTerms.basis}`, { amount: formatter.formatMoney(oppositeTerms.amount) })

@@ -1,8 +1,11 @@
 import type { RateType } from '@fuel-fleet/domain/customer-prices';
+import Percent from 'lucide-react-native/icons/percent';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { TextButton } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 
 export function RatesHeader({ type }: { type: RateType }): ReactNode {
@@ -12,7 +15,16 @@ export function RatesHeader({ type }: { type: RateType }): ReactNode {
   return (
     <ScreenHeader
       title={t('fleet.rates.title')}
-      action={<TextButton label={t('fleet.rates.import')} onPress={() => navigation.navigate('Import', { kind })} />}
+      action={
+        <Row gap="xs">
+          <IconButton
+            icon={Percent}
+            label={t('fleet.rates.bulkChange')}
+            onPress={() => navigation.navigate('BulkRateChange')}
+          />
+          <TextButton label={t('fleet.rates.import')} onPress={() => navigation.navigate('Import', { kind })} />
+        </Row>
+      }
     />
   );
 }

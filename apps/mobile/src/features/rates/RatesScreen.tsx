@@ -2,7 +2,6 @@ import { RATE_TYPES, type RateType } from '@fuel-fleet/domain/customer-prices';
 import { filterBySearch } from '@fuel-fleet/domain/text-search';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,7 +87,7 @@ function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMat
         rows={visibleRows}
         filterKey={`${showsUnsetOnly}:${query}`}
         onPressCell={({ terminal, station }) =>
-          navigation.navigate('RateForm', { terminalId: terminal.id, stationId: station.id })
+          navigation.navigate('RateForm', { terminalId: terminal.id, stationId: station.id, type })
         }
         onRefresh={() => syncEngine.synchronize()}
       />
@@ -119,11 +118,6 @@ function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMat
               label={t('fleet.rates.notSetFilter', { count: unsetCount })}
               isSelected={showsUnsetOnly}
               onPress={() => setShowsUnsetOnly(!showsUnsetOnly)}
-            />
-            <Chip
-              icon={Percent}
-              label={t('fleet.rates.bulkChange')}
-              onPress={() => navigation.navigate('BulkRateChange', { type })}
             />
           </ChipRow>
         </>
