@@ -102,7 +102,12 @@ export class SessionManager {
   }
 
   private async clearSession(): Promise<void> {
-    const { account } = this.state.value;
+    const { account, status } = this.state.value;
+    if (status === 'failed') {
+      // No account is open, and the stored session may be the reason.
+      await this.services.secureStorage.deleteValue(SESSION_KEY);
+      this.state.next({ status: 'signed_out' });
+    }
     if (account === undefined) {
       return;
     }

@@ -1,4 +1,5 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Share from 'lucide-react-native/icons/share';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
@@ -11,6 +12,7 @@ import { getErrorCode } from '../../data/api/api-error.ts';
 import { useSubjectValue } from '../../data/queries/use-observable.ts';
 import { useSessionManager } from '../../data/session/session-context.ts';
 import { useServices } from '../../services/services-context.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { useConfirm } from '../../ui/ConfirmDialog.tsx';
@@ -88,16 +90,20 @@ function TroubleshootingCard({ error, onReopen }: RecoveryScreenProps): ReactNod
 export function RecoveryScreen({ error, onReopen }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   const { account } = useSubjectValue(useSessionManager().state);
-  const explanation =
-    getErrorCode(error) === 'STORAGE_FULL'
-      ? { icon: HardDrive, title: t('recovery.storageFullTitle'), message: t('errors.STORAGE_FULL') }
-      : { icon: TrafficCone, title: t('recovery.title'), message: t('recovery.message') };
+  const isStorageFull = getErrorCode(error) === 'STORAGE_FULL';
+  const explanation = isStorageFull
+    ? { icon: HardDrive, title: t('recovery.storageFullTitle'), message: t('recovery.storageFullMessage') }
+    : { icon: TrafficCone, title: t('recovery.title'), message: t('recovery.message') };
   return (
     <Screen footer={<Button label={t('recovery.reopen')} onPress={onReopen} />}>
       <ScrollContent>
         <EmptyState tone="warning" {...explanation} />
-        {account && <UnsentWorkBanner outbox={account.outbox} />}
-        <TroubleshootingCard error={error} onReopen={onReopen} />
+        {account ? (
+          <UnsentWorkBanner outbox={account.outbox} />
+        ) : (
+          <Banner icon={Info} title={t('recovery.unsentMessage')} />
+        )}
+        {!isStorageFull && <TroubleshootingCard error={error} onReopen={onReopen} />}
       </ScrollContent>
     </Screen>
   );

@@ -2,6 +2,7 @@ export const recovery = {
   title: 'Something went wrong',
   message: 'Fuel Fleet hit a problem. Everything you saved is still there.',
   storageFullTitle: 'Storage is full',
+  storageFullMessage: 'Fuel Fleet needs some room on this phone. Delete a few videos or other apps, then reopen it.',
   reopen: 'Reopen Fuel Fleet',
   shareDetails: 'Share error details',
   troubleshootingTitle: 'If this keeps happening',
@@ -20,5 +21,5 @@ export const recovery = {
 };
 
 export const recoveryErrors = {
-  STORAGE_FULL: 'This phone’s storage is full, so nothing more can be saved. Free up space, then try again.',
+  STORAGE_FULL: 'This phone’s storage is full. Free up space to save.',
 };

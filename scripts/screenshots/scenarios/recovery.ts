@@ -1,0 +1,64 @@
+import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
+import type { PreviewPhone } from '../preview-phone.ts';
+import type { Scenarios } from '../scenario.ts';
+
+const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
+const RENDER_ERROR_MESSAGE = 'Simulated render error';
+
+async function fillNewLoad(phone: PreviewPhone): Promise<void> {
+  await phone.launchAs(DRIVER_NAME);
+  await phone.pressButton('New load');
+  await phone.pressButton('→');
+  await phone.fillField('BOL number', 'BL-30931');
+  await phone.fillField('Litres', '48200');
+}
+
+async function queueLoad(phone: PreviewPhone): Promise<void> {
+  await phone.page.route('**/sync/push', (route) => route.abort());
+  await fillNewLoad(phone);
+  await phone.pressButton('Save load');
+  await phone.waitForText('Local');
+}
+
+export const SCENARIOS: Scenarios = {
+  async renderError({ phone, captureScreen }) {
+    await queueLoad(phone);
+    await phone.launchApp();
+    await phone.waitForText('Local');
+    await phone.page.evaluate((message) => {
+      Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+        get() {
+          throw new Error(message);
+        },
+      });
+      document.querySelectorAll<HTMLElement>('[role=tab]')[1]?.click();
+    }, RENDER_ERROR_MESSAGE);
+    await phone.waitForText('unsent item');
+    // React logs each error that a boundary catches.
+    phone.problems.push(...phone.problems.splice(0).filter((problem) => !problem.includes(RENDER_ERROR_MESSAGE)));
+    await captureScreen('render-error');
+  },
+
+  async updateRequired({ phone, captureScreen, server }) {
+    await queueLoad(phone);
+    server.dependencies.settings.minimumAppVersion = '9.2.0';
+    await phone.launchApp();
+    await phone.waitForText('unsent item');
+    await captureScreen('update-required');
+  },
+
+  async storageFull({ phone, captureScreen }) {
+    await fillNewLoad(phone);
+    await phone.pressButton('Camera');
+    await phone.page.getByLabel('Open photo 1').waitFor();
+    await phone.setSwitch('storageFull', true);
+    await phone.pressButton('Save load');
+    await phone.waitForText('storage is full');
+    await captureScreen('storage-full-load');
+    await phone.pressButton('Camera');
+    await captureScreen('storage-full-photo');
+    await phone.launchApp();
+    await phone.waitForText('Reopen Fuel Fleet');
+    await captureScreen('storage-full-start');
+  },
+};
