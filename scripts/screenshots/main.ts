@@ -2,66 +2,101 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { writeContactSheets } from './contact-sheet.ts';
+import { listLayoutDefects } from './layout-defects.ts';
 import { createPreviewEnvironment } from './preview-environment.ts';
 import { openPreviewPhone } from './preview-phone.ts';
 import type { Scenarios } from './scenario.ts';
+import { applyVariant, parseVariant, setLanguage, type Variant } from './variants.ts';
 
-const COLOR_SCHEMES = ['dark', 'light'] as const;
+const SCENARIO_DIRECTORY = path.join(import.meta.dirname, 'scenarios');
+/** One file per area lists the screens that its scenarios capture. A test compares them with the registered screens. */
+const COVERAGE_DIRECTORY = path.join(import.meta.dirname, 'coverage');
 /** Lets images decode and sheets fade in. */
 const SETTLE_DELAY_MS = 250;
+
+interface Capture {
+  name: string;
+  screenName: string;
+}
 
 // Each positional argument selects an area ("loads") or one of its scenarios ("loads/offline").
 const { values, positionals: filters } = parseArgs({
   allowPositionals: true,
-  options: { width: { type: 'string', default: '390' }, 'font-scale': { type: 'string', default: '1' } },
+  options: {
+    variants: { type: 'string', default: '390-en-dark,390-en-light' },
+    'font-scale': { type: 'string', default: '1' },
+  },
 });
-const phoneOptions = { width: Number(values.width), fontScale: Number(values['font-scale']) };
-const outputDirectory = path.join('screenshots', `${phoneOptions.width}dp-${phoneOptions.fontScale}x`);
+const variants = values.variants.split(',').map(parseVariant);
+const fontScale = Number(values['font-scale']);
 
 await using environment = await createPreviewEnvironment();
 
-/** Returns the path of each captured screen, without its colour scheme suffix. */
-async function runScenario(area: string, scenarioName: string, scenario: Scenarios[string]): Promise<string[]> {
+function getOutputPath(variant: Variant, ...segments: string[]): string {
+  return path.join('screenshots', `${variant.name}-${fontScale}x`, ...segments);
+}
+
+async function runScenario(area: string, scenarioName: string, scenario: Scenarios[string]): Promise<Capture[]> {
   await using deployment = await environment.startDeployment();
-  const phone = await openPreviewPhone(environment.browser, deployment, phoneOptions);
-  const pathPrefixes: string[] = [];
+  const phone = await openPreviewPhone(environment.browser, deployment, {
+    width: variants[0]?.width ?? 390,
+    fontScale,
+  });
+  const { page, problems } = phone;
+  const captures: Capture[] = [];
 
   async function captureScreen(name: string): Promise<void> {
-    const pathPrefix = path.join(outputDirectory, area, name);
-    pathPrefixes.push(pathPrefix);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await phone.page.emulateMedia({ colorScheme });
-      await phone.page.waitForTimeout(SETTLE_DELAY_MS);
-      await phone.page.screenshot({ path: `${pathPrefix}.${colorScheme}.png` });
+    // React Navigation sets the page title to the name of the focused screen.
+    captures.push({ name, screenName: await page.title() });
+    for (const variant of variants) {
+      await applyVariant(page, variant);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({ path: getOutputPath(variant, area, `${name}.png`) });
+      const defects = await page.evaluate(listLayoutDefects);
+      if (defects.length > 0) {
+        console.warn(`Check ${area}/${name} at ${variant.name}: ${defects.slice(0, 5).join('; ')}`);
+      }
     }
+    // Scenarios find controls by their English names.
+    await setLanguage(page, 'en');
   }
 
   try {
     await scenario({ ...deployment, phone, captureScreen });
   } catch (error) {
-    phone.problems.push(String(error));
+    problems.push(String(error));
     await captureScreen(`${scenarioName}-failure`);
   }
-  for (const problem of new Set(phone.problems)) {
+  for (const problem of new Set(problems)) {
     console.error(`${area}/${scenarioName}: ${problem}`);
     process.exitCode = 1;
   }
-  await phone.page.close();
-  return pathPrefixes;
+  await page.close();
+  return captures;
 }
 
-for (const fileName of await fs.readdir(path.join(import.meta.dirname, 'scenarios'))) {
-  const area = path.parse(fileName).name;
-  const { SCENARIOS } = (await import(`./scenarios/${fileName}`)) as { SCENARIOS: Scenarios };
-  const pathPrefixes: string[] = [];
+async function captureArea(area: string): Promise<void> {
+  const { SCENARIOS } = (await import(`./scenarios/${area}.ts`)) as { SCENARIOS: Scenarios };
+  const isWholeArea = filters.length === 0 || filters.includes(area);
+  const captures: Capture[] = [];
   for (const [name, scenario] of Object.entries(SCENARIOS)) {
-    if (filters.length === 0 || filters.includes(area) || filters.includes(`${area}/${name}`)) {
-      pathPrefixes.push(...(await runScenario(area, name, scenario)));
+    if (isWholeArea || filters.includes(`${area}/${name}`)) {
+      captures.push(...(await runScenario(area, name, scenario)));
     }
   }
-  for (const colorScheme of COLOR_SCHEMES) {
-    const imagePaths = pathPrefixes.map((pathPrefix) => `${pathPrefix}.${colorScheme}.png`);
-    await writeContactSheets(imagePaths, path.join(outputDirectory, `${area}-${colorScheme}`));
+
+  for (const variant of variants) {
+    const imagePaths = captures.map(({ name }) => getOutputPath(variant, area, `${name}.png`));
+    await writeContactSheets(imagePaths, getOutputPath(variant, area));
+  }
+  if (isWholeArea) {
+    const screenNames = [...new Set(captures.map((capture) => capture.screenName))].sort();
+    await fs.mkdir(COVERAGE_DIRECTORY, { recursive: true });
+    await fs.writeFile(path.join(COVERAGE_DIRECTORY, `${area}.txt`), `${screenNames.join('\n')}\n`);
   }
 }
-console.log(`Screenshots are in ${outputDirectory}`);
+
+for (const fileName of await fs.readdir(SCENARIO_DIRECTORY)) {
+  await captureArea(path.parse(fileName).name);
+}
+console.log(`Screenshots and contact sheets are in ${variants.map((variant) => getOutputPath(variant)).join(', ')}`);

@@ -3,7 +3,7 @@ import type { PreviewPhone } from './preview-phone.ts';
 
 export interface ScenarioContext extends Pick<DemoDeployment, 'server' | 'clock' | 'demo'> {
   phone: PreviewPhone;
-  /** Saves the current screen in the light and the dark theme. */
+  /** Saves the current screen in each variant. */
   captureScreen: (name: string) => Promise<void>;
 }
 

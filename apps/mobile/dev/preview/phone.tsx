@@ -1,8 +1,10 @@
+import { LOCALES, type Language } from '@fuel-fleet/domain/language';
 import { createRoot } from 'react-dom/client';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 import { systemClock } from '../../src/adapters/system-clock.ts';
 import { App } from '../../src/App.tsx';
+import { i18n } from '../../src/i18n/i18n.ts';
 import type { Services } from '../../src/services/services.ts';
 import { simulateFullDisk } from '../fakes/fake-disk.ts';
 import { createFakeDeviceServices } from '../fakes/fake-services.ts';
@@ -55,6 +57,10 @@ for (const methodName of ['pushState', 'replaceState'] as const) {
   const updateHistory = history[methodName].bind(history);
   history[methodName] = (state: unknown) => updateHistory(state, '');
 }
+
+window.addEventListener('preview-language', (event) => {
+  void i18n.changeLanguage(LOCALES[(event as CustomEvent<Language>).detail]);
+});
 
 const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
 if (fontScale !== 1) {

@@ -1,0 +1,6 @@
+import { z } from 'zod';
+
+export const languageSchema = z.enum(['en', 'fr']);
+export type Language = z.infer<typeof languageSchema>;
+
+export const LOCALES: Record<Language, string> = { en: 'en-CA', fr: 'fr-CA' };
