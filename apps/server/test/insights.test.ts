@@ -175,6 +175,12 @@ describe('comparison with this time last week', () => {
 
     expect(insights.previousIncome).toBe('400.00');
   });
+
+  test('a previous period that starts before the first load is not compared', async () => {
+    const insights = await fetchInsights(await createFleetWithLastWeek());
+
+    expect(insights.previousIncome).toBeNull();
+  });
 });
 
 describe('the loads behind a figure', () => {

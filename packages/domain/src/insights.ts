@@ -97,8 +97,11 @@ export interface CategoryTotal {
 /** `weeks` holds every week of the period in order. The other lists start with their largest amount. */
 export interface Insights extends Period, Record<Breakdown, IncomeGroup[]> {
   totals: IncomeTotals;
-  /** The income of the preceding period of equal length, at the same point if this period is still running. */
-  previousIncome: Money;
+  /**
+   * The income of the preceding period of equal length, at the same point if this period is still running. Null when
+   * the fleet's history does not reach back to its first week.
+   */
+  previousIncome: Money | null;
   expenseTotal: Money;
   expenseCategories: CategoryTotal[];
 }

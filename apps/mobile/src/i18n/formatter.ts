@@ -131,14 +131,19 @@ export class Formatter {
     });
   }
 
-  /** "Nov 16, 2026 – Jan 10" */
+  /** "Nov 16, 2026 – Jan 10, 2027" */
   formatPeriod({ firstWeekStart, lastWeekStart }: Period): string {
     if (firstWeekStart === lastWeekStart) {
       return this.formatWeek(firstWeekStart);
     }
+    const lastDate = addDays(lastWeekStart, 6);
+    const isOneYear = firstWeekStart.slice(0, 4) === lastDate.slice(0, 4);
     return this.t('format.week', {
-      start: this.formatDate(firstWeekStart),
-      end: this.formatDate(addDays(lastWeekStart, 6)),
+      start: this.formatPattern(
+        firstWeekStart,
+        this.t(isOneYear ? 'format.datePattern' : 'format.dateWithYearPattern'),
+      ),
+      end: this.formatPattern(lastDate, this.t('format.dateWithYearPattern')),
     });
   }
 

@@ -21,7 +21,8 @@ const GROWTH_TONES = { up: 'success', down: 'danger', unchanged: 'neutral' } as 
 function GrowthBadge({ insights }: { insights: Insights }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const growth = calculateGrowth(insights.totals.income, insights.previousIncome);
+  const { totals, previousIncome } = insights;
+  const growth = previousIncome === null ? undefined : calculateGrowth(totals.income, previousIncome);
   if (growth === undefined) {
     return null;
   }

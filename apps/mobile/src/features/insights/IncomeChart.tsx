@@ -1,7 +1,7 @@
 import type { IncomeGroup } from '@fuel-fleet/domain/insights';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -25,12 +25,12 @@ export function IncomeChart({ weeks, selectedIndex, onSelect }: IncomeChartProps
   const formatter = useFormatter();
   const colors = useColors();
   const theme = useChartTheme();
-  const { width, onLayout } = useLayoutWidth(2 * SPACING.lg);
+  const { width, onLayout } = useLayoutWidth(2 * SPACING.lg + SPACING.xs);
   const points = weeks.map((week) => ({ weekStart: week.key, amount: week.income, value: Number(week.income) }));
   const highest = points.reduce((first, second) => (second.value > first.value ? second : first));
   const lowest = points.reduce((first, second) => (second.value < first.value ? second : first));
   return (
-    <View onLayout={onLayout}>
+    <View onLayout={onLayout} style={styles.chart}>
       <BarChart
         data={points}
         xKey="weekStart"
@@ -38,7 +38,7 @@ export function IncomeChart({ weeks, selectedIndex, onSelect }: IncomeChartProps
         width={width}
         height={CHART_HEIGHT}
         theme={theme}
-        yTickCount={3}
+        yTickCount={4}
         barWidthRatio={0.9}
         selectionAnimation={false}
         interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => onSelect(dataIndex) }}
@@ -65,3 +65,7 @@ export function IncomeChart({ weeks, selectedIndex, onSelect }: IncomeChartProps
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { marginLeft: SPACING.xs },
+});

@@ -20,7 +20,7 @@ export function RatesHeader({ type }: { type: RateType }): ReactNode {
           <IconButton
             icon={Percent}
             label={t('fleet.rates.bulkChange')}
-            onPress={() => navigation.navigate('BulkRateChange')}
+            onPress={() => navigation.navigate('BulkRateChange', { type })}
           />
           <TextButton label={t('fleet.rates.import')} onPress={() => navigation.navigate('Import', { kind })} />
         </Row>

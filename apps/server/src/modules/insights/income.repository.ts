@@ -1,4 +1,4 @@
-import { addWeeks, type Instant } from '@fuel-fleet/domain/calendar';
+import { addWeeks, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
 import type {
   Breakdown,
   IncomeFilter,
@@ -84,6 +84,18 @@ export async function listIncomeGroups(
     order by income desc, key
   `.execute(transaction);
   return rows;
+}
+
+export async function findFirstIncomeWeekStart({ transaction, orgId }: TenantScope): Promise<LocalDate | undefined> {
+  const row = await transaction
+    .selectFrom('loads')
+    .select('payWeekStart')
+    .where('orgId', '=', orgId)
+    .where('status', '=', 'approved')
+    .orderBy('payWeekStart')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.payWeekStart;
 }
 
 /** With `approvedBy`, leaves out the loads that were approved later. */

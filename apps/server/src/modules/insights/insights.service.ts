@@ -33,6 +33,7 @@ import type { Caller } from '../../http/caller.ts';
 import { buildLoadRecords } from '../loads/load-records.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import {
+  findFirstIncomeWeekStart,
   getIncomeLoadPage,
   listIncomeGroups,
   listIncomeToDate,
@@ -86,11 +87,16 @@ async function fetchCurrentWeekStart(scope: TenantScope, now: Instant): Promise<
   return getWeekStart(getLocalDate(now, timeZone));
 }
 
-async function sumPreviousIncome(scope: TenantScope, period: Period, now: Instant): Promise<Money> {
+async function sumPreviousIncome(scope: TenantScope, period: Period, now: Instant): Promise<Money | null> {
   const weekCount = countPeriodWeeks(period);
+  const previousPeriod = buildPeriod(addWeeks(period.firstWeekStart, -1), weekCount);
+  const firstIncomeWeekStart = await findFirstIncomeWeekStart(scope);
+  if (firstIncomeWeekStart === undefined || firstIncomeWeekStart > previousPeriod.firstWeekStart) {
+    return null;
+  }
   const isRunning = period.lastWeekStart >= (await fetchCurrentWeekStart(scope, now));
   const approvedBy = isRunning ? addMilliseconds(now, -weekCount * 7 * DAY_MS) : undefined;
-  return sumIncome(scope, buildPeriod(addWeeks(period.firstWeekStart, -1), weekCount), approvedBy);
+  return sumIncome(scope, previousPeriod, approvedBy);
 }
 
 export function getInsights({ database, clock }: Dependencies, caller: Caller, period: Period): Promise<Insights> {
