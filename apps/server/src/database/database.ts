@@ -20,10 +20,16 @@ export interface TenantScope extends SystemScope {
   orgId: string;
 }
 
+/**
+ * With PostgreSQL's default page cost, which models a spinning disk, a lookup of 1,000 ids can scan the whole table.
+ * JIT compilation takes longer than our queries run. These are set for each transaction, which any pooler permits.
+ */
+const PLANNER_SETTINGS = sql`set_config('random_page_cost', '1.1', true), set_config('jit', 'off', true)`;
+
 async function assumeTenantRole({ transaction, orgId }: TenantScope): Promise<void> {
-  await sql`select set_config('role', 'fuel_fleet_tenant', true), set_config('app.org_id', ${orgId}, true)`.execute(
-    transaction,
-  );
+  await sql`
+    select set_config('role', 'fuel_fleet_tenant', true), set_config('app.org_id', ${orgId}, true), ${PLANNER_SETTINGS}
+  `.execute(transaction);
 }
 
 export async function lockOrganisation({ transaction, orgId }: TenantScope): Promise<void> {

@@ -5,12 +5,6 @@ import pg from 'pg';
 export const POOL_SIZE = 10;
 export const CONNECTION_TIMEOUT_MS = 15_000;
 
-/**
- * With PostgreSQL's default page cost, which models a spinning disk, a lookup of 1,000 ids scans the whole table.
- * JIT compilation takes longer than our queries run.
- */
-const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
-
 /** Rearranges a UTC value such as "2027-01-08 11:42:00.5+00" as text, which is much faster than `Date`. */
 function parseTimestamp(text: string): Instant {
   if (!text.endsWith('+00')) {
@@ -33,7 +27,6 @@ export function createPool(connectionString: string, logger: FastifyBaseLogger):
     connectionString,
     types: createTypeParsers(),
     max: POOL_SIZE,
-    options: PLANNER_OPTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection failed');
