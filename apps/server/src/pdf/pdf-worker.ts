@@ -1,13 +1,14 @@
+import { on } from 'node:events';
 import path from 'node:path';
 import { createRequire } from 'node:module';
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort, type MessagePort } from 'node:worker_threads';
 import pdfmake from 'pdfmake';
 import type { Content, DynamicContent } from 'pdfmake/interfaces.js';
 import { PDF_COLORS, PDF_PAGE_MARGIN, PDF_STYLES, PDF_TABLE_LAYOUTS } from './pdf-styles.ts';
 import { PDF_MESSAGES } from './pdf.messages.ts';
 import type { PdfDefinition } from './render-pdf.ts';
 
-// The entry point of the thread that `renderPdf` starts. It renders `workerData`, posts the bytes and exits.
+// The entry point of the thread that `renderPdf` starts. It answers each definition with the document's bytes.
 
 const FONT_DIRECTORY = path.join(
   path.dirname(createRequire(import.meta.url).resolve('pdfmake/package.json')),
@@ -34,14 +35,20 @@ pdfmake.setTableLayouts(PDF_TABLE_LAYOUTS);
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((filePath) => Object.values(FONT_PATHS).includes(filePath));
 
-const { footerText, ...definition } = workerData as PdfDefinition;
-const pdf = pdfmake.createPdf({
-  ...definition,
-  info: { creator: PDF_MESSAGES.creator, ...definition.info },
-  pageSize: 'LETTER',
-  pageMargins: [PDF_PAGE_MARGIN, PDF_PAGE_MARGIN, PDF_PAGE_MARGIN, PDF_PAGE_MARGIN + 16],
-  defaultStyle: { fontSize: 9.5, color: PDF_COLORS.text },
-  styles: { ...PDF_STYLES, ...definition.styles },
-  footer: createFooter(footerText),
-});
-parentPort?.postMessage(await pdf.getBuffer());
+function renderDocument({ footerText, ...definition }: PdfDefinition): Promise<Buffer> {
+  const pdf = pdfmake.createPdf({
+    ...definition,
+    info: { creator: PDF_MESSAGES.creator, ...definition.info },
+    pageSize: 'LETTER',
+    pageMargins: [PDF_PAGE_MARGIN, PDF_PAGE_MARGIN, PDF_PAGE_MARGIN, PDF_PAGE_MARGIN + 16],
+    defaultStyle: { fontSize: 9.5, color: PDF_COLORS.text },
+    styles: { ...PDF_STYLES, ...definition.styles },
+    footer: createFooter(footerText),
+  });
+  return pdf.getBuffer();
+}
+
+const port = parentPort as MessagePort;
+for await (const [definition] of on(port, 'message')) {
+  port.postMessage(await renderDocument(definition as PdfDefinition));
+}

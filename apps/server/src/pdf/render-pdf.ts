@@ -8,12 +8,38 @@ export interface PdfDefinition extends Pick<TDocumentDefinitions, 'content' | 'i
   footerText?: string;
 }
 
+const WORKER_IDLE_TIMEOUT_MS = 30_000;
+
 let previousRender: Promise<unknown> = Promise.resolve();
+/** Starting a thread takes several times as long as rendering a statement, so the last one is kept for a while. */
+let idleWorker: Worker | undefined;
+let idleTimer: NodeJS.Timeout | undefined;
+
+function startWorker(): Worker {
+  // Without `execArgv`, the thread would inherit the loader of a development or test process.
+  return new Worker(new URL('./pdf-worker.ts', import.meta.url), { execArgv: [] });
+}
+
+function takeIdleWorker(): Worker | undefined {
+  const worker = idleWorker;
+  idleWorker = undefined;
+  clearTimeout(idleTimer);
+  return worker;
+}
+
+function keepIdleWorker(worker: Worker): void {
+  worker.unref();
+  idleWorker = worker;
+  idleTimer = setTimeout(() => void takeIdleWorker()?.terminate(), WORKER_IDLE_TIMEOUT_MS).unref();
+}
 
 async function renderInWorker(definition: PdfDefinition): Promise<Buffer> {
-  // Without `execArgv`, the thread would inherit the loader of a development or test process.
-  const worker = new Worker(new URL('./pdf-worker.ts', import.meta.url), { workerData: definition, execArgv: [] });
+  const worker = takeIdleWorker() ?? startWorker();
+  worker.ref();
+  worker.postMessage(definition);
+  // A failed render ends its thread, which rejects here.
   const [bytes] = (await once(worker, 'message')) as [Uint8Array];
+  keepIdleWorker(worker);
   return Buffer.from(bytes);
 }
 
