@@ -3,7 +3,6 @@ const ESM_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify',
-  '@noble',
   'lucide-react-native',
   'mingo',
   'uuid',

@@ -1,5 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   addRxPlugin,
   createRxDatabase,
@@ -9,6 +7,7 @@ import {
   type RxStorage,
 } from 'rxdb/plugins/core';
 import { RxDBLocalDocumentsPlugin } from 'rxdb/plugins/local-documents';
+import { NIL as NIL_UUID, v5 as hashToUuid } from 'uuid';
 import type { OutboxEntry } from '../sync/outbox-entry.ts';
 import type { LoadDocument, MessageDocument, RecordDocument } from './documents.ts';
 
@@ -53,9 +52,12 @@ export const COLLECTIONS = {
   outbox: { schema: buildSchema('entry', []), localDocuments: true },
 };
 
-/** Hermes has no `crypto.subtle`. RxDB passes binary input for attachments only, which the app does not use. */
+/**
+ * RxDB detects a changed schema by this hash. Hermes has no `crypto.subtle`, and `uuid` is in the bundle already.
+ * RxDB passes binary input for attachments only, which the app does not use.
+ */
 async function hashText(input: unknown): Promise<string> {
-  return bytesToHex(sha256(utf8ToBytes(input as string)));
+  return hashToUuid(input as string, NIL_UUID);
 }
 
 /** Each user has their own database, so nothing passes from one account to the next on a shared phone. */
