@@ -1,12 +1,13 @@
 import { getLocalDate, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
-import { groupItems, listUniqueValues } from '@fuel-fleet/domain/collections';
+import { groupItems, indexById, listUniqueValues } from '@fuel-fleet/domain/collections';
 import { normalizeBolNumber, type LoadRecord, type LoadStatus } from '@fuel-fleet/domain/loads';
 import { estimateLoadPay, type PayBreakdown } from '@fuel-fleet/domain/pay';
 import { buildRouteKey, type RateRecord } from '@fuel-fleet/domain/rates';
 import { buildRecordKey } from '@fuel-fleet/domain/records';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { MangoQuery } from 'rxdb/plugins/core';
-import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
+import { combineLatest, distinctUntilChanged, map, of, scan, switchMap, type Observable } from 'rxjs';
 import { toLoadDocument, type LoadDocument } from '../database/documents.ts';
 import type { Account } from '../session/account.ts';
 import { useAccount } from '../session/session-context.ts';
@@ -124,11 +125,22 @@ function observeLoadViews(account: Account, loads: OverlaidLoad[]): Observable<L
   );
 }
 
+/** Keeps the identity of each unchanged load, and of an unchanged list, so that memoized rows do not render again. */
+function reuseUnchangedLoads(previousLoads: LoadView[], loads: LoadView[]): LoadView[] {
+  const previousLoadsById = indexById(previousLoads);
+  const reusedLoads = loads.map((load) => replaceEqualDeep(previousLoadsById.get(load.id), load));
+  const isListUnchanged =
+    reusedLoads.length === previousLoads.length && reusedLoads.every((load, index) => load === previousLoads[index]);
+  return isListUnchanged ? previousLoads : reusedLoads;
+}
+
 /** Observes loads, newest first, with the user's unsent edits applied. */
 export function observeLoads(account: Account, timeZone: string, filter: LoadFilter): Observable<LoadView[]> {
   return account.outbox.observeEntries().pipe(
     switchMap((entries) => observeOverlaidLoads(account, timeZone, filter, entries)),
     switchMap((loads) => observeLoadViews(account, loads)),
+    scan(reuseUnchangedLoads),
+    distinctUntilChanged(),
   );
 }
 

@@ -7,6 +7,7 @@ import type { LoadView } from '../../data/queries/loads.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { TextButton } from '../../ui/Button.tsx';
 import { GroupedList } from '../../ui/GroupedList.tsx';
+import { useStableHandler } from '../../ui/use-stable-handler.ts';
 import { BulkRefusalBanner } from './BulkApprovalControls.tsx';
 import { PendingLoadRow } from './PendingLoadRow.tsx';
 import type { BulkApproval } from './use-bulk-approval.ts';
@@ -26,6 +27,10 @@ export function PendingLoadList(props: PendingLoadListProps): ReactNode {
   const { syncEngine } = useAccount();
   const today = useToday();
   const hasExpiredDocument = useHasExpiredDocument();
+  const openLoad = useStableHandler(onOpenLoad);
+  const toggleLoad = useStableHandler((loadId: string) =>
+    selectLoads(selectedIds.includes(loadId) ? selectedIds.filter((id) => id !== loadId) : [...selectedIds, loadId]),
+  );
   const hasSelection = selectedIds.length > 0;
   const selectionButton = (
     <TextButton
@@ -36,17 +41,14 @@ export function PendingLoadList(props: PendingLoadListProps): ReactNode {
   );
 
   function renderLoad(load: LoadView): ReactNode {
-    const isSelected = selectedIds.includes(load.id);
     return (
       <PendingLoadRow
         load={load}
         showsDate={load.localDate !== today}
         hasExpiredDocument={[load.driverId, load.truckId].some((id) => hasExpiredDocument(id, load.localDate))}
-        isSelected={isSelected}
-        onToggle={() =>
-          selectLoads(isSelected ? selectedIds.filter((id) => id !== load.id) : [...selectedIds, load.id])
-        }
-        onPress={() => onOpenLoad(load.id)}
+        isSelected={selectedIds.includes(load.id)}
+        onToggle={toggleLoad}
+        onPress={openLoad}
       />
     );
   }

@@ -5,7 +5,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoadRow } from '../../components/LoadRow.tsx';
@@ -27,8 +27,8 @@ interface PendingLoadRowProps {
   showsDate: boolean;
   hasExpiredDocument: boolean;
   isSelected: boolean;
-  onToggle: () => void;
-  onPress: () => void;
+  onToggle: (loadId: string) => void;
+  onPress: (loadId: string) => void;
 }
 
 function SelectionCheckbox({ load, isSelected, onToggle }: PendingLoadRowProps): ReactNode {
@@ -39,7 +39,7 @@ function SelectionCheckbox({ load, isSelected, onToggle }: PendingLoadRowProps):
       role="checkbox"
       aria-label={t('approvals.selectLoad', { bolNumber: load.bolNumber })}
       aria-checked={isSelected}
-      onPress={() => onToggle()}
+      onPress={() => onToggle(load.id)}
       style={styles.checkbox}
     >
       <View style={[styles.circle, isSelected && styles.selectedCircle]}>
@@ -91,7 +91,7 @@ function ReadyBadge({ load, hasExpiredDocument }: PendingLoadRowProps): ReactNod
 }
 
 /** A flagged load shows its first flag. A ready load has a checkbox. */
-export function PendingLoadRow(props: PendingLoadRowProps): ReactNode {
+export const PendingLoadRow = memo(function PendingLoadRow(props: PendingLoadRowProps): ReactNode {
   const { load, showsDate, onPress } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -107,10 +107,10 @@ export function PendingLoadRow(props: PendingLoadRowProps): ReactNode {
       badge={
         flag ? <Badge {...FLAG_APPEARANCES[flag]} label={t(`approvals.flag.${flag}`)} /> : <ReadyBadge {...props} />
       }
-      onPress={onPress}
+      onPress={() => onPress(load.id)}
     />
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   checkbox: { justifyContent: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.md },

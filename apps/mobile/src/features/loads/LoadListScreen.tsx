@@ -1,7 +1,7 @@
 import { groupItems } from '@fuel-fleet/domain/collections';
 import { sumLitres } from '@fuel-fleet/domain/money';
 import Truck from 'lucide-react-native/icons/truck';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertBanner } from '../../components/AlertBanner.tsx';
 import { LoadAmount, LoadRow } from '../../components/LoadRow.tsx';
@@ -24,7 +24,7 @@ import { WeekSummaryCard } from './WeekSummaryCard.tsx';
 
 const PAGE_SIZE = 50;
 
-function DriverLoadRow({ load }: { load: LoadView }): ReactNode {
+const DriverLoadRow = memo(function DriverLoadRow({ load }: { load: LoadView }): ReactNode {
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { terminals } = useReferenceData();
@@ -38,7 +38,7 @@ function DriverLoadRow({ load }: { load: LoadView }): ReactNode {
       onPress={() => navigation.navigate('LoadDetail', { loadId: load.id })}
     />
   );
-}
+});
 
 function useDayGroups(loads: LoadView[], hasMore: boolean): ListGroup<LoadView>[] {
   const { t } = useTranslation();
