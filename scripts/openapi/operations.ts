@@ -56,6 +56,19 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
     'POST /delete-account/code': describePage('Check the code, and ask for confirmation'),
     'POST /delete-account/confirm': describePage('Confirm the deletion'),
   },
+  Billing: {
+    'GET /billing/status': { summary: 'Get the subscription', result: '`{ subscriptionStatus, trialDaysLeft, plan }`' },
+    'POST /billing/links': { summary: 'Create a short-lived link to the billing pages', result: '`{ url }`' },
+    'GET /billing': describePage('Show the form that asks for a billing link'),
+    'POST /billing': describePage('E-mail a billing link to a broker'),
+    'GET /billing/overview': describePage("Show the subscription and its invoices, given a link's `token`"),
+    'GET /billing/invoice': describePage("Show the invoice with `number`, given a link's `token`"),
+    'GET /billing/plan': describePage("Show the plan and address form, given a link's `token`"),
+    'POST /billing/plan': describePage("Subscribe, or change the plan or address, given a link's `token`"),
+    'GET /billing/cancel': describePage("Ask to confirm a cancellation, given a link's `token`"),
+    'POST /billing/cancel': describePage("Cancel at the end of the period, given a link's `token`"),
+    'POST /billing/resume': describePage("Withdraw a cancellation, given a link's `token`"),
+  },
   Sync: {
     'GET /sync/changes': {
       summary: 'Pull the records changed since a cursor',

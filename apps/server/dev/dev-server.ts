@@ -6,6 +6,7 @@ import type { Dependencies } from '../src/dependencies.ts';
 import type { App } from '../src/http/app-type.ts';
 import { createLogger } from '../src/logging/create-logger.ts';
 import type { Clock } from '../src/services/clock.ts';
+import { createDevBillingSettings } from './dev-billing-settings.ts';
 import { registerDevRoutes, type Fakes } from './dev.routes.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
 import { FakePushService } from './fakes/fake-push-service.ts';
@@ -38,6 +39,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       publicUrl: process.env.PUBLIC_URL ?? '',
       jwtSecret: 'development-secret-that-production-never-uses',
       mechanicsEnabled: false,
+      billing: createDevBillingSettings(),
     },
     logger,
     database: new Database(options.databaseUrl, logger),

@@ -1,6 +1,7 @@
 import { appVersionSchema } from '@fuel-fleet/domain/app-version';
 import { z } from 'zod';
 import { selectFileStorageSchema, type FileStorageConfig } from './file-storage-config.ts';
+import { billingEnvironmentSchema } from './modules/billing/billing-settings.ts';
 
 function createUrlSchema(protocols: string[]): z.ZodURL {
   const message = `must be a URL that starts with ${protocols.map((protocol) => `${protocol}://`).join(' or ')}`;
@@ -61,6 +62,7 @@ const environmentSchema = z.object({
   METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   SHUTDOWN_TIMEOUT_SECONDS: positiveIntegerSchema.max(3600, 'must be at most 3600').default(25),
+  ...billingEnvironmentSchema.shape,
 });
 
 export type Config = z.infer<typeof environmentSchema> & { fileStorage: FileStorageConfig };

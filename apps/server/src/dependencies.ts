@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './database/database.ts';
+import type { BillingSettings } from './modules/billing/billing-settings.ts';
 import type { Clock } from './services/clock.ts';
 import type { FileStorage } from './services/file-storage.ts';
 import type { Mailer } from './services/mailer.ts';
@@ -9,6 +10,7 @@ export interface Settings {
   publicUrl: string;
   jwtSecret: string;
   mechanicsEnabled: boolean;
+  billing: BillingSettings;
   minimumAppVersion?: string;
   appStoreUrl?: string;
   appleTeamId?: string;

@@ -14,6 +14,7 @@ import type { Dependencies } from './dependencies.ts';
 import type { FileStorageConfig } from './file-storage-config.ts';
 import { startWorker } from './jobs/worker.ts';
 import { createLogger } from './logging/create-logger.ts';
+import { buildBillingSettings } from './modules/billing/billing-settings.ts';
 import { buildMetricsApp } from './modules/status/metrics-app.ts';
 import { checkDatabase, checkFileStorage } from './modules/status/status.service.ts';
 import { registerShutdownHandler, runStartupStep } from './process-lifecycle.ts';
@@ -45,6 +46,7 @@ const dependencies: Dependencies = {
     publicUrl: config.PUBLIC_URL,
     jwtSecret: config.JWT_SECRET,
     mechanicsEnabled: config.MECHANICS_ENABLED,
+    billing: buildBillingSettings(config),
     minimumAppVersion: config.MINIMUM_APP_VERSION,
     appStoreUrl: config.APP_STORE_URL,
     appleTeamId: config.APPLE_TEAM_ID,

@@ -25,6 +25,7 @@ test('only the listed tables lack the org_id column by which deletion finds rows
   );
 
   expect((await listTableNames(server)).filter((name) => !tenantTables.includes(name))).toEqual([
+    'invoices',
     'magic_links',
     'organisations',
     'rate_limit_counters',

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import type { Instant, LocalDate } from './calendar.ts';
+import { countMillisecondsBetween, DAY_MS, type Instant, type LocalDate } from './calendar.ts';
 import { nameSchema } from './fields.ts';
 import type { Decimal } from './money.ts';
 import { provinceSchema, timeZoneSchema, type Province } from './provinces.ts';
 
 export const TRIAL_DAYS = 30;
+const TRIAL_WARNING_DAYS = 7;
 
 export const organisationInputSchema = z.object({
   name: nameSchema,
@@ -35,4 +36,14 @@ export type Subscription = Pick<OrganisationRecord, 'subscriptionStatus' | 'tria
 
 export function isSubscriptionReadOnly(subscription: Subscription, now: Instant): boolean {
   return subscription.subscriptionStatus !== 'active' && now >= subscription.trialEndsAt;
+}
+
+/** A part of a day counts as a day, so the result is 0 only once the trial has ended. */
+export function countTrialDaysLeft({ trialEndsAt }: Subscription, now: Instant): number {
+  return Math.max(0, Math.ceil(countMillisecondsBetween(now, trialEndsAt) / DAY_MS));
+}
+
+export function isTrialEnding(subscription: Subscription, now: Instant): boolean {
+  const daysLeft = countTrialDaysLeft(subscription, now);
+  return subscription.subscriptionStatus === 'trial' && daysLeft > 0 && daysLeft <= TRIAL_WARNING_DAYS;
 }

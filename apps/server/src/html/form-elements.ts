@@ -1,7 +1,6 @@
-import { FORM_STYLE_SHEET } from './form-styles.ts';
 import { buildHtml, type Html } from './html.ts';
 
-interface Field {
+export interface Field {
   name: string;
   label: string;
   value?: string;
@@ -24,9 +23,10 @@ interface Form {
   variant?: 'primary' | 'secondary' | 'danger';
 }
 
+/** The browser scrolls to the first field with `autofocus`, so an error is never out of sight. */
 function buildControlAttributes({ name, error, autocomplete = 'off' }: Field): Html {
   return buildHtml`id="${name}" name="${name}" autocomplete="${autocomplete}" required
-    aria-invalid="${String(error !== undefined)}" aria-describedby="${name}-error"`;
+    aria-invalid="${String(error !== undefined)}" aria-describedby="${name}-error" ${error === undefined ? '' : 'autofocus'}`;
 }
 
 function buildFieldFrame({ name, label, error = '' }: Field, control: Html): Html {
@@ -63,7 +63,7 @@ export function buildNotice(tone: 'danger' | 'warning' | 'success', text: string
 
 /** Posts to a route of `registerPageRoutes`. The server validates, so that every browser shows the same errors. */
 export function buildForm({ action, submitLabel, variant = 'primary' }: Form, fields: Html[] = []): Html {
-  return buildHtml`${FORM_STYLE_SHEET}<form method="post" action="${action}" novalidate>
+  return buildHtml`<form method="post" action="${action}" novalidate>
     ${fields}
     <button class="button ${variant}">${submitLabel}</button>
   </form>`;

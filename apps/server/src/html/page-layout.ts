@@ -1,3 +1,4 @@
+import { FORM_STYLE_SHEET } from './form-styles.ts';
 import { buildHtml, type Html } from './html.ts';
 
 export const HTML_CONTENT_TYPE = 'text/html; charset=utf-8';
@@ -47,7 +48,7 @@ const LOGO = buildHtml`<svg width="44" height="44" viewBox="0 0 64 64" aria-hidd
 </svg>`;
 
 /** A complete web page in the app's look. It loads no script, font or image. */
-export function renderPageHtml(title: string, content: Html): string {
+export function renderPageHtml(title: string, content: Html, pageStyleSheet: Html = buildHtml``): string {
   return buildHtml`<!doctype html>
 <html lang="en-CA">
   <head>
@@ -55,7 +56,7 @@ export function renderPageHtml(title: string, content: Html): string {
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta name="robots" content="noindex">
     <title>${title} · Fuel Fleet</title>
-    ${STYLE_SHEET}
+    ${STYLE_SHEET}${FORM_STYLE_SHEET}${pageStyleSheet}
   </head>
   <body>
     <header>${LOGO}Fuel Fleet</header>

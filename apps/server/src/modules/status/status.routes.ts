@@ -19,6 +19,7 @@ export function registerStatusRoutes(app: App, dependencies: Dependencies): void
 
   app.get('/config', { config: { access: 'public' } }, (): RemoteConfig => ({
     mechanics_enabled: settings.mechanicsEnabled,
+    purchase_link_hidden_on: settings.billing.purchaseLinkHiddenOn,
     minimum_app_version: settings.minimumAppVersion,
     app_store_url: settings.appStoreUrl,
   }));

@@ -1,0 +1,65 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { SystemScope, TenantScope } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
+
+export type Invoice = Selectable<Tables['invoices']>;
+
+export async function insertInvoice(
+  { transaction, orgId }: TenantScope,
+  values: Insertable<Tables['invoices']>,
+): Promise<void> {
+  await transaction
+    .insertInto('invoices')
+    .values({ ...values, customerId: orgId })
+    .execute();
+}
+
+/** Newest first. An organisation gains one a month. */
+export function listInvoices({ transaction, orgId }: TenantScope): Promise<Invoice[]> {
+  return transaction
+    .selectFrom('invoices')
+    .selectAll()
+    .where('customerId', '=', orgId)
+    .orderBy('number', 'desc')
+    .execute();
+}
+
+/** Returns the unpaid, unsent invoices that no process has tried to send since `retryCutoff`, and marks the attempt. */
+export function claimUnsentInvoices(
+  { transaction, orgId }: TenantScope,
+  now: Instant,
+  retryCutoff: Instant,
+): Promise<Invoice[]> {
+  return transaction
+    .updateTable('invoices')
+    .set({ emailAttemptedAt: now })
+    .where('customerId', '=', orgId)
+    .where('emailedAt', 'is', null)
+    .where('paidAt', 'is', null)
+    .where((builder) => builder('emailAttemptedAt', 'is', null).or('emailAttemptedAt', '<', retryCutoff))
+    .returningAll()
+    .execute();
+}
+
+export async function updateInvoice(
+  { transaction }: SystemScope,
+  invoiceNumber: number,
+  values: Pick<Updateable<Tables['invoices']>, 'emailedAt' | 'paidAt' | 'paymentReference'>,
+): Promise<void> {
+  await transaction.updateTable('invoices').set(values).where('number', '=', invoiceNumber).execute();
+}
+
+export function lockInvoice({ transaction }: SystemScope, invoiceNumber: number): Promise<Invoice | undefined> {
+  return transaction
+    .selectFrom('invoices')
+    .selectAll()
+    .where('number', '=', invoiceNumber)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export function listAllInvoices({ transaction }: SystemScope, filter: 'unpaid' | 'all'): Promise<Invoice[]> {
+  const query = transaction.selectFrom('invoices').selectAll().orderBy('number');
+  return (filter === 'unpaid' ? query.where('paidAt', 'is', null) : query).execute();
+}
