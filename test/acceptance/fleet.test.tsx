@@ -1,5 +1,6 @@
 import {
   fillField,
+  launchApp,
   openTab,
   pressButton,
   pressText,
@@ -7,17 +8,33 @@ import {
   screen,
   server,
 } from '../../apps/mobile/test/support/render-app.tsx';
-import { approveLoad, createFleet, signUpBroker, signUpUser, submitLoad } from '../support/test-fleet.ts';
+import {
+  approveLoad,
+  buildEmail,
+  createFleet,
+  signUpBroker,
+  signUpUser,
+  submitLoad,
+  TEST_PASSWORD,
+} from '../support/test-fleet.ts';
 
-test('check 1: the Fleet tab of a new organisation shows empty lists', async () => {
-  await renderApp(await signUpBroker(server));
+test('check 1: a broker who creates an organisation sees empty Fleet lists, and the trial days in Billing', async () => {
+  await launchApp();
+  await pressButton('I run a fleet');
+  await fillField('Fleet name', 'Novak Fuels');
+  await fillField('Full name', 'Rita Novak');
+  await fillField('E-mail', buildEmail());
+  await fillField('Password', TEST_PASSWORD);
+  await pressButton('Start free trial');
 
   await openTab('Fleet');
-
   for (const title of ['Drivers', 'Companies', 'Trucks', 'Terminals', 'Stations', 'Zones', 'Mechanics']) {
     await pressButton(`${title}, 0`);
     expect(await screen.findByText(`No ${title.toLowerCase()} yet`)).toBeOnTheScreen();
   }
+  await pressButton('Settings');
+  await pressText('Billing');
+  expect(await screen.findByLabelText('Free trial: 30 days left')).toBeOnTheScreen();
 });
 
 test('check 2: a driver who signs up with the code of an invite appears under Drivers', async () => {

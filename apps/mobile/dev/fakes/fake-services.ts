@@ -1,7 +1,9 @@
+import { createBackendBillingService } from '../../src/adapters/backend-billing-service.ts';
 import { systemTransport } from '../../src/adapters/system-transport.ts';
 import type { Services } from '../../src/services/services.ts';
 import { FakeAppLifecycle } from './fake-app-lifecycle.ts';
 import { FakeFileStorage, type BlobStore } from './fake-file-storage.ts';
+import { FakeInAppBrowser } from './fake-in-app-browser.ts';
 import { FakeKeyValueStorage } from './fake-key-value-storage.ts';
 import { FakeNetwork } from './fake-network.ts';
 import { FakePermissionService } from './fake-permission-service.ts';
@@ -20,10 +22,12 @@ export function createFakeDeviceServices(blobs: BlobStore, createPhotoUri: () =>
   const network = new FakeNetwork(systemTransport);
   return {
     appLifecycle: new FakeAppLifecycle(),
+    createBillingService: createBackendBillingService,
     documentPicker: new FakeDocumentPicker(),
     documentViewer: new FakeDocumentViewer(),
     fileStorage: new FakeFileStorage(blobs, network),
     haptics: { playFeedback: () => undefined },
+    inAppBrowser: new FakeInAppBrowser(),
     networkMonitor: network,
     permissions: new FakePermissionService(),
     photoPicker: new FakePhotoPicker(createPhotoUri),

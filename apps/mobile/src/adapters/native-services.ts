@@ -1,4 +1,5 @@
 import type { Services } from '../services/services.ts';
+import { createBackendBillingService } from './backend-billing-service.ts';
 import { createFirebasePushService } from './firebase-push-service.ts';
 import { createKeychainStorage } from './keychain-storage.ts';
 import { nativeAppLifecycle } from './native-app-lifecycle.ts';
@@ -6,6 +7,7 @@ import { createNativeDatabaseStorage, createNativePreferences } from './native-d
 import { nativeDocumentPicker, nativeDocumentViewer } from './native-documents.ts';
 import { nativeFileStorage } from './native-file-storage.ts';
 import { nativeHaptics } from './native-haptics.ts';
+import { createNativeInAppBrowser } from './native-in-app-browser.ts';
 import { createNativeNetworkMonitor } from './native-network-monitor.ts';
 import { nativePermissionService } from './native-permission-service.ts';
 import { nativePhotoPicker } from './native-photo-picker.ts';
@@ -20,12 +22,14 @@ export function createNativeServices(apiUrl: string): Services {
     apiUrl,
     appLifecycle: nativeAppLifecycle,
     clock: systemClock,
+    createBillingService: createBackendBillingService,
     databaseStorage: createNativeDatabaseStorage(),
     dateTimePicker: { Dialog: NativeDateTimeDialog },
     documentPicker: nativeDocumentPicker,
     documentViewer: nativeDocumentViewer,
     fileStorage: nativeFileStorage,
     haptics: nativeHaptics,
+    inAppBrowser: createNativeInAppBrowser(),
     networkMonitor: createNativeNetworkMonitor(apiUrl),
     permissions: nativePermissionService,
     photoPicker: nativePhotoPicker,

@@ -1,22 +1,46 @@
+import type { SubscriptionStatus } from '@fuel-fleet/domain/organisation';
+import { useRoute } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../data/session/session-context.ts';
+import { useIsReadOnly } from '../data/queries/current-time.ts';
+import { useReferenceData } from '../data/queries/reference-data.ts';
+import { useAppNavigation } from '../routes/routes.ts';
 import { Banner } from '../ui/Banner.tsx';
 
+function getBrokerTexts(t: TFunction, subscriptionStatus: SubscriptionStatus): { title: string; message: string } {
+  switch (subscriptionStatus) {
+    case 'trial':
+      return { title: t('billing.banner.trialEnded'), message: t('billing.banner.trialEndedMessage') };
+    case 'past_due':
+      return { title: t('billing.banner.pastDue'), message: t('billing.banner.pastDueMessage') };
+    default:
+      return { title: t('status.readOnlyBroker'), message: t('status.readOnlyBrokerMessage') };
+  }
+}
+
+/** Says why changes are paused, and leads a broker to Billing. Renders nothing while the organisation can write. */
 export function ReadOnlyBanner(): ReactNode {
   const { t } = useTranslation();
-  if (useAccount().role === 'broker') {
+  const navigation = useAppNavigation();
+  const isOnBillingScreen = useRoute().name === 'Billing';
+  const { organisation, currentUser } = useReferenceData();
+  if (!useIsReadOnly()) {
+    return null;
+  }
+  if (currentUser.role !== 'broker') {
     return (
       <Banner
         tone="warning"
         icon={Lock}
-        title={t('status.readOnlyBroker')}
-        message={t('status.readOnlyBrokerMessage')}
+        title={t('status.readOnlyMember')}
+        message={t('status.readOnlyMemberMessage')}
       />
     );
   }
-  return (
-    <Banner tone="warning" icon={Lock} title={t('status.readOnlyMember')} message={t('status.readOnlyMemberMessage')} />
-  );
+  const link = isOnBillingScreen
+    ? {}
+    : { actionLabel: t('billing.title'), onPress: () => navigation.navigate('Billing') };
+  return <Banner tone="warning" icon={Lock} {...getBrokerTexts(t, organisation.subscriptionStatus)} {...link} />;
 }

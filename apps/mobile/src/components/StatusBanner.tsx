@@ -10,6 +10,7 @@ import { useFormatter } from '../i18n/formatter-context.ts';
 import { useAppNavigation } from '../routes/routes.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { ReadOnlyBanner } from './ReadOnlyBanner.tsx';
+import { TrialEndingBanner } from './TrialEndingBanner.tsx';
 
 const COUNT_KEYS = ['loadCount', 'changeCount', 'photoCount'] as const;
 
@@ -38,7 +39,7 @@ interface StatusBannerProps {
   offlineMessage?: string;
 }
 
-/** The most urgent of: session expired, read-only, refused work, offline. Every screen shows it above its content. */
+/** The most urgent of: session expired, read-only, refused work, offline, trial ending. Every screen shows it. */
 export function StatusBanner({ offlineMessage }: StatusBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -78,9 +79,8 @@ export function StatusBanner({ offlineMessage }: StatusBannerProps): ReactNode {
       />
     );
   }
-  return (
-    isOffline && (
-      <Banner icon={CloudOff} title={t('status.offline')} message={waitingMessage} onPress={openSyncScreen} />
-    )
-  );
+  if (isOffline) {
+    return <Banner icon={CloudOff} title={t('status.offline')} message={waitingMessage} onPress={openSyncScreen} />;
+  }
+  return <TrialEndingBanner />;
 }

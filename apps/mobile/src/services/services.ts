@@ -1,10 +1,12 @@
 import type { RxStorage } from 'rxdb/plugins/core';
 import type { AppLifecycle } from './app-lifecycle.ts';
+import type { BillingServiceFactory } from './billing-service.ts';
 import type { Clock } from './clock.ts';
 import type { DateTimePicker } from './date-time-picker.ts';
 import type { DocumentPicker, DocumentViewer } from './documents.ts';
 import type { FileStorage } from './file-storage.ts';
 import type { Haptics } from './haptics.ts';
+import type { InAppBrowser } from './in-app-browser.ts';
 import type { KeyValueStorage } from './key-value-storage.ts';
 import type { NetworkMonitor, Transport } from './network.ts';
 import type { PermissionService } from './permission-service.ts';
@@ -18,12 +20,14 @@ export interface Services {
   apiUrl: string;
   appLifecycle: AppLifecycle;
   clock: Clock;
+  createBillingService: BillingServiceFactory;
   databaseStorage: RxStorage<unknown, unknown>;
   dateTimePicker: DateTimePicker;
   documentPicker: DocumentPicker;
   documentViewer: DocumentViewer;
   fileStorage: FileStorage;
   haptics: Haptics;
+  inAppBrowser: InAppBrowser;
   networkMonitor: NetworkMonitor;
   permissions: PermissionService;
   photoPicker: PhotoPicker;

@@ -2,6 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadGate } from '../../components/LoadGate.tsx';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import { useLoads, type LoadView } from '../../data/queries/loads.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -24,6 +25,7 @@ function EditLoadForm({ load }: { load: LoadView }): ReactNode {
       submission={submission}
       recentLoads={recentLoads}
     >
+      <ReadOnlyBanner />
       {isRejected && (
         <Banner
           tone="danger"

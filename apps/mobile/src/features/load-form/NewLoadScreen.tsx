@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { defer } from 'rxjs';
 import { v4 as generateUuid } from 'uuid';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import {
   deleteLoadDraft,
   findUnsavedLoadDraft,
@@ -69,6 +70,7 @@ function NewLoadForm({ restoredDraft, recentLoads, onStartOver }: NewLoadFormPro
       submission={{ ...submission, submitError: submission.submitError ?? draftError }}
       recentLoads={recentLoads}
     >
+      <ReadOnlyBanner />
       {restoredDraft && (
         <Banner
           tone="info"

@@ -26,6 +26,7 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { useThemeSetting, type ThemePreference } from '../../ui/ThemeProvider.tsx';
+import { BillingRow } from './BillingRow.tsx';
 import { ProfileCard } from './ProfileCard.tsx';
 import { SecuritySection } from './SecuritySection.tsx';
 import { useSignOut } from './use-sign-out.ts';
@@ -80,6 +81,7 @@ function FleetSection(): ReactNode {
           subtitle={t('accounts.settings.organisationSummary')}
           onPress={() => navigation.navigate('OrganisationForm')}
         />
+        <BillingRow />
         <ListRow
           icon={Percent}
           title={t('accounts.settings.taxSettings')}

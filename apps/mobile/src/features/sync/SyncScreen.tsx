@@ -6,6 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import { useSessionStatus, useSyncStatus } from '../../data/queries/sync-status.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -69,9 +70,12 @@ export function SyncScreen(): ReactNode {
         getItemKey={(item) => item.recordKey}
         renderItem={(item) => <UnsentItemRow item={item} />}
         header={
-          <ListCard>
-            <ConnectionRow />
-          </ListCard>
+          <>
+            <ReadOnlyBanner />
+            <ListCard>
+              <ConnectionRow />
+            </ListCard>
+          </>
         }
         empty={
           items === undefined ? (

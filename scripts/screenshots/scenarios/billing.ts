@@ -1,0 +1,129 @@
+import { RECORD_PAYMENT_COMMAND } from '../../../apps/server/src/cli/commands/record-payment.ts';
+import { createBillingLink } from '../../../apps/server/src/modules/billing/billing-links.service.ts';
+import { billOrganisation } from '../../../apps/server/src/modules/billing/billing.jobs.ts';
+import { confirmSubscription, setRenewal } from '../../../apps/server/src/modules/billing/subscriptions.service.ts';
+import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
+import type { ScenarioContext, Scenarios } from '../scenario.ts';
+
+async function openBilling({ phone }: ScenarioContext): Promise<void> {
+  await phone.launchAs(DEMO_BROKER_NAME);
+  await phone.pressButton('Settings');
+  await phone.pressButton(/^Billing/);
+}
+
+async function setStatus(
+  { server, demo }: ScenarioContext,
+  subscriptionStatus: string,
+  trialDaysLeft = 0,
+): Promise<void> {
+  const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
+  await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus, trialDaysLeft } });
+}
+
+/** Leaves the demo fleet with one paid and one open invoice. */
+async function subscribeForTwoMonths(context: ScenarioContext): Promise<void> {
+  const { dependencies, broker } = context.demo;
+  await setStatus(context, 'trial');
+  await confirmSubscription(dependencies, broker.orgId, {
+    planId: 'fleet',
+    businessName: 'Sandhu Petroleum Transport Inc.',
+    email: 'accounts@demo.example',
+    street: '6750 Dixie Road, Unit 4',
+    city: 'Mississauga',
+    province: 'ON',
+    postalCode: 'L5T 1A1',
+  });
+  await RECORD_PAYMENT_COMMAND.runCommand(dependencies, ['1001', '168.37']);
+  await runBillingJob(context, '2027-02-08');
+}
+
+async function runBillingJob({ clock, demo }: ScenarioContext, date: string): Promise<void> {
+  clock.setNow(`${date}T14:41:00.000Z`);
+  await billOrganisation(demo.dependencies, demo.broker.orgId);
+}
+
+async function openOverviewPage({ phone, demo: { dependencies, broker } }: ScenarioContext): Promise<void> {
+  const { url } = await createBillingLink(dependencies, { orgId: broker.orgId, userId: broker.userId }, 'overview');
+  await phone.page.goto(url);
+}
+
+export const SCENARIOS: Scenarios = {
+  async trial(context) {
+    const { phone, captureScreen, server } = context;
+    await openBilling(context);
+    await phone.waitForText('How billing works');
+    await captureScreen('trial');
+    await setStatus(context, 'trial', 4.5);
+    await phone.pressButton('Back');
+    await phone.waitForText('5 days left');
+    await captureScreen('settings');
+    await phone.pressButton('Back');
+    await phone.waitForText('ends in 5 days');
+    await captureScreen('trial-warning');
+    await setStatus(context, 'trial', -1);
+    await phone.waitForText('Your free trial has ended');
+    await captureScreen('dashboard-read-only');
+    await phone.pressButton('Your free trial has ended');
+    await phone.waitForText('How billing works');
+    await captureScreen('trial-ended');
+    await phone.setSwitch('airplaneMode', true);
+    await phone.pressButton('Subscribe');
+    await phone.waitForText('Billing unavailable');
+    await captureScreen('link-unavailable');
+    await phone.pressButton('Back');
+    await phone.pressButton('Your free trial has ended');
+    await phone.waitForText('access hasn’t changed');
+    await captureScreen('unavailable');
+    await phone.setSwitch('airplaneMode', false);
+    server.dependencies.settings.billing.purchaseLinkHiddenOn = ['web'];
+    await setStatus(context, 'canceled', -1);
+    await openBilling(context);
+    await phone.waitForText('can’t be changed in this app');
+    await captureScreen('cancelled-link-hidden');
+  },
+
+  async subscribed(context) {
+    const { phone, captureScreen, demo } = context;
+    await subscribeForTwoMonths(context);
+    await openBilling(context);
+    await phone.waitForText('Recent invoices');
+    await captureScreen('active');
+    await setRenewal(demo.dependencies, demo.broker.orgId, false);
+    await phone.waitForText('becomes read-only');
+    await captureScreen('ending');
+    await runBillingJob(context, '2027-03-12');
+    await openBilling(context);
+    await phone.waitForText('Amount due');
+    await captureScreen('past-due');
+  },
+
+  async pages(context) {
+    const { phone, captureScreen, server } = context;
+    const followLink = (name: string): Promise<void> => phone.page.getByRole('link', { name }).click();
+    await openOverviewPage(context);
+    await captureScreen('page-trial');
+    await followLink('Choose a plan');
+    await captureScreen('page-subscribe');
+    await phone.fillField('Postal code', '90210');
+    await phone.pressButton('Confirm subscription');
+    await phone.locateText('The rest of your trial').scrollIntoViewIfNeeded();
+    await captureScreen('page-subscribe-errors');
+    await subscribeForTwoMonths(context);
+    await openOverviewPage(context);
+    await captureScreen('page-active');
+    await followLink('Invoice 1002');
+    await captureScreen('page-invoice');
+    await followLink('Back to subscription');
+    await followLink('Cancel subscription');
+    await captureScreen('page-cancel');
+    await phone.pressButton('Cancel subscription');
+    await captureScreen('page-ending');
+    await runBillingJob(context, '2027-03-12');
+    await phone.page.reload();
+    await captureScreen('page-expired');
+    await openOverviewPage(context);
+    await captureScreen('page-past-due');
+    await phone.page.setContent(server.mailer.sentEmails.at(-1)?.html ?? '');
+    await captureScreen('invoice-email');
+  },
+};
