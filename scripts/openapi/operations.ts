@@ -1,8 +1,12 @@
 import { FLEET_RESOURCE_PATHS } from '@fuel-fleet/domain/fleet';
-import { describeDownload, describePage, type Operations } from './operation.ts';
+import { describeDownload, describePage, type Operation, type Operations } from './operation.ts';
 
 const SESSION = '`{ accessToken, refreshToken, user }`';
 const BULK_PREVIEW = '`{ changedCount, laterVersionCount, changes, previewHash }`';
+
+function describeSubscriptionPage(summary: string): Operation {
+  return describePage(`${summary} (needs the token of a billing link)`);
+}
 
 function describeFleetResources(): Operations {
   const operations: Operations = {};
@@ -68,6 +72,19 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
     'GET /billing/cancel': describePage("Ask to confirm a cancellation, given a link's `token`"),
     'POST /billing/cancel': describePage("Cancel at the end of the period, given a link's `token`"),
     'POST /billing/resume': describePage("Withdraw a cancellation, given a link's `token`"),
+  },
+  Billing: {
+    'GET /billing/status': { summary: 'Get the subscription', result: '`{ subscriptionStatus, trialDaysLeft, plan }`' },
+    'POST /billing/links': { summary: 'Create a short-lived link to a subscription page', result: '`{ url }`' },
+    'GET /billing': describePage('Show the form that requests a link'),
+    'POST /billing': describePage('E-mail a link to a broker'),
+    'GET /billing/overview': describeSubscriptionPage('Show the subscription and its invoices'),
+    'GET /billing/plan': describeSubscriptionPage('Show the plans'),
+    'POST /billing/plan': describeSubscriptionPage('Subscribe, or change the plan or address'),
+    'GET /billing/invoice': describeSubscriptionPage('Show an invoice'),
+    'GET /billing/cancel': describeSubscriptionPage('Ask to confirm a cancellation'),
+    'POST /billing/cancel': describeSubscriptionPage('Stop the renewal'),
+    'POST /billing/resume': describeSubscriptionPage('Resume the renewal'),
   },
   Sync: {
     'GET /sync/changes': {
