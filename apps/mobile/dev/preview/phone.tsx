@@ -17,6 +17,7 @@ import {
   openBlobStore,
 } from './browser-services.ts';
 import { simulateFontScale } from './font-scale.ts';
+import { popupBrowser } from './popup-browser.ts';
 import { listenForPushControls } from './push-controls.ts';
 import { isSwitchOn } from './switches.ts';
 
@@ -31,6 +32,7 @@ const services: Services = {
   dateTimePicker: { Dialog: FakeDateTimeDialog },
   documentPicker: browserDocumentPicker,
   documentViewer: { viewDocument: async ({ uri }) => void window.open(uri) },
+  inAppBrowser: popupBrowser,
   preferences: createTabStorage('preferences'),
   secureStorage: createTabStorage('secure'),
   shareSheet: { shareText: async (text) => void window.prompt('Share', text), shareDocument: downloadDocument },
