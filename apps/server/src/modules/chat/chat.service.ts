@@ -11,7 +11,7 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError, ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
 import { assertFilesOwned, claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
-import { toRefusal, type PushContext, type PushedEdit } from '../sync/record-writer.ts';
+import { toRefusal, type PushContext, type PushedEdit, type WriteOutcome } from '../sync/record-writer.ts';
 import { listUsers } from '../users/users.repository.ts';
 import { notifyDisconnectedRecipients } from './chat-notifications.service.ts';
 import { advanceReadMarker, upsertConversations } from './conversations.repository.ts';
@@ -44,10 +44,7 @@ export async function saveMessages(scope: TenantScope, messages: NewMessage[]): 
 }
 
 /** A repeated id is acknowledged and changes nothing. The number of queries does not depend on the message count. */
-export async function applyMessageEdits(
-  context: PushContext,
-  edits: PushedEdit[],
-): Promise<Map<PushedEdit, HttpError>> {
+export async function applyMessageEdits(context: PushContext, edits: PushedEdit[]): Promise<WriteOutcome> {
   const { scope, caller, now } = context;
   const refusals = new Map<PushedEdit, HttpError>();
   const messagesByEdit = new Map<PushedEdit, NewMessage>();
@@ -86,7 +83,7 @@ export async function applyMessageEdits(
     await saveMessages(scope, newMessages);
     await notifyDisconnectedRecipients(scope, caller.userId, listRecipientIds(newMessages), now);
   }
-  return refusals;
+  return { refusals };
 }
 
 function listRecipientIds(messages: NewMessage[]): string[] {

@@ -36,18 +36,32 @@ export function assertFilesOwned(filePaths: string[], ownedFilePaths: Set<string
   }
 }
 
-/** Gives claimed files the access rules of their records, in place of the files that those records had before. */
-export async function replaceFileReferences(
+export interface RecordFiles {
+  id: string;
+  filePaths: string[];
+}
+
+/** Gives claimed files the access rules of their records. */
+export async function addFileReferences(
   scope: TenantScope,
   recordType: RecordType,
-  records: { id: string; filePaths: string[] }[],
+  records: RecordFiles[],
 ): Promise<void> {
-  const recordIds = records.map((record) => record.id);
   const references = records.flatMap(({ id, filePaths }) =>
     filePaths.map((filePath) => ({ recordType, recordId: id, fileId: getFileId(filePath) })),
   );
-  await deleteFileReferences(scope, recordType, recordIds);
   await insertFileReferences(scope, references);
+}
+
+/** Like `addFileReferences`, in place of the files that the records had before. */
+export async function replaceFileReferences(
+  scope: TenantScope,
+  recordType: RecordType,
+  records: RecordFiles[],
+): Promise<void> {
+  const recordIds = records.map((record) => record.id);
+  await deleteFileReferences(scope, recordType, recordIds);
+  await addFileReferences(scope, recordType, records);
 }
 
 /** Returns the ids of those `filePaths` whose bytes have not arrived. */

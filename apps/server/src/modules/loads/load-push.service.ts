@@ -4,12 +4,19 @@ import { loadInputSchema, pickLoadInput, type LoadInput } from '@fuel-fleet/doma
 import type { Caller } from '../../http/caller.ts';
 import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
 import { insertAuditEntries, type NewAuditEntry } from '../audit/audit.repository.ts';
-import { claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
+import { addFileReferences, claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
-import { toRefusal, type PushContext, type PushedEdit } from '../sync/record-writer.ts';
+import { toRefusal, type PushContext, type PushedEdit, type WriteOutcome } from '../sync/record-writer.ts';
 import { isRejectionUnseen, resolveLoadEdit, type LoadEdit, type LoadEditContext } from './load-edits.ts';
+import { buildVisibleLoadRecords } from './load-records.ts';
 import { fetchLoadReferences } from './load-references.ts';
-import { listStoredLoads, refreshDuplicateFlags, upsertLoads, type StoredLoad } from './loads.repository.ts';
+import {
+  insertLoads,
+  listStoredLoads,
+  refreshDuplicateFlags,
+  upsertLoads,
+  type StoredLoad,
+} from './loads.repository.ts';
 
 interface LoadChange {
   previous: StoredLoad | undefined;
@@ -60,7 +67,11 @@ function isAuditedChange({ previous, next }: LoadChange): boolean {
   return previous === undefined ? !next.isDeleted : next.version !== previous.version;
 }
 
-export async function saveLoadChanges({ scope, caller, now }: PushContext, changes: LoadChange[]): Promise<void> {
+/** Returns the ids of the loads whose `isDuplicateBol` was inverted after they were written. */
+export async function saveLoadChanges(
+  { scope, caller, now }: PushContext,
+  changes: LoadChange[],
+): Promise<Set<string>> {
   // A batch can edit one load several times; its last state is stored.
   const loads = [...indexById(changes.map((change) => change.next)).values()];
   const bolNumbers = changes.flatMap(({ previous, next }) =>
@@ -76,14 +87,19 @@ export async function saveLoadChanges({ scope, caller, now }: PushContext, chang
     createdAt: now,
   }));
 
-  await upsertLoads(scope, loads);
-  await refreshDuplicateFlags(scope, bolNumbers);
-  await replaceFileReferences(scope, 'load', photoReferences);
+  if (changes.every((change) => change.previous === undefined)) {
+    await insertLoads(scope, loads);
+    await addFileReferences(scope, 'load', photoReferences);
+  } else {
+    await upsertLoads(scope, loads);
+    await replaceFileReferences(scope, 'load', photoReferences);
+  }
   await insertAuditEntries(scope, auditEntries);
+  return refreshDuplicateFlags(scope, bolNumbers);
 }
 
 /** Uses a fixed number of queries for any batch size: it fetches once, decides in memory and writes once. */
-export async function applyLoadEdits(context: PushContext, edits: PushedEdit[]): Promise<Map<PushedEdit, HttpError>> {
+export async function applyLoadEdits(context: PushContext, edits: PushedEdit[]): Promise<WriteOutcome> {
   const refusals = new Map<PushedEdit, HttpError>();
   const loadEdits: LoadEdit[] = [];
   for (const edit of edits) {
@@ -116,6 +132,9 @@ export async function applyLoadEdits(context: PushContext, edits: PushedEdit[]):
     }
   }
 
-  await saveLoadChanges(context, changes);
-  return refusals;
+  const invertedIds = await saveLoadChanges(context, changes);
+  const savedLoads = [...loadsById.values()].map((load) =>
+    invertedIds.has(load.id) ? { ...load, isDuplicateBol: !load.isDuplicateBol } : load,
+  );
+  return { refusals, records: await buildVisibleLoadRecords(context.scope, savedLoads, context.caller) };
 }

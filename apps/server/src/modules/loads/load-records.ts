@@ -1,7 +1,9 @@
 import { getFileId } from '@fuel-fleet/domain/files';
 import { pickLoadInput, type LoadRecord } from '@fuel-fleet/domain/loads';
 import type { TenantScope } from '../../database/database.ts';
+import type { Caller } from '../../http/caller.ts';
 import { findMissingFileIds } from '../files/file-references.service.ts';
+import { isBrokerOrOwner } from '../sync/record-reader.ts';
 import type { StoredLoad } from './loads.repository.ts';
 
 /** Lists each field, so that a new column never reaches a driver by accident. */
@@ -43,6 +45,15 @@ export async function buildLoadRecords(scope: TenantScope, loads: StoredLoad[]):
     loads.flatMap((load) => load.photoPaths),
   );
   return loads.map((load) => toLoadRecord(load, missingFileIds));
+}
+
+export function buildVisibleLoadRecords(
+  scope: TenantScope,
+  loads: StoredLoad[],
+  caller: Caller,
+): Promise<LoadRecord[]> {
+  const visibleLoads = loads.filter((load) => !load.isDeleted && isBrokerOrOwner(caller, load.driverId));
+  return buildLoadRecords(scope, visibleLoads);
 }
 
 export async function buildLoadRecord(scope: TenantScope, load: StoredLoad): Promise<LoadRecord> {

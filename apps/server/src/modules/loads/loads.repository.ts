@@ -73,8 +73,11 @@ export async function upsertLoads(scope: TenantScope, loads: StoredLoad[]): Prom
     .execute();
 }
 
-/** Recomputes `is_duplicate_bol` on every load that has one of `bolNumbers`. */
-export async function refreshDuplicateFlags({ transaction, orgId }: TenantScope, bolNumbers: string[]): Promise<void> {
+/** Recomputes `is_duplicate_bol` on every load that has one of `bolNumbers`. Returns the ids whose flag it inverted. */
+export async function refreshDuplicateFlags(
+  { transaction, orgId }: TenantScope,
+  bolNumbers: string[],
+): Promise<Set<string>> {
   const { rows } = await sql<{ id: string }>`
     select id from (
       select id, is_duplicate_bol, count(*) over (partition by normalized_bol_number) > 1 as is_duplicate
@@ -92,6 +95,7 @@ export async function refreshDuplicateFlags({ transaction, orgId }: TenantScope,
       .where(matchAny('id', outdatedIds))
       .execute();
   }
+  return new Set(outdatedIds);
 }
 
 export async function hasLoadWithBolNumber(

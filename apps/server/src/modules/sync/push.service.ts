@@ -1,11 +1,11 @@
 import { addMilliseconds, countMillisecondsBetween, HOUR_MS, type Instant } from '@fuel-fleet/domain/calendar';
-import { groupItems } from '@fuel-fleet/domain/collections';
-import { buildRecordKey, type RecordType } from '@fuel-fleet/domain/records';
+import { groupItems, indexById } from '@fuel-fleet/domain/collections';
+import type { RecordType } from '@fuel-fleet/domain/records';
 import { pushEnvelopeSchema, type PushRequest, type PushResponse, type PushResult } from '@fuel-fleet/domain/sync';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
-import { readVisibleRecords } from './record-readers.ts';
+import { listVisibleRecords } from './record-readers.ts';
 import { toRefusal, type PushContext, type PushedEdit } from './record-writer.ts';
 import { RECORD_WRITERS } from './record-writers.ts';
 
@@ -39,12 +39,13 @@ function toRefusedResult(id: string, error: HttpError): PushResult {
 async function applyBatch(context: PushContext, edits: BatchEdit[]): Promise<Map<number, PushResult>> {
   const results = new Map<number, PushResult>();
   for (const [type, editsOfType] of groupItems(edits, (edit) => edit.type)) {
-    const refusals = await RECORD_WRITERS[type]?.applyEdits(context, editsOfType);
-    const records = await readVisibleRecords(context.scope, context.caller, editsOfType);
+    const outcome = await RECORD_WRITERS[type]?.applyEdits(context, editsOfType);
+    const ids = editsOfType.map((edit) => edit.id);
+    const records = indexById(outcome?.records ?? (await listVisibleRecords(context.scope, context.caller, type, ids)));
     for (const edit of editsOfType) {
       const { id, batchIndex } = edit;
-      const refusal = refusals?.get(edit);
-      const record = records.get(buildRecordKey(edit));
+      const refusal = outcome?.refusals.get(edit);
+      const record = records.get(id);
       results.set(
         batchIndex,
         refusal === undefined

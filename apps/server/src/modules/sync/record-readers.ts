@@ -29,6 +29,16 @@ const RECORD_READERS: RecordReaders<RecordType> = {
   ...PAYROLL_READERS,
 };
 
+export async function listVisibleRecords(
+  scope: TenantScope,
+  caller: Caller,
+  type: RecordType,
+  ids: string[],
+): Promise<SyncRecord[]> {
+  const reader = RECORD_READERS[type];
+  return reader.roles.includes(caller.role) ? reader.listVisibleRecords(scope, ids, caller) : [];
+}
+
 /** Returns the referenced records that `caller` may read, by `buildRecordKey`. */
 export async function readVisibleRecords(
   scope: TenantScope,
@@ -37,12 +47,8 @@ export async function readVisibleRecords(
 ): Promise<Map<string, SyncRecord>> {
   const recordsByKey = new Map<string, SyncRecord>();
   for (const [type, referencesOfType] of groupItems(references, (reference) => reference.type)) {
-    const reader = RECORD_READERS[type];
-    if (!reader.roles.includes(caller.role)) {
-      continue;
-    }
     const ids = referencesOfType.map((reference) => reference.id);
-    for (const record of await reader.listVisibleRecords(scope, ids, caller)) {
+    for (const record of await listVisibleRecords(scope, caller, type, ids)) {
       recordsByKey.set(buildRecordKey(record), record);
     }
   }

@@ -1,4 +1,5 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
+import type { SyncRecord } from '@fuel-fleet/domain/records';
 import type { PushEnvelope } from '@fuel-fleet/domain/sync';
 import type { Role } from '@fuel-fleet/domain/users';
 import { sql } from 'kysely';
@@ -21,11 +22,17 @@ export interface PushedEdit extends Omit<PushEnvelope, 'updatedAt' | 'clockOffse
   clockSkewMs: number;
 }
 
+export interface WriteOutcome {
+  refusals: Map<PushedEdit, HttpError>;
+  /** What the type's reader would now return for the edits' ids. Without it, the reader is called. */
+  records?: SyncRecord[];
+}
+
 /** The write rule of one record type that phones can push. */
 export interface RecordWriter {
   roles: readonly Role[];
-  /** Applies `edits` in order, idempotently, and returns the error of each edit that it refused. */
-  applyEdits(context: PushContext, edits: PushedEdit[]): Promise<Map<PushedEdit, HttpError>>;
+  /** Applies `edits` in order, idempotently. */
+  applyEdits(context: PushContext, edits: PushedEdit[]): Promise<WriteOutcome>;
 }
 
 /** Narrows a caught value to a refusal of one record. Any other error fails the whole request. */
@@ -56,7 +63,7 @@ export function createRecordWriter(
         }
         await sql`release savepoint pushed_edit`.execute(transaction);
       }
-      return refusals;
+      return { refusals };
     },
   };
 }
