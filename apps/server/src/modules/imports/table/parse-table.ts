@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { ImportKind } from '@fuel-fleet/domain/imports';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
@@ -40,8 +41,17 @@ function findDelimiter(kind: ImportKind, text: string): string | undefined {
   );
 }
 
+/** chardet's statistics take short French texts for other 8-bit encodings, so it only recognizes UTF-8 and UTF-16. */
+function detectEncoding(bytes: Buffer): iconv.Encoding {
+  const detectedEncoding = chardet.detect(bytes);
+  if (detectedEncoding?.startsWith('UTF')) {
+    return detectedEncoding as iconv.Encoding;
+  }
+  return isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+}
+
 function parseCsv(kind: ImportKind, bytes: Buffer): Sheet {
-  const text = iconv.decode(bytes, chardet.detect(bytes) as iconv.Encoding).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, detectEncoding(bytes)).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) {
     throw new Error('The content is binary');
   }
