@@ -42,19 +42,21 @@ export function IncomeCard({ insights, period }: { insights: Insights; period: P
   const { weeks, totals } = insights;
   const [selectedIndex, setSelectedIndex] = useState(weeks.length - 1);
   const selectedWeek = weeks[selectedIndex];
+  const incomeText = formatter.formatWholeDollars(totals.income);
   const hasChart = weeks.length > 1 && weeks.some((week) => !isZeroAmount(week.income));
   return (
     <ListCard>
       <View style={styles.summary}>
         <Row justify="space-between" align="flex-end" canWrap style={styles.total}>
           <Touchable
+            aria-label={t('insights.totalIncome', { amount: incomeText })}
             onPress={() => navigation.navigate('IncomeLoads', { title: t('insights.income'), filter: period })}
           >
             <Text variant="secondary" color="textSecondary">
               {t(hasChart ? 'insights.breakdown.weeks' : 'insights.income')}
             </Text>
             <Text variant="title" color={isNegativeAmount(totals.income) ? 'danger' : 'text'}>
-              {formatter.formatWholeDollars(totals.income)}
+              {incomeText}
             </Text>
           </Touchable>
           <GrowthBadge insights={insights} />

@@ -10,6 +10,7 @@ export const insights = {
   approveLoads: 'Approve loads',
   loads: 'Loads',
   income: 'Income',
+  totalIncome: 'Total income: {{amount}}',
   driverPay: 'Driver pay',
   margin: 'Margin',
   netIncome: 'Left after pay and expenses',
