@@ -65,6 +65,15 @@ test('one file creates, updates and refuses rows', async () => {
   ]);
 });
 
+test('a unit number that lost its leading zeros matches the truck with its plate', async () => {
+  const broker = await signUpBroker(server);
+  await importFile(broker, 'trucks', ['unitNumber,plate,capacityLitres', '007,PA 1,9000']);
+
+  await importFile(broker, 'trucks', ['unitNumber,plate,capacityLitres', '7,PA 1,9500']);
+
+  expect(await broker.pullRecords('truck')).toMatchObject([{ unitNumber: '007', capacityLitres: 9500 }]);
+});
+
 test('a blank optional cell keeps the stored value', async () => {
   const { broker } = await createFleet(server);
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createFleet, setRate, signUpBroker } from '../../../test/support/test-fleet.ts';
 import { importFile } from '../../../test/support/test-imports.ts';
-import { dateCellSchema } from '../src/modules/imports/cells/date-cell.ts';
+import { createDateCellSchema } from '../src/modules/imports/cells/date-cell.ts';
 import { listAuditEntries } from './support/audit-entries.ts';
 import { fetchCsvRows } from './support/csv-rows.ts';
 import { createTestServer } from './support/test-server.ts';
@@ -23,6 +23,7 @@ test.each([
   ['Rate', '4,5 ¢', 'per_litre', '0.045'],
   ['Rate;Basis', '0.2;c/L', 'per_litre', '0.002'],
   ['Rate;Basis', '$1,250.00;Flat rate', 'per_load', '1250'],
+  ['$/L', '4.5E-02', 'per_litre', '0.045'],
   ['Rate', '250/load', 'per_load', '250'],
   ['Tarif par voyage', '0', 'per_load', '0'],
 ])('under %j, %j is %s %s', async (headers, cells, basis, amount) => {
@@ -52,9 +53,17 @@ test.each([
 test.each(['2027-02-15', '2027/2/15 0:00', '15/02/2027', '2/15/2027', '15-Feb-27', 'Feb. 15, 2027', '15 février 2027'])(
   'the date %j is February 15',
   (text) => {
-    expect(dateCellSchema.parse(text)).toBe('2027-02-15');
+    expect(createDateCellSchema([]).parse(text)).toBe('2027-02-15');
   },
 );
+
+test('another date of the column decides the order of day and month', () => {
+  expect(createDateCellSchema(['15.02.2027']).parse('05.04.2027')).toBe('2027-04-05');
+});
+
+test('a column with both orders decides nothing', () => {
+  expect(() => createDateCellSchema(['15/02/2027', '02/15/2027']).parse('05/04/2027')).toThrow('DATE_AMBIGUOUS');
+});
 
 test('a small amount among unmarked cents is not read as dollars', async () => {
   const { errors } = await previewRates([
@@ -80,6 +89,12 @@ test('a grid takes its unit from the title, and reports an unknown terminal', as
     previewRows: [{ values: { terminal: 'Oakville', amount: '0.0055' } }],
     errors: [{ rowNumber: 2, column: 'Sarnia', code: 'RECORD_NOT_FOUND' }],
   });
+});
+
+test.each(['CPL Transport', 'Wait time $40 per load', 'All in CAD'])('the title %j gives no unit', async (title) => {
+  const { errors } = await previewRates([title, 'Terminal;Station;Rate', `${ROUTE};0.55`, `${ROUTE};0.55/L`]);
+
+  expect(errors.map((error) => error.code)).toEqual(['UNIT_MISSING', 'CURRENCY_AMBIGUOUS']);
 });
 
 test('a station name that two stations have is refused', async () => {

@@ -3,7 +3,6 @@ import { idSchema } from './fields.ts';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 ** 2;
 
-/** In the order that a fleet moves in: rates name terminals and stations, which name zones and companies. */
 export const importKindSchema = z.enum([
   'terminals',
   'stations',

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/ErrorState.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
-import { hasStatusCode } from '../../data/api/api-error.ts';
+import { getErrorCode, hasStatusCode } from '../../data/api/api-error.ts';
 import { getErrorMessage } from '../../i18n/error-messages.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -39,7 +39,7 @@ export function PendingImport({ query }: { query: UseQueryResult }): ReactNode {
 
   return (
     <ScrollContent>
-      <StatusBanner offlineMessage={t('imports.offline')} />
+      {getErrorCode(error) !== 'NETWORK_UNAVAILABLE' && <StatusBanner offlineMessage={t('imports.offline')} />}
       {renderState()}
     </ScrollContent>
   );

@@ -202,7 +202,7 @@ export const importsErrors = {
   IMPORT_QUOTE_UNCLOSED: 'A quotation mark in this file isn’t closed. Open it in a spreadsheet and save it again.',
   IMPORT_TOO_MANY_ROWS: 'This file has more than 50,000 entries. Split it into smaller files.',
   IMPORT_TOO_MANY_COLUMNS: 'This file has more than 200 columns. Delete the ones that you don’t need.',
-  RATES_CHANGED: 'These amounts have changed since the preview. Go back and preview again.',
+  RATES_CHANGED: 'These amounts have changed since the preview. Check whether this change already went through.',
 };
 
 export const importsValidation = {

@@ -1,10 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { groupItems } from '@fuel-fleet/domain/collections';
 import type { ImportLayout, ImportPreviewRow, ImportResult, ImportRowError } from '@fuel-fleet/domain/imports';
 import { RowError, type ImportRow } from './import-row.ts';
+import { visitItems } from './visit-items.ts';
 
 const MAX_LIST_LENGTH = 2500;
-const ROWS_PER_EVENT_LOOP_TURN = 250;
 
 /** A row whose values have been read, and the record that it describes. */
 export interface KeyedRow {
@@ -35,13 +34,10 @@ export class ImportReport {
     this.errors.push(...errors.map((error) => error.details));
   }
 
-  /** Leaves out and reports each row for which `mapRow` throws a `RowError`. Yields so that other requests can run. */
+  /** Leaves out and reports each row for which `mapRow` throws a `RowError`. */
   async mapRows<Input, Output>(rows: Input[], mapRow: (row: Input) => Output): Promise<Output[]> {
     const outputs: Output[] = [];
-    for (const [index, row] of rows.entries()) {
-      if (index % ROWS_PER_EVENT_LOOP_TURN === 0) {
-        await setImmediate();
-      }
+    await visitItems(rows, (row) => {
       try {
         outputs.push(mapRow(row));
       } catch (error) {
@@ -50,7 +46,7 @@ export class ImportReport {
         }
         this.addErrors([error]);
       }
-    }
+    });
     return outputs;
   }
 
@@ -59,7 +55,7 @@ export class ImportReport {
     const groups = [...groupItems(items, (item) => item.recordKey).values()] as [Item, ...Item[]][];
     const uniqueItems: Item[] = [];
     const conflicts: { row: ImportRow; otherRow: ImportRow }[] = [];
-    await this.mapRows(groups, (group) => {
+    await visitItems(groups, (group) => {
       const [first] = group;
       const differing = group.find((item) => item.valuesKey !== first.valuesKey);
       if (differing === undefined) {
@@ -71,8 +67,8 @@ export class ImportReport {
         conflicts.push({ row, otherRow: valuesKey === first.valuesKey ? differing.row : first.row });
       }
     });
-    await this.mapRows(conflicts, ({ row, otherRow }) => {
-      throw new RowError(row, null, 'ROW_CONFLICT', otherRow.rowNumber);
+    await visitItems(conflicts, ({ row, otherRow }) => {
+      this.addErrors([new RowError(row, null, 'ROW_CONFLICT', otherRow.rowNumber)]);
     });
     return uniqueItems;
   }

@@ -1,5 +1,6 @@
-import { groupItems, indexById } from '@fuel-fleet/domain/collections';
+import { indexById } from '@fuel-fleet/domain/collections';
 import { buildMatchKey } from './cells/cell-text.ts';
+import { visitItems } from './visit-items.ts';
 
 export interface NamedRecord {
   id: string;
@@ -16,33 +17,36 @@ export function preferActiveRecords<Item extends { active: boolean }>(records: I
 }
 
 /** Finds the records that a cell refers to, by id or by name. */
-export class RecordIndex<Item extends NamedRecord> {
-  readonly recordsById: Map<string, Item>;
-  /** Holds each record under its name alone, with its city, with its address, and with both. */
-  private readonly recordsByKey = new Map<string, Item[]>();
-
-  constructor(records: Item[]) {
-    this.recordsById = indexById(records);
-    const entries = records.flatMap((record) => {
-      const [name, city, address] = [record.name, record.city, record.address].map((text) => buildMatchKey(text));
-      const keys = [city, ''].flatMap((cityKey) => [`${name}\n${cityKey}\n${address}`, `${name}\n${cityKey}\n`]);
-      return [...new Set(keys)].map((key) => ({ key, record }));
-    });
-    for (const [key, group] of groupItems(entries, (entry) => entry.key)) {
-      this.recordsByKey.set(key, preferActiveRecords(group.map((entry) => entry.record)));
-    }
-  }
-
+export interface RecordIndex<Item extends NamedRecord> {
+  recordsById: ReadonlyMap<string, Item>;
   /** A given `city` or `address` must match, except that a record without an address matches any. */
-  listMatches(idOrName: string, city?: string, address?: string | null): Item[] {
-    const record = this.recordsById.get(idOrName.toLowerCase());
+  listMatches(idOrName: string, city?: string, address?: string | null): Item[];
+}
+
+export async function buildRecordIndex<Item extends NamedRecord>(records: Item[]): Promise<RecordIndex<Item>> {
+  const recordsById = indexById(records);
+  // Holds each record under its name alone, with its city, with its address, and with both.
+  const recordsByKey = new Map<string, Item[]>();
+  await visitItems(records, (record) => {
+    const { name, city, address } = record;
+    const keys = [city, ''].flatMap((text) => [buildMatchKey(name, text, address), buildMatchKey(name, text, '')]);
+    for (const key of new Set(keys)) {
+      const group = recordsByKey.get(key) ?? [];
+      group.push(record);
+      recordsByKey.set(key, group);
+    }
+  });
+
+  function listMatches(idOrName: string, city?: string, address?: string | null): Item[] {
+    const record = recordsById.get(idOrName.toLowerCase());
     if (record !== undefined) {
       return [record];
     }
-    return (
-      this.recordsByKey.get(buildMatchKey(idOrName, city, address)) ??
-      this.recordsByKey.get(buildMatchKey(idOrName, city, ''))?.filter((match) => !match.address) ??
-      []
-    );
+    const matches =
+      recordsByKey.get(buildMatchKey(idOrName, city, address)) ??
+      recordsByKey.get(buildMatchKey(idOrName, city, ''))?.filter((match) => !match.address);
+    return preferActiveRecords(matches ?? []);
   }
+
+  return { recordsById, listMatches };
 }

@@ -5,6 +5,7 @@ const PER = String.raw`(?:/|\b(?:per|par|au|le|du)[ -]?) ?`;
 const LITRE = '(?:l|lt|ltr|litres?|liters?)';
 const LOAD = '(?:loads?|trips?|delivery|voyages?|chargements?|charge|livraisons?)';
 const FLAT = '(?:flat|fixed|fixe|forfait|forfaitaire)';
+const YEAR_PATTERN = /\b20\d\d\b/g;
 
 const UNIT_PATTERNS = {
   cents: /¢|(?<![a-z])(?:cents?|cpl|c(?= ?\/))\b|(?<=\d ?)c$/g,
@@ -44,7 +45,12 @@ export function listPossibleUnits(text: string): RateUnit[] {
   return units.filter((unit) => unit !== false);
 }
 
-/** A title can hold a company's name, so "CPL Transport" and "Flat Rock Fuels" must not count as units. */
+/**
+ * Lists the units that the text above a header states, if any. A company's name ("CPL Transport", "Flat Rock Fuels"),
+ * a note with an amount ("Wait time $40 per load") and a currency alone ("All in CAD") state none.
+ */
 export function listTitleUnits(title: string): RateUnit[] {
-  return listPossibleUnits(title.replace(new RegExp(String.raw`\b(?:cpl|${FLAT})\b`, 'gi'), ''));
+  const lines = title.split('\n').filter((line) => !/\$ ?\d|\d ?(\$|¢|cents?\b)/i.test(line.replace(YEAR_PATTERN, '')));
+  const units = listPossibleUnits(lines.join(' ').replace(new RegExp(String.raw`\b(?:cpl|${FLAT})\b`, 'gi'), ''));
+  return units.includes('dollars_per_load') && units.length > 1 ? [] : units;
 }

@@ -8,6 +8,7 @@ import { listUsers } from '../../users/users.repository.ts';
 import { buildMatchKey } from '../cells/cell-text.ts';
 import { findCellText, readCell, type ImportRow } from '../import-row.ts';
 import { EXPORT_HEADERS } from '../imports.messages.ts';
+import { visitItems } from '../visit-items.ts';
 import type { ImportContext, Importer } from './importer.ts';
 import { createListCsv } from './list-csv.ts';
 
@@ -58,7 +59,7 @@ export const driverImporter: Importer = {
       valuesKey: '',
     }));
     const invites: InviteInput[] = [];
-    await report.mapRows(await report.removeDuplicates(namedRows), ({ row, name }) => {
+    await visitItems(await report.removeDuplicates(namedRows), ({ row, name }) => {
       const nameKey = buildMatchKey(name);
       const unmatchedCount = unmatchedCounts.get(nameKey) ?? 0;
       if (unmatchedCount > 0) {

@@ -7,6 +7,7 @@ import { upsertFleetRows } from '../../fleet/fleet.repository.ts';
 import { listFleetRecords } from '../../fleet/fleet.service.ts';
 import type { ImportReport } from '../import-report.ts';
 import { EXPORT_HEADERS } from '../imports.messages.ts';
+import { buildRecordIndex } from '../record-index.ts';
 import { addMatchKeys, matchFleetRows, type MatchedRow } from './fleet-matching.ts';
 import { pickChangedValues, readFleetValues, toFleetColumns, toFleetValues, type References } from './fleet-values.ts';
 import type { Importer } from './importer.ts';
@@ -22,8 +23,8 @@ interface PlannedRow {
 
 async function readReferences(scope: TenantScope): Promise<References> {
   return {
-    zone: new ReferenceResolver('zone', await listFleetRecords(scope, 'zone')),
-    company: new ReferenceResolver('company', await listFleetRecords(scope, 'company')),
+    zone: new ReferenceResolver('zone', await buildRecordIndex(await listFleetRecords(scope, 'zone'))),
+    company: new ReferenceResolver('company', await buildRecordIndex(await listFleetRecords(scope, 'company'))),
   };
 }
 

@@ -9,10 +9,10 @@ import { pickChangedValues } from './fleet-values.ts';
 
 interface KeyedValues {
   values: ImportValues;
-  /** The name or unit number, and the city. */
-  nameKey: string;
-  /** `nameKey` and the address. */
+  /** Equal for two descriptions of one record. */
   identityKey: string;
+  /** Stays equal when one of them lacks a station's address, or the leading zeros of a unit number. */
+  partialKey: string;
 }
 
 export interface StoredRecord extends KeyedValues {
@@ -30,8 +30,18 @@ export interface MatchedRow extends KeyedRow {
 }
 
 export function addMatchKeys(values: ImportValues): KeyedValues {
-  const nameKey = buildMatchKey(values.name ?? values.unitNumber, values.city);
-  return { values, nameKey, identityKey: `${nameKey}\n${buildMatchKey(values.address)}` };
+  const { name, city, address, unitNumber, plate } = values;
+  if (unitNumber !== undefined) {
+    const partialKey = buildMatchKey(unitNumber.replace(/^0+/, ''), plate);
+    return { values, identityKey: buildMatchKey(unitNumber), partialKey };
+  }
+  return { values, identityKey: buildMatchKey(name, city, address), partialKey: buildMatchKey(name, city) };
+}
+
+/** Excel drops the zeros of "007" when it opens an exported CSV file. */
+function restoreLeadingZeros(values: ImportValues, match: StoredRecord | undefined): ImportValues {
+  const unitNumber = match?.values.unitNumber;
+  return unitNumber?.endsWith(values.unitNumber ?? '') ? { ...values, unitNumber } : values;
 }
 
 /** Stored names need not be unique. A row matches the record that it equals, or else the only candidate. */
@@ -51,22 +61,31 @@ export function matchFleetRows(
   report: ImportReport,
 ): Promise<MatchedRow[]> {
   const storedByIdentity = groupItems(storedRecords, (stored) => stored.identityKey);
-  const storedByName = groupItems(storedRecords, (stored) => stored.nameKey);
-  const fileRecordsByName = groupItems(
+  const storedByPartialKey = groupItems(storedRecords, (stored) => stored.partialKey);
+  const fileRecordsByPartialKey = groupItems(
     [...new Map(fileRecords.map((fileRecord) => [fileRecord.identityKey, fileRecord])).values()],
-    (fileRecord) => fileRecord.nameKey,
+    (fileRecord) => fileRecord.partialKey,
   );
 
-  /** An address on one side only still matches, unless the file has that name at several addresses. */
-  function listCandidates({ identityKey, nameKey, values }: FileRecord): StoredRecord[] {
-    const namesakes = fileRecordsByName.get(nameKey)?.length === 1 ? (storedByName.get(nameKey) ?? []) : [];
-    return storedByIdentity.get(identityKey) ?? namesakes.filter((stored) => !stored.values.address || !values.address);
+  /** A partial match counts only when no other record of the file could claim it. */
+  function listCandidates({ identityKey, partialKey, values }: FileRecord): StoredRecord[] {
+    const partialMatches =
+      fileRecordsByPartialKey.get(partialKey)?.length === 1 ? (storedByPartialKey.get(partialKey) ?? []) : [];
+    return (
+      storedByIdentity.get(identityKey) ?? partialMatches.filter((stored) => !stored.values.address || !values.address)
+    );
   }
 
   return report.mapRows(fileRecords, (fileRecord) => {
     const { row, values, identityKey } = fileRecord;
     const match = selectMatch(fileRecord, listCandidates(fileRecord));
     const valuesKey = buildMatchKey(JSON.stringify(values));
-    return { row, values, match, recordKey: match?.record.id ?? identityKey, valuesKey };
+    return {
+      row,
+      values: restoreLeadingZeros(values, match),
+      match,
+      recordKey: match?.record.id ?? identityKey,
+      valuesKey,
+    };
   });
 }

@@ -4,6 +4,7 @@ import { IMPORT_FIELDS, type ImportField, type ImportKind, type ImportValues } f
 import { litresInputSchema } from '@fuel-fleet/domain/litres';
 import { z } from 'zod';
 import { buildMatchKey } from '../cells/cell-text.ts';
+import { expandExponent } from '../cells/number-cell.ts';
 import { findCellText, readCell, type ImportRow } from '../import-row.ts';
 import type { ReferenceResolver } from './reference-resolver.ts';
 
@@ -12,6 +13,7 @@ export type References = Record<'zone' | 'company', ReferenceResolver>;
 const capacityCellSchema = z
   .string()
   .transform((text) => text.replace(/ ?(l|litres?|liters?)$/i, ''))
+  .transform(expandExponent)
   .pipe(litresInputSchema)
   .transform(String);
 

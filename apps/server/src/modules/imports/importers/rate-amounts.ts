@@ -4,6 +4,7 @@ import { createNumberInputSchema } from '@fuel-fleet/domain/number-input';
 import { RATE_DECIMALS, rateAmountSchema, type RateBasis } from '@fuel-fleet/domain/rates';
 import { z } from 'zod';
 import { buildMatchKey } from '../cells/cell-text.ts';
+import { expandExponent } from '../cells/number-cell.ts';
 import { listPossibleUnits, removeUnitText } from '../cells/rate-units.ts';
 import { findCellText, readCell, RowError, type ImportRow } from '../import-row.ts';
 
@@ -13,6 +14,7 @@ const MIN_PLAUSIBLE_CENTS_PER_LITRE = 0.25;
 const dollarsCellSchema = z
   .string()
   .transform(removeUnitText)
+  .transform(expandExponent)
   .pipe(createNumberInputSchema(RATE_DECIMALS))
   .pipe(rateAmountSchema);
 
@@ -20,6 +22,7 @@ const centsCellSchema = z
   .string()
   // No litre costs thousands of cents, so the comma of "4,125" marks decimals.
   .transform((text) => removeUnitText(text).replace(',', '.'))
+  .transform(expandExponent)
   .pipe(createNumberInputSchema(RATE_DECIMALS - 2))
   .transform((cents) => shiftDecimalPoint(cents, -2))
   .pipe(rateAmountSchema);

@@ -13,7 +13,7 @@ import { formatAdjustments } from '../cells/adjustments-cell.ts';
 import { buildMatchKey } from '../cells/cell-text.ts';
 import type { ImportReport } from '../import-report.ts';
 import { EXPORT_HEADERS } from '../imports.messages.ts';
-import { RecordIndex, type NamedRecord } from '../record-index.ts';
+import { buildRecordIndex, type NamedRecord, type RecordIndex } from '../record-index.ts';
 import type { Importer } from './importer.ts';
 import { createListCsv } from './list-csv.ts';
 import { readRateRows, type RateRow, type Sites } from './rate-rows.ts';
@@ -22,8 +22,8 @@ type VersionsByRoute = Map<string, NewRateVersion[]>;
 
 async function readSites(scope: TenantScope): Promise<Sites> {
   return {
-    terminals: new RecordIndex(await listFleetRecords(scope, 'terminal')),
-    stations: new RecordIndex(await listFleetRecords(scope, 'station')),
+    terminals: await buildRecordIndex(await listFleetRecords(scope, 'terminal')),
+    stations: await buildRecordIndex(await listFleetRecords(scope, 'station')),
   };
 }
 

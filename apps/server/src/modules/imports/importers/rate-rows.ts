@@ -6,7 +6,7 @@ import { rateInputSchema, type RateAdjustment } from '@fuel-fleet/domain/rates';
 import { z } from 'zod';
 import { adjustmentsCellSchema, formatAdjustments, moneyCellSchema } from '../cells/adjustments-cell.ts';
 import { buildMatchKey } from '../cells/cell-text.ts';
-import { dateCellSchema } from '../cells/date-cell.ts';
+import { createDateCellSchema } from '../cells/date-cell.ts';
 import { listTitleUnits } from '../cells/rate-units.ts';
 import type { ImportReport, KeyedRow } from '../import-report.ts';
 import { findCellText, readCell, readOptionalCell, RowError, type ImportRow } from '../import-row.ts';
@@ -78,6 +78,7 @@ export async function readRateRows(
   report: ImportReport,
 ): Promise<RateRow[]> {
   const fallbackUnitLists = [defaultUnit === undefined ? [] : [defaultUnit], listTitleUnits(title)];
+  const dateCellSchema = createDateCellSchema(rows.flatMap((row) => row.cells.effectiveFrom?.text ?? []));
   const rateRows = await report.mapRows(rows, (row): RateRow => {
     const terminal = readSite(row, 'terminal', terminals, findCellText(row, 'terminalCity'));
     const station = readSite(row, 'station', stations, findCellText(row, 'city'), findCellText(row, 'address'));

@@ -3,7 +3,7 @@ import { nameSchema } from '@fuel-fleet/domain/fields';
 import { z } from 'zod';
 import { buildMatchKey } from '../cells/cell-text.ts';
 import { readCell, RowError, type ImportRow } from '../import-row.ts';
-import { RecordIndex, type NamedRecord } from '../record-index.ts';
+import type { NamedRecord, RecordIndex } from '../record-index.ts';
 
 /** Resolves the zones or the companies that rows name, and collects those that must be created. */
 export class ReferenceResolver {
@@ -11,9 +11,9 @@ export class ReferenceResolver {
   private readonly index: RecordIndex<NamedRecord>;
   private readonly newRecordsByKey = new Map<string, NamedRecord>();
 
-  constructor(field: 'zone' | 'company', records: NamedRecord[]) {
+  constructor(field: 'zone' | 'company', index: RecordIndex<NamedRecord>) {
     this.field = field;
-    this.index = new RecordIndex(records);
+    this.index = index;
   }
 
   findName(id: string): string | undefined {

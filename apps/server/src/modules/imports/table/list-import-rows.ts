@@ -10,6 +10,7 @@ import { cleanCellText, isBlankMarker } from '../cells/cell-text.ts';
 import { removeUnitText } from '../cells/rate-units.ts';
 import type { ImportReport } from '../import-report.ts';
 import { RowError, type ImportRow } from '../import-row.ts';
+import { visitItems } from '../visit-items.ts';
 import { matchHeaders } from './headers.ts';
 import type { MappedTable } from './map-table.ts';
 import { assertRowCount, type TableRow } from './table.ts';
@@ -71,12 +72,12 @@ function createRowMapper(
 }
 
 /** Turns each filled cell of a station × terminal grid into a row of its own. */
-async function expandGridRows(rows: ImportRow[], { layout }: MappedTable, report: ImportReport): Promise<ImportRow[]> {
+async function expandGridRows(rows: ImportRow[], { layout }: MappedTable): Promise<ImportRow[]> {
   const terminalColumns = layout.columns.flatMap(({ name, target }, index) =>
     isTerminalTarget(target) ? { index, column: name, terminalId: target } : [],
   );
   const rateRows: ImportRow[] = [];
-  await report.mapRows(rows, (row) => {
+  await visitItems(rows, (row) => {
     for (const { index, column, terminalId } of terminalColumns) {
       const text = row.texts[index] ?? '';
       if (!isBlankMarker(text)) {
@@ -110,5 +111,5 @@ export async function listImportRows(
   if (mapping.targets === undefined) {
     report.addErrors(listUnknownTerminalErrors(table));
   }
-  return expandGridRows(rows, table, report);
+  return expandGridRows(rows, table);
 }

@@ -96,7 +96,7 @@ export function mapTable(
   const targets = mapping.targets ?? addGridStationTarget(detectTargets(kind, headers, terminalsByHeader), samples);
   const titleRows = leadingRows.filter((row) => row.rowNumber < headerRowNumber);
   return {
-    title: titleRows.map(joinCells).join(' '),
+    title: titleRows.map(joinCells).join('\n'),
     headers,
     dataRows,
     layout: {
