@@ -143,7 +143,6 @@ function NoRoutes({ missingType }: { missingType: 'terminal' | 'station' }): Rea
 }
 
 export function RatesScreen({ route }: RouteProps<'Rates'>): ReactNode {
-  const { t } = useTranslation();
   const [type, setType] = useState(route.params?.type ?? 'rate');
   const matrix = useRateMatrix(type);
   if (matrix !== undefined && matrix.terminals.length > 0 && matrix.rows.length > 0) {
