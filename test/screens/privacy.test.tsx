@@ -174,6 +174,16 @@ test('a broker cannot reactivate a driver who deleted their account', async () =
   expect(screen.queryByRole('button', { name: /^Reactivate/ })).toBeNull();
 });
 
+test('a deactivated driver can open the deletion page', async () => {
+  const { broker, driver } = await createFleet(server);
+  const { services } = await renderApp(driver);
+  await broker.fetchBody('POST', `/users/${driver.user.id}/deactivate`);
+
+  await pressButton('Delete my account');
+
+  await waitFor(() => expect(services.inAppBrowser.openedUrls).toEqual([`${server.url}/delete-account`]));
+});
+
 test('the last broker deletes the fleet instead of their account', async () => {
   const { broker, driver } = await createFleet(server);
   await openSettingsRows(broker, 'Privacy and data', 'Delete account');

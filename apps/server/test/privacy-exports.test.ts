@@ -4,6 +4,7 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
+import { signUpSubscriber } from '../../../test/support/test-billing.ts';
 import { sendMessage } from '../../../test/support/test-chat.ts';
 import { addDocument, PDF_TEXT } from '../../../test/support/test-documents.ts';
 import { approveLoad, createFleet, inviteMember, submitLoad } from '../../../test/support/test-fleet.ts';
@@ -23,6 +24,7 @@ const server = await createTestServer({ logLevel: 'silent' });
 
 const UNEXPORTED_TABLES = {
   privateToMembers: ['conversations', 'messages', 'push_settings'],
+  copiedToInvoices: ['subscriptions'],
   credentials: ['magic_links', 'push_tokens', 'rate_limit_counters', 'session_tombstones', 'sessions'],
   internalState: ['document_reminders', 'file_references', 'files', 'restores', 'socket_leases', 'sync_changes'],
 };
@@ -134,6 +136,15 @@ describe('an organisation export', () => {
     await sendMessage(driver, await inviteMember(broker, 'broker'), { text: 'Between us', photoPath });
 
     expect(await fetchArchiveText(broker, '/organisation/export')).not.toMatch(new RegExp(`Between us|${photoPath}`));
+  });
+
+  test('holds the invoice of its own subscription only', async () => {
+    await signUpSubscriber(server);
+    const broker = await signUpSubscriber(server);
+
+    const entries = await fetchZipEntries(broker, '/organisation/export');
+
+    expect(parseRows(entries['invoices.csv'])).toMatchObject([{ customerId: broker.user.orgId }]);
   });
 
   test('holds nothing of another organisation', async () => {

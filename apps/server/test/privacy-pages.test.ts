@@ -9,8 +9,8 @@ import { createTestServer } from './support/test-server.ts';
 const server = await createTestServer({ logLevel: 'silent' });
 const browser = await createTestBrowser();
 
-async function submitForm(page) {
-  await Promise.all([page.waitForEvent('load'), page.getByRole('button').click()]);
+async function submitForm(page, name = '') {
+  await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name }).click()]);
 }
 
 async function submitField(page, label, text) {
@@ -48,6 +48,36 @@ test('a driver deletes their account', async () => {
 
   expect(await readPageText(page)).toContain('Your account is deleted');
   expect(await listTablesContaining(server, driver.user.email)).toEqual([]);
+});
+
+test('a deactivated driver deletes the account at their former fleet and keeps the current one', async () => {
+  const { broker, driver } = await createFleet(server);
+  const { id, email } = driver.user;
+  await broker.fetchBody('POST', `/users/${id}/deactivate`);
+  const currentAccount = await signUpBroker(server, { email, organisationName: 'Tremblay Transport' });
+  const page = await submitEmailAndCode(email);
+
+  await submitForm(page, 'Delete my account at Sandhu Petroleum');
+
+  expect(await broker.pullRecords('user')).toContainEqual(expect.objectContaining({ id, isErased: true }));
+  expect(await isSessionValid(currentAccount)).toBe(true);
+});
+
+test('the token in the page gives no access to the API', async () => {
+  const { driver } = await createFleet(server);
+  const page = await submitEmailAndCode(driver.user.email);
+
+  driver.session.accessToken = await page.locator('[name=accessToken]').inputValue();
+
+  expect((await driver.sendRequest('GET', '/sync/changes')).body.code).toBe('UNAUTHENTICATED');
+});
+
+test('the access token of a phone does not replace the e-mailed code', async () => {
+  const { driver } = await createFleet(server);
+
+  await driver.sendRequest('POST', '/delete-account/confirm', { accessToken: driver.session.accessToken });
+
+  expect(await isSessionValid(driver)).toBe(true);
 });
 
 test('the confirmation says what the fleet keeps before anything is deleted', async () => {

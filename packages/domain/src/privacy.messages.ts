@@ -26,7 +26,7 @@ export const PRIVACY_NOTICE = {
     },
     choices: {
       title: 'Your choices',
-      body: 'In Settings you can correct your profile, download your data, turn off notifications and sign out a lost phone. You can withdraw your consent at any time by deleting your account.',
+      body: 'In Settings you can correct your profile, download your data, turn off notifications and sign out a lost phone. You can withdraw your consent at any time by deleting your account, even after you’ve left your fleet.',
     },
     contact: {
       title: 'Questions and complaints',

@@ -6,6 +6,8 @@ import { normalizeSearchText } from './text-search.ts';
 /** Increase this when the notice changes in substance. Settings then asks each user to agree again. */
 export const PRIVACY_NOTICE_VERSION = 1;
 
+export const DELETION_PAGE_PATH = '/delete-account';
+
 /** The certificates that the fleet retains after their driver deletes their account. */
 export const TRAINING_DOCUMENT_TYPES: DocumentType[] = ['tdg', 'whmis', 'cfa'];
 

@@ -5,6 +5,8 @@ import {
   DEMO_DRIVER_NAMES,
   DEMO_PASSWORD,
 } from '../../../apps/server/dev/seed/demo-data.ts';
+import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
+import { deactivateMember } from '../../../apps/server/src/modules/users/users.service.ts';
 import type { Scenarios } from '../scenario.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
@@ -79,6 +81,13 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('last-broker');
     await phone.pressButton('Delete fleet and account');
     await captureScreen('delete-fleet');
+  },
+
+  async deactivated({ phone, captureScreen, server, demo }) {
+    await phone.launchAs(DRIVER_NAME);
+    await deactivateMember(server.dependencies, demo.broker, pickItem(demo.drivers, 0).userId);
+    await phone.locateText('Delete my account').scrollIntoViewIfNeeded();
+    await captureScreen('deactivated');
   },
 
   async pages({ phone, captureScreen, server }) {

@@ -1,4 +1,5 @@
 import type { LoadInput } from '@fuel-fleet/domain/loads';
+import { DELETION_PAGE_PATH } from '@fuel-fleet/domain/privacy';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -11,7 +12,7 @@ import { useLoadText } from '../../components/use-load-text.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
 import { useServices } from '../../services/services-context.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, TextButton } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { useConfirm } from '../../ui/ConfirmDialog.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -55,6 +56,19 @@ function UnsentLoadCard({ load }: { load: LoadInput }): ReactNode {
       <ErrorBanner error={textSharing.error ?? photoSharing.error} />
       <Button isCompact variant="secondary" icon={Share} label={t('common.share')} onPress={textSharing.mutate} />
     </Card>
+  );
+}
+
+/** The API refuses a deactivated user, so they delete their account on the web page. */
+function DeletionLink(): ReactNode {
+  const { t } = useTranslation();
+  const { apiUrl, inAppBrowser } = useServices();
+  const opening = useMutation({ mutationFn: () => inAppBrowser.openUrl(`${apiUrl}${DELETION_PAGE_PATH}`) });
+  return (
+    <>
+      <ErrorBanner error={opening.error} />
+      <TextButton label={t('privacy.deletion.account.submit')} onPress={opening.mutate} />
+    </>
   );
 }
 
@@ -104,6 +118,7 @@ export function DeactivatedScreen(): ReactNode {
         {unsentLoads.map((item) => (
           <UnsentLoadCard key={item.id} load={item.input as LoadInput} />
         ))}
+        <DeletionLink />
       </ScrollContent>
     </Screen>
   );

@@ -100,7 +100,7 @@ export const accounts = {
     addZones: 'Add zones',
     notifications: 'Notifications',
     security: 'Security and privacy',
-    privacySummary: 'Download or delete your data',
+    privacySummary: 'Download or delete',
     fleet: 'Fleet',
     organisation: 'Organisation',
     organisationSummary: 'Name, province and time zone',

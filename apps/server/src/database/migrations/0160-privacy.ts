@@ -4,6 +4,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     -- The row outlives the account, because retained pay and training records refer to it.
     alter table users add column erased_at timestamptz check (erased_at is null or not active);
+    create index users_email on users (email);
 
     create table privacy_consents (
       org_id uuid not null,

@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { SystemScope, TenantScope } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
+import type { Caller } from '../../http/caller.ts';
 
 export interface Credentials {
   id: string;
@@ -15,6 +16,16 @@ export function findActiveCredentials({ transaction }: SystemScope, email: strin
     .where('email', '=', email)
     .where((builder) => builder.ref('active'))
     .executeTakeFirst();
+}
+
+/** Includes deactivated users, after the active one. */
+export function listAccountsByEmail({ transaction }: SystemScope, email: string): Promise<Omit<Caller, 'sessionId'>[]> {
+  return transaction
+    .selectFrom('users')
+    .select(['id as userId', 'orgId', 'role'])
+    .where('email', '=', email)
+    .orderBy('active', 'desc')
+    .execute();
 }
 
 /** Returns the new id, or undefined when an active user has the same e-mail address. */

@@ -8,7 +8,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import { updatePasswordHash } from './auth.repository.ts';
 import { listCallerSessions, revokeSessions } from './devices.repository.ts';
 import { confirmIdentity } from './identity.service.ts';
-import { assertSessionUnrevoked } from './sessions.service.ts';
+import { getUnrevokedSession } from './sessions.service.ts';
 
 export async function listDevices({ database, clock }: Dependencies, caller: Caller): Promise<SignedInDeviceList> {
   const now = clock.getNow();
@@ -28,7 +28,7 @@ export async function signOutDevice({ database, clock }: Dependencies, caller: C
 }
 
 async function revokeOtherSessions(scope: TenantScope, caller: Caller, now: Instant): Promise<void> {
-  await assertSessionUnrevoked(scope, caller, now);
+  await getUnrevokedSession(scope, caller.sessionId, now);
   const sessions = await listCallerSessions(scope, caller, now);
   const otherIds = sessions.filter((session) => !session.isCurrent).map((session) => session.id);
   await revokeSessions(scope, otherIds, now);

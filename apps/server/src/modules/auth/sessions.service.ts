@@ -1,35 +1,35 @@
 import type { AuthResponse } from '@fuel-fleet/domain/auth';
 import { addMilliseconds, DAY_MS, type Instant } from '@fuel-fleet/domain/calendar';
 import type { Subscription } from '@fuel-fleet/domain/organisation';
-import type { TenantScope } from '../../database/database.ts';
+import type { SystemScope, TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { UnauthorizedError } from '../../http/errors.ts';
 import { getUser } from '../users/users.repository.ts';
 import { hasSessionTombstone } from './session-tombstones.repository.ts';
 import { findSession, insertSession, updateSession, type StoredSession } from './sessions.repository.ts';
-import {
-  ACCESS_TOKEN_LIFETIME_MS,
-  generateSecretToken,
-  hashSecretToken,
-  signAccessToken,
-  verifyAccessToken,
-} from './tokens.ts';
+import { generateSecretToken, hashSecretToken, signAccessToken, verifyAccessToken } from './tokens.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
-function assertSessionValid(session: StoredSession | undefined, now: Instant): asserts session is StoredSession {
-  if (session?.isUserActive === false) {
-    throw new UnauthorizedError('ACCOUNT_DEACTIVATED', `userId=${session.userId} is deactivated`);
-  }
+function assertSessionUnrevoked(session: StoredSession | undefined, now: Instant): asserts session is StoredSession {
   if (session === undefined || session.revokedAt !== null || session.expiresAt <= now) {
     throw new UnauthorizedError('SESSION_EXPIRED', 'The session is unknown, revoked or expired');
   }
 }
 
-/** Call under the organisation's lock, so that a phone that was signed out during its request changes nothing. */
-export async function assertSessionUnrevoked(scope: TenantScope, caller: Caller, now: Instant): Promise<void> {
-  assertSessionValid(await findSession(scope, 'id', caller.sessionId), now);
+function assertSessionValid(session: StoredSession | undefined, now: Instant): asserts session is StoredSession {
+  if (session?.isUserActive === false) {
+    throw new UnauthorizedError('ACCOUNT_DEACTIVATED', `userId=${session.userId} is deactivated`);
+  }
+  assertSessionUnrevoked(session, now);
+}
+
+/** Under the organisation's lock, this stops a request whose phone was signed out after it was authenticated. */
+export async function getUnrevokedSession(scope: SystemScope, sessionId: string, now: Instant): Promise<StoredSession> {
+  const session = await findSession(scope, 'id', sessionId);
+  assertSessionUnrevoked(session, now);
+  return session;
 }
 
 export async function startSession(
@@ -87,12 +87,6 @@ export async function authenticateAccessToken(
   assertSessionValid(session, now);
   const { userId, orgId, role, subscriptionStatus, trialEndsAt } = session;
   return { caller: { userId, orgId, role, sessionId }, subscription: { subscriptionStatus, trialEndsAt } };
-}
-
-/** For a session whose refresh token is discarded. */
-export function expireWithAccessToken({ database, clock }: Dependencies, caller: Caller): Promise<void> {
-  const expiresAt = addMilliseconds(clock.getNow(), ACCESS_TOKEN_LIFETIME_MS);
-  return database.runSystemTransaction((scope) => updateSession(scope, caller.sessionId, { expiresAt }));
 }
 
 export async function endSession({ database, clock }: Dependencies, caller: Caller): Promise<void> {

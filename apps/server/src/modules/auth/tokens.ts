@@ -6,7 +6,9 @@ import type { Caller } from '../../http/caller.ts';
 import { UnauthorizedError } from '../../http/errors.ts';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
-const ACCESS_TOKEN_AUDIENCE = 'api';
+
+/** A token of one audience is refused by the other, so a phone's token cannot skip the deletion page's code. */
+type TokenAudience = 'api' | 'deletion_page';
 
 export function generateSecretToken(): string {
   return randomBytes(32).toString('base64url');
@@ -26,21 +28,31 @@ export function hashGuessableValue(value: string, secret: string): string {
   return createHmac('sha256', secret).update(value).digest('hex');
 }
 
-export function signAccessToken(caller: Caller, jwtSecret: string, now: Instant): Promise<string> {
+export function signAccessToken(
+  caller: Caller,
+  jwtSecret: string,
+  now: Instant,
+  audience: TokenAudience = 'api',
+): Promise<string> {
   return new SignJWT({ orgId: caller.orgId, role: caller.role, sessionId: caller.sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(caller.userId)
-    .setAudience(ACCESS_TOKEN_AUDIENCE)
+    .setAudience(audience)
     .setExpirationTime(new Date(Date.parse(now) + ACCESS_TOKEN_LIFETIME_MS))
     .sign(Buffer.from(jwtSecret));
 }
 
 /** Returns the token's session id. */
-export async function verifyAccessToken(accessToken: string, jwtSecret: string, now: Instant): Promise<string> {
+export async function verifyAccessToken(
+  accessToken: string,
+  jwtSecret: string,
+  now: Instant,
+  audience: TokenAudience = 'api',
+): Promise<string> {
   try {
     const { payload } = await jwtVerify<{ sessionId: string }>(accessToken, Buffer.from(jwtSecret), {
       algorithms: ['HS256'],
-      audience: ACCESS_TOKEN_AUDIENCE,
+      audience,
       currentDate: new Date(now),
     });
     return payload.sessionId;

@@ -9,7 +9,7 @@ import type { Caller } from '../../http/caller.ts';
 import { UnprocessableError } from '../../http/errors.ts';
 import { confirmIdentity } from '../auth/identity.service.ts';
 import { insertSessionTombstones } from '../auth/session-tombstones.repository.ts';
-import { assertSessionUnrevoked } from '../auth/sessions.service.ts';
+import { getUnrevokedSession } from '../auth/sessions.service.ts';
 import { deleteFileReferences } from '../files/files.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { getUser, listUsers } from '../users/users.repository.ts';
@@ -59,7 +59,7 @@ function runErasureTransaction<Result>(
   return database.runSystemTransaction(async (systemScope) => {
     const scope = { ...systemScope, orgId: caller.orgId };
     await lockOrganisation(scope);
-    await assertSessionUnrevoked(scope, caller, clock.getNow());
+    await getUnrevokedSession(scope, caller.sessionId, clock.getNow());
     return operation(scope);
   });
 }
@@ -68,7 +68,9 @@ export async function eraseAccount(dependencies: Dependencies, caller: Caller): 
   const now = dependencies.clock.getNow();
   await runErasureTransaction(dependencies, caller, async (scope) => {
     const user = await getUser(scope, caller.userId);
-    await applyDeactivation(scope, caller, user, now);
+    if (user.active) {
+      await applyDeactivation(scope, caller, user, now);
+    }
     await insertSessionTombstones(scope, [user.id]);
     await erasePersonalData(scope, user, now);
   });

@@ -16,7 +16,7 @@ export const PRIVACY_MESSAGES = {
   deletion: {
     title: 'Delete your account',
     deviceName: 'Account deletion page',
-    introduction: 'You can also do this in the app, under Settings, Privacy and data.',
+    introduction: 'This also works if you’ve left your fleet. In the app, it’s under Settings, Privacy and data.',
     unsentWarning: 'Loads that your phone hasn’t sent won’t reach your broker. Open the app with a connection first.',
     email: 'E-mail',
     emailInvalid: 'Enter the e-mail address that you sign in with.',
@@ -34,7 +34,8 @@ export const PRIVACY_MESSAGES = {
     confirmAccountTitle: 'Delete your account?',
     formatAccountIntroduction: (fullName: string, organisationName: string): string =>
       `This deletes the account of ${fullName} at ${organisationName}. It can’t be undone.`,
-    deleteAccount: 'Delete my account',
+    formatAccountCount: (count: number): string => `This address has ${count} accounts. Each has its own button below.`,
+    formatDeleteAccount: (organisationName: string): string => `Delete my account at ${organisationName}`,
     confirmOrganisationTitle: 'Delete your fleet?',
     formatOrganisationIntroduction: (organisationName: string): string =>
       `You’re the only broker of ${organisationName}, so deleting your account deletes the fleet. To keep the fleet, invite another broker in the app first.`,

@@ -95,22 +95,26 @@ function MemberProfile({ member }: { member: UserRecord }): ReactNode {
               onPress={() => navigation.navigate('OwnerDocuments', params)}
             />
           )}
-          <ActionTile
-            icon={Pencil}
-            label={t('fleet.member.editTitle')}
-            onPress={() => navigation.navigate('MemberForm', params)}
-          />
+          {!member.isErased && (
+            <ActionTile
+              icon={Pencil}
+              label={t('fleet.member.editTitle')}
+              onPress={() => navigation.navigate('MemberForm', params)}
+            />
+          )}
         </EqualColumns>
-        <ListCard>
-          <ListRow icon={Phone} title={t('fleet.member.phone')} value={member.phone ?? t('fleet.member.noPhone')} />
-          <ListRow icon={MapPin} title={t('fleet.member.zones')} value={formatZoneNames(t, zones, member.zoneIds)} />
-          <ListRow
-            icon={RefreshCw}
-            title={t('fleet.member.lastSynced')}
-            value={lastSyncText}
-            trailing={lastSyncText === undefined && <SkeletonBlock width={110} />}
-          />
-        </ListCard>
+        {!member.isErased && (
+          <ListCard>
+            <ListRow icon={Phone} title={t('fleet.member.phone')} value={member.phone ?? t('fleet.member.noPhone')} />
+            <ListRow icon={MapPin} title={t('fleet.member.zones')} value={formatZoneNames(t, zones, member.zoneIds)} />
+            <ListRow
+              icon={RefreshCw}
+              title={t('fleet.member.lastSynced')}
+              value={lastSyncText}
+              trailing={lastSyncText === undefined && <SkeletonBlock width={110} />}
+            />
+          </ListCard>
+        )}
         {isDriver && <DriverTaxSection driverId={member.id} />}
         {isActiveColleague && lastSyncText !== undefined && (
           <DeactivateButton member={member} lastSyncText={lastSyncText} />

@@ -22,6 +22,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   { name: 'driver_tax_settings' },
   { name: 'expenses' },
   { name: 'invites', secretColumns: ['code'] },
+  { name: 'invoices', orgColumn: 'customerId', keyColumns: ['number'], secretColumns: ['paymentReference'] },
   { name: 'loads', deletionColumn: 'isDeleted' },
   { name: 'member_syncs', keyColumns: ['userId'] },
   { name: 'organisations', orgColumn: 'id', secretColumns: ['syncEpoch'] },

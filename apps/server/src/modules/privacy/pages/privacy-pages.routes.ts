@@ -17,7 +17,7 @@ import {
   renderEmailPage,
   renderNoticePage,
 } from './privacy-pages.ts';
-import { finishDeletion, getPendingDeletion, startDeletion } from './web-deletion.service.ts';
+import { finishDeletion, getPendingDeletion, startDeletions } from './web-deletion.service.ts';
 
 const MESSAGES = PRIVACY_MESSAGES.deletion;
 
@@ -61,7 +61,7 @@ function registerRoutes(app: App, dependencies: Dependencies): void {
   app.post(PAGE_PATHS.code, { config, schema: { body: codeFormSchema } }, async ({ body, ip }, reply) => {
     try {
       const proof = { email: body.email, emailCode: parseInput(emailCodeSchema, body.emailCode) };
-      return sendPage(reply, renderConfirmationPage(await startDeletion(dependencies, proof, ip)));
+      return sendPage(reply, renderConfirmationPage(await startDeletions(dependencies, proof, ip)));
     } catch (error) {
       const renderInvalidCodePage = (): string => renderCodePage(body.email, body.emailCode, MESSAGES.codeInvalid);
       return sendRefusalPage(reply, error, {
@@ -85,7 +85,7 @@ function registerRoutes(app: App, dependencies: Dependencies): void {
         SESSION_EXPIRED: renderExpiredPage,
         async ORGANISATION_NAME_MISMATCH() {
           const deletion = await getPendingDeletion(dependencies, accessToken);
-          return renderConfirmationPage(deletion, organisationName, MESSAGES.organisationNameMismatch);
+          return renderConfirmationPage([deletion], organisationName, MESSAGES.organisationNameMismatch);
         },
       });
     }

@@ -1,3 +1,4 @@
+import { DELETION_PAGE_PATH } from '@fuel-fleet/domain/privacy';
 import { DELETION_EFFECTS, PRIVACY_NOTICE, type DeletionKind } from '@fuel-fleet/domain/privacy.messages';
 import { buildForm, buildHiddenField, buildNotice, buildTextField } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
@@ -7,9 +8,9 @@ import type { PendingDeletion } from './web-deletion.service.ts';
 
 export const PAGE_PATHS = {
   notice: '/privacy',
-  deletion: '/delete-account',
-  code: '/delete-account/code',
-  confirmation: '/delete-account/confirm',
+  deletion: DELETION_PAGE_PATH,
+  code: `${DELETION_PAGE_PATH}/code`,
+  confirmation: `${DELETION_PAGE_PATH}/confirm`,
 };
 
 const MESSAGES = PRIVACY_MESSAGES.deletion;
@@ -71,19 +72,19 @@ export function renderCodePage(email: string, value = '', error?: string): strin
   ]);
 }
 
-export function renderConfirmationPage(deletion: PendingDeletion, typedName = '', error?: string): string {
+function buildConfirmation(deletion: PendingDeletion, typedName: string, error: string | undefined): Html[] {
   const { kind, accessToken, fullName, organisationName } = deletion;
   const form = { action: PAGE_PATHS.confirmation, variant: 'danger' } as const;
   const tokenField = buildHiddenField('accessToken', accessToken);
   if (kind === 'account') {
-    return renderPage(MESSAGES.confirmAccountTitle, [
+    return [
       buildHtml`<p>${MESSAGES.formatAccountIntroduction(fullName, organisationName)}</p>`,
       buildDeletionEffects(kind),
       buildNotice('warning', MESSAGES.unsentWarning),
-      buildForm({ ...form, submitLabel: MESSAGES.deleteAccount }, [tokenField]),
-    ]);
+      buildForm({ ...form, submitLabel: MESSAGES.formatDeleteAccount(organisationName) }, [tokenField]),
+    ];
   }
-  return renderPage(MESSAGES.confirmOrganisationTitle, [
+  return [
     buildHtml`<p>${MESSAGES.formatOrganisationIntroduction(organisationName)}</p>`,
     buildDeletionEffects(kind),
     buildNotice('warning', MESSAGES.retentionWarning),
@@ -91,7 +92,17 @@ export function renderConfirmationPage(deletion: PendingDeletion, typedName = ''
       tokenField,
       buildTextField({ name: 'organisationName', label: MESSAGES.organisationName, value: typedName, error }),
     ]),
-  ]);
+  ];
+}
+
+/** Has one form for each of `deletions`. */
+export function renderConfirmationPage(deletions: PendingDeletion[], typedName = '', error?: string): string {
+  const isFleetOnly = deletions.every((deletion) => deletion.kind === 'organisation');
+  const blocks = deletions.flatMap((deletion) => buildConfirmation(deletion, typedName, error));
+  if (deletions.length > 1) {
+    blocks.unshift(buildNotice('warning', MESSAGES.formatAccountCount(deletions.length)));
+  }
+  return renderPage(isFleetOnly ? MESSAGES.confirmOrganisationTitle : MESSAGES.confirmAccountTitle, blocks);
 }
 
 export function renderDeletedPage(kind: DeletionKind): string {

@@ -1,10 +1,22 @@
+import { addMilliseconds } from '@fuel-fleet/domain/calendar';
 import type { DeletionKind } from '@fuel-fleet/domain/privacy.messages';
 import { isLastBroker } from '@fuel-fleet/domain/users';
+import type { SystemScope } from '../../../database/database.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Caller } from '../../../http/caller.ts';
+import { UnprocessableError } from '../../../http/errors.ts';
+import { listAccountsByEmail } from '../../auth/auth.repository.ts';
+import { consumeMagicLink, verifyEmailCode } from '../../auth/magic-links.service.ts';
 import { limitFailures } from '../../auth/rate-limits.service.ts';
-import { authenticateAccessToken, expireWithAccessToken } from '../../auth/sessions.service.ts';
-import { signIn } from '../../auth/sign-in.service.ts';
+import { insertSession } from '../../auth/sessions.repository.ts';
+import { getUnrevokedSession } from '../../auth/sessions.service.ts';
+import {
+  ACCESS_TOKEN_LIFETIME_MS,
+  generateSecretToken,
+  hashSecretToken,
+  signAccessToken,
+  verifyAccessToken,
+} from '../../auth/tokens.ts';
 import { getOrganisation } from '../../organisations/organisations.repository.ts';
 import { getUser, listUsers } from '../../users/users.repository.ts';
 import { eraseAccount, eraseOrganisation } from '../deletion.service.ts';
@@ -19,9 +31,15 @@ export interface PendingDeletion {
   organisationName: string;
 }
 
-export async function getPendingDeletion(dependencies: Dependencies, accessToken: string): Promise<PendingDeletion> {
-  const { caller } = await authenticateAccessToken(dependencies, accessToken);
-  return dependencies.database.runTenantQuery(caller.orgId, async (scope) => {
+/** Unlike the API, accepts the token of a deactivated member. */
+export async function getPendingDeletion(
+  { database, clock, settings }: Dependencies,
+  accessToken: string,
+): Promise<PendingDeletion> {
+  const now = clock.getNow();
+  const sessionId = await verifyAccessToken(accessToken, settings.jwtSecret, now, 'deletion_page');
+  const caller = await database.runSystemQuery((scope) => getUnrevokedSession(scope, sessionId, now));
+  return database.runTenantQuery(caller.orgId, async (scope) => {
     const user = await getUser(scope, caller.userId);
     const kind = isLastBroker(user, await listUsers(scope)) ? 'organisation' : 'account';
     const organisation = await getOrganisation(scope);
@@ -29,19 +47,46 @@ export async function getPendingDeletion(dependencies: Dependencies, accessToken
   });
 }
 
-/** Signs in with the e-mailed code, for as long as one access token lasts. */
-export async function startDeletion(
+/** The session cannot be refreshed, because its refresh token is discarded. Returns its access token. */
+async function startDeletionSession(
+  { clock, settings }: Dependencies,
+  scope: SystemScope,
+  account: Omit<Caller, 'sessionId'>,
+): Promise<string> {
+  const now = clock.getNow();
+  const sessionId = await insertSession(scope, {
+    orgId: account.orgId,
+    userId: account.userId,
+    deviceName: PRIVACY_MESSAGES.deletion.deviceName,
+    refreshTokenHash: hashSecretToken(generateSecretToken()),
+    createdAt: now,
+    lastUsedAt: now,
+    expiresAt: addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS),
+  });
+  return signAccessToken({ ...account, sessionId }, settings.jwtSecret, now, 'deletion_page');
+}
+
+/** Redeems the code for a short session of each account with that address, including those at former fleets. */
+export async function startDeletions(
   dependencies: Dependencies,
-  proof: { email: string; emailCode: string },
+  { email, emailCode }: { email: string; emailCode: string },
   ipAddress: string,
-): Promise<PendingDeletion> {
-  const input = { ...proof, deviceName: PRIVACY_MESSAGES.deletion.deviceName };
-  const { accessToken } = await limitFailures(dependencies, { signInFailuresByIp: ipAddress }, () =>
-    signIn(dependencies, input, ipAddress),
+): Promise<PendingDeletion[]> {
+  const magicLink = await limitFailures(dependencies, { signInFailuresByIp: ipAddress }, () =>
+    verifyEmailCode(dependencies, email, emailCode),
   );
-  const deletion = await getPendingDeletion(dependencies, accessToken);
-  await expireWithAccessToken(dependencies, deletion.caller);
-  return deletion;
+  const accessTokens = await dependencies.database.runSystemTransaction(async (scope) => {
+    await consumeMagicLink(scope, magicLink);
+    const tokens: string[] = [];
+    for (const account of await listAccountsByEmail(scope, email)) {
+      tokens.push(await startDeletionSession(dependencies, scope, account));
+    }
+    return tokens;
+  });
+  if (accessTokens.length === 0) {
+    throw new UnprocessableError('ACCOUNT_NOT_FOUND', 'No user has this email');
+  }
+  return Promise.all(accessTokens.map((accessToken) => getPendingDeletion(dependencies, accessToken)));
 }
 
 export function finishDeletion(
