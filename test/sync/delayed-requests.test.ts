@@ -88,3 +88,18 @@ test('a delayed edit does not apply after the driver has restored the earlier va
 
   expect(await fleet.broker.pullRecords('load')).toMatchObject([{ notes: null, version: 1 }]);
 });
+
+test('a delayed correction of a document does not apply after the driver has restored the earlier values', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  const document = await addDocument(fleet.driver);
+  await device.account.syncEngine.synchronize();
+  const saveExpiry = (expiresOn) =>
+    device.account.outbox.saveRecord('compliance_doc', document.id, { ...pickDocumentInput(document), expiresOn });
+  const [delayedPush] = await Promise.all([captureNextPush(device), saveExpiry('2030-01-28')]);
+  await saveExpiry('2027-01-28');
+  await resumePushes(device);
+
+  await fleet.driver.fetchBody('POST', '/sync/push', delayedPush);
+
+  expect(await fleet.broker.pullRecords('compliance_doc')).toMatchObject([{ expiresOn: '2027-01-28' }]);
+});

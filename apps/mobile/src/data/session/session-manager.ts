@@ -106,6 +106,7 @@ export class SessionManager {
     if (status === 'failed') {
       // No account is open, and the stored session may be the reason.
       await this.services.secureStorage.deleteValue(SESSION_KEY);
+      await this.services.secureStorage.deleteValue(ENDED_SESSION_KEY);
       this.state.next({ status: 'signed_out' });
     }
     if (account === undefined) {

@@ -113,6 +113,9 @@ async function correctDocument(context: PushContext, edit: PushedEdit, stored: S
   if (name !== stored.name || number !== stored.number || expiresOn !== stored.expiresOn) {
     const editColumns = buildEditColumns(edit, stored.version + 1, context.now);
     await updateDocument(context.scope, stored.id, { ...editColumns, name, number, expiresOn });
+  } else if (edit.editSeriesId !== null) {
+    // The edit may undo an earlier one that is still in transit, which its stamp then outranks.
+    await updateDocument(context.scope, stored.id, buildEditColumns(edit, stored.version, stored.updatedAt));
   }
 }
 
