@@ -26,7 +26,7 @@ async function openRates(phone: PreviewPhone): Promise<void> {
 export const SCENARIOS: Scenarios = {
   async stations({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
-    await phone.pressButton('Start from spreadsheets');
+    await phone.pressButton('Start from Excel or CSV');
     await captureScreen('lists');
     await phone.pressButton('Driver rates');
     await captureScreen('sites-first');

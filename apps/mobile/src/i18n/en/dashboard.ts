@@ -37,7 +37,7 @@ export const dashboard = {
   setup: {
     title: 'Set up your fleet',
     progress: '{{doneCount}} of {{stepCount}} steps done',
-    import: 'Start from spreadsheets',
+    import: 'Start from Excel or CSV',
     truck: { title: 'Add a truck', detail: 'Its capacity checks every load' },
     terminal: { title: 'Add a terminal', detail: 'Where your drivers load' },
     station: { title: 'Add a station', detail: 'Where they deliver' },
