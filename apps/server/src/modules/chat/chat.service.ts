@@ -10,7 +10,7 @@ import type { UserRecord } from '@fuel-fleet/domain/users';
 import type { TenantScope } from '../../database/database.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError, ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
-import { assertFilesOwned, claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
+import { addFileReferences, assertFilesOwned, claimFiles } from '../files/file-references.service.ts';
 import { toRefusal, type PushContext, type PushedEdit, type WriteOutcome } from '../sync/record-writer.ts';
 import { listUsers } from '../users/users.repository.ts';
 import { notifyDisconnectedRecipients } from './chat-notifications.service.ts';
@@ -40,7 +40,7 @@ export async function saveMessages(scope: TenantScope, messages: NewMessage[]): 
   const photoReferences = messages.map((message) => ({ id: message.id, filePaths: listMessageFilePaths(message) }));
   await insertMessages(scope, messages);
   await upsertConversations(scope, messages);
-  await replaceFileReferences(scope, 'message', photoReferences);
+  await addFileReferences(scope, 'message', photoReferences);
 }
 
 /** A repeated id is acknowledged and changes nothing. The number of queries does not depend on the message count. */
