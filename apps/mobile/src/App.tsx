@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { getSessionManager } from './data/session/session-manager.ts';
 import { i18n } from './i18n/i18n.ts';
+import { LanguageProvider } from './i18n/LanguageProvider.tsx';
 import { RootNavigator } from './navigation/RootNavigator.tsx';
 import { ServicesContext } from './services/services-context.ts';
 import type { Services } from './services/services.ts';
@@ -32,7 +33,9 @@ export function App({ services }: { services: Services }): ReactNode {
       <I18nextProvider i18n={i18n}>
         <ThemeProvider>
           <RootView>
-            <RootNavigator sessionManager={getSessionManager(services)} />
+            <LanguageProvider>
+              <RootNavigator sessionManager={getSessionManager(services)} />
+            </LanguageProvider>
           </RootView>
         </ThemeProvider>
       </I18nextProvider>

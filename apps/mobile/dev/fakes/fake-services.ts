@@ -2,6 +2,7 @@ import { createBackendBillingService } from '../../src/adapters/backend-billing-
 import { systemTransport } from '../../src/adapters/system-transport.ts';
 import type { Services } from '../../src/services/services.ts';
 import { FakeAppLifecycle } from './fake-app-lifecycle.ts';
+import { FakeDeviceLocale } from './fake-device-locale.ts';
 import { FakeFileStorage, type BlobStore } from './fake-file-storage.ts';
 import { FakeInAppBrowser } from './fake-in-app-browser.ts';
 import { FakeKeyValueStorage } from './fake-key-value-storage.ts';
@@ -12,6 +13,7 @@ import { FakePushService } from './fake-push-service.ts';
 import { FakeDocumentViewer, FakeShareSheet } from './fake-share-sheet.ts';
 
 export interface FakeDeviceServices extends Omit<Services, 'apiUrl' | 'clock' | 'databaseStorage' | 'dateTimePicker'> {
+  deviceLocale: FakeDeviceLocale;
   permissions: FakePermissionService;
   pushService: FakePushService;
   transport: FakeNetwork;
@@ -23,6 +25,7 @@ export function createFakeDeviceServices(blobs: BlobStore, createPhotoUri: () =>
   return {
     appLifecycle: new FakeAppLifecycle(),
     createBillingService: createBackendBillingService,
+    deviceLocale: new FakeDeviceLocale(),
     documentPicker: new FakeDocumentPicker(),
     documentViewer: new FakeDocumentViewer(),
     fileStorage: new FakeFileStorage(blobs, network),

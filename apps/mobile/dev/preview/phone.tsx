@@ -61,7 +61,8 @@ for (const methodName of ['pushState', 'replaceState'] as const) {
 }
 
 window.addEventListener('preview-language', (event) => {
-  void i18n.changeLanguage(LOCALES[(event as CustomEvent<Language>).detail]);
+  fakes.deviceLocale.languageTag = LOCALES[(event as CustomEvent<Language>).detail];
+  void i18n.changeLanguage(fakes.deviceLocale.languageTag);
 });
 
 const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);

@@ -4,6 +4,7 @@ import { createFirebasePushService } from './firebase-push-service.ts';
 import { createKeychainStorage } from './keychain-storage.ts';
 import { nativeAppLifecycle } from './native-app-lifecycle.ts';
 import { createNativeDatabaseStorage, createNativePreferences } from './native-database.ts';
+import { nativeDeviceLocale } from './native-device-locale.ts';
 import { nativeDocumentPicker, nativeDocumentViewer } from './native-documents.ts';
 import { nativeFileStorage } from './native-file-storage.ts';
 import { nativeHaptics } from './native-haptics.ts';
@@ -25,6 +26,7 @@ export function createNativeServices(apiUrl: string): Services {
     createBillingService: createBackendBillingService,
     databaseStorage: createNativeDatabaseStorage(),
     dateTimePicker: { Dialog: NativeDateTimeDialog },
+    deviceLocale: nativeDeviceLocale,
     documentPicker: nativeDocumentPicker,
     documentViewer: nativeDocumentViewer,
     fileStorage: nativeFileStorage,

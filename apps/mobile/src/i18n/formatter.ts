@@ -14,7 +14,7 @@ const NAME_TOKEN_OPTIONS: Record<string, Intl.DateTimeFormatOptions> = {
   ccccc: { weekday: 'narrow' },
 };
 /** Matches a Luxon pattern's name tokens, and its quoted literals, whose letters are not tokens. */
-const NAME_TOKEN_OR_LITERAL = /a|L{3,5}|c{3,5}|'[^']*'/g;
+const NAME_TOKEN_OR_LITERAL = /a|do|L{3,5}|c{3,5}|'[^']*'/g;
 
 /** Formats values in the user's language and the organisation's time zone. Date patterns are in the catalogue. */
 export class Formatter {
@@ -106,7 +106,7 @@ export class Formatter {
 
   /** "Today", "Yesterday", "Tomorrow" or "Friday, Jan 8" */
   formatRelativeDay(date: LocalDate): string {
-    return this.findDayName(date) ?? this.formatWeekdayAndDate(date);
+    return this.findDayName(date) ?? capitalizeFirstLetter(this.formatWeekdayAndDate(date));
   }
 
   /** "Today, 6:42 a.m." or "Jan 5, 6:42 a.m." */
@@ -175,6 +175,9 @@ export class Formatter {
     if (token === 'a') {
       return this.t(dateTime.hour < 12 ? 'format.beforeNoon' : 'format.afterNoon');
     }
+    if (token === 'do') {
+      return dateTime.day === 1 ? this.t('format.firstDayOfMonth') : String(dateTime.day);
+    }
     return dateTime.toLocaleString(NAME_TOKEN_OPTIONS[token]);
   }
 
@@ -194,6 +197,11 @@ export class Formatter {
         return undefined;
     }
   }
+}
+
+/** For a heading that starts with a weekday or a month, whose French names are lower case. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Joins the non-empty parts of a detail line: "Oakville · BL-20931 · 6:42 a.m." */

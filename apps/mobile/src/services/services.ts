@@ -3,6 +3,7 @@ import type { AppLifecycle } from './app-lifecycle.ts';
 import type { BillingServiceFactory } from './billing-service.ts';
 import type { Clock } from './clock.ts';
 import type { DateTimePicker } from './date-time-picker.ts';
+import type { DeviceLocale } from './device-locale.ts';
 import type { DocumentPicker, DocumentViewer } from './documents.ts';
 import type { FileStorage } from './file-storage.ts';
 import type { Haptics } from './haptics.ts';
@@ -23,6 +24,7 @@ export interface Services {
   createBillingService: BillingServiceFactory;
   databaseStorage: RxStorage<unknown, unknown>;
   dateTimePicker: DateTimePicker;
+  deviceLocale: DeviceLocale;
   documentPicker: DocumentPicker;
   documentViewer: DocumentViewer;
   fileStorage: FileStorage;

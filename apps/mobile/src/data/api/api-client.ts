@@ -2,7 +2,13 @@ import type { AuthResponse } from '@fuel-fleet/domain/auth';
 import { BehaviorSubject } from 'rxjs';
 import type { FileStorage } from '../../services/file-storage.ts';
 import { ApiError, hasStatusCode, type AppErrorCode } from './api-error.ts';
-import type { HttpClient, HttpMethod, QueryParameters, RequestOptions } from './http-client.ts';
+import {
+  buildRequestHeaders,
+  type HttpClient,
+  type HttpMethod,
+  type QueryParameters,
+  type RequestOptions,
+} from './http-client.ts';
 
 export type SessionStatus = 'active' | 'expired' | 'deactivated';
 
@@ -57,7 +63,7 @@ export class ApiClient {
     return this.runAuthenticated(async (accessToken) => {
       const request = {
         url: this.http.buildUrl(path, query),
-        headers: { authorization: `Bearer ${accessToken}` },
+        headers: buildRequestHeaders(accessToken),
         path: localPath,
       };
       const statusCode = await this.fileStorage.downloadFile(request).catch((error: unknown) => {

@@ -1,5 +1,6 @@
 import type { ErrorResponse } from '@fuel-fleet/domain/errors';
 import { SERVER_TIME_HEADER } from '@fuel-fleet/domain/http';
+import { i18n } from '../../i18n/i18n.ts';
 import type { Services } from '../../services/services.ts';
 import { ApiError } from './api-error.ts';
 import type { ServerClock } from './server-clock.ts';
@@ -26,8 +27,13 @@ interface RawResponse {
   text: string;
 }
 
+export function buildRequestHeaders(accessToken: string | undefined): Record<string, string> {
+  const headers = { 'accept-language': i18n.language };
+  return accessToken === undefined ? headers : { ...headers, authorization: `Bearer ${accessToken}` };
+}
+
 function buildRequestInit(method: HttpMethod, { body, content, accessToken }: RequestOptions): RequestInit {
-  const headers: Record<string, string> = accessToken === undefined ? {} : { authorization: `Bearer ${accessToken}` };
+  const headers = buildRequestHeaders(accessToken);
   if (content !== undefined) {
     return { method, headers: { ...headers, 'content-type': 'application/octet-stream' }, body: content };
   }

@@ -27,6 +27,7 @@ import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { useThemeSetting, type ThemePreference } from '../../ui/ThemeProvider.tsx';
 import { BillingRow } from './BillingRow.tsx';
+import { LanguageSection } from './LanguageSection.tsx';
 import { ProfileCard } from './ProfileCard.tsx';
 import { SecuritySection } from './SecuritySection.tsx';
 import { useSignOut } from './use-sign-out.ts';
@@ -161,6 +162,7 @@ export function SettingsScreen(): ReactNode {
         {role === 'broker' && <FleetSection />}
         <SecuritySection />
         <ThemeSection />
+        <LanguageSection />
         <SyncSection />
         <Button
           variant="danger"

@@ -113,6 +113,8 @@ export const accounts = {
     unsentCount_other: '{{count}} unsent',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    languages: { system: 'Auto', en: 'English', fr: 'Français' },
   },
   signOut: {
     label: 'Sign out',

@@ -69,7 +69,10 @@ export const tabs = {
   Repairs: 'Repairs',
 };
 
-/** The `…Pattern` entries are Luxon format strings. For names, use only the tokens `a`, `LLL…` and `ccc…`. */
+/**
+ * The `…Pattern` entries are Luxon format strings. For names, use only the tokens `a`, `LLL…` and `ccc…`. The added
+ * token `do` is the day of the month, with `firstDayOfMonth` for day 1.
+ */
 export const format = {
   litres: '{{value}}\u00a0L',
   percentage: '{{value}}%',
@@ -79,6 +82,7 @@ export const format = {
   timePattern: 'h:mm\u00a0a',
   beforeNoon: 'a.m.',
   afterNoon: 'p.m.',
+  firstDayOfMonth: '1',
   datePattern: 'LLL d',
   dateWithYearPattern: 'LLL d, yyyy',
   weekStartPattern: 'LLL d',

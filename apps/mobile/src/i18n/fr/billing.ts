@@ -1,0 +1,65 @@
+import type * as en from '../en/billing.ts';
+
+export const billing: typeof en.billing = {
+  title: 'Facturation',
+  statuses: { trial: 'Essai terminé', active: 'Actif', past_due: 'En retard', canceled: 'Annulé' },
+  ending: 'Prend fin',
+  trial: 'Essai gratuit',
+  trialDaysLeft_one: 'Encore {{count}} jour',
+  trialDaysLeft_other: 'Encore {{count}} jours',
+  trialSummary_one: 'Essai gratuit, encore {{count}} jour',
+  trialSummary_other: 'Essai gratuit, encore {{count}} jours',
+  trialEndsOn: 'Jusqu’au {{date}}, tout est inclus.',
+  trialEndedOn: 'Votre essai a pris fin le {{date}}, mais toutes vos données sont encore là.',
+  ended: 'Terminé',
+  subscription: 'Abonnement',
+  subscriptionEnded: 'Toutes vos données sont encore là.',
+  yourPlan: 'Votre forfait',
+  nextInvoiceOn: 'Prochaine facture le {{date}}',
+  cancelsOn: 'Le {{date}}, votre flotte passera en lecture seule.',
+  amountDue: 'Montant dû',
+  pastDue: 'Les modifications reprennent dès que votre paiement est inscrit.',
+  account: 'Compte',
+  plan: 'Forfait',
+  noPlan: 'Aucun',
+  price: 'Prix mensuel',
+  priceWithTax: '{{price}} + taxes',
+  terms: {
+    title: 'La facturation en bref',
+    invoice: {
+      title: 'Sans carte de paiement',
+      message: 'Vous recevez chaque mois une facture par courriel, payable en {{dayCount}} jours.',
+    },
+    contract: {
+      title: 'Sans contrat',
+      message: 'Annulez en tout temps. L’annulation prend effet à la fin du mois facturé.',
+    },
+    records: { title: 'Vos données restent à vous', message: 'Vous pouvez toujours les consulter et les exporter.' },
+  },
+  invoices: {
+    title: 'Factures récentes',
+    number: 'Facture {{number}}',
+    issuedOn: 'Émise le {{date}}',
+    dueOn: 'Due le {{date}}',
+    statuses: { paid: 'Payée', open: 'À payer', overdue: 'En retard' },
+  },
+  subscribe: 'S’abonner',
+  manage: 'Gérer l’abonnement',
+  purchaseLinkHidden: 'L’abonnement ne peut pas être modifié dans cette appli.',
+  unavailable: 'Facturation indisponible, réessayez plus tard',
+  unavailableMessage: 'L’accès de votre flotte n’a pas changé.',
+  offline: 'La facturation demande une connexion.',
+  banner: {
+    trialEnding_one: 'Votre essai gratuit se termine d’ici {{count}} jour',
+    trialEnding_other: 'Votre essai gratuit se termine dans {{count}} jours',
+    trialEndingMessage: 'Votre flotte sera ensuite en lecture seule.',
+    trialEnded: 'Votre essai gratuit est terminé',
+    trialEndedMessage: 'Vous pouvez tout consulter et exporter. Les modifications demandent un abonnement.',
+    pastDue: 'Une facture est en retard',
+    pastDueMessage: 'Vous pouvez tout consulter et exporter, mais les modifications sont suspendues.',
+  },
+};
+
+export const billingErrors: typeof en.billingErrors = {};
+
+export const billingValidation: typeof en.billingValidation = {};
