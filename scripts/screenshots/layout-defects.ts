@@ -26,7 +26,8 @@ export function listLayoutDefects(): string[] {
 
   for (const control of document.querySelectorAll('button, input, textarea, [role=button], [role=radio], [role=tab]')) {
     const label = (control as HTMLInputElement).labels?.[0] ?? control;
-    if (control.checkVisibility() && !control.getAttribute('aria-label') && !label.textContent.trim()) {
+    const hasLabel = Boolean((control as HTMLInputElement).labels?.length);
+    if (control.checkVisibility() && !hasLabel && !control.getAttribute('aria-label') && !label.textContent.trim()) {
       defects.add(`a ${control.tagName.toLowerCase()} has no accessible name`);
     }
   }

@@ -90,7 +90,9 @@ async function captureArea(area: string): Promise<void> {
     await writeContactSheets(imagePaths, getOutputPath(variant, area));
   }
   if (isWholeArea) {
-    const screenNames = [...new Set(captures.map((capture) => capture.screenName))].sort();
+    // A web page, or a screen outside the navigator, has a title that is not a screen name.
+    const titles = new Set(captures.map((capture) => capture.screenName));
+    const screenNames = [...titles].filter((title) => /^\w+$/.test(title)).sort();
     await fs.mkdir(COVERAGE_DIRECTORY, { recursive: true });
     await fs.writeFile(path.join(COVERAGE_DIRECTORY, `${area}.txt`), `${screenNames.join('\n')}\n`);
   }
