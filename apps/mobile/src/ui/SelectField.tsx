@@ -30,9 +30,13 @@ export function PressableField({
       }}
     >
       <FieldFrame {...frameProps} trailing={<Icon icon={icon} />}>
-        <Text variant="section" weight="medium" color={valueText === undefined ? 'placeholder' : 'text'}>
-          {valueText ?? t('common.choose')}
-        </Text>
+        {valueText === undefined ? (
+          <Text color="primary">{t('common.choose')}</Text>
+        ) : (
+          <Text variant="section" weight="medium">
+            {valueText}
+          </Text>
+        )}
       </FieldFrame>
     </Touchable>
   );

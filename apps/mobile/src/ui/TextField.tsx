@@ -55,7 +55,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, isFigure && styles.figure, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            isFigure && styles.figure,
+            inputProps.multiline && styles.multiline,
+            inputProps.value === '' && styles.empty,
+          ]}
         />
       </FieldFrame>
     </Pressable>
@@ -71,6 +76,8 @@ const useStyles = createStyles((colors) => ({
     fontFamily: FONT_FAMILIES.medium,
   },
   figure: { minHeight: 28, fontSize: TYPOGRAPHY.figure.fontSize, fontFamily: FONT_FAMILIES.bold },
+  // A placeholder takes the input's font, and must not look like an entered value.
+  empty: { fontFamily: FONT_FAMILIES.regular },
   multiline: {
     minHeight: 72,
     fontSize: TYPOGRAPHY.body.fontSize,

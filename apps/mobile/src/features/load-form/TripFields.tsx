@@ -17,6 +17,7 @@ import { joinDetails } from '../../i18n/formatter.ts';
 import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { PickerSheet } from '../../ui/PickerSheet.tsx';
+import { Text } from '../../ui/Text.tsx';
 import type { LoadFormHandle } from './load-form-schema.ts';
 import { useEmptyPickerMessage } from './use-empty-picker-message.ts';
 
@@ -42,12 +43,14 @@ function TruckRow({ form, recentLoads }: TripFieldsProps): ReactNode {
       label: t('common.unit', { unitNumber }),
       detail: joinDetails(plate, formatter.formatLitres(capacityLitres)),
     }));
+  const selectedOption = options.find((option) => option.value === field.value);
   return (
     <>
       <ListRow
         icon={Truck}
         title={t('loads.truck')}
-        value={options.find((option) => option.value === field.value)?.label ?? t('common.choose')}
+        value={selectedOption?.label}
+        trailing={selectedOption === undefined && <Text color="primary">{t('common.choose')}</Text>}
         error={getValidationMessage(t, fieldState.error?.message)}
         onPress={() => setIsOpen(true)}
       />

@@ -82,14 +82,14 @@ export const rates = {
   adjustmentSummary: '{{label}} {{amount}}',
   addon: {
     label: 'Add-on',
-    placeholder: 'Toll',
+    placeholder: 'e.g. Toll',
     amount: 'Adds ($)',
     labelField: 'Line {{number}}, add-on name',
     amountField: 'Line {{number}}, dollars added',
   },
   deduction: {
     label: 'Deduction',
-    placeholder: 'Card fee',
+    placeholder: 'e.g. Card fee',
     amount: 'Deducts ($)',
     labelField: 'Line {{number}}, deduction name',
     amountField: 'Line {{number}}, dollars deducted',

@@ -86,14 +86,14 @@ export const rates: typeof en.rates = {
   adjustmentSummary: '{{label}} {{amount}}',
   addon: {
     label: 'Supplément',
-    placeholder: 'Péage',
+    placeholder: 'Ex.\u00a0: péage',
     amount: 'Ajout ($)',
     labelField: 'Ligne {{number}}, nom du supplément',
     amountField: 'Ligne {{number}}, dollars ajoutés',
   },
   deduction: {
     label: 'Retenue',
-    placeholder: 'Frais de carte',
+    placeholder: 'Ex.\u00a0: frais',
     amount: 'Retrait ($)',
     labelField: 'Ligne {{number}}, nom de la retenue',
     amountField: 'Ligne {{number}}, dollars retenus',
