@@ -4,42 +4,31 @@ import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { createStyles } from '../../../ui/theme.ts';
-import { SPACING, type ColorName } from '../../../ui/tokens.ts';
+import { SPACING, TOUCH_TARGET_SIZE, type ColorName } from '../../../ui/tokens.ts';
 
-/** Below this width, in dp at a font scale of 1, the label moves above the days. */
-const MIN_INLINE_LABEL_WIDTH = 370;
-export const CELL_GAP = 3;
+/** Below this window width, seven touch targets do not fit inside the screen's margins, so the grid drops them. */
+const MIN_WIDTH_WITH_MARGINS = 7 * TOUCH_TARGET_SIZE + 2 * (SPACING.lg + SPACING.sm);
 
 interface GridRowProps {
-  label: string;
-  /** Replaces `label` in the narrow column beside the days. */
-  shortLabel?: string;
+  label?: string;
   labelColor?: ColorName;
   dates: LocalDate[];
   renderDay: (date: LocalDate) => ReactNode;
   style?: ViewProps['style'];
 }
 
-/** A label and seven equal columns. */
-export function GridRow({ label, shortLabel = label, labelColor, dates, renderDay, style }: GridRowProps): ReactNode {
+/** A label above seven equal columns. */
+export function GridRow({ label, labelColor, dates, renderDay, style }: GridRowProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_LABEL_WIDTH;
+  const hasMargins = useWindowDimensions().width >= MIN_WIDTH_WITH_MARGINS;
   return (
-    <View style={[styles.row, isInline && styles.inlineRow, style]}>
-      {(isInline || label !== '') && (
-        <Text
-          variant="secondary"
-          weight="semibold"
-          color={labelColor}
-          numberOfLines={isInline ? 2 : undefined}
-          aria-label={label}
-          style={isInline ? styles.inlineLabel : styles.stackedLabel}
-        >
-          {isInline ? shortLabel : label}
+    <View style={[styles.row, hasMargins && styles.margins, style]}>
+      {label !== undefined && (
+        <Text variant="secondary" weight="semibold" color={labelColor} style={styles.label}>
+          {label}
         </Text>
       )}
-      <Row align="stretch" isFlexible={isInline} style={styles.days}>
+      <Row gap="none" align="stretch">
         {dates.map((date) => (
           <Column key={date} isFlexible>
             {renderDay(date)}
@@ -51,14 +40,7 @@ export function GridRow({ label, shortLabel = label, labelColor, dates, renderDa
 }
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    marginHorizontal: SPACING.lg,
-    paddingHorizontal: SPACING.sm,
-    paddingBottom: CELL_GAP,
-    backgroundColor: colors.surface,
-  },
-  inlineRow: { flexDirection: 'row', alignItems: 'center' },
-  inlineLabel: { width: 72, paddingHorizontal: SPACING.xs, fontSize: 13, lineHeight: 17 },
-  stackedLabel: { padding: SPACING.xs },
-  days: { gap: CELL_GAP },
+  row: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs, backgroundColor: colors.surface },
+  margins: { marginHorizontal: SPACING.lg, paddingHorizontal: SPACING.sm },
+  label: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
 }));

@@ -3,7 +3,7 @@ import { groupItems } from '@fuel-fleet/domain/collections';
 import { buildDriverDayKey, sortShifts } from '@fuel-fleet/domain/shifts';
 import type { UserRecord } from '@fuel-fleet/domain/users';
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../../../data/queries/current-time.ts';
@@ -14,10 +14,11 @@ import { Text } from '../../../ui/Text.tsx';
 import { createStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { useRefreshControl } from '../../../ui/use-refresh-control.tsx';
+import { useStableHandler } from '../../../ui/use-stable-handler.ts';
 import { DayHeading } from '../shifts/DayHeading.tsx';
 import { GRID_MAX_FONT_SCALE } from '../shifts/ShiftTile.tsx';
 import { GridRow } from './GridRow.tsx';
-import { CellHandlersContext, ShiftCell, type CellHandlers } from './ShiftCell.tsx';
+import { ShiftCell, type CellHandlers } from './ShiftCell.tsx';
 import type { WeekSchedule } from './use-week-builder.ts';
 
 const STICKY_ROW_INDICES = [0];
@@ -29,13 +30,6 @@ interface ScheduleGridProps extends CellHandlers {
   header: ReactNode;
 }
 
-/** "Marc Tremblay" gives "Marc T." */
-function abbreviateName({ fullName }: UserRecord): string {
-  const [firstName = '', ...otherNames] = fullName.split(/\s+/);
-  const [initial] = otherNames.at(-1) ?? '';
-  return initial === undefined ? firstName : `${firstName} ${initial}.`;
-}
-
 /** The virtualized week × driver grid. The row of dates stays in view. */
 export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers }: ScheduleGridProps): ReactNode {
   const { t } = useTranslation();
@@ -44,15 +38,12 @@ export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers
   const today = useToday();
   const { syncEngine } = useAccount();
   const refreshControl = useRefreshControl(() => syncEngine.synchronize());
-  const handlersRef = useRef(handlers);
-  useLayoutEffect(() => {
-    handlersRef.current = handlers;
-  });
+  const onPressDay = useStableHandler(handlers.onPressDay);
+  const onEditDay = useStableHandler(handlers.onEditDay);
 
   const dates = listWeekDates(weekStart);
   const shiftsByDayKey = groupItems(schedule.weekShifts, buildDriverDayKey);
   const warnedDayKeys = new Set(schedule.warnings.flatMap((warning) => warning.shifts.map(buildDriverDayKey)));
-  const driversByShortName = groupItems(drivers, abbreviateName);
 
   function renderCell(driver: UserRecord, date: LocalDate): ReactNode {
     const dayKey = buildDriverDayKey({ driverId: driver.id, date });
@@ -64,6 +55,8 @@ export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers
         shifts={sortShifts(shiftsByDayKey.get(dayKey) ?? [])}
         isDayOff={schedule.dayOffKeys.has(dayKey)}
         hasWarning={warnedDayKeys.has(dayKey)}
+        onPressDay={onPressDay}
+        onEditDay={onEditDay}
       />
     );
   }
@@ -89,52 +82,46 @@ export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers
       const renderHeading = (date: LocalDate): ReactNode => <DayHeading date={date} isToday={date === today} />;
       return (
         <View style={styles.stickyBackground}>
-          <GridRow label="" dates={dates} renderDay={renderHeading} style={styles.firstRow} />
+          <GridRow dates={dates} renderDay={renderHeading} style={styles.firstRow} />
         </View>
       );
     }
-    const shortName = abbreviateName(row);
-    const shortLabel = driversByShortName.get(shortName)?.length === 1 ? shortName : row.fullName;
-    return (
-      <GridRow label={row.fullName} shortLabel={shortLabel} dates={dates} renderDay={(date) => renderCell(row, date)} />
-    );
+    return <GridRow label={row.fullName} dates={dates} renderDay={(date) => renderCell(row, date)} />;
   }
 
   return (
-    <CellHandlersContext value={handlersRef}>
-      <FlashList
-        data={['dates' as const, ...drivers]}
-        keyExtractor={(row) => (row === 'dates' ? row : row.id)}
-        getItemType={(row) => (row === 'dates' ? row : 'driver')}
-        renderItem={({ item }) => renderRow(item)}
-        stickyHeaderIndices={STICKY_ROW_INDICES}
-        ListHeaderComponent={
-          // The empty view turns the column's gap into a bottom margin, which an empty header does not get.
-          <Column gap="md" style={styles.header}>
-            {header}
-            <View />
-          </Column>
-        }
-        ListFooterComponent={
-          <>
-            <GridRow
-              label={t('schedule.builder.onShift')}
-              labelColor="textSecondary"
-              dates={dates}
-              renderDay={renderDriverCount}
-              style={styles.lastRow}
-            />
-            <Text variant="secondary" color="textSecondary" style={styles.help}>
-              {t('schedule.builder.help')}
-            </Text>
-          </>
-        }
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      />
-    </CellHandlersContext>
+    <FlashList
+      data={['dates' as const, ...drivers]}
+      keyExtractor={(row) => (row === 'dates' ? row : row.id)}
+      getItemType={(row) => (row === 'dates' ? row : 'driver')}
+      renderItem={({ item }) => renderRow(item)}
+      stickyHeaderIndices={STICKY_ROW_INDICES}
+      ListHeaderComponent={
+        // The empty view turns the column's gap into a bottom margin, which an empty header does not get.
+        <Column gap="md" style={styles.header}>
+          {header}
+          <View />
+        </Column>
+      }
+      ListFooterComponent={
+        <>
+          <GridRow
+            label={t('schedule.builder.onShift')}
+            labelColor="textSecondary"
+            dates={dates}
+            renderDay={renderDriverCount}
+            style={styles.lastRow}
+          />
+          <Text variant="secondary" color="textSecondary" style={styles.help}>
+            {t('schedule.builder.help')}
+          </Text>
+        </>
+      }
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { DriverDay, ShiftHours } from '@fuel-fleet/domain/shifts';
-import { createContext, memo, useContext, type ReactNode, type RefObject } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { deepEqual } from 'rxdb/plugins/core';
@@ -8,21 +8,17 @@ import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { joinDetails } from '../../../i18n/formatter.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { createStyles } from '../../../ui/theme.ts';
-import { TOUCH_TARGET_SIZE } from '../../../ui/tokens.ts';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { GRID_MAX_FONT_SCALE, ShiftTile, TILE_RADIUS } from '../shifts/ShiftTile.tsx';
 import { useShiftFormat } from '../shifts/use-shift-format.ts';
-import { CELL_GAP } from './GridRow.tsx';
 
 export interface CellHandlers {
   onPressDay: (day: DriverDay) => void;
   onEditDay: (day: DriverDay) => void;
 }
 
-/** Holds a ref, so that new handlers do not render the cells again. */
-export const CellHandlersContext = createContext<RefObject<CellHandlers> | undefined>(undefined);
-
-interface ShiftCellProps {
+interface ShiftCellProps extends CellHandlers {
   driverId: string;
   driverName: string;
   date: LocalDate;
@@ -32,11 +28,11 @@ interface ShiftCellProps {
   hasWarning: boolean;
 }
 
-function Cell({ driverId, driverName, date, shifts, isDayOff, hasWarning }: ShiftCellProps): ReactNode {
+function Cell(props: ShiftCellProps): ReactNode {
+  const { driverId, driverName, date, shifts, isDayOff, hasWarning, onPressDay, onEditDay } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const handlersRef = useContext(CellHandlersContext);
   const { formatTime, formatDayShifts } = useShiftFormat();
   const [firstShift] = shifts;
   const content = isDayOff && firstShift === undefined ? t('schedule.request.kind.day_off') : formatDayShifts(shifts);
@@ -47,9 +43,8 @@ function Cell({ driverId, driverName, date, shifts, isDayOff, hasWarning }: Shif
         date: formatter.formatWeekdayAndDate(date),
         shifts: joinDetails(content, hasWarning && t('schedule.builder.cellWarning')),
       })}
-      hitSlop={CELL_GAP / 2}
-      onPress={() => handlersRef?.current.onPressDay({ driverId, date })}
-      onLongPress={() => handlersRef?.current.onEditDay({ driverId, date })}
+      onPress={() => onPressDay({ driverId, date })}
+      onLongPress={() => onEditDay({ driverId, date })}
       style={styles.cell}
     >
       {firstShift === undefined ? (
@@ -75,7 +70,7 @@ function Cell({ driverId, driverName, date, shifts, isDayOff, hasWarning }: Shif
 export const ShiftCell = memo(Cell, deepEqual);
 
 const useStyles = createStyles((colors) => ({
-  cell: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE },
+  cell: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.xxs },
   emptyTile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: TILE_RADIUS },
   dayOff: { backgroundColor: colors.surfaceMuted },
   unassigned: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.placeholder, opacity: 0.45 },
