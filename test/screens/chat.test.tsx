@@ -202,3 +202,44 @@ describe('a load link', () => {
     expect(await screen.findByRole('button', { name: 'Reject' })).toBeOnTheScreen();
   });
 });
+
+test('the offline banner counts a message and its photo as one message', async () => {
+  const { device } = await openDriverThread();
+  device.network.setAirplaneMode(true);
+  await pressButton('Take a photo');
+  await screen.findByLabelText('Remove photo');
+
+  await pressButton('Send');
+
+  expect(await screen.findByText('1 message is saved on this phone and will send by itself.')).toBeOnTheScreen();
+});
+
+describe('a queued read marker', () => {
+  async function readMessageOffline() {
+    const { broker, driver } = await createFleet(server);
+    await sendMessage(broker, driver, { text: 'Call me' });
+    const device = await renderApp(driver);
+    device.network.setAirplaneMode(true);
+    await openTab('Chat');
+    await pressButton(/^Priya Sandhu, 1 unread message/);
+    await waitFor(async () => expect(await device.account.outbox.listEntries()).toHaveLength(1));
+  }
+
+  test('is on neither the offline banner nor the sync screen', async () => {
+    await readMessageOffline();
+
+    await pressText('You’re seeing what was saved on this phone.');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  test('causes no warning at sign-out', async () => {
+    await readMessageOffline();
+    await pressButton('Back');
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Sign out of Fuel Fleet?')).toBeOnTheScreen();
+  });
+});

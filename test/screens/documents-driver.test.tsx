@@ -59,6 +59,17 @@ test('a replacement saved offline survives a restart and reaches the broker with
   );
 });
 
+test('the offline banner counts a document and its PDF as one document', async () => {
+  const { device } = await openDocuments();
+  device.network.setAirplaneMode(true);
+  await pressButton('Replace Medical');
+
+  await saveWithPdf(device, '2029-01-28');
+
+  await screen.findByText('Local');
+  expect(screen.getByText('1 document is saved on this phone and will send by itself.')).toBeOnTheScreen();
+});
+
 test('replacing an "other" document shows the new one, with the old one in its history', async () => {
   const { device } = await openDocuments({ documentType: 'other', name: 'First aid' });
   await pressText('First aid');

@@ -5,34 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsReadOnly } from '../data/queries/current-time.ts';
 import { useOutboxEntries, useSessionStatus, useSyncStatus } from '../data/queries/sync-status.ts';
-import type { OutboxEntry } from '../data/sync/outbox-entry.ts';
-import { useFormatter } from '../i18n/formatter-context.ts';
 import { useAppNavigation } from '../routes/routes.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { ReadOnlyBanner } from './ReadOnlyBanner.tsx';
 import { TrialEndingBanner } from './TrialEndingBanner.tsx';
-
-const COUNT_KEYS = ['loadCount', 'changeCount', 'photoCount'] as const;
-
-function getCountKey(entry: OutboxEntry): (typeof COUNT_KEYS)[number] {
-  if (entry.kind === 'upload') {
-    return 'photoCount';
-  }
-  return entry.type === 'load' && !entry.isDeleted ? 'loadCount' : 'changeCount';
-}
-
-function useWaitingMessage(entries: OutboxEntry[]): string {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  if (entries.length === 0) {
-    return t('status.offlineIdle');
-  }
-  const items = COUNT_KEYS.flatMap((countKey) => {
-    const count = entries.filter((entry) => getCountKey(entry) === countKey).length;
-    return count === 0 ? [] : t(`status.${countKey}`, { count });
-  });
-  return t('status.offlineWaiting', { count: entries.length, items: formatter.formatList(items) });
-}
+import { useWaitingMessage } from './use-waiting-message.ts';
 
 interface StatusBannerProps {
   /** Replaces the list of waiting work on a screen whose action needs a connection. */

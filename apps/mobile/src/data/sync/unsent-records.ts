@@ -1,7 +1,18 @@
+import { groupItems } from '@fuel-fleet/domain/collections';
 import type { OutboxEntry } from './outbox-entry.ts';
 import { getRecordKey } from './outbox.ts';
 
+/** Omits queued read markers, which the app writes by itself. A refused one stays, so that it can be discarded. */
+function listUnsentWork(entries: OutboxEntry[]): OutboxEntry[] {
+  return entries.filter((entry) => entry.kind === 'upload' || entry.type !== 'conversation' || entry.refusal !== null);
+}
+
+/** Groups each record's edit with its uploads, by record key. */
+export function groupUnsentWork(entries: OutboxEntry[]): Map<string, OutboxEntry[]> {
+  return groupItems(listUnsentWork(entries), getRecordKey);
+}
+
 /** A record and its files count as one. */
 export function countUnsentRecords(entries: OutboxEntry[]): number {
-  return new Set(entries.map(getRecordKey)).size;
+  return groupUnsentWork(entries).size;
 }

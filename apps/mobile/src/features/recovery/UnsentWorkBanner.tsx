@@ -3,7 +3,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { catchError, defer, EMPTY } from 'rxjs';
 import { useObservable } from '../../data/queries/use-observable.ts';
-import { getRecordKey, type Outbox } from '../../data/sync/outbox.ts';
+import type { Outbox } from '../../data/sync/outbox.ts';
+import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
 import { Banner } from '../../ui/Banner.tsx';
 
 /** Warns against the usual remedy for a broken app, a reinstall. Renders nothing when everything is sent. */
@@ -13,7 +14,7 @@ export function UnsentWorkBanner({ outbox }: { outbox: Outbox }): ReactNode {
   const entries = useObservable(
     useMemo(() => defer(() => outbox.observeEntries()).pipe(catchError(() => EMPTY)), [outbox]),
   );
-  const count = new Set(entries?.map(getRecordKey)).size;
+  const count = countUnsentRecords(entries ?? []);
   return (
     count > 0 && (
       <Banner

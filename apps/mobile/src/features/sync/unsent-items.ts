@@ -1,4 +1,3 @@
-import { groupItems } from '@fuel-fleet/domain/collections';
 import { buildFilePath } from '@fuel-fleet/domain/files';
 import type { RecordOfType } from '@fuel-fleet/domain/records';
 import { useMemo } from 'react';
@@ -9,7 +8,7 @@ import type { Account } from '../../data/session/account.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import type { OutboxEntry, RecordEntry, Refusal, UploadEntry } from '../../data/sync/outbox-entry.ts';
 import { OUTBOX_TYPES, type OutboxInputs, type OutboxType } from '../../data/sync/outbox-types.ts';
-import { getRecordKey } from '../../data/sync/outbox.ts';
+import { groupUnsentWork } from '../../data/sync/unsent-records.ts';
 
 /** One record's unsent work: its edit, its uploads, or both. */
 export interface UnsentItem {
@@ -54,7 +53,7 @@ export function useUnsentItems(): UnsentItem[] | undefined {
     () =>
       account.outbox.observeEntries().pipe(
         switchMap((entries) => {
-          const groups = [...groupItems(entries, getRecordKey)];
+          const groups = [...groupUnsentWork(entries)];
           return Promise.all(groups.map(([recordKey, group]) => buildUnsentItem(account, recordKey, group)));
         }),
       ),
