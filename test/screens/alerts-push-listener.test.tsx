@@ -55,7 +55,7 @@ test('an alert that is tapped offline appears after reconnection', async () => {
   device.network.setAirplaneMode(true);
   device.services.pushService.tapPush({ type: 'alert', id });
   await launchApp(device);
-  await screen.findByText('This alert hasn’t reached your phone yet');
+  await screen.findByText('This hasn’t reached your phone yet');
 
   device.network.setAirplaneMode(false);
 

@@ -5,8 +5,10 @@ import { createRepairFleet } from '../support/test-repairs.ts';
 import {
   createDevice,
   fillField,
+  launchApp,
   pressButton,
   pressText,
+  quitApp,
   renderApp,
   screen,
   server,
@@ -40,6 +42,10 @@ describe('a mechanic', () => {
     await renderApp(mechanic, device);
   }
 
+  async function buildEnabledConfig() {
+    return new Response('{"mechanics_enabled":true}', { headers: { 'x-server-time': TEST_NOW } });
+  }
+
   test('sees Coming soon, which leads to Chat', async () => {
     await renderMechanicApp((request) => request.forwardRequest());
     await screen.findByText('Coming soon');
@@ -56,12 +62,51 @@ describe('a mechanic', () => {
   });
 
   test('sees their requests when /config enables mechanics', async () => {
-    await renderMechanicApp(
-      async () => new Response('{"mechanics_enabled":true}', { headers: { 'x-server-time': TEST_NOW } }),
-    );
+    await renderMechanicApp(buildEnabledConfig);
 
     expect(await screen.findByText('Air leak at the trailer')).toBeOnTheScreen();
     expect(screen.queryByText('Coming soon')).toBeNull();
+  });
+
+  test('still sees their requests after a start without a connection', async () => {
+    const { mechanic } = await createRepairFleet(server);
+    const device = createDevice();
+    let handleConfigRequest = buildEnabledConfig;
+    interceptRequests(device, '/config', (request) => handleConfigRequest(request));
+    await renderApp(mechanic, device);
+    await screen.findByText('Air leak at the trailer');
+    await quitApp(device);
+    handleConfigRequest = dropRequest;
+    device.network.setAirplaneMode(true);
+
+    await launchApp(device);
+
+    expect(await screen.findByText('Air leak at the trailer')).toBeOnTheScreen();
+  });
+
+  describe('who writes to the broker from a request', () => {
+    async function openComposer() {
+      await renderMechanicApp(buildEnabledConfig);
+      await pressText('Air leak at the trailer');
+      await pressButton('Message broker');
+      await screen.findByText('Only you and Priya Sandhu see this conversation.');
+    }
+
+    test('starts with the unit number', async () => {
+      await openComposer();
+
+      expect(screen.getByLabelText('Message')).toHaveDisplayValue('About unit 214: ');
+    });
+
+    test('gets their unsent text back', async () => {
+      await openComposer();
+      await fillField('Message', 'Half a sentence');
+      await pressButton('Back');
+
+      await pressButton('Message broker');
+
+      expect(await screen.findByDisplayValue('Half a sentence')).toBeOnTheScreen();
+    });
   });
 });
 

@@ -14,7 +14,7 @@ export function MessageBrokerButton({ load: { id, bolNumber } }: { load: LoadLin
       variant="secondary"
       icon={MessageCircle}
       label={t('chat.messageBroker')}
-      onPress={() => void startConversation({ id, bolNumber })}
+      onPress={() => void startConversation({ loadLink: { id, bolNumber } })}
     />
   );
 }

@@ -6,12 +6,17 @@ import { useAppNavigation } from '../routes/routes.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { StatusBanner } from './StatusBanner.tsx';
 
+interface RecordStatusBannerProps {
+  refusal: Refusal | null;
+  offlineMessage?: string;
+}
+
 /** `StatusBanner` for a screen about one record. That record's `refusal` takes precedence. */
-export function RecordStatusBanner({ refusal }: { refusal: Refusal | null }): ReactNode {
+export function RecordStatusBanner({ refusal, offlineMessage }: RecordStatusBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (refusal === null) {
-    return <StatusBanner />;
+    return <StatusBanner offlineMessage={offlineMessage} />;
   }
   return (
     <Banner

@@ -1,20 +1,20 @@
-import type { LoadLink } from '@fuel-fleet/domain/chat';
 import { firstValueFrom } from 'rxjs';
 import { observeRecords } from '../data/queries/records.ts';
 import { useAccount } from '../data/session/session-context.ts';
+import type { MessagePrefill } from '../routes/chat.ts';
 import { useAppNavigation } from '../routes/routes.ts';
 
 /** Returns a function that asks whom to write to. A member of a fleet with one broker goes straight to that broker. */
-export function useStartConversation(): (loadLink?: LoadLink) => Promise<void> {
+export function useStartConversation(): (prefill?: MessagePrefill) => Promise<void> {
   const navigation = useAppNavigation();
   const { database } = useAccount();
 
-  return async function startConversation(loadLink) {
+  return async function startConversation(prefill) {
     const [broker, ...otherBrokers] = await firstValueFrom(observeRecords(database, 'broker_contact'));
     if (broker !== undefined && otherBrokers.length === 0) {
-      navigation.navigate('Conversation', { userId: broker.id, loadLink });
+      navigation.navigate('Conversation', { userId: broker.id, prefill });
     } else {
-      navigation.navigate('NewConversation', { loadLink });
+      navigation.navigate('NewConversation', { prefill });
     }
   };
 }

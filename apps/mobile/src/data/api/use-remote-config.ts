@@ -6,8 +6,8 @@ import { BUNDLED_CONFIG } from '../../config.ts';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../session/session-context.ts';
 
-/** The bundled flags, overridden by the last answer of `GET /config`. Asks on mount and on return to the foreground. */
-export function useRemoteConfig(): RemoteConfig {
+/** The last answer of `GET /config` since the app started. Asks on mount and on return to the foreground. */
+export function useServerConfig(): Partial<RemoteConfig> | undefined {
   const { api } = useAccount();
   const { appLifecycle } = useServices();
   const { data, refetch } = useQuery({
@@ -21,5 +21,10 @@ export function useRemoteConfig(): RemoteConfig {
     const subscription = foregroundEvents.subscribe(() => void refetch());
     return () => subscription.unsubscribe();
   }, [appLifecycle, refetch]);
-  return { ...BUNDLED_CONFIG, ...data };
+  return data;
+}
+
+/** The bundled flags, overridden by the server's. */
+export function useRemoteConfig(): RemoteConfig {
+  return { ...BUNDLED_CONFIG, ...useServerConfig() };
 }

@@ -1,4 +1,4 @@
-import { messageInputSchema, type LoadLink } from '@fuel-fleet/domain/chat';
+import { messageInputSchema } from '@fuel-fleet/domain/chat';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -10,6 +10,7 @@ import { usePhotoCapture, type PhotoSource } from '../../components/photos/use-p
 import { enqueueMessage } from '../../data/mutations/chat.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { getErrorMessage, getValidationMessage } from '../../i18n/error-messages.ts';
+import type { MessagePrefill } from '../../routes/chat.ts';
 import { FieldError } from '../../ui/FieldFrame.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -24,14 +25,14 @@ const FIELD_HEIGHT = 44;
 /** Keeps the placeholder on one line between three buttons. Typed text scales fully. */
 const MAX_PLACEHOLDER_FONT_SCALE = 1.2;
 
-export function Composer({ contactId, loadLink }: { contactId: string; loadLink: LoadLink | null }): ReactNode {
+export function Composer({ contactId, prefill }: { contactId: string; prefill?: MessagePrefill }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const account = useAccount();
   const capturePhotos = usePhotoCapture();
   const showToast = useToast();
-  const [draft, updateDraft] = useMessageDraft(contactId, loadLink);
+  const [draft, updateDraft] = useMessageDraft(contactId, prefill);
   useUnsavedChangesGuard(draft.photoPath !== null);
   const hasText = draft.text.trim() !== '';
   const { data: input, error: inputError } = messageInputSchema.safeParse({ ...draft, recipientId: contactId });

@@ -1,4 +1,4 @@
-import { buildConversationId, type LoadLink } from '@fuel-fleet/domain/chat';
+import { buildConversationId } from '@fuel-fleet/domain/chat';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -6,18 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AbsentRecordScreen } from '../../components/AbsentRecordScreen.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useConversations, type ConversationView } from '../../data/queries/chat.ts';
 import { useContacts, type Contact } from '../../data/queries/contacts.ts';
 import { useAccount } from '../../data/session/session-context.ts';
+import type { MessagePrefill } from '../../routes/chat.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import { Composer } from './Composer.tsx';
@@ -29,11 +28,11 @@ interface ThreadProps {
   contactId: string;
   contact: Contact | undefined;
   conversation: ConversationView | undefined;
-  loadLink: LoadLink | null;
+  prefill: MessagePrefill | undefined;
 }
 
 /** The whole screen shrinks above the keyboard. A `Screen` footer would slide over the newest messages instead. */
-function Thread({ contactId, contact, conversation, loadLink }: ThreadProps): ReactNode {
+function Thread({ contactId, contact, conversation, prefill }: ThreadProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
@@ -49,7 +48,7 @@ function Thread({ contactId, contact, conversation, loadLink }: ThreadProps): Re
         </Column>
         <View style={[styles.composer, { paddingBottom }]}>
           {contact?.active ? (
-            <Composer contactId={contactId} loadLink={loadLink} />
+            <Composer contactId={contactId} prefill={prefill} />
           ) : (
             <Banner icon={UserX} title={t('chat.thread.contactLeft')} message={t('chat.thread.contactLeftMessage')} />
           )}
@@ -59,27 +58,8 @@ function Thread({ contactId, contact, conversation, loadLink }: ThreadProps): Re
   );
 }
 
-function MissingConversation(): ReactNode {
-  const { t } = useTranslation();
-  const { syncEngine } = useAccount();
-  return (
-    <Screen header={<ScreenHeader title={t('tabs.Chat')} />}>
-      <ScrollContent>
-        <StatusBanner />
-        <EmptyState
-          icon={MessageCircleOff}
-          tone="neutral"
-          title={t('chat.thread.missingTitle')}
-          message={t('chat.thread.missingMessage')}
-        >
-          <Button variant="secondary" label={t('common.retry')} onPress={() => void syncEngine.synchronize()} />
-        </EmptyState>
-      </ScrollContent>
-    </Screen>
-  );
-}
-
 export function ConversationScreen({ route: { params } }: RouteProps<'Conversation'>): ReactNode {
+  const { t } = useTranslation();
   const { userId } = useAccount();
   const contacts = useContacts();
   const conversations = useConversations();
@@ -97,7 +77,17 @@ export function ConversationScreen({ route: { params } }: RouteProps<'Conversati
   const contactId =
     conversation?.contactId ?? [...contacts.keys()].find((id) => buildConversationId(userId, id) === conversationId);
   if (contactId === undefined) {
-    return <MissingConversation />;
+    return (
+      <AbsentRecordScreen
+        recordId={conversationId}
+        title={t('tabs.Chat')}
+        missingState={{
+          icon: MessageCircleOff,
+          title: t('chat.thread.missingTitle'),
+          message: t('chat.thread.missingMessage'),
+        }}
+      />
+    );
   }
   return (
     <Thread
@@ -105,7 +95,7 @@ export function ConversationScreen({ route: { params } }: RouteProps<'Conversati
       contactId={contactId}
       contact={contacts.get(contactId)}
       conversation={conversation}
-      loadLink={params.loadLink ?? null}
+      prefill={params.prefill}
     />
   );
 }

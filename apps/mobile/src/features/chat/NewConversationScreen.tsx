@@ -68,7 +68,7 @@ export function NewConversationScreen({ navigation, route }: RouteProps<'NewConv
           <ListRow
             title={fullName}
             leading={<Avatar fullName={fullName} size={40} />}
-            onPress={() => navigation.replace('Conversation', { userId: id, loadLink: route.params.loadLink })}
+            onPress={() => navigation.replace('Conversation', { userId: id, prefill: route.params.prefill })}
           />
         )}
         header={<StatusBanner />}

@@ -1,6 +1,7 @@
 import type { LoadLink } from '@fuel-fleet/domain/chat';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../../data/session/session-context.ts';
+import type { MessagePrefill } from '../../routes/chat.ts';
 
 export interface MessageDraft {
   text: string;
@@ -13,13 +14,16 @@ type StoredDraft = Omit<MessageDraft, 'photoPath'>;
 
 export const EMPTY_DRAFT: MessageDraft = { text: '', loadLink: null, photoPath: null };
 
-/** The message being written to `contactId`. Its text and load link outlast the screen and the app's process. */
+/**
+ * The message being written to `contactId`. Its text and load link outlast the screen and the app's process. A stored
+ * text takes precedence over a prefilled one.
+ */
 export function useMessageDraft(
   contactId: string,
-  initialLoadLink: LoadLink | null,
+  { text: initialText = '', loadLink: initialLoadLink }: MessagePrefill = {},
 ): [MessageDraft, (changes: Partial<MessageDraft>) => void] {
   const { drafts } = useAccount();
-  const [draft, setDraft] = useState({ ...EMPTY_DRAFT, loadLink: initialLoadLink });
+  const [draft, setDraft] = useState({ ...EMPTY_DRAFT, text: initialText, loadLink: initialLoadLink ?? null });
   const [isRestored, setIsRestored] = useState(false);
   const draftKey = `message:${contactId}`;
   const { text, loadLink } = draft;
@@ -31,7 +35,7 @@ export function useMessageDraft(
       if (stored !== undefined) {
         setDraft((current) => ({
           ...current,
-          text: current.text || stored.text,
+          text: current.text === initialText ? stored.text : current.text,
           loadLink: current.loadLink ?? stored.loadLink,
         }));
       }
@@ -42,10 +46,11 @@ export function useMessageDraft(
 
   useEffect(() => {
     if (isRestored) {
-      const write = text === '' ? drafts.deleteValue(draftKey) : drafts.setValue(draftKey, { text, loadLink });
+      const isUnedited = text === '' || text === initialText;
+      const write = isUnedited ? drafts.deleteValue(draftKey) : drafts.setValue(draftKey, { text, loadLink });
       write.catch(() => undefined);
     }
-  }, [drafts, draftKey, isRestored, text, loadLink]);
+  }, [drafts, draftKey, initialText, isRestored, text, loadLink]);
 
   return [draft, (changes) => setDraft((current) => ({ ...current, ...changes }))];
 }

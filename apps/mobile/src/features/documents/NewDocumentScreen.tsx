@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { getDocumentTitle, getOwnerName } from '../../components/document-names.ts';
+import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { useDocumentsByOwnerId, type DocumentView } from '../../data/queries/documents.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
@@ -12,7 +13,6 @@ import { toOwnerParameters } from '../../routes/documents.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Text } from '../../ui/Text.tsx';
 import { DocumentForm, type DocumentFormOutput } from './DocumentForm.tsx';
-import { DocumentFallback } from './DocumentGate.tsx';
 
 /** A new document is newer than every one on file, even when another phone's clock was ahead of this one's. */
 function getNextUploadTime(ownerDocuments: DocumentView[], now: Instant): Instant {
@@ -29,7 +29,7 @@ export function NewDocumentScreen({ route, navigation }: RouteProps<'NewDocument
   const documentsByOwnerId = useDocumentsByOwnerId();
   const [documentId] = useState(() => generateUuid());
   if (documentsByOwnerId === undefined) {
-    return <DocumentFallback title={t(replacedId === undefined ? 'documents.add' : 'documents.replace')} />;
+    return <SkeletonScreen isForm title={t(replacedId === undefined ? 'documents.add' : 'documents.replace')} />;
   }
   const ownerDocuments = documentsByOwnerId.get(owner.id) ?? [];
   const replaced = ownerDocuments.find(({ id }) => id === replacedId);

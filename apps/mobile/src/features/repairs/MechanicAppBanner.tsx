@@ -1,13 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemoteConfig } from '../../data/api/use-remote-config.ts';
 import { Banner } from '../../ui/Banner.tsx';
+import { useMechanicsFlag } from './use-mechanics-flag.ts';
 
 /** Tells the broker that mechanics cannot see requests yet. Renders nothing once they can. */
 export function MechanicAppBanner(): ReactNode {
   const { t } = useTranslation();
-  if (useRemoteConfig().mechanics_enabled) {
+  if (useMechanicsFlag() !== false) {
     return null;
   }
   return (

@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { TabHeader } from '../../components/TabHeader.tsx';
-import { useRemoteConfig } from '../../data/api/use-remote-config.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -19,8 +18,10 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RepairRequestList } from './RepairRequestList.tsx';
+import { useMechanicsFlag } from './use-mechanics-flag.ts';
 
 const UPCOMING_FEATURES = [
   { name: 'requests', icon: ClipboardCheck },
@@ -71,17 +72,32 @@ function ComingSoon(): ReactNode {
   );
 }
 
-export function MechanicHomeScreen(): ReactNode {
+function HomeContent(): ReactNode {
   const { t } = useTranslation();
-  const config = useRemoteConfig();
+  const isEnabled = useMechanicsFlag();
+  if (isEnabled === undefined) {
+    return (
+      <ScrollContent>
+        <ListSkeleton rowCount={3} />
+      </ScrollContent>
+    );
+  }
+  if (!isEnabled) {
+    return <ComingSoon />;
+  }
   const emptyState = (
     <EmptyState icon={Wrench} title={t('chat.repairs.home.emptyTitle')} message={t('chat.repairs.home.emptyMessage')}>
       <OpenChatButton />
     </EmptyState>
   );
+  return <RepairRequestList empty={emptyState} />;
+}
+
+export function MechanicHomeScreen(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen header={<TabHeader title={t('tabs.Repairs')} />}>
-      {config.mechanics_enabled ? <RepairRequestList empty={emptyState} /> : <ComingSoon />}
+      <HomeContent />
     </Screen>
   );
 }

@@ -33,14 +33,17 @@ function RepairFacts({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { mechanicId, createdAt, completedAt, invoiceAmount } = request;
+  const isBroker = useAccount().role === 'broker';
   const mechanic = useReferenceData().users.get(mechanicId ?? '');
   return (
     <ListCard>
-      <ListRow
-        icon={Wrench}
-        title={t('chat.repairs.mechanic')}
-        value={mechanic?.fullName ?? t('chat.repairs.unassigned')}
-      />
+      {isBroker && (
+        <ListRow
+          icon={Wrench}
+          title={t('chat.repairs.mechanic')}
+          value={mechanic?.fullName ?? t('chat.repairs.unassigned')}
+        />
+      )}
       <ListRow icon={Calendar} title={t('chat.repairs.detail.requested')} value={formatter.formatDateTime(createdAt)} />
       {completedAt !== null && (
         <ListRow
@@ -87,10 +90,13 @@ function BrokerRequestDetail({ request }: { request: RepairRequestRecord }): Rea
 function MechanicRequestDetail({ request }: { request: RepairRequestRecord }): ReactNode {
   const { t } = useTranslation();
   const startConversation = useStartConversation();
+  const text = t('chat.repairs.detail.replyPrefix', { unitNumber: request.unitNumber });
   return (
     <Screen
       header={<ScreenHeader title={t('chat.repairs.detail.title')} />}
-      footer={<Button icon={MessageCircle} label={t('chat.messageBroker')} onPress={() => void startConversation()} />}
+      footer={
+        <Button icon={MessageCircle} label={t('chat.messageBroker')} onPress={() => void startConversation({ text })} />
+      }
     >
       <ScrollContent>
         <StatusBanner />

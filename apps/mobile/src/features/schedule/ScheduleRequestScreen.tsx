@@ -1,10 +1,9 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { RecordStatusBanner } from '../../components/RecordStatusBanner.tsx';
 import { useAccount } from '../../data/session/session-context.ts';
-import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
+import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -27,7 +26,6 @@ function RequestButtons({ request }: { request: RequestView }): ReactNode {
 
 function RequestDetail({ request }: { request: RequestView }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { role, userId, syncEngine } = useAccount();
   const isPending = request.status === 'pending';
   const needsConnection = isPending && request.driverId !== userId;
@@ -37,17 +35,10 @@ function RequestDetail({ request }: { request: RequestView }): ReactNode {
       footer={isPending && <RequestButtons request={request} />}
     >
       <ScrollContent onRefresh={() => syncEngine.synchronize()}>
-        {request.refusal === null ? (
-          <StatusBanner offlineMessage={needsConnection ? t('schedule.request.offline') : undefined} />
-        ) : (
-          <Banner
-            tone="danger"
-            icon={CloudAlert}
-            title={t(`errors.${request.refusal.code}`)}
-            actionLabel={t('status.review')}
-            onPress={() => navigation.navigate('Sync')}
-          />
-        )}
+        <RecordStatusBanner
+          refusal={request.refusal}
+          offlineMessage={needsConnection ? t('schedule.request.offline') : undefined}
+        />
         <Card>
           <RequestSummary request={request} />
         </Card>

@@ -17,18 +17,16 @@ import { useTranslation } from 'react-i18next';
 import { ExpiredDocumentsBanner } from '../../components/ExpiredDocumentsBanner.tsx';
 import { FormSelectField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
-import { useCommand } from '../../data/api/use-command.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
-import { useAppNavigation, type RouteProps, type Routes } from '../../routes/routes.ts';
+import type { RouteProps, Routes } from '../../routes/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { TextButton } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { useToast } from '../../ui/Toast.tsx';
 import { createShiftFormValues, dayFormSchema, listDayEdits, NO_TRUCK, toShiftFormValues } from './builder/day-form.ts';
 import { HoursFields } from './builder/HoursFields.tsx';
 import { useScheduleContext } from './builder/use-schedule-context.ts';
@@ -70,8 +68,6 @@ function ShiftForm({ params, context, defaultHours }: ShiftFormProps): ReactNode
   const { changeRequest, ...day } = params;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
   const driverName = useReferenceData().users.get(day.driverId)?.fullName ?? t('schedule.formerDriver');
   const [initialShifts] = useState(() => listDayShifts(context.shifts, day));
   const [defaultShifts] = useState(() =>
@@ -79,19 +75,16 @@ function ShiftForm({ params, context, defaultHours }: ShiftFormProps): ReactNode
   );
   const truckOptions = useTruckOptions(day, context.shifts);
 
-  const command = useCommand((api, edits: ShiftEdit[]) =>
-    changeRequest
-      ? sendRequestAction(api, changeRequest, 'approve', { edits })
-      : api.sendRequest('POST', '/shifts/batch', { body: { edits } }),
-  );
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: dayFormSchema,
     defaultValues: { shifts: defaultShifts },
-    submitValues: ({ shifts }) => command.mutateAsync(listDayEdits(day, initialShifts, shifts)),
-    onSuccess() {
-      showToast(t(changeRequest ? 'schedule.inbox.approved' : 'schedule.editor.saved'));
-      navigation.goBack();
+    sendCommand(api, { shifts }) {
+      const edits = listDayEdits(day, initialShifts, shifts);
+      return changeRequest
+        ? sendRequestAction(api, changeRequest, 'approve', { edits })
+        : api.sendRequest('POST', '/shifts/batch', { body: { edits } });
     },
+    successMessage: t(changeRequest ? 'schedule.inbox.approved' : 'schedule.editor.saved'),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'shifts' });
   const formShifts = useWatch({ control: form.control, name: 'shifts' });

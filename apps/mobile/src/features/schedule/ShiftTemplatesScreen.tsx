@@ -4,13 +4,10 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
-import { useCommand } from '../../data/api/use-command.ts';
-import { useAppNavigation } from '../../routes/routes.ts';
 import { TextButton } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useToast } from '../../ui/Toast.tsx';
 import { HoursFields } from './builder/HoursFields.tsx';
 import { useShiftTemplates } from './builder/use-shift-templates.ts';
 
@@ -18,17 +15,11 @@ const NEW_TEMPLATE: ShiftHours = { start: '07:00', end: '19:00' };
 
 function TemplatesForm({ templates }: { templates: ShiftHours[] }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const command = useCommand((api, body: object) => api.sendRequest('PUT', '/shift-templates', { body }));
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: shiftTemplatesSchema,
     defaultValues: { templates },
-    submitValues: (values) => command.mutateAsync(values),
-    onSuccess() {
-      showToast(t('schedule.templates.saved'));
-      navigation.goBack();
-    },
+    sendCommand: (api, body) => api.sendRequest('PUT', '/shift-templates', { body }),
+    successMessage: t('schedule.templates.saved'),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'templates' });
 

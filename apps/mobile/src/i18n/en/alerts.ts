@@ -53,8 +53,6 @@ export const alerts = {
     showActive: 'See active alerts',
     missingTitle: 'This alert isn’t available',
     missingMessage: 'It may be old, or meant for another account.',
-    unsyncedTitle: 'This alert hasn’t reached your phone yet',
-    unsyncedMessage: 'It will appear here as soon as the server can be reached.',
   },
   editor: {
     editTitle: 'Edit alert',

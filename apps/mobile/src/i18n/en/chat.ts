@@ -31,6 +31,7 @@ const repairs = {
     assignMechanic: 'Assign a mechanic',
     sendInChat: 'Send in chat',
     chatText: 'Repair request for unit {{unitNumber}} ({{plate}}):\n{{description}}',
+    replyPrefix: 'About unit {{unitNumber}}: ',
     markAccepted: 'Mark accepted',
     markDone: 'Mark done',
     reopen: 'Reopen',
@@ -90,7 +91,7 @@ export const chat = {
   thread: {
     emptyMessage: 'Only you and {{name}} see this conversation.',
     missingTitle: 'Conversation not found',
-    missingMessage: 'It hasn’t reached this phone yet, or it belongs to another account.',
+    missingMessage: 'It may belong to another account.',
     contactLeft: 'This person is no longer in the fleet',
     contactLeftMessage: 'You can still read your messages.',
     ownTextLabel: 'You: {{text}}',

@@ -42,7 +42,7 @@ export const schedule = {
     },
     ownShifts: 'Your shifts that day',
     missingTitle: 'Request not found',
-    missingMessage: 'It was withdrawn, or hasn’t reached this phone yet. Pull down to check again.',
+    missingMessage: 'It was withdrawn, or belongs to another account.',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw your request for {{date}}?',
     withdrawMessage: 'Your schedule stays as it is.',

@@ -55,8 +55,6 @@ export const alerts: typeof en.alerts = {
     showActive: 'Voir les alertes en cours',
     missingTitle: 'Cette alerte n’est pas disponible',
     missingMessage: 'Elle est peut-être ancienne ou destinée à un autre compte.',
-    unsyncedTitle: 'Cette alerte n’est pas encore sur votre téléphone',
-    unsyncedMessage: 'Elle s’affichera ici dès que le serveur sera joignable.',
   },
   editor: {
     editTitle: 'Modifier l’alerte',

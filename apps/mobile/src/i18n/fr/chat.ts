@@ -33,6 +33,7 @@ const repairs: typeof en.chat.repairs = {
     assignMechanic: 'Choisir un mécanicien',
     sendInChat: 'Envoyer par message',
     chatText: 'Demande de réparation pour l’unité {{unitNumber}} ({{plate}})\u00a0:\n{{description}}',
+    replyPrefix: 'À propos de l’unité {{unitNumber}}\u00a0: ',
     markAccepted: 'Marquer acceptée',
     markDone: 'Terminer',
     reopen: 'Rouvrir',
@@ -93,7 +94,7 @@ export const chat: typeof en.chat = {
   thread: {
     emptyMessage: 'Cette conversation reste entre {{name}} et vous.',
     missingTitle: 'Conversation introuvable',
-    missingMessage: 'Elle n’est pas encore sur ce téléphone, ou elle appartient à un autre compte.',
+    missingMessage: 'Elle appartient peut-être à un autre compte.',
     contactLeft: 'Cette personne n’est plus dans la flotte',
     contactLeftMessage: 'Vous pouvez encore lire vos messages.',
     ownTextLabel: 'Vous\u00a0: {{text}}',

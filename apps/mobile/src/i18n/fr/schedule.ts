@@ -43,7 +43,7 @@ export const schedule: typeof en.schedule = {
     },
     ownShifts: 'Vos quarts ce jour-là',
     missingTitle: 'Demande introuvable',
-    missingMessage: 'Elle a été retirée ou n’est pas encore sur ce téléphone. Glissez vers le bas pour actualiser.',
+    missingMessage: 'Elle a été retirée ou appartient à un autre compte.',
     withdraw: 'Retirer',
     withdrawTitle: 'Retirer votre demande du {{date}}?',
     withdrawMessage: 'Votre horaire reste tel quel.',
