@@ -92,6 +92,20 @@ test('a workbook is read from the sheet named for the list, without binary round
   });
 });
 
+test('a unit number that a workbook shows as 007 keeps its zeros', async () => {
+  const workbook = await writeXlsxFile([
+    { sheet: 'Notes', data: [['Updated in January']] },
+    {
+      sheet: 'Trucks',
+      data: [[], [null, 'Plate', 'Unit', 'Capacity'], [null, 'PA 1', { value: 7, format: '000' }, 58_000]],
+    },
+  ]).toBuffer();
+
+  const { previewRows } = await previewFile('trucks', workbook);
+
+  expect(previewRows).toMatchObject([{ values: { unitNumber: '007', capacityLitres: '58000' } }]);
+});
+
 test('a workbook that expands beyond the limit is refused', async () => {
   const archive = new yazl.ZipFile();
   archive.addBuffer(Buffer.alloc(65 * 1024 ** 2), 'xl/worksheets/sheet1.xml', { compressionLevel: 1 });

@@ -1,7 +1,8 @@
-import { finished } from 'node:stream/promises';
+import { buffer } from 'node:stream/consumers';
 import readXlsxFile from 'read-excel-file/universal';
 import yauzl from 'yauzl';
 import { HttpError } from '../../../http/errors.ts';
+import { applyZeroPadding, type WorkbookParts } from './zero-padding.ts';
 
 const MAX_UNCOMPRESSED_BYTES = 64 * 1024 ** 2;
 
@@ -17,7 +18,9 @@ export function isZipArchive(bytes: Buffer): boolean {
   return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 }
 
-async function assertUncompressedSize(bytes: Buffer): Promise<void> {
+/** Refuses a workbook that expands beyond the limit. */
+async function readWorkbookParts(bytes: Buffer): Promise<WorkbookParts> {
+  const parts: WorkbookParts = new Map();
   const archive = await yauzl.fromBufferPromise(bytes);
   let sizeBytes = 0;
   for await (const entry of archive.eachEntry()) {
@@ -26,9 +29,9 @@ async function assertUncompressedSize(bytes: Buffer): Promise<void> {
       throw new HttpError(413, 'IMPORT_FILE_TOO_LARGE', `The workbook expands beyond ${MAX_UNCOMPRESSED_BYTES} bytes`);
     }
     // The stream fails as soon as an entry exceeds its declared size.
-    const content = await archive.openReadStreamPromise(entry);
-    await finished(content.resume());
+    parts.set(entry.fileName, await buffer(await archive.openReadStreamPromise(entry)));
   }
+  return parts;
 }
 
 function formatCellValue(value: unknown): string {
@@ -39,7 +42,11 @@ function formatCellValue(value: unknown): string {
 }
 
 export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  await assertUncompressedSize(bytes);
+  const parts = await readWorkbookParts(bytes);
   const sheets = await readXlsxFile(new Uint8Array(bytes).buffer);
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(formatCellValue)) }));
+  return sheets.map(({ sheet, data }) => {
+    const rows = data.map((row) => row.map(formatCellValue));
+    applyZeroPadding(parts, sheet, rows);
+    return { name: sheet, rows };
+  });
 }
