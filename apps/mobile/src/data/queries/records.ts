@@ -8,11 +8,11 @@ import { useObservable } from './use-observable.ts';
 /** A condition on `RecordDocument.lookupKey`. */
 export type LookupCondition = string | { $in: string[] } | { $gte: string; $lte?: string };
 
-/** `toJSON` does not copy nested objects, so an unchanged record keeps its identity between results. */
+/** `toJSON(true)` copies nothing, so an unchanged record keeps its identity between results. */
 export function unwrapRecords<Type extends RecordType>(
-  documents: { toJSON(): { record: unknown } }[],
+  documents: { toJSON(withMetaFields: true): { record: unknown } }[],
 ): RecordOfType<Type>[] {
-  return documents.map((document) => document.toJSON().record as RecordOfType<Type>);
+  return documents.map((document) => document.toJSON(true).record as RecordOfType<Type>);
 }
 
 /** Observes one type in the `records` collection. Pass `lookupKey` for a type that grows with history. */
