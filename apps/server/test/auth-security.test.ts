@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { requestMagicLink } from '../../../test/support/magic-links.ts';
+import { listEmailsTo, requestMagicLink } from '../../../test/support/magic-links.ts';
 import { buildEmail, createFleet, signUpBroker, TEST_NOW, TEST_PASSWORD } from '../../../test/support/test-fleet.ts';
 import { isPasswordValid, isSessionValid, signInDevice } from '../../../test/support/test-sessions.ts';
 import { createTestServer } from './support/test-server.ts';
@@ -65,6 +65,15 @@ test('a confirmation e-mail has no sign-in link', async () => {
   const { user } = await signUpBroker(server);
 
   expect((await requestMagicLink(server, user.email, 'confirmation')).url).toBeUndefined();
+});
+
+test('a deactivated member gets the confirmation e-mail, not the sign-up one', async () => {
+  const { broker, driver } = await createFleet(server);
+  await broker.fetchBody('POST', `/users/${driver.user.id}/deactivate`);
+
+  await requestMagicLink(server, driver.user.email, 'confirmation');
+
+  expect((await listEmailsTo(server, driver.user.email))[0].text).toContain('delete your account');
 });
 
 test('the device list has the valid sessions of the caller only, the current one first', async () => {

@@ -7,16 +7,16 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 /** The footer stays above the keyboard, so larger text would leave no room for the form. */
-const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 } as const;
+const MAX_FONT_SCALE = 1.3;
 
 export function ConsentLink(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Touchable role="link" style={styles.link} onPress={() => navigation.navigate('PrivacyNotice')}>
-      <Text {...TEXT_PROPS} color="textSecondary" align="center">
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} color="textSecondary" align="center">
         <Trans
           i18nKey="accounts.signUp.consent"
-          components={{ notice: <Text {...TEXT_PROPS} color="primary" weight="semibold" /> }}
+          components={{ notice: <Text variant="secondary" color="primary" weight="semibold" /> }}
         />
       </Text>
     </Touchable>

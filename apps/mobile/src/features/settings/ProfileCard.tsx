@@ -28,7 +28,7 @@ export function ProfileCard(): ReactNode {
           <Text variant="secondary" weight="medium" color="onHero">
             {joinDetails(t(`common.role.${currentUser.role}`), organisation.name)}
           </Text>
-          <Text variant="secondary" color="onHeroSecondary">
+          <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={1.5}>
             {currentUser.email}
           </Text>
         </Column>

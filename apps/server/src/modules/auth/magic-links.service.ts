@@ -57,9 +57,11 @@ export async function sendMagicLink(
     return findActiveCredentials(scope, email);
   });
 
-  const message = credentials
-    ? buildMagicLinkEmail({ email, purpose }, code, token, settings.publicUrl)
-    : buildSignUpEmail(email, code);
+  // A deactivated member has no credentials, and can still confirm the deletion of their account.
+  const message =
+    credentials !== undefined || purpose === 'confirmation'
+      ? buildMagicLinkEmail({ email, purpose }, code, token, settings.publicUrl)
+      : buildSignUpEmail(email, code);
   await deliverEmail(dependencies, message);
 }
 
