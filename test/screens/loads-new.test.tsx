@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { findLoadDraft } from '../../apps/mobile/src/data/mutations/load-draft.ts';
 import {
   fillField,
@@ -8,6 +9,7 @@ import {
   renderApp,
   screen,
   server,
+  waitFor,
 } from '../../apps/mobile/test/support/render-app.tsx';
 import { PHOTO_URI } from '../../apps/mobile/test/support/test-device.ts';
 import { fillNewLoad, openLoad } from '../support/load-screens.ts';
@@ -218,5 +220,57 @@ describe('photos', () => {
 
     expect(await screen.findAllByLabelText(/^Open photo/)).toHaveLength(5);
     expect(screen.queryByText(/^(Camera|Gallery)$/)).toBeNull();
+  });
+});
+
+test('a blur flags invalid input, but not a field that was only focused', async () => {
+  await renderApp(fleet.driver);
+  await pressText('New load');
+
+  await fireEvent(await screen.findByLabelText('Litres'), 'blur');
+  await fillField('BOL number', '#');
+  await fireEvent(screen.getByLabelText('BOL number'), 'blur');
+
+  await screen.findByText('A BOL number is 3 to 30 letters, digits or hyphens.');
+  expect(screen.getAllByRole('alert')).toHaveLength(1);
+});
+
+describe('the screen reader announces', () => {
+  const announcementMock = AccessibilityInfo.announceForAccessibilityWithOptions;
+
+  function waitForAnnouncement(message) {
+    return waitFor(() => expect(announcementMock).toHaveBeenCalledWith(message, { queue: true }));
+  }
+
+  beforeEach(() => {
+    announcementMock.mockClear();
+  });
+
+  test('a field error with the label of its field', async () => {
+    await renderApp(fleet.driver);
+    await pressText('New load');
+
+    await pressText('Save load');
+
+    await waitForAnnouncement('BOL number\nThis is required.');
+  });
+
+  test('a warning banner', async () => {
+    await submitLoad(fleet, { bolNumber: 'BL-100' });
+    await renderApp(fleet.driver);
+    await pressText('New load');
+
+    await fillField('BOL number', 'BL-100');
+
+    await waitForAnnouncement(`${DUPLICATE_WARNING}\nYou can still save. Your broker will be asked to check it.`);
+  });
+
+  test('a toast', async () => {
+    await renderApp(fleet.driver);
+    await fillNewLoad();
+
+    await pressText('Save load');
+
+    await waitForAnnouncement('Load saved · Rate not set');
   });
 });

@@ -7,6 +7,7 @@ import { getErrorMessage } from '../i18n/error-messages.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { Button } from '../ui/Button.tsx';
 import { EmptyState } from '../ui/EmptyState.tsx';
+import { useAnnouncement } from '../ui/use-announcement.ts';
 
 interface ErrorStateProps {
   error: unknown;
@@ -21,8 +22,10 @@ export function ErrorState({ error, onRetry, children }: ErrorStateProps): React
     getErrorCode(error) === 'NETWORK_UNAVAILABLE'
       ? ({ icon: CloudOff, tone: 'neutral', title: t('status.offline') } as const)
       : ({ icon: CircleAlert, tone: 'danger', title: t('common.errorTitle') } as const);
+  const message = getErrorMessage(t, error);
+  useAnnouncement([appearance.title, message]);
   return (
-    <EmptyState {...appearance} message={getErrorMessage(t, error)}>
+    <EmptyState {...appearance} message={message}>
       <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
       {children}
     </EmptyState>

@@ -44,7 +44,7 @@ function StopRow({ stop, route, errors, onPressStop }: RouteCardProps & { stop: 
         <Text weight="semibold" color={name === undefined ? 'placeholder' : 'text'}>
           {name ?? placeholder}
         </Text>
-        <FieldError message={errors?.[stop]} />
+        <FieldError message={errors?.[stop]} fieldLabel={t(`loads.${stop}`)} />
       </Column>
       {onPressStop && <Icon icon={ChevronRight} />}
     </Row>

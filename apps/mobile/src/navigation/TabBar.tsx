@@ -10,13 +10,15 @@ import { Touchable } from '../ui/Touchable.tsx';
 
 /** VoiceOver does not announce the 'tab' role as something to press. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+/** VoiceOver reads each button of a 'tabbar' as "tab, 1 of 5". Android does not know that role. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
       {state.routes.map((route, index) => {
         const { title = route.name, tabBarIcon, tabBarBadge = 0 } = descriptors[route.key]?.options ?? {};
         const isSelected = index === state.index;
@@ -28,6 +30,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             role={TAB_ROLE}
             aria-label={unreadCount > 0 ? t('common.tabWithUnread', { title, count: unreadCount }) : title}
             aria-selected={isSelected}
+            // The label does not scale, so iOS shows it enlarged on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             onPress={() => navigation.navigate(route.name)}
             style={styles.tab}
           >

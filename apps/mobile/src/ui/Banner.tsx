@@ -7,6 +7,7 @@ import { Text } from './Text.tsx';
 import { useColors, useIsCompactLayout } from './theme.ts';
 import { RADIUS, SPACING, TONE_COLORS, TOUCH_TARGET_SIZE, type Tone } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
+import { useAnnouncement } from './use-announcement.ts';
 
 export interface BannerProps {
   tone?: Tone;
@@ -16,9 +17,20 @@ export interface BannerProps {
   onPress?: () => void;
   /** Replaces the chevron of a pressable banner. */
   actionLabel?: string;
+  /** A screen reader speaks the banner when it appears. Defaults to true for the 'danger' and 'warning' tones. */
+  isAnnounced?: boolean;
 }
 
-export function Banner({ tone = 'neutral', icon, title, message, onPress, actionLabel }: BannerProps): ReactNode {
+export function Banner({
+  tone = 'neutral',
+  icon,
+  title,
+  message,
+  onPress,
+  actionLabel,
+  isAnnounced = tone === 'danger' || tone === 'warning',
+}: BannerProps): ReactNode {
+  useAnnouncement([title, message], isAnnounced);
   const colors = useColors();
   const isCompactLayout = useIsCompactLayout();
   const { foreground, background } = TONE_COLORS[tone];
@@ -28,7 +40,7 @@ export function Banner({ tone = 'neutral', icon, title, message, onPress, action
     </Text>
   );
   const content = (
-    <Row gap="md" aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <Row gap="md" accessible={onPress === undefined} style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />
       <Column isFlexible>
         <Text variant="secondary" weight="semibold" color={foreground}>

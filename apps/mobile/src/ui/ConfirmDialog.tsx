@@ -8,6 +8,7 @@ import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
 import { FLOATING_SHADOW, SPACING } from './tokens.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 export interface Confirmation {
   /** Names the object of the action. */
@@ -31,6 +32,7 @@ export { useConfirm };
 function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive, onAnswer }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement([title, message]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {

@@ -4,13 +4,21 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
 import { RADIUS, SPACING } from './tokens.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 /** The error messages on screen, so that a form can scroll to the first. */
 export const VisibleErrorsContext = createContext<Set<RefObject<ComponentRef<typeof View> | null>> | undefined>(
   undefined,
 );
 
-function VisibleError({ message }: { message: string }): ReactNode {
+interface FieldErrorProps {
+  message: string | undefined;
+  /** A screen reader speaks it before `message`. */
+  fieldLabel?: string;
+}
+
+function VisibleError({ message, fieldLabel }: FieldErrorProps): ReactNode {
+  useAnnouncement([fieldLabel, message]);
   const visibleErrors = useContext(VisibleErrorsContext);
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => {
@@ -27,8 +35,8 @@ function VisibleError({ message }: { message: string }): ReactNode {
   );
 }
 
-export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  return message !== undefined && <VisibleError message={message} />;
+export function FieldError(props: FieldErrorProps): ReactNode {
+  return props.message !== undefined && <VisibleError {...props} />;
 }
 
 export interface FieldFrameProps {
@@ -66,7 +74,7 @@ export function FieldFrame({
       </Row>
       {error !== undefined && (
         <View style={styles.message}>
-          <FieldError message={error} />
+          <FieldError message={error} fieldLabel={label} />
         </View>
       )}
       {error === undefined && hint !== undefined && (

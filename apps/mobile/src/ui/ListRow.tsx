@@ -54,7 +54,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           </Text>
         )}
         {isCompactLayout && accessory}
-        <FieldError message={error} />
+        <FieldError message={error} fieldLabel={title} />
       </Column>
       {!isCompactLayout && accessory}
       {onPress && hasChevron && <Icon icon={ChevronRight} />}

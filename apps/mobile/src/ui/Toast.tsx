@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../required-context.ts';
 import { useServices } from '../services/services-context.ts';
@@ -10,6 +9,7 @@ import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
 import { FLOATING_SHADOW, RADIUS, SPACING } from './tokens.ts';
+import { announceMessage } from './use-announcement.ts';
 
 type ToastKind = 'success' | 'error';
 
@@ -28,7 +28,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     (message: string, kind: ToastKind = 'success') => {
       setToast({ message, kind });
       haptics.playFeedback(kind);
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     },
     [haptics],
   );

@@ -24,6 +24,8 @@ export function FormTextField<Values extends FieldValues>({
 }: FormTextFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
+  // A blur validates the field, which must not flag one that was only focused.
+  const hasInput = fieldState.isDirty || field.value !== '';
   const nextKeyProps =
     nextName &&
     ({ enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) } as const);
@@ -32,7 +34,7 @@ export function FormTextField<Values extends FieldValues>({
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onBlur={hasInput ? field.onBlur : undefined}
       error={getValidationMessage(t, fieldState.error?.message)}
       {...nextKeyProps}
       {...props}
