@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fillField, pressText, screen, server } from '../../apps/mobile/test/support/render-app.tsx';
 import { openApprovals, openLoad, pressLabel, runBeforeRequest } from '../support/load-screens.ts';
+import { addDocument } from '../support/test-documents.ts';
 import { approveLoad, createFleet, inviteMember, setRate, submitLoad } from '../support/test-fleet.ts';
 
 let fleet;
@@ -17,6 +18,12 @@ async function reviewLoad(fields = {}) {
   return device;
 }
 
+async function rejectOpenLoad() {
+  await pressText('Reject');
+  await pressText('Wrong terminal or station');
+  await pressText('Reject load');
+}
+
 test('an approval advances to the next load', async () => {
   await setRate(fleet);
   await submitLoad(fleet, { bolNumber: 'BL-200', loadedAt: '2027-01-08T14:00:00Z' });
@@ -27,6 +34,70 @@ test('an approval advances to the next load', async () => {
 
   await screen.findByText('BL-200');
   expect(screen.getByText('Review · 2 of 2')).toBeOnTheScreen();
+});
+
+describe('after an approval', () => {
+  const DOUBLE_TAP_TIMEOUT_MS = 400;
+  const { setTimeout: setRealTimeout } = globalThis;
+
+  async function approveFirstOfTwoLoads() {
+    await setRate(fleet);
+    await submitLoad(fleet, { bolNumber: 'BL-200', loadedAt: '2027-01-08T14:00:00Z' });
+    await reviewLoad();
+    await screen.findByText('Skip');
+    await pressText('Approve');
+    await screen.findByText('BL-200');
+  }
+
+  afterEach(() => {
+    globalThis.setTimeout = setRealTimeout;
+  });
+
+  test('a second tap within the double-tap timeout does not approve the next load', async () => {
+    // Only that timer is disabled, because Jest's fake timers would also stop the network and database I/O.
+    globalThis.setTimeout = (callback, delayMs, ...callbackArguments) =>
+      setRealTimeout(delayMs === DOUBLE_TAP_TIMEOUT_MS ? () => undefined : callback, delayMs, ...callbackArguments);
+    await approveFirstOfTwoLoads();
+
+    await pressText('Approve');
+
+    await rejectOpenLoad();
+    await screen.findByText('All caught up');
+    expect(await fleet.driver.pullRecords('load')).toContainEqual(
+      expect.objectContaining({ bolNumber: 'BL-200', status: 'rejected' }),
+    );
+  });
+
+  test('a tap after the double-tap timeout approves the next load', async () => {
+    await approveFirstOfTwoLoads();
+    await screen.findByRole('button', { name: 'Approve', busy: false });
+
+    await pressText('Approve');
+
+    await screen.findByText('All caught up');
+    expect(await fleet.driver.pullRecords('load')).toMatchObject([{ status: 'approved' }, { status: 'approved' }]);
+  });
+});
+
+describe('a driver’s expired document', () => {
+  beforeEach(async () => {
+    await setRate(fleet);
+    await addDocument(fleet.driver, { expiresOn: '2027-01-02' });
+  });
+
+  test('marks the load in the list', async () => {
+    await submitLoad(fleet);
+
+    await openApprovals(fleet);
+
+    expect(await screen.findByText('Doc expired')).toBeOnTheScreen();
+  });
+
+  test('is named in the review', async () => {
+    await reviewLoad();
+
+    expect(await screen.findByText('Medical, valid until Jan 2')).toBeOnTheScreen();
+  });
 });
 
 test('Skip advances without a decision', async () => {
@@ -44,9 +115,7 @@ test('Skip advances without a decision', async () => {
 test('a common reason rejects the load', async () => {
   await reviewLoad();
 
-  await pressText('Reject');
-  await pressText('Wrong terminal or station');
-  await pressText('Reject load');
+  await rejectOpenLoad();
 
   await screen.findByText('All caught up');
   expect(await fleet.driver.pullRecords('load')).toMatchObject([
@@ -129,6 +198,37 @@ describe('accessorials', () => {
 
     await screen.findByText('All caught up');
     expect(await fleet.driver.pullRecords('load')).toMatchObject([{ payAmount: '262.50' }]);
+  });
+
+  test.each(['Back', 'Skip'])('keep a typed price when %s is cancelled', async (buttonLabel) => {
+    const accessorials = [{ kind: 'split_drop' }];
+    await submitLoad(fleet, { bolNumber: 'BL-200', loadedAt: '2027-01-08T14:00:00Z', accessorials });
+    await reviewLoad({ accessorials });
+    await fillField('Split drop ($)', '20');
+
+    await pressLabel(buttonLabel);
+    await pressText('Keep editing');
+
+    expect(await screen.findByLabelText('Driver pay: $270.00')).toBeOnTheScreen();
+  });
+
+  test('at their default price need no confirmation to leave', async () => {
+    await fleet.broker.fetchBody('PUT', '/accessorial-prices', { splitDropAmount: '35' });
+    await reviewLoad({ accessorials: [{ kind: 'split_drop' }] });
+    await screen.findByLabelText('Driver pay: $285.00');
+
+    await pressLabel('Back');
+
+    expect(await screen.findByText('Check first')).toBeOnTheScreen();
+  });
+
+  test('with a typed price need no confirmation after a rejection', async () => {
+    await reviewLoad({ accessorials: [{ kind: 'split_drop' }] });
+    await fillField('Split drop ($)', '20');
+
+    await rejectOpenLoad();
+
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
 
   test('without a price block the approval with a field error', async () => {

@@ -90,6 +90,27 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('audit-log-offline');
   },
 
+  async failures({ phone, captureScreen }) {
+    const approvalFailure = Promise.withResolvers<void>();
+    await phone.page.route('**/approve', (route) => approvalFailure.promise.then(() => route.abort()));
+    await openApprovals(phone);
+    await phone.pressButton('Extras to price');
+    await phone.pressButton('Decline Split drop');
+    await phone.pressButton(/^Approve \$/);
+    await captureScreen('review-submitting');
+    approvalFailure.resolve();
+    await phone.page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
+    await captureScreen('review-failed');
+    await phone.pressButton('Skip');
+    await captureScreen('review-unsaved-prices');
+    await phone.pressButton('Discard');
+    await phone.pressButton(/^Back$/);
+    // The handler never answers, so the search stays pending.
+    await phone.page.route(/\/api\/loads\b/, () => undefined);
+    await phone.pressButton('Find a load');
+    await captureScreen('search-loading');
+  },
+
   async empty({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
     await phone.pressButton('Loads to approve');

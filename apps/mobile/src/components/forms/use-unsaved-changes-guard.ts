@@ -4,24 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { useConfirm } from '../../ui/ConfirmDialog.tsx';
 
+/** Returns a function that asks whether to discard unsaved changes. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  return () =>
+    requestConfirmation({
+      title: t('common.unsavedTitle'),
+      message: t('common.unsavedMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+}
+
 /** Asks before the screen closes with unsaved changes. Returns a function that lifts the guard after a save. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
   const isSavedRef = useRef(false);
 
   async function confirmLeaving(): Promise<boolean> {
-    return (
-      isSavedRef.current ||
-      requestConfirmation({
-        title: t('common.unsavedTitle'),
-        message: t('common.unsavedMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      })
-    );
+    return isSavedRef.current || confirmDiscard();
   }
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {

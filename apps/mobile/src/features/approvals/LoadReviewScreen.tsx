@@ -1,6 +1,7 @@
 import { indexById } from '@fuel-fleet/domain/collections';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDiscardConfirmation, useUnsavedChangesGuard } from '../../components/forms/use-unsaved-changes-guard.ts';
 import { LoadGate } from '../../components/LoadGate.tsx';
 import { useFileUri } from '../../components/photos/use-file-uri.ts';
 import { useLoads, type LoadView } from '../../data/queries/loads.ts';
@@ -32,6 +33,9 @@ export function LoadReviewScreen({ route, navigation }: RouteProps<'LoadReview'>
   const nextLoad = useFirstPendingLoad(queueIds.slice(queueIndex + 1));
   const nextPhotoPath = nextLoad?.photoPaths[0];
   const [isApprovalPaused, setIsApprovalPaused] = useState(false);
+  const [hasUnsavedPrices, setHasUnsavedPrices] = useState(false);
+  const markSaved = useUnsavedChangesGuard(hasUnsavedPrices);
+  const confirmDiscard = useDiscardConfirmation();
 
   useEffect(() => {
     if (!isApprovalPaused) {
@@ -47,6 +51,7 @@ export function LoadReviewScreen({ route, navigation }: RouteProps<'LoadReview'>
       return;
     }
     if (nextLoad === undefined) {
+      markSaved();
       navigation.goBack();
     } else {
       navigation.setParams({ loadId: nextLoad.id });
@@ -58,9 +63,15 @@ export function LoadReviewScreen({ route, navigation }: RouteProps<'LoadReview'>
     advanceQueue();
   }
 
+  async function skipLoad(): Promise<void> {
+    if (!hasUnsavedPrices || (await confirmDiscard())) {
+      advanceQueue();
+    }
+  }
+
   const position = { number: queueIndex + 1, total: queueIds.length };
   const title = queueIds.length > 1 ? t('approvals.review.titleWithPosition', position) : t('approvals.review.title');
-  const skipButton = nextLoad && <TextButton label={t('approvals.review.skip')} onPress={advanceQueue} />;
+  const skipButton = nextLoad && <TextButton label={t('approvals.review.skip')} onPress={() => void skipLoad()} />;
   const header = <ScreenHeader title={title} action={skipButton} />;
 
   function renderReview(load: LoadView): ReactNode {
@@ -75,6 +86,7 @@ export function LoadReviewScreen({ route, navigation }: RouteProps<'LoadReview'>
         load={load}
         header={header}
         isApprovalPaused={isApprovalPaused}
+        onDirtyChange={setHasUnsavedPrices}
         onDecided={completeDecision}
       />
     );

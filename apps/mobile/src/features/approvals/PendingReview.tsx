@@ -1,6 +1,6 @@
 import { listReviewFlags } from '@fuel-fleet/domain/approvals';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/ErrorState.tsx';
 import { ExpiredDocumentsBanner } from '../../components/ExpiredDocumentsBanner.tsx';
@@ -25,16 +25,25 @@ interface PendingReviewProps {
   header: ReactNode;
   /** Makes Approve ignore presses. */
   isApprovalPaused: boolean;
+  /** Reports whether the broker has changed a price. It reports false on unmount. */
+  onDirtyChange: (isDirty: boolean) => void;
   onDecided: () => void;
 }
 
-export function PendingReview({ load, header, isApprovalPaused, onDecided }: PendingReviewProps): ReactNode {
+export function PendingReview(props: PendingReviewProps): ReactNode {
+  const { load, header, isApprovalPaused, onDirtyChange, onDecided } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { form, submission, pay } = useApprovalForm(load, onDecided);
   const { terminalId, stationId } = load;
   const hasAccessorials = load.accessorials.length > 0;
+  const { isDirty } = form.formState;
+
+  useEffect(() => {
+    onDirtyChange(isDirty);
+    return () => onDirtyChange(false);
+  }, [isDirty, onDirtyChange]);
 
   const primaryButton = pay ? (
     <Button
