@@ -1,19 +1,18 @@
 import { MINUTE_MS } from '@fuel-fleet/domain/calendar';
-import { buildFilePath } from '@fuel-fleet/domain/files';
 import { ApiError, hasStatusCode } from '../api/api-error.ts';
 import type { Refusal, UploadEntry } from '../sync/outbox-entry.ts';
 import { listWithdrawnUploads } from '../sync/outbox-files.ts';
 import type { SyncContext } from '../sync/sync-context.ts';
+import { uploadOriginal } from './upload-originals.ts';
 
 const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 /** The statuses that concern the file itself, so that sending it again cannot help. */
 const REFUSAL_STATUS_CODES = new Set([403, 404, 409, 413, 415, 422]);
 
-async function uploadFile({ api, fileStore }: SyncContext, fileId: string): Promise<Refusal | null> {
+async function uploadFile(context: SyncContext, fileId: string): Promise<Refusal | null> {
   try {
-    const content = await fileStore.readOriginal(fileId);
-    await api.sendRequest('PUT', `/${buildFilePath(fileId)}`, { content, timeoutMs: UPLOAD_TIMEOUT_MS });
-    await fileStore.markUploaded(fileId);
+    await uploadOriginal(context, fileId, UPLOAD_TIMEOUT_MS);
+    await context.fileStore.markUploaded(fileId);
     return null;
   } catch (error) {
     if (error instanceof ApiError && REFUSAL_STATUS_CODES.has(error.statusCode)) {

@@ -1,13 +1,20 @@
 import { MINUTE_MS } from '@fuel-fleet/domain/calendar';
-import { getFileId } from '@fuel-fleet/domain/files';
-import type { Account } from '../session/account.ts';
+import { buildFilePath, getFileId } from '@fuel-fleet/domain/files';
+import type { SyncContext } from '../sync/sync-context.ts';
 
-const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+type UploadContext = Pick<SyncContext, 'api' | 'fileStore'>;
+
+/** Shorter than the outbox's timeout, because the user waits for the result. */
+const COMMAND_UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export async function uploadOriginal(context: UploadContext, fileId: string, timeoutMs: number): Promise<void> {
+  const content = await context.fileStore.readOriginal(fileId);
+  await context.api.sendRequest('PUT', `/${buildFilePath(fileId)}`, { content, timeoutMs });
+}
 
 /** Uploads the files that a command will name, since no outbox would finish them later. Safe to repeat. */
-export async function uploadOriginals({ api, fileStore }: Account, filePaths: string[]): Promise<void> {
+export async function uploadOriginals(context: UploadContext, filePaths: string[]): Promise<void> {
   for (const filePath of filePaths) {
-    const content = await fileStore.readOriginal(getFileId(filePath));
-    await api.sendRequest('PUT', `/${filePath}`, { content, timeoutMs: UPLOAD_TIMEOUT_MS });
+    await uploadOriginal(context, getFileId(filePath), COMMAND_UPLOAD_TIMEOUT_MS);
   }
 }
