@@ -54,6 +54,15 @@ test('a confirmed deletion removes the load for the broker', async () => {
   expect(await fleet.broker.pullRecords('load')).toEqual([]);
 });
 
+test('a rejected load is left out of its day’s totals', async () => {
+  await submitLoad(fleet, { bolNumber: 'BL-200', litres: 41_000 });
+  await rejectLoad(fleet, load);
+
+  await renderApp(fleet.driver);
+
+  expect(await screen.findByText('1 load · 41,000 L')).toBeOnTheScreen();
+});
+
 test('a rejected load is fixed and resubmitted under the same id', async () => {
   await rejectLoad(fleet, load, 'Wrong BOL number');
   const device = await openDetail();

@@ -45,7 +45,11 @@ function useDayGroups(loads: LoadView[], hasMore: boolean): ListGroup<LoadView>[
   const formatter = useFormatter();
   const partialDate = hasMore ? loads.at(-1)?.localDate : undefined;
   return [...groupItems(loads, (load) => load.localDate)].map(([date, items]) => {
-    const totals = joinDetails(t('loads.count', { count: items.length }), formatter.formatLitres(sumLitres(items)));
+    const countedLoads = items.filter((load) => load.status !== 'rejected');
+    const totals = joinDetails(
+      t('loads.count', { count: countedLoads.length }),
+      formatter.formatLitres(sumLitres(countedLoads)),
+    );
     return {
       key: date,
       title: formatter.formatRelativeDay(date),
