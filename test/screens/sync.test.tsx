@@ -31,6 +31,17 @@ test('the sync screen lists a waiting load with its photos', async () => {
   expect(await screen.findByText('Not sent yet · 2 files to upload')).toBeOnTheScreen();
 });
 
+test('Sync now without a connection says why nothing was sent', async () => {
+  const fleet = await createFleet(server);
+  const device = await renderApp(fleet.driver);
+  device.network.setAirplaneMode(true);
+  await pressText('Offline');
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByText('Can’t reach the server. Check your connection and try again.')).toBeOnTheScreen();
+});
+
 test('Retry sends a refused load once the cause is fixed', async () => {
   const fleet = await openRefusedLoad();
   await fleet.broker.fetchBody('PUT', `/trucks/${fleet.truck.id}`, { ...fleet.truck, capacityLitres: 61_000 });

@@ -8,17 +8,14 @@ import { z } from 'zod';
 import { ErrorState } from '../../components/ErrorState.tsx';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
-import { useCommand } from '../../data/api/use-command.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { useAccessorialPrices } from '../../data/queries/load-reports.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
-import { useAppNavigation } from '../../routes/routes.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useToast } from '../../ui/Toast.tsx';
 
 const EXAMPLE_WAIT = { kind: 'wait_time', minutes: 90 } as const;
 
@@ -33,23 +30,15 @@ const pricesFormSchema = z.object({
 function PricesForm({ prices }: { prices: AccessorialPrices }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const savePrices = useCommand((api, body: AccessorialPrices) =>
-    api.sendRequest('PUT', '/accessorial-prices', { body }),
-  );
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: pricesFormSchema,
     defaultValues: {
       waitTimeHourlyAmount: prices.waitTimeHourlyAmount ?? '',
       freeWaitMinutes: String(prices.freeWaitMinutes),
       splitDropAmount: prices.splitDropAmount ?? '',
     },
-    submitValues: savePrices.mutateAsync,
-    onSuccess() {
-      showToast(t('approvals.pricing.saved'));
-      navigation.goBack();
-    },
+    sendCommand: (api, body) => api.sendRequest('PUT', '/accessorial-prices', { body }),
+    successMessage: t('approvals.pricing.saved'),
   });
   const typedPrices = pricesFormSchema.safeParse(useWatch({ control: form.control })).data;
   const exampleAmount = typedPrices && findDefaultAmount(EXAMPLE_WAIT, typedPrices);

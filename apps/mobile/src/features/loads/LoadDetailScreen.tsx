@@ -13,9 +13,9 @@ import { PhotoPreview } from '../../components/photos/PhotoPreview.tsx';
 import { RouteCard } from '../../components/RouteCard.tsx';
 import { SyncBadge } from '../../components/SyncBadge.tsx';
 import { UnpaidAccessorials } from '../../components/UnpaidAccessorials.tsx';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useAccount } from '../../data/session/session-context.ts';
-import { getErrorMessage } from '../../i18n/error-messages.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -36,6 +36,7 @@ function LoadActions({ load }: { load: LoadView }): ReactNode {
   const { outbox } = useAccount();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
 
   async function deleteLoad(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -52,7 +53,7 @@ function LoadActions({ load }: { load: LoadView }): ReactNode {
       showToast(t('loads.detail.deleted'));
       navigation.goBack();
     } catch (error) {
-      showToast(getErrorMessage(t, error), 'error');
+      showError(error);
     }
   }
 

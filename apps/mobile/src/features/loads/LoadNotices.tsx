@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EarlierDecisionBanner } from '../../components/LoadHistoryLinks.tsx';
 import { RecordStatusBanner } from '../../components/RecordStatusBanner.tsx';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useLoadText } from '../../components/use-load-text.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useAccount } from '../../data/session/session-context.ts';
@@ -21,6 +22,7 @@ function OverruledEditCard({ entry }: { entry: RecordEntry<'load'> }): ReactNode
   const { t } = useTranslation();
   const { outbox } = useAccount();
   const requestConfirmation = useConfirm();
+  const showError = useErrorToast();
   const formatLoadText = useLoadText();
 
   async function discardEdit(): Promise<void> {
@@ -31,7 +33,7 @@ function OverruledEditCard({ entry }: { entry: RecordEntry<'load'> }): ReactNode
       isDestructive: true,
     });
     if (isConfirmed) {
-      await outbox.discardRecord(entry.key);
+      await outbox.discardRecord(entry.key).catch(showError);
     }
   }
 

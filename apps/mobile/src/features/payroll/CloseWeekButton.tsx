@@ -3,8 +3,8 @@ import type { Payroll } from '@fuel-fleet/domain/payroll';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useCommand } from '../../data/api/use-command.ts';
-import { getErrorMessage } from '../../i18n/error-messages.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmDialog.tsx';
@@ -16,6 +16,7 @@ export function CloseWeekButton({ payroll, onFailure }: { payroll: Payroll; onFa
   const formatter = useFormatter();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   // The payroll is an argument so that the request carries the confirmed total, not one that arrived during the dialog.
   const command = useCommand((api, confirmedPayroll: Payroll) =>
     api.sendRequest('POST', `/payroll/weeks/${confirmedPayroll.weekStart}/close`, {
@@ -45,7 +46,7 @@ export function CloseWeekButton({ payroll, onFailure }: { payroll: Payroll; onFa
       await command.mutateAsync(payroll);
       showToast(t('payroll.close.done', { week }));
     } catch (error) {
-      showToast(getErrorMessage(t, error), 'error');
+      showError(error);
       onFailure();
     }
   }

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useCommand } from '../../data/api/use-command.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
-import { getErrorMessage } from '../../i18n/error-messages.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
@@ -30,6 +30,7 @@ function DeleteButton({ adjustment, extent, driverName, onConfirm }: DeleteButto
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const command = useCommand((api) =>
     api.sendRequest('DELETE', `/pay-adjustments/${adjustment.id}`, { query: { extent } }),
   );
@@ -51,7 +52,7 @@ function DeleteButton({ adjustment, extent, driverName, onConfirm }: DeleteButto
         showToast(t('payroll.adjustment.deleted'));
         navigation.goBack();
       },
-      onError: (error) => showToast(getErrorMessage(t, error), 'error'),
+      onError: showError,
     });
   }
 

@@ -1,34 +1,25 @@
-import { markWeekPaidSchema, type MarkWeekPaidInput } from '@fuel-fleet/domain/pay-weeks';
+import { markWeekPaidSchema } from '@fuel-fleet/domain/pay-weeks';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
-import { useCommand } from '../../data/api/use-command.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { useToday } from '../../data/queries/current-time.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { useToast } from '../../ui/Toast.tsx';
 
-export function MarkWeekPaidScreen({ route, navigation }: RouteProps<'MarkWeekPaid'>): ReactNode {
+export function MarkWeekPaidScreen({ route }: RouteProps<'MarkWeekPaid'>): ReactNode {
   const today = useToday();
   const { weekStart, paidOn = today } = route.params;
   const { t } = useTranslation();
-  const showToast = useToast();
   const week = useFormatter().formatWeek(weekStart);
-  const command = useCommand((api, body: MarkWeekPaidInput) =>
-    api.sendRequest('POST', `/payroll/weeks/${weekStart}/mark-paid`, { body }),
-  );
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: markWeekPaidSchema,
     defaultValues: { paidOn },
-    submitValues: (values) => command.mutateAsync(values),
-    onSuccess() {
-      showToast(t('payroll.markPaid.done', { week }));
-      navigation.goBack();
-    },
+    sendCommand: (api, body) => api.sendRequest('POST', `/payroll/weeks/${weekStart}/mark-paid`, { body }),
+    successMessage: t('payroll.markPaid.done', { week }),
   });
   return (
     <FormScreen title={t('payroll.markPaid.title')} submitLabel={t('payroll.markPaid.submit')} submission={submission}>

@@ -1,32 +1,23 @@
-import { reopenWeekSchema, type ReopenWeekInput } from '@fuel-fleet/domain/pay-weeks';
+import { reopenWeekSchema } from '@fuel-fleet/domain/pay-weeks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
-import { useCommand } from '../../data/api/use-command.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { useToast } from '../../ui/Toast.tsx';
 
-export function ReopenWeekScreen({ route, navigation }: RouteProps<'ReopenWeek'>): ReactNode {
+export function ReopenWeekScreen({ route }: RouteProps<'ReopenWeek'>): ReactNode {
   const { weekStart } = route.params;
   const { t } = useTranslation();
-  const showToast = useToast();
   const week = useFormatter().formatWeek(weekStart);
-  const command = useCommand((api, body: ReopenWeekInput) =>
-    api.sendRequest('POST', `/payroll/weeks/${weekStart}/reopen`, { body }),
-  );
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: reopenWeekSchema,
     defaultValues: { reason: '' },
-    submitValues: (values) => command.mutateAsync(values),
-    onSuccess() {
-      showToast(t('payroll.reopen.done', { week }));
-      navigation.goBack();
-    },
+    sendCommand: (api, body) => api.sendRequest('POST', `/payroll/weeks/${weekStart}/reopen`, { body }),
+    successMessage: t('payroll.reopen.done', { week }),
   });
   return (
     <FormScreen title={t('payroll.reopen.title')} submitLabel={t('payroll.reopen.submit')} submission={submission}>

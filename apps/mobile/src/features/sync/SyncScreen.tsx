@@ -20,6 +20,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { useToast } from '../../ui/Toast.tsx';
 import { useUnsentItems } from './unsent-items.ts';
 import { UnsentItemRow } from './UnsentItemRow.tsx';
 
@@ -54,7 +55,17 @@ export function SyncScreen(): ReactNode {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
   const items = useUnsentItems();
-  const manualSync = useMutation({ mutationFn: () => syncEngine.flushOutbox() });
+  const showToast = useToast();
+  const manualSync = useMutation({
+    mutationFn: () => syncEngine.flushOutbox(),
+    // A repeated failure changes nothing on the screen, so the button would seem to do nothing.
+    onSettled() {
+      const { errorCode } = syncEngine.status.value;
+      if (errorCode !== null) {
+        showToast(t(`errors.${errorCode}`), 'error');
+      }
+    },
+  });
   return (
     <Screen
       header={<ScreenHeader title={t('sync.title')} />}

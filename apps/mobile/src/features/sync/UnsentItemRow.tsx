@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OutboxLabel } from '../../components/outbox-labels/outbox-label.ts';
 import { useOutboxLabel } from '../../components/outbox-labels/use-outbox-label.ts';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
@@ -21,6 +22,7 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
   const account = useAccount();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
+  const showError = useErrorToast();
   const buildLabel = useOutboxLabel();
   const { edit, uploads, refusal } = item;
   const label: OutboxLabel = item.input
@@ -38,7 +40,7 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await discardUnsentItem(account, item);
+      await discardUnsentItem(account, item).catch(showError);
     }
   }
 
@@ -61,7 +63,7 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
               isCompact
               variant="secondary"
               label={t('common.retry')}
-              onPress={() => void account.outbox.retryRecord(item.recordKey)}
+              onPress={() => void account.outbox.retryRecord(item.recordKey).catch(showError)}
             />
           </EqualColumns>
         </Column>
