@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { useColors } from './theme.ts';
+import { useColors, useIsCompactLayout } from './theme.ts';
 import {
   PRIMARY_ACTION_HEIGHT,
   RADIUS,
@@ -27,6 +27,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
+  /** A `Button` omits it in the compact layout, where the label needs the whole width. */
   icon?: IconComponent;
   /** 48 dp high instead of 56, for a button inside a card. */
   isCompact?: boolean;
@@ -49,7 +50,9 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isCompactLayout = useIsCompactLayout();
   const { foreground, background } = VARIANT_COLORS[variant];
+  const leadingIcon = icon && !isCompactLayout && <Icon icon={icon} color={foreground} />;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -58,7 +61,7 @@ export function Button({
       onPress={isBusy ? undefined : () => onPress()}
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }, style]}
     >
-      {isBusy ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon icon={icon} color={foreground} />}
+      {isBusy ? <ActivityIndicator color={colors[foreground]} /> : leadingIcon}
       <Text
         variant={isCompact ? 'body' : 'section'}
         weight="semibold"
@@ -115,7 +118,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
   },
-  compact: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADIUS.field },
+  compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md, borderRadius: RADIUS.field },
   label: { flexShrink: 1 },
   textButton: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -15,6 +15,7 @@ import { useToday } from '../../data/queries/current-time.ts';
 import { useDatedRecords } from '../../data/queries/dated-records.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
+import { capitalizeFirstLetter } from '../../i18n/formatter.ts';
 import type { ExpenseFilter } from '../../routes/insights.ts';
 import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
 import { ChipRow } from '../../ui/Chip.tsx';
@@ -75,7 +76,7 @@ function ExpenseList({ expenses, empty }: { expenses: ExpenseRecord[]; empty: Re
     formatter.formatMoney(sumMoney(items.map((expense) => expense.amount)));
   const groups = [...groupItems(expenses, (expense) => expense.date.slice(0, 7))].map(([month, items]) => ({
     key: month,
-    title: formatter.formatPattern(month, t('insights.expenses.monthPattern')),
+    title: capitalizeFirstLetter(formatter.formatPattern(month, t('insights.expenses.monthPattern'))),
     detail: formatTotal(items),
     items,
   }));

@@ -10,7 +10,6 @@ import { Button, TextButton } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { FloatingButton } from '../../ui/FloatingButton.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { useIsCompactLayout } from '../../ui/theme.ts';
 import { isRole, SEGMENT_ICONS, SEGMENT_IMPORT_KINDS, type Segment } from './segments.ts';
 
 function useAddButton(segment: Segment): { label: string; onPress: () => void } {
@@ -33,7 +32,6 @@ export function EmptySegment({ segment }: { segment: Segment }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const addButton = useAddButton(segment);
-  const isCompactLayout = useIsCompactLayout();
   const kind = SEGMENT_IMPORT_KINDS[segment];
   return (
     <EmptyState
@@ -45,7 +43,7 @@ export function EmptySegment({ segment }: { segment: Segment }): ReactNode {
       {kind && (
         <Button
           variant="secondary"
-          icon={isCompactLayout ? undefined : FileUp}
+          icon={FileUp}
           label={t('imports.importSpreadsheet')}
           onPress={() => navigation.navigate('Import', { kind })}
         />

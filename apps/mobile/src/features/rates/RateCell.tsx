@@ -11,9 +11,6 @@ import { Touchable } from '../../ui/Touchable.tsx';
 import { formatCents } from '../../components/format-cents.ts';
 import type { MatrixCell } from './use-rate-matrix.ts';
 
-/** Beyond this, a 320 dp screen has no room for a whole cell beside the station column. */
-export const MAX_MATRIX_FONT_SCALE = 1.5;
-
 /** The longest value that fits a cell at the body size. */
 const MAX_BODY_VALUE_LENGTH = 9;
 
@@ -57,7 +54,13 @@ function findCellText(
   return undefined;
 }
 
-export function RateCell({ cell, onPress }: { cell: MatrixCell; onPress: (cell: MatrixCell) => void }): ReactNode {
+interface RateCellProps {
+  cell: MatrixCell;
+  maxFontScale: number;
+  onPress: (cell: MatrixCell) => void;
+}
+
+export function RateCell({ cell, maxFontScale, onPress }: RateCellProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
@@ -91,7 +94,7 @@ export function RateCell({ cell, onPress }: { cell: MatrixCell; onPress: (cell: 
         align="center"
         isTabular
         color={tone ?? 'text'}
-        maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {text.value}
       </Text>
@@ -100,7 +103,7 @@ export function RateCell({ cell, onPress }: { cell: MatrixCell; onPress: (cell: 
         weight="regular"
         align="center"
         color={tone ?? 'textSecondary'}
-        maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {text.detail}
       </Text>

@@ -7,11 +7,9 @@ import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { useRefreshControl, type RefreshHandler } from '../../ui/use-refresh-control.tsx';
-import { MAX_MATRIX_FONT_SCALE, RateCell } from './RateCell.tsx';
+import { RateCell } from './RateCell.tsx';
+import { STATION_COLUMN_WIDTH, TERMINAL_COLUMN_WIDTH, useMatrixScale } from './use-matrix-scale.ts';
 import type { Matrix, MatrixCell, MatrixRow } from './use-rate-matrix.ts';
-
-const STATION_COLUMN_WIDTH = 140;
-const TERMINAL_COLUMN_WIDTH = 96;
 
 interface RateMatrixProps extends Matrix {
   /** Each change scrolls back to the first row. */
@@ -26,7 +24,8 @@ interface RateMatrixProps extends Matrix {
  */
 export function RateMatrix({ terminals, rows, filterKey, onPressCell, onRefresh }: RateMatrixProps): ReactNode {
   const styles = useStyles();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const scale = useMatrixScale();
   const { contentBottom } = useScreenInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<MatrixRow>>(null);
@@ -37,24 +36,25 @@ export function RateMatrix({ terminals, rows, filterKey, onPressCell, onRefresh 
   );
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
 
-  const terminalsWidth = terminals.length * TERMINAL_COLUMN_WIDTH * Math.min(fontScale, MAX_MATRIX_FONT_SCALE);
-  const contentWidth = Math.max(STATION_COLUMN_WIDTH + terminalsWidth + SPACING.md, windowWidth - SPACING.lg);
-  const stationColumnStyle = [styles.stationColumn, { transform: [{ translateX: scrollOffset }] }];
+  const stationWidth = STATION_COLUMN_WIDTH * scale;
+  const terminalsWidth = terminals.length * TERMINAL_COLUMN_WIDTH * scale;
+  const contentWidth = Math.max(stationWidth + terminalsWidth + SPACING.md, windowWidth - SPACING.lg);
+  const stationColumnStyle = [styles.stationColumn, { width: stationWidth, transform: [{ translateX: scrollOffset }] }];
 
   function renderRow({ station, cells }: MatrixRow): ReactElement {
     return (
       <Row gap="none" align="stretch">
         <Animated.View accessible style={stationColumnStyle}>
-          <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}>
+          <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={scale}>
             {station.name}
           </Text>
-          <Text variant="badge" weight="regular" color="textSecondary" maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}>
+          <Text variant="badge" weight="regular" color="textSecondary" maxFontSizeMultiplier={scale}>
             {station.city}
           </Text>
         </Animated.View>
         <Row gap="xs" align="stretch" isFlexible style={styles.cells}>
           {cells.map((cell) => (
-            <RateCell key={cell.terminal.id} cell={cell} onPress={onPressCell} />
+            <RateCell key={cell.terminal.id} cell={cell} maxFontScale={scale} onPress={onPressCell} />
           ))}
         </Row>
       </Row>
@@ -84,7 +84,7 @@ export function RateMatrix({ terminals, rows, filterKey, onPressCell, onRefresh 
                   align="center"
                   isFlexible
                   numberOfLines={3}
-                  maxFontSizeMultiplier={MAX_MATRIX_FONT_SCALE}
+                  maxFontSizeMultiplier={scale}
                 >
                   {terminal.name}
                 </Text>
@@ -120,7 +120,6 @@ const useStyles = createStyles((colors) => ({
   header: { minHeight: TOUCH_TARGET_SIZE },
   stationColumn: {
     zIndex: 1,
-    width: STATION_COLUMN_WIDTH,
     justifyContent: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
