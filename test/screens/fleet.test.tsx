@@ -7,6 +7,7 @@ import {
   screen,
   server,
 } from '../../apps/mobile/test/support/render-app.tsx';
+import { dropResponse, interceptRequests, stopIntercepting } from '../support/device-loads.ts';
 import { createFleet, signUpBroker, submitLoad } from '../support/test-fleet.ts';
 
 async function openSegment(broker, title) {
@@ -45,6 +46,38 @@ test('a new zone with the name of an existing one is not created twice', async (
 
   await screen.findByText('Toronto · GTA West');
   expect(await broker.pullRecords('zone')).toEqual([zone]);
+});
+
+test('"Save and add another" opens a form for a second record', async () => {
+  const broker = await signUpBroker(server);
+  await openSegment(broker, 'Zones');
+  await pressButton('Add zone');
+  await fillField('Name', 'Niagara');
+
+  await pressButton('Save and add another');
+  await screen.findByText('Niagara saved');
+  await fillField('Name', 'Peel');
+  await pressButton('Save');
+
+  await screen.findByText('Peel saved');
+  expect((await broker.pullRecords('zone')).map((zone) => zone.name).sort()).toEqual(['Niagara', 'Peel']);
+});
+
+test('saving again after a lost response creates one record', async () => {
+  const broker = await signUpBroker(server);
+  const device = await openSegment(broker, 'Zones');
+  await pressButton('Add zone');
+  await fillField('Name', 'Niagara');
+  interceptRequests(device, '/zones', dropResponse);
+  await pressButton('Save');
+  await screen.findByText(/Can’t reach the server/);
+  await screen.findByRole('button', { name: 'Save', busy: false });
+
+  stopIntercepting(device);
+  await pressButton('Save');
+
+  await screen.findByText('Niagara saved');
+  expect(await broker.pullRecords('zone')).toMatchObject([{ name: 'Niagara' }]);
 });
 
 test('an ambiguous capacity gets a field error', async () => {

@@ -30,7 +30,7 @@ describe('Dashboard', () => {
     await fillField('Unit number', '007');
     await fillField('Licence plate', 'PA 41207');
     await fillField('Capacity in litres', '58000');
-    await pressButton(/^Save/);
+    await pressButton('Save');
 
     expect(await screen.findByText('1 of 5 steps done')).toBeOnTheScreen();
   });

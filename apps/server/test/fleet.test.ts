@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { buildLoad, createFleet, inviteMember, setRate, submitLoad } from '../../../test/support/test-fleet.ts';
 import { listAuditEntries } from './support/audit-entries.ts';
@@ -34,6 +35,25 @@ describe.each(RESOURCES)('a $type', ({ type, path, edit }) => {
 
     expect(record).toEqual({ ...fleet[type], ...edit });
     expect((await fleet.driver.pullChanges(cursor)).records).toMatchObject([{ type, id: record.id }]);
+  });
+
+  test('is created once, with the last values, by two requests with the same newId', async () => {
+    const fleet = await createFleet(server);
+    const body = { ...fleet[type], newId: randomUUID() };
+    await fleet.broker.fetchBody('POST', path, body);
+
+    const record = await fleet.broker.fetchBody('POST', path, { ...body, ...edit });
+
+    expect(record).toMatchObject({ id: body.newId, ...edit });
+    expect(await fleet.broker.pullRecords(type)).toHaveLength(2);
+  });
+
+  test('is unchanged when another organisation sends its id as newId', async () => {
+    const [fleet, otherFleet] = await Promise.all([createFleet(server), createFleet(server)]);
+
+    await otherFleet.broker.fetchBody('POST', path, { ...otherFleet[type], ...edit, newId: fleet[type].id });
+
+    expect(await fleet.broker.pullRecords(type)).toEqual([fleet[type]]);
   });
 
   test('can be archived while in use', async () => {

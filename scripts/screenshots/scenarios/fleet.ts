@@ -82,4 +82,37 @@ export const SCENARIOS: Scenarios = {
     await phone.waitForText('Your subscription has ended');
     await captureScreen('terminal-form-read-only');
   },
+
+  async setup({ phone, captureScreen }) {
+    await phone.launchAsNewBroker();
+    await phone.pressButton('Add a truck');
+    await phone.fillField('Unit number', '101');
+    await phone.fillField('Licence plate', 'PA 48213');
+    await phone.fillField('Capacity in litres', '58 000');
+    const requestRelease = Promise.withResolvers<void>();
+    await phone.page.route('**/api/trucks', (route) => requestRelease.promise.then(() => route.continue()));
+    await phone.pressButton(/^Save$/);
+    await captureScreen('truck-form-submitting');
+    requestRelease.resolve();
+    await phone.pressButton('Add a terminal');
+    await phone.fillField('Name', 'Oakville');
+    await phone.fillField('City', 'Oakville');
+    await phone.fillField('New zone’s name', 'GTA West');
+    await phone.pressButton(/^Save$/);
+    await phone.pressButton('Add a station');
+    await phone.fillField('Name', 'Chinguacousy Road');
+    await phone.fillField('City', 'Brampton');
+    await phone.fillField('New company’s name', 'Lakeshore Fuels');
+    await captureScreen('first-station-form');
+    await phone.pressButton(/^Save$/);
+    await phone.pressButton('Set what a route pays');
+    await phone.waitForText('Brampton');
+    await captureScreen('first-route');
+    await phone.pressButton(': not set');
+    await phone.page.getByRole('textbox').first().fill('285');
+    await phone.pressButton('Save rate');
+    await phone.pressButton('Back');
+    await phone.waitForText('4 of 5 steps done');
+    await captureScreen('checklist-last-step');
+  },
 };

@@ -32,6 +32,19 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('insights-error');
   },
 
+  async unavailable({ phone, captureScreen }) {
+    const requestFailure = Promise.withResolvers<void>();
+    await phone.page.route(/\/api\/insights/, (route) => requestFailure.promise.then(() => route.abort()));
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await captureScreen('dashboard-loading');
+    await phone.pressButton(/^Insights$/);
+    await captureScreen('insights-loading');
+    await phone.pressButton('Back');
+    requestFailure.resolve();
+    await phone.locateText('Retry').scrollIntoViewIfNeeded();
+    await captureScreen('dashboard-error');
+  },
+
   async newFleet({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
     await phone.waitForText('Set up your fleet');

@@ -19,6 +19,9 @@ export const SCENARIOS: Scenarios = {
   async matrix({ phone, captureScreen }) {
     await openRates(phone);
     await captureScreen('matrix');
+    await phone.page.getByPlaceholder(/^Search \d+ stations/).fill('Sarnia');
+    await captureScreen('no-results');
+    await phone.pressButton('Show all');
     await phone.pressButton('Not set ·');
     await phone.page.mouse.move(250, 500);
     await phone.page.mouse.wheel(130, 0);

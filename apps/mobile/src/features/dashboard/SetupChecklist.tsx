@@ -26,6 +26,7 @@ function StepRow({ name, isDone, openScreen }: SetupStep): ReactNode {
         title={title}
         color="textSecondary"
         trailing={<Badge tone="success" label={t('common.done')} />}
+        onPress={openScreen}
       />
     );
   }

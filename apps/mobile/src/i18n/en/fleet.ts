@@ -91,6 +91,7 @@ export const fleet = {
       newName: 'New company’s name',
       hint: 'The customer that runs this station.',
     },
+    saveAndAddAnother: 'Save and add another',
     saved: '{{name}} saved',
     archive: 'Archive',
     archiveTitle: 'Archive {{name}}?',

@@ -92,6 +92,7 @@ export const fleet: typeof en.fleet = {
       newName: 'Nom du nouveau client',
       hint: 'L’entreprise qui exploite cette station.',
     },
+    saveAndAddAnother: 'Enregistrer et créer une autre fiche',
     saved: 'Fiche enregistrée\u00a0: {{name}}',
     archive: 'Archiver',
     archiveTitle: 'Archiver {{name}}?',

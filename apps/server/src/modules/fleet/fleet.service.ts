@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { FleetRecord, FleetRecordType } from '@fuel-fleet/domain/fleet';
+import type { FleetCreation, FleetRecord, FleetRecordType } from '@fuel-fleet/domain/fleet';
 import type { RecordOfType } from '@fuel-fleet/domain/records';
 import { isForeignKeyViolation } from '../../database/database-errors.ts';
 import type { TenantScope } from '../../database/database.ts';
@@ -9,7 +10,7 @@ import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { deleteSiteRates } from '../rates/rates.service.ts';
 import { listUsers, removeZoneFromUsers } from '../users/users.repository.ts';
 import { toFleetRecord } from './fleet-records.ts';
-import { deleteFleetRow, insertFleetRow, listFleetRows, updateFleetRow } from './fleet.repository.ts';
+import { deleteFleetRow, listFleetRows, updateFleetRow, upsertFleetRows } from './fleet.repository.ts';
 
 interface FleetReference {
   type: FleetRecordType;
@@ -32,14 +33,16 @@ export async function listFleetRecords<Type extends FleetRecordType>(
   return (await listFleetRows(scope, type)).map((row) => toFleetRecord(type, row, 'broker'));
 }
 
-export async function createFleetRecord(
+export function createFleetRecord(
   { database }: Dependencies,
   caller: Caller,
   type: FleetRecordType,
-  input: object,
+  { newId: id = randomUUID(), ...input }: FleetCreation & Record<string, unknown>,
 ): Promise<FleetRecord> {
-  const row = await database.runTenantTransaction(caller.orgId, (scope) => insertFleetRow(scope, type, input));
-  return toFleetRecord(type, row, caller.role);
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    await upsertFleetRows(scope, type, [{ ...input, id }]);
+    return getFleetRecord(scope, caller, { type, id });
+  });
 }
 
 /** `updatedAt` flags the loads that offline phones entered earlier, so an edit that changes nothing leaves it. */

@@ -89,7 +89,7 @@ function RecordActions({ record }: { record: FleetRecord }): ReactNode {
 }
 
 export function RecordFormLayout({ editor, children }: { editor: RecordEditor; children: ReactNode }): ReactNode {
-  const { type, record, submission } = editor;
+  const { type, record, submission, submitAndAddAnother } = editor;
   const { t } = useTranslation();
   return (
     <FormScreen
@@ -101,7 +101,18 @@ export function RecordFormLayout({ editor, children }: { editor: RecordEditor; c
         <Banner icon={Archive} title={t('fleet.archived')} message={t('fleet.record.archivedNotice')} />
       )}
       {children}
-      {record && <RecordActions record={record} />}
+      {record ? (
+        <RecordActions record={record} />
+      ) : (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('fleet.record.saveAndAddAnother')}
+          isDisabled={submission.isSubmitting}
+          onPress={submitAndAddAnother}
+          style={styles.actions}
+        />
+      )}
     </FormScreen>
   );
 }

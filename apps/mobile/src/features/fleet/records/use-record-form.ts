@@ -1,6 +1,8 @@
 import { FLEET_RESOURCE_PATHS, type FleetRecord, type FleetRecordType } from '@fuel-fleet/domain/fleet';
+import { useRef, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 import type { z } from 'zod';
 import { useSubmittableForm, type Submission } from '../../../components/forms/use-submittable-form.ts';
 import { useCommand } from '../../../data/api/use-command.ts';
@@ -23,6 +25,8 @@ interface RecordFormOptions<Values extends FieldValues, Output> extends RecordFo
 
 export interface RecordEditor extends RecordFormTarget {
   submission: Submission;
+  /** Submits the form, and replaces it with an empty one. */
+  submitAndAddAnother: () => void;
 }
 
 /** A form that creates or edits one fleet record, and closes after saving. */
@@ -33,10 +37,12 @@ export function useRecordForm<Values extends FieldValues, Output extends FieldVa
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const [newId] = useState(() => generateUuid());
+  const addsAnotherRef = useRef(false);
   const path = FLEET_RESOURCE_PATHS[type];
   const saveCommand = useCommand((api, body: object) =>
     record === undefined
-      ? api.sendRequest<FleetRecord>('POST', path, { body })
+      ? api.sendRequest<FleetRecord>('POST', path, { body: { ...body, newId } })
       : api.sendRequest<FleetRecord>('PUT', `${path}/${record.id}`, { body }),
   );
 
@@ -46,8 +52,26 @@ export function useRecordForm<Values extends FieldValues, Output extends FieldVa
     submitValues: async (values) => saveCommand.mutateAsync(buildBody ? await buildBody(values) : values),
     onSuccess(savedRecord) {
       showToast(t('fleet.record.saved', { name: getRecordName(t, savedRecord) }));
-      navigation.goBack();
+      if (addsAnotherRef.current) {
+        navigation.replace('FleetRecordForm', { type });
+      } else {
+        navigation.goBack();
+      }
     },
   });
-  return { form, editor: { type, record, submission } };
+
+  function submitRecord({ addsAnother }: { addsAnother: boolean }): void {
+    addsAnotherRef.current = addsAnother;
+    submission.submitForm();
+  }
+
+  return {
+    form,
+    editor: {
+      type,
+      record,
+      submission: { ...submission, submitForm: () => submitRecord({ addsAnother: false }) },
+      submitAndAddAnother: () => submitRecord({ addsAnother: true }),
+    },
+  };
 }
