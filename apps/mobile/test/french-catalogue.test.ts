@@ -13,8 +13,9 @@ function getPlaceholdersByKey(catalogue) {
   return Object.fromEntries(listEntries(catalogue).map(([key, text]) => [key, text.match(/{{.*?}}|<.*?>/g)?.sort()]));
 }
 
+/** Ignores the format options inside placeholders. */
 function listFrenchKeysMatching(pattern) {
-  return listEntries(fr).flatMap(([key, text]) => (pattern.test(text) ? key : []));
+  return listEntries(fr).flatMap(([key, text]) => (pattern.test(text.replace(/, number.*?}}/g, '}}')) ? key : []));
 }
 
 test('each French text has the placeholders and tags of its English text', () => {

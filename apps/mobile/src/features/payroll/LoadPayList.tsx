@@ -6,6 +6,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/formatter-context.ts';
+import { capitalizeFirstLetter } from '../../i18n/formatter.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { GroupedList, type ListGroup } from '../../ui/GroupedList.tsx';
 import type { RefreshHandler } from '../../ui/use-refresh-control.tsx';
@@ -37,7 +38,7 @@ export function LoadPayList({
   const dayGroups = [...groupItems(approvedLoads, (load) => load.localDate)].map(
     ([localDate, items]): ListGroup<ListedLoad> => ({
       key: localDate,
-      title: formatter.formatWeekdayAndDate(localDate),
+      title: capitalizeFirstLetter(formatter.formatWeekdayAndDate(localDate)),
       detail: isLateLoad({ localDate }, weekStart) ? t('payroll.week.lateLoad') : undefined,
       items,
     }),

@@ -70,8 +70,8 @@ const field: typeof en.imports.field = {
   amount: 'Montant',
   addon: 'Supplément',
   deduction: 'Retenue',
-  adjustments: 'Suppléments et retenues',
-  effectiveFrom: 'Entrée en vigueur',
+  adjustments: 'Ajustements',
+  effectiveFrom: 'En vigueur',
 };
 
 const bulk: typeof en.imports.bulk = {

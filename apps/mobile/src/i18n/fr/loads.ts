@@ -13,7 +13,7 @@ export const loads: typeof en.loads = {
   litres: 'Litres',
   productLabel: 'Produit',
   truck: 'Camion',
-  loadedAt: 'Chargé',
+  loadedAt: 'Date',
   notes: 'Notes',
   accessorials: 'Extras',
   blankField: 'Aucun',
@@ -24,7 +24,7 @@ export const loads: typeof en.loads = {
   productSummary: '{{litres}} {{product}}',
   mixedProductSummary: '{{litres}} {{product}} +{{otherCount}}',
   choose: { terminal: 'Choisir un terminal', station: 'Choisir une station' },
-  product: { regular: 'Ordinaire', premium: 'Super', diesel: 'Diesel', other: 'Autre' },
+  product: { regular: 'Régulier', premium: 'Super', diesel: 'Diesel', other: 'Autre' },
   status: { submitted: 'Soumis', approved: 'Approuvé', rejected: 'Refusé' },
   extras: {
     kind: { wait_time: 'Attente', split_drop: 'Livraison partagée', other: 'Autre' },

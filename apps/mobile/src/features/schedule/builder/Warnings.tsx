@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReferenceData } from '../../../data/queries/reference-data.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
-import { joinDetails } from '../../../i18n/formatter.ts';
+import { capitalizeFirstLetter, joinDetails } from '../../../i18n/formatter.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { GroupedList } from '../../../ui/GroupedList.tsx';
 import { IconTile } from '../../../ui/Icon.tsx';
@@ -81,7 +81,7 @@ export function WeekWarnings({ warnings, onEditDay }: WeekWarningsProps): ReactN
             renderItem={(shift) => (
               <ListRow
                 leading={<IconTile icon={getShiftIcon(shift)} tone="warning" />}
-                title={formatter.formatWeekdayAndDate(shift.date)}
+                title={capitalizeFirstLetter(formatter.formatWeekdayAndDate(shift.date))}
                 subtitle={joinDetails(users.get(shift.driverId)?.fullName, formatHours(shift, 'short'))}
                 onPress={() => {
                   setIsOpen(false);

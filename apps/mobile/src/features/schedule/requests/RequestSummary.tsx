@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../data/session/session-context.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
+import { capitalizeFirstLetter } from '../../../i18n/formatter.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { IconTile, type IconComponent } from '../../../ui/Icon.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
@@ -55,7 +56,7 @@ export function RequestSummary({ request }: { request: RequestView }): ReactNode
             </Text>
           )}
           <Text variant="secondary" color="textSecondary">
-            {formatter.formatWeekdayAndDate(request.date)}
+            {capitalizeFirstLetter(formatter.formatWeekdayAndDate(request.date))}
           </Text>
           {isCompactLayout && statusBadge}
         </Column>
