@@ -1,9 +1,10 @@
 /** Sends a request and returns `{ statusCode, headers, body }`. A body that is not JSON is a Buffer. */
-export async function sendRequest(server, method, path, body, accessToken) {
+export async function sendRequest(server, method, path, body, accessToken, headers = {}) {
   const isJson = body !== undefined && !Buffer.isBuffer(body);
   const response = await fetch(`${server.url}${path}`, {
     method,
     headers: {
+      ...headers,
       ...(isJson && { 'content-type': 'application/json' }),
       ...(accessToken && { authorization: `Bearer ${accessToken}` }),
     },
@@ -19,14 +20,15 @@ export async function sendRequest(server, method, path, body, accessToken) {
 
 /** Calls the HTTP API as one signed-in user. */
 export class TestClient {
-  constructor(server, session) {
+  constructor(server, session, headers = {}) {
     this.server = server;
     this.session = session;
     this.user = session.user;
+    this.headers = headers;
   }
 
   sendRequest(method, path, body) {
-    return sendRequest(this.server, method, path, body, this.session.accessToken);
+    return sendRequest(this.server, method, path, body, this.session.accessToken, this.headers);
   }
 
   /** Returns the response body, and throws unless the request succeeds. */

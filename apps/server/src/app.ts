@@ -12,6 +12,7 @@ import type { App } from './http/app-type.ts';
 import { registerConnectionDraining } from './http/connection-draining.ts';
 import { registerErrorHandlers } from './http/error-handlers.ts';
 import { HttpError } from './http/errors.ts';
+import { registerRequestLanguage } from './http/request-language.ts';
 import { registerIpRequestLimit, registerUserRequestLimit } from './http/request-limits.ts';
 import { setStandardHeaders } from './http/response-headers.ts';
 import { registerAppLinkRoutes } from './modules/app-links/app-links.routes.ts';
@@ -91,6 +92,7 @@ export async function buildBaseApp(dependencies: Dependencies, options: HttpOpti
     setStandardHeaders(reply, dependencies.clock);
     done();
   });
+  registerRequestLanguage(app);
   registerErrorHandlers(app);
   registerConnectionDraining(app);
   await registerIpRequestLimit(app, options.ipRequestsPerMinute);

@@ -28,8 +28,8 @@ describe('a claim', () => {
     const [load] = await fleet.driver.pullRecords('load');
     expect(load).toMatchObject({ payAmount: '312.35', accessorialAmounts: ['50.00', null, '12.35'], reviewFlags: [] });
     expect(load.payBreakdown.adjustments).toEqual([
-      { kind: 'addon', label: 'Wait time, 95 min', amount: '50.00' },
-      { kind: 'addon', label: 'Pump-off', amount: '12.35' },
+      { kind: 'addon', label: 'Wait time, 95 min', amount: '50.00', accessorial: accessorials[0] },
+      { kind: 'addon', label: 'Pump-off', amount: '12.35', accessorial: accessorials[2] },
     ]);
   });
 

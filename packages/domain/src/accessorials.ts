@@ -51,11 +51,25 @@ export function findDefaultAmount(accessorial: Accessorial, prices: AccessorialP
   return undefined;
 }
 
-/** Appends an add-on to `terms` for each priced accessorial. `labels` and `amounts` are in the order of the claims. */
-export function addAccessorialAddOns(terms: RateTerms, labels: string[], amounts: AccessorialAmounts): RateTerms {
-  const addOns = labels.flatMap((label, index): RateAdjustment[] => {
+export interface LoadPayAdjustment extends RateAdjustment {
+  /** The claim that this add-on pays. Readers name it from this field, in their language, instead of from `label`. */
+  accessorial?: Accessorial;
+}
+
+export interface LoadPayTerms extends RateTerms {
+  adjustments: LoadPayAdjustment[];
+}
+
+/** Appends an add-on to `terms` for each priced accessorial. `amounts` is in the order of `accessorials`. */
+export function addAccessorialAddOns(
+  terms: RateTerms,
+  accessorials: Accessorial[],
+  amounts: AccessorialAmounts,
+  formatLabel: (accessorial: Accessorial) => string,
+): LoadPayTerms {
+  const addOns = accessorials.flatMap((accessorial, index): LoadPayAdjustment[] => {
     const amount = amounts[index] ?? null;
-    return amount === null ? [] : [{ kind: 'addon', label, amount }];
+    return amount === null ? [] : [{ kind: 'addon', label: formatLabel(accessorial), amount, accessorial }];
   });
   return { ...terms, adjustments: [...terms.adjustments, ...addOns] };
 }

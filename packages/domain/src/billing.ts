@@ -11,6 +11,7 @@ export const billingPlanSchema = z.object({
   id: createTextSchema(40),
   name: nameSchema,
   description: createTextSchema(200).optional(),
+  frenchDescription: createTextSchema(200).optional(),
   /** Before sales tax. */
   monthlyPrice: moneySchema.pipe(z.string().refine((price) => !isZeroAmount(price), 'AMOUNT_INVALID')),
 });
@@ -69,7 +70,10 @@ export interface BillingLink {
 }
 
 /** An invoice can still be paid on its due date. */
-export function getInvoiceStatus(invoice: { dueOn: LocalDate; paidAt: string | null }, today: LocalDate): InvoiceStatus {
+export function getInvoiceStatus(
+  invoice: { dueOn: LocalDate; paidAt: string | null },
+  today: LocalDate,
+): InvoiceStatus {
   if (invoice.paidAt !== null) {
     return 'paid';
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../i18n/formatter-context.ts';
 import { Card, Divider } from '../ui/Card.tsx';
 import { AmountRow } from './AmountRow.tsx';
+import { getAdjustmentLabel } from './accessorial-label.ts';
 
 /** The arithmetic of one load's pay. */
 export function PayBreakdownCard({ pay, totalLabel }: { pay: PayBreakdown; totalLabel: string }): ReactNode {
@@ -20,7 +21,12 @@ export function PayBreakdownCard({ pay, totalLabel }: { pay: PayBreakdown; total
     <Card>
       <AmountRow label={baseLabel} amount={pay.baseAmount} />
       {pay.adjustments.map((adjustment, index) => (
-        <AmountRow key={index} kind="adjustment" label={adjustment.label} amount={getSignedAmount(adjustment)} />
+        <AmountRow
+          key={index}
+          kind="adjustment"
+          label={getAdjustmentLabel(t, adjustment)}
+          amount={getSignedAmount(adjustment)}
+        />
       ))}
       <Divider />
       <AmountRow kind="total" label={totalLabel} amount={pay.payAmount} />

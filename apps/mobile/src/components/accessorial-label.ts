@@ -1,4 +1,4 @@
-import type { Accessorial } from '@fuel-fleet/domain/accessorials';
+import type { Accessorial, LoadPayAdjustment } from '@fuel-fleet/domain/accessorials';
 import type { TFunction } from 'i18next';
 
 export function getAccessorialLabel(t: TFunction, accessorial: Accessorial): string {
@@ -10,4 +10,9 @@ export function getAccessorialLabel(t: TFunction, accessorial: Accessorial): str
     case 'other':
       return accessorial.description;
   }
+}
+
+/** A stored accessorial's `label` is in English. Any other label is the broker's own text. */
+export function getAdjustmentLabel(t: TFunction, { accessorial, label }: LoadPayAdjustment): string {
+  return accessorial ? getAccessorialLabel(t, accessorial) : label;
 }

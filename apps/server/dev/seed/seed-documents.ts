@@ -63,14 +63,14 @@ function hasOwnFile({ uploader, daysLeft }: DemoDocument): boolean {
 }
 
 function renderFile({ today }: SeedContext, document: DemoDocument): Promise<Buffer> {
-  const title = DOCUMENT_MESSAGES.types[document.documentType];
+  const title = DOCUMENT_MESSAGES.en.types[document.documentType];
   if (document.documentType === 'insurance') {
     return renderPdf({
       content: [{ text: title, style: 'title' }, `Specimen fleet policy of ${DEMO_ORGANISATION_NAME}`],
     });
   }
   const details = [
-    formatOwnerName(document.owner),
+    formatOwnerName('en', document.owner),
     `No. ${document.number}`,
     `Expires ${addDays(today, document.daysLeft)}`,
   ];

@@ -1,3 +1,4 @@
+import { LOCALES, type Language } from '@fuel-fleet/domain/language';
 import { FORM_STYLE_SHEET } from './form-styles.ts';
 import { buildHtml, type Html } from './html.ts';
 
@@ -48,9 +49,14 @@ const LOGO = buildHtml`<svg width="44" height="44" viewBox="0 0 64 64" aria-hidd
 </svg>`;
 
 /** A complete web page in the app's look. It loads no script, font or image. */
-export function renderPageHtml(title: string, content: Html, pageStyleSheet: Html = buildHtml``): string {
+export function renderPageHtml(
+  language: Language,
+  title: string,
+  content: Html,
+  pageStyleSheet: Html = buildHtml``,
+): string {
   return buildHtml`<!doctype html>
-<html lang="en-CA">
+<html lang="${LOCALES[language]}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -26,8 +26,9 @@ export function registerPageRoutes(app: App, registerRoutes: (pageApp: App) => v
       if (statusCode >= 500) {
         request.log.error({ err: error }, 'Request failed');
       }
-      const { title, explanation } = statusCode === 429 ? PAGE_MESSAGES.tooManyAttempts : PAGE_MESSAGES.failure;
-      return sendPage(reply, renderPageHtml(title, buildHtml`<p>${explanation}</p>`), statusCode);
+      const { language } = request;
+      const { title, explanation } = PAGE_MESSAGES[language][statusCode === 429 ? 'tooManyAttempts' : 'failure'];
+      return sendPage(reply, renderPageHtml(language, title, buildHtml`<p>${explanation}</p>`), statusCode);
     });
     registerRoutes(pageApp);
   });

@@ -1,4 +1,10 @@
-export const PDF_MESSAGES = {
-  creator: 'Fuel Fleet',
-  formatPageNumber: (pageNumber: number, pageCount: number): string => `Page ${pageNumber} of ${pageCount}`,
-};
+import { defineMessages } from '@fuel-fleet/domain/messages';
+
+export const PDF_MESSAGES = defineMessages({
+  en: {
+    formatPageNumber: (pageNumber: number, pageCount: number): string => `Page ${pageNumber} of ${pageCount}`,
+  },
+  fr: {
+    formatPageNumber: (pageNumber, pageCount) => `Page ${pageNumber} sur ${pageCount}`,
+  },
+});

@@ -1,11 +1,14 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { TDocumentDefinitions } from 'pdfmake/interfaces.js';
 
 /** It is copied to another thread, so it cannot hold functions. Name the styles and layouts of `pdf-styles.ts`. */
 export interface PdfDefinition extends Pick<TDocumentDefinitions, 'content' | 'info' | 'pageOrientation' | 'styles'> {
   /** Printed on every page, beside the page number. */
   footerText?: string;
+  /** Sets the language of the page numbers and of the metadata. The default is English. */
+  language?: Language;
 }
 
 const WORKER_IDLE_TIMEOUT_MS = 30_000;

@@ -30,8 +30,9 @@ export function useApprovalForm(load: LoadView, onApproved: () => void): Approva
   const sendDecision = useSendDecision(load);
 
   function calculatePay(amounts: AccessorialAmounts): PayBreakdown | undefined {
-    const labels = load.accessorials.map((accessorial) => getAccessorialLabel(t, accessorial));
-    return load.pay && calculateLoadPay(addAccessorialAddOns(load.pay, labels, amounts), load.litres);
+    const terms =
+      load.pay && addAccessorialAddOns(load.pay, load.accessorials, amounts, (claim) => getAccessorialLabel(t, claim));
+    return terms && calculateLoadPay(terms, load.litres);
   }
 
   const { form, submission } = useSubmittableForm({

@@ -3,6 +3,7 @@ import type { LoadPayLine } from '@fuel-fleet/domain/pay-statements';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadAmount } from '../../components/LoadRow.tsx';
+import { getAdjustmentLabel } from '../../components/accessorial-label.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -20,10 +21,10 @@ export function LoadPayRow({ load, onPress }: { load: ListedLoad; onPress: () =>
       pay.basis === 'per_litre'
         ? t('loads.litresTimesRate', { litres: formatter.formatLitres(pay.litres), rate })
         : t('payroll.week.flatRate', { rate });
-    const adjustmentTerms = pay.adjustments.map(({ kind, label, amount }) =>
-      t(kind === 'deduction' ? 'payroll.week.deductionTerm' : 'payroll.week.addOnTerm', {
-        label,
-        amount: formatter.formatMoney(amount),
+    const adjustmentTerms = pay.adjustments.map((adjustment) =>
+      t(adjustment.kind === 'deduction' ? 'payroll.week.deductionTerm' : 'payroll.week.addOnTerm', {
+        label: getAdjustmentLabel(t, adjustment),
+        amount: formatter.formatMoney(adjustment.amount),
       }),
     );
     return [baseTerm, ...adjustmentTerms].join(' ');

@@ -22,7 +22,7 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { PrivacyHero } from './PrivacyHero.tsx';
 
-type SectionName = keyof typeof PRIVACY_NOTICE.sections;
+type SectionName = keyof typeof PRIVACY_NOTICE.en.sections;
 
 const SECTION_ICONS: Record<SectionName, IconComponent> = {
   collection: ClipboardList,

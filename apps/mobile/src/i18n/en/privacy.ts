@@ -3,7 +3,7 @@ import { DELETION_EFFECTS, PRIVACY_NOTICE } from '@fuel-fleet/domain/privacy.mes
 export const privacy = {
   title: 'Privacy and data',
   offline: 'Downloads and deletion need a connection.',
-  notice: PRIVACY_NOTICE,
+  notice: PRIVACY_NOTICE.en,
   consent: {
     agreedAt: 'You agreed: {{time}}',
     needed: 'Please read it and agree',
@@ -61,7 +61,7 @@ export const privacy = {
   },
   deletion: {
     section: 'Leaving',
-    effects: DELETION_EFFECTS,
+    effects: DELETION_EFFECTS.en,
     account: {
       title: 'Delete account',
       summary: 'Erases your personal data',

@@ -4,7 +4,7 @@ import type * as en from '../en/privacy.ts';
 export const privacy: typeof en.privacy = {
   title: 'Confidentialité',
   offline: 'Il faut une connexion pour télécharger ou supprimer des données.',
-  notice: PRIVACY_NOTICE,
+  notice: PRIVACY_NOTICE.fr,
   consent: {
     agreedAt: 'Votre consentement\u00a0: {{time}}',
     needed: 'Veuillez le lire et l’accepter',
@@ -62,7 +62,7 @@ export const privacy: typeof en.privacy = {
   },
   deletion: {
     section: 'Départ',
-    effects: DELETION_EFFECTS,
+    effects: DELETION_EFFECTS.fr,
     account: {
       title: 'Supprimer le compte',
       summary: 'Efface vos renseignements personnels',

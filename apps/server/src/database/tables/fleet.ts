@@ -1,5 +1,6 @@
 import type { Instant, LocalDate } from '@fuel-fleet/domain/calendar';
 import type { CompanyInput, StationInput, TerminalInput, ZoneInput } from '@fuel-fleet/domain/fleet';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { Decimal } from '@fuel-fleet/domain/money';
 import type { TaxKind } from '@fuel-fleet/domain/provinces';
 import type { RateAdjustment, RateBasis } from '@fuel-fleet/domain/rates';
@@ -53,5 +54,6 @@ export interface FleetTables {
     orgId: string;
     userId: string;
     syncedAt: Instant;
+    language: Generated<Language>;
   };
 }

@@ -1,12 +1,19 @@
 import type { Accessorial } from '@fuel-fleet/domain/accessorials';
+import type { Language } from '@fuel-fleet/domain/language';
+import { defineMessages } from '@fuel-fleet/domain/messages';
 
-/** The label of the add-on that a priced accessorial becomes. Statements print it. */
-export function formatAccessorialLabel(accessorial: Accessorial): string {
+const APPROVAL_MESSAGES = defineMessages({
+  en: { splitDrop: 'Split drop', formatWaitTime: (minutes: number) => `Wait time, ${minutes} min` },
+  fr: { splitDrop: 'Livraison partagée', formatWaitTime: (minutes) => `Attente, ${minutes}\u00a0min` },
+});
+
+/** The label of the add-on that a priced accessorial becomes. */
+export function formatAccessorialLabel(language: Language, accessorial: Accessorial): string {
   switch (accessorial.kind) {
     case 'wait_time':
-      return `Wait time, ${accessorial.minutes} min`;
+      return APPROVAL_MESSAGES[language].formatWaitTime(accessorial.minutes);
     case 'split_drop':
-      return 'Split drop';
+      return APPROVAL_MESSAGES[language].splitDrop;
     case 'other':
       return accessorial.description;
   }

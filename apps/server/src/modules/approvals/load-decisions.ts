@@ -4,6 +4,7 @@ import type { LoadAction } from '@fuel-fleet/domain/audit';
 import { getWeekStart, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
 import { calculateBilledAmount, type CustomerPriceRecord } from '@fuel-fleet/domain/customer-prices';
 import { findEffectiveVersion } from '@fuel-fleet/domain/effective-dates';
+import { DEFAULT_LANGUAGE } from '@fuel-fleet/domain/language';
 import { PENDING_DECISION_FLAGS, type LoadStatus } from '@fuel-fleet/domain/loads';
 import { calculateLoadPay, getPayWeekStart, isWeekClosed, type PayBreakdown } from '@fuel-fleet/domain/pay';
 import { buildRouteKey, type RateRecord } from '@fuel-fleet/domain/rates';
@@ -57,7 +58,9 @@ function calculateApprovedPay(context: DecisionContext, load: StoredLoad, input:
       `accessorialAmounts has length=${input.accessorialAmounts.length}; expected ${load.accessorials.length}`,
     );
   }
-  const terms = addAccessorialAddOns(rate, load.accessorials.map(formatAccessorialLabel), input.accessorialAmounts);
+  const terms = addAccessorialAddOns(rate, load.accessorials, input.accessorialAmounts, (accessorial) =>
+    formatAccessorialLabel(DEFAULT_LANGUAGE, accessorial),
+  );
   return calculateLoadPay(terms, load.litres);
 }
 

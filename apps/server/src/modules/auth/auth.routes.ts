@@ -29,8 +29,8 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
     limitFailures(dependencies, { signInFailuresByIp: ip }, () => signIn(dependencies, body, ip)),
   );
 
-  app.post('/auth/magic-link', { config, schema: { body: magicLinkRequestSchema } }, async ({ body, ip }, reply) => {
-    await sendMagicLink(dependencies, body, ip);
+  app.post('/auth/magic-link', { config, schema: { body: magicLinkRequestSchema } }, async (request, reply) => {
+    await sendMagicLink(dependencies, request.body, request.ip, request.language);
     return reply.status(204).send();
   });
 

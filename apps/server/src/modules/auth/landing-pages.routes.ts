@@ -19,19 +19,23 @@ export function registerLandingPageRoutes(app: App, dependencies: Dependencies):
   const config = { access: 'public' } as const;
 
   // Mail scanners fetch every link, so this route must not consume it.
-  app.get('/auth/link', { config, schema: { querystring: magicLinkQuerySchema } }, async ({ query }, reply) => {
-    if ((await findUsableMagicLink(dependencies, query.token)) === undefined) {
-      return reply.status(410).type(HTML_CONTENT_TYPE).send(renderExpiredLinkPage());
-    }
-    return reply.type(HTML_CONTENT_TYPE).send(renderMagicLinkPage(query));
-  });
+  app.get(
+    '/auth/link',
+    { config, schema: { querystring: magicLinkQuerySchema } },
+    async ({ query, language }, reply) => {
+      if ((await findUsableMagicLink(dependencies, query.token)) === undefined) {
+        return reply.status(410).type(HTML_CONTENT_TYPE).send(renderExpiredLinkPage(language));
+      }
+      return reply.type(HTML_CONTENT_TYPE).send(renderMagicLinkPage(language, query));
+    },
+  );
 
   // Checks the format only, so the page cannot be used to guess codes.
-  app.get('/invite/:code', { config, schema: { params: inviteParamsSchema } }, ({ params }, reply) => {
+  app.get('/invite/:code', { config, schema: { params: inviteParamsSchema } }, ({ params, language }, reply) => {
     const { data: inviteCode } = inviteCodeSchema.safeParse(params.code);
     if (inviteCode === undefined) {
-      return reply.status(404).type(HTML_CONTENT_TYPE).send(renderMalformedInvitePage());
+      return reply.status(404).type(HTML_CONTENT_TYPE).send(renderMalformedInvitePage(language));
     }
-    return reply.type(HTML_CONTENT_TYPE).send(renderInvitePage(inviteCode));
+    return reply.type(HTML_CONTENT_TYPE).send(renderInvitePage(language, inviteCode));
   });
 }

@@ -1,5 +1,6 @@
 import { EMAIL_CODE_VALIDITY_MINUTES, type LinkSignInInput, type MagicLinkRequest } from '@fuel-fleet/domain/auth';
 import { addMilliseconds, MINUTE_MS } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { SystemScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, HttpError, UnprocessableError } from '../../http/errors.ts';
@@ -37,6 +38,7 @@ export async function sendMagicLink(
   dependencies: Dependencies,
   { email, purpose }: MagicLinkRequest,
   ipAddress: string,
+  language: Language,
 ): Promise<void> {
   const { database, clock, settings } = dependencies;
   await countAttempt(dependencies, {
@@ -60,8 +62,8 @@ export async function sendMagicLink(
   // A deactivated member has no credentials, and can still confirm the deletion of their account.
   const message =
     credentials !== undefined || purpose === 'confirmation'
-      ? buildMagicLinkEmail({ email, purpose }, code, token, settings.publicUrl)
-      : buildSignUpEmail(email, code);
+      ? buildMagicLinkEmail(language, { email, purpose }, code, token, settings.publicUrl)
+      : buildSignUpEmail(language, email, code);
   await deliverEmail(dependencies, message);
 }
 

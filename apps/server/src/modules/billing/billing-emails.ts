@@ -1,13 +1,14 @@
+import type { Language } from '@fuel-fleet/domain/language';
 import type { Settings } from '../../dependencies.ts';
 import { renderEmailHtml } from '../../html/email-layout.ts';
 import { buildHtml, type Html } from '../../html/html.ts';
+import { COMMON_MESSAGES } from '../../i18n/common.messages.ts';
 import type { Email } from '../../services/mailer.ts';
 import { buildPublicUrl, LINK_REQUEST_PATH } from './billing-urls.ts';
 import { BILLING_MESSAGES } from './billing.messages.ts';
 import { buildInvoiceContent, type InvoiceRow, type TextSection } from './invoice-content.ts';
 import type { Invoice } from './invoices.repository.ts';
 
-const MESSAGES = BILLING_MESSAGES.email;
 const CELL_STYLE = 'padding:10px 0;border-top:1px solid #DFE5EA';
 
 function buildRow({ label, value }: InvoiceRow): Html {
@@ -18,26 +19,30 @@ function buildSection({ heading, lines }: TextSection): Html {
   return buildHtml`<p style="margin:16px 0"><b>${heading}</b>${lines.map((line) => buildHtml`<br>${line}`)}</p>`;
 }
 
-function buildSubscriptionLink(url: string): Html {
-  return buildHtml`<a href="${url}" style="color:#0B5563;font-weight:600">${MESSAGES.openSubscription}</a>`;
+function buildSubscriptionLink(language: Language, url: string): Html {
+  const messages = BILLING_MESSAGES[language].email;
+  return buildHtml`<a href="${url}" style="color:#0B5563;font-weight:600">${messages.openSubscription}</a>`;
 }
 
 /** Holds no token, because the recipient need not be a broker and invoices get forwarded. */
 export function buildInvoiceEmail(
+  language: Language,
   settings: Settings,
   to: string,
   invoice: Invoice,
   reason: 'issued' | 'overdue',
 ): Email {
-  const { title, rows, totalRow, sections } = buildInvoiceContent(invoice, settings.billing);
-  const introduction = MESSAGES[reason].formatIntroduction(invoice.total, invoice.dueOn);
+  const messages = BILLING_MESSAGES[language].email;
+  const { formatLabelledValue } = COMMON_MESSAGES[language];
+  const { title, rows, totalRow, sections } = buildInvoiceContent(language, invoice, settings.billing);
+  const introduction = messages[reason].formatIntroduction(invoice.total, invoice.dueOn);
   const url = buildPublicUrl(settings.publicUrl, LINK_REQUEST_PATH);
   const paragraphs = [
     title,
     introduction,
-    [...rows, totalRow].map(({ label, value }) => `${label}: ${value}`).join('\n'),
+    [...rows, totalRow].map(({ label, value }) => formatLabelledValue(label, value)).join('\n'),
     ...sections.map(({ heading, lines }) => [heading, ...lines].join('\n')),
-    `${MESSAGES.openSubscription}: ${url}`,
+    formatLabelledValue(messages.openSubscription, url),
   ];
   const content = buildHtml`
     <p style="margin:0 0 16px">${introduction}</p>
@@ -46,17 +51,19 @@ export function buildInvoiceEmail(
       <tfoot style="font-weight:700">${buildRow(totalRow)}</tfoot>
     </table>
     ${sections.map(buildSection)}
-    ${buildSubscriptionLink(url)}`;
-  const subject = MESSAGES[reason].formatSubject(invoice.number);
-  return { to, subject, text: paragraphs.join('\n\n'), html: renderEmailHtml(title, content) };
+    ${buildSubscriptionLink(language, url)}`;
+  const subject = messages[reason].formatSubject(invoice.number);
+  return { to, subject, text: paragraphs.join('\n\n'), html: renderEmailHtml(language, title, content) };
 }
 
-export function buildLinkEmail(to: string, url: string): Email {
-  const content = buildHtml`<p style="margin:0 0 16px">${MESSAGES.linkIntroduction}</p>${buildSubscriptionLink(url)}`;
+export function buildLinkEmail(language: Language, to: string, url: string): Email {
+  const messages = BILLING_MESSAGES[language].email;
+  const { formatLabelledValue } = COMMON_MESSAGES[language];
+  const content = buildHtml`<p style="margin:0 0 16px">${messages.linkIntroduction}</p>${buildSubscriptionLink(language, url)}`;
   return {
     to,
-    subject: MESSAGES.linkSubject,
-    text: `${MESSAGES.linkIntroduction}\n\n${MESSAGES.openSubscription}: ${url}`,
-    html: renderEmailHtml(MESSAGES.linkSubject, content),
+    subject: messages.linkSubject,
+    text: `${messages.linkIntroduction}\n\n${formatLabelledValue(messages.openSubscription, url)}`,
+    html: renderEmailHtml(language, messages.linkSubject, content),
   };
 }

@@ -1,5 +1,6 @@
 import type { BillingLink, BillingPage } from '@fuel-fleet/domain/billing';
 import { addMilliseconds, MINUTE_MS } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
@@ -69,7 +70,12 @@ export async function authenticateBillingLink(
 }
 
 /** A job sends the e-mail, so the response is the same for every address. */
-export async function requestBillingLink(dependencies: Dependencies, email: string, ipAddress: string): Promise<void> {
+export async function requestBillingLink(
+  dependencies: Dependencies,
+  email: string,
+  ipAddress: string,
+  language: Language,
+): Promise<void> {
   await countAttempt(dependencies, {
     magicLinksByEmailAndIp: `${email} ${ipAddress}`,
     magicLinksByEmail: email,
@@ -78,7 +84,7 @@ export async function requestBillingLink(dependencies: Dependencies, email: stri
   await dependencies.database.runSystemTransaction(async (scope) => {
     const user = await findActiveCredentials(scope, email);
     if (user !== undefined) {
-      await enqueueJob(scope, SEND_BILLING_LINK_JOB, { orgId: user.orgId, userId: user.id });
+      await enqueueJob(scope, SEND_BILLING_LINK_JOB, { orgId: user.orgId, userId: user.id, language });
     }
   });
 }

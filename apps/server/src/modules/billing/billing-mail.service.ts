@@ -1,6 +1,8 @@
 import { addMilliseconds, MINUTE_MS } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Email } from '../../services/mailer.ts';
+import { getBrokerLanguage } from '../users/member-syncs.repository.ts';
 import { getBillingAccount, listOverdueInvoices } from './billing-account.ts';
 import { buildInvoiceEmail, buildLinkEmail } from './billing-emails.ts';
 import { createBillingLink, findLinkUser, type LinkOwner } from './billing-links.service.ts';
@@ -26,11 +28,12 @@ async function deliverEmail({ mailer, logger }: Dependencies, orgId: string, ema
 export async function sendUnsentInvoices(dependencies: Dependencies, orgId: string, recipient: string): Promise<void> {
   const { database, clock, settings } = dependencies;
   const now = clock.getNow();
-  const invoices = await database.runUnlockedTenantTransaction(orgId, (scope) =>
-    claimUnsentInvoices(scope, now, addMilliseconds(now, -EMAIL_RETRY_DELAY_MS)),
-  );
+  const { invoices, language } = await database.runUnlockedTenantTransaction(orgId, async (scope) => ({
+    invoices: await claimUnsentInvoices(scope, now, addMilliseconds(now, -EMAIL_RETRY_DELAY_MS)),
+    language: await getBrokerLanguage(scope, recipient),
+  }));
   for (const invoice of invoices.toSorted((first, second) => first.number - second.number)) {
-    if (await deliverEmail(dependencies, orgId, buildInvoiceEmail(settings, recipient, invoice, 'issued'))) {
+    if (await deliverEmail(dependencies, orgId, buildInvoiceEmail(language, settings, recipient, invoice, 'issued'))) {
       await database.runUnlockedTenantTransaction(orgId, (scope) =>
         updateInvoice(scope, invoice.number, { emailedAt: now }),
       );
@@ -47,20 +50,22 @@ export async function sendOverdueNotice(dependencies: Dependencies, orgId: strin
       return undefined;
     }
     const oldestInvoice = listOverdueInvoices(await getBillingAccount(scope, clock.getNow())).at(-1);
-    return oldestInvoice && buildInvoiceEmail(settings, subscription.billingAddress.email, oldestInvoice, 'overdue');
+    const recipient = subscription.billingAddress.email;
+    const language = await getBrokerLanguage(scope, recipient);
+    return oldestInvoice && buildInvoiceEmail(language, settings, recipient, oldestInvoice, 'overdue');
   });
   if (email !== undefined && !(await deliverEmail(dependencies, orgId, email))) {
     throw new Error(`The overdue notice for orgId=${orgId} was not sent`);
   }
 }
 
-export async function sendBillingLink(dependencies: Dependencies, owner: LinkOwner): Promise<void> {
+export async function sendBillingLink(dependencies: Dependencies, owner: LinkOwner, language: Language): Promise<void> {
   const user = await findLinkUser(dependencies, owner);
   if (user === undefined) {
     return;
   }
   const { url } = await createBillingLink(dependencies, owner, 'overview');
-  if (!(await deliverEmail(dependencies, owner.orgId, buildLinkEmail(user.email, url)))) {
+  if (!(await deliverEmail(dependencies, owner.orgId, buildLinkEmail(language, user.email, url)))) {
     throw new Error(`The billing link for userId=${owner.userId} was not sent`);
   }
 }

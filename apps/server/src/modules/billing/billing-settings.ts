@@ -4,7 +4,13 @@ import { hstRateSchema } from '@fuel-fleet/domain/tax';
 import { z } from 'zod';
 
 const DEFAULT_PLANS: BillingPlan[] = [
-  { id: 'fleet', name: 'Fleet', description: 'Unlimited drivers, trucks and loads', monthlyPrice: '149.00' },
+  {
+    id: 'fleet',
+    name: 'Fleet',
+    description: 'Unlimited drivers, trucks and loads',
+    frenchDescription: 'Chauffeurs, camions et chargements illimités',
+    monthlyPrice: '149.00',
+  },
 ];
 
 /** The operator, as an invoice names them. */
@@ -19,6 +25,7 @@ export interface BillingSettings {
   pstRates: PstRates;
   seller: Seller;
   paymentInstructions?: string;
+  frenchPaymentInstructions?: string;
   purchaseLinkHiddenOn: string[];
 }
 
@@ -48,6 +55,7 @@ export const billingEnvironmentSchema = z.object({
   BILLING_SELLER_ADDRESS: z.string().optional(),
   BILLING_TAX_NUMBERS: z.string().optional(),
   BILLING_PAYMENT_INSTRUCTIONS: z.string().optional(),
+  BILLING_PAYMENT_INSTRUCTIONS_FR: z.string().optional(),
   PURCHASE_LINK_HIDDEN_ON: platformListSchema.default([]),
 });
 
@@ -61,6 +69,7 @@ export function buildBillingSettings(config: z.infer<typeof billingEnvironmentSc
       taxNumbers: config.BILLING_TAX_NUMBERS,
     },
     paymentInstructions: config.BILLING_PAYMENT_INSTRUCTIONS,
+    frenchPaymentInstructions: config.BILLING_PAYMENT_INSTRUCTIONS_FR,
     purchaseLinkHiddenOn: config.PURCHASE_LINK_HIDDEN_ON,
   };
 }

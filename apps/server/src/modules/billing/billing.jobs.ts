@@ -1,4 +1,5 @@
 import { idSchema } from '@fuel-fleet/domain/fields';
+import { languageSchema } from '@fuel-fleet/domain/language';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
@@ -14,7 +15,7 @@ import { sendBillingLink, sendOverdueNotice, sendUnsentInvoices } from './billin
 import { findSubscription, listSubscriberIds } from './subscriptions.repository.ts';
 
 const organisationPayloadSchema = z.object({ orgId: idSchema });
-const linkPayloadSchema = z.object({ orgId: idSchema, userId: idSchema });
+const linkPayloadSchema = z.object({ orgId: idSchema, userId: idSchema, language: languageSchema });
 
 export async function billOrganisation(dependencies: Dependencies, orgId: string): Promise<void> {
   const { database, clock, settings } = dependencies;
@@ -52,6 +53,9 @@ export const BILLING_JOBS: JobDefinition[] = [
   },
   {
     name: SEND_BILLING_LINK_JOB,
-    runJob: (dependencies, payload) => sendBillingLink(dependencies, linkPayloadSchema.parse(payload)),
+    runJob(dependencies, payload) {
+      const { language, ...owner } = linkPayloadSchema.parse(payload);
+      return sendBillingLink(dependencies, owner, language);
+    },
   },
 ];

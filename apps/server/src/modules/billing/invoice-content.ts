@@ -1,9 +1,10 @@
 import type { BillingAddress } from '@fuel-fleet/domain/billing';
+import type { Language } from '@fuel-fleet/domain/language';
+import { COMMON_MESSAGES } from '../../i18n/common.messages.ts';
+import { FORMATTERS } from '../../i18n/formatter.ts';
 import type { BillingSettings } from './billing-settings.ts';
 import { BILLING_MESSAGES } from './billing.messages.ts';
 import type { Invoice } from './invoices.repository.ts';
-
-const { invoice: MESSAGES, formatDate, formatMoney } = BILLING_MESSAGES;
 
 export interface InvoiceRow {
   label: string;
@@ -27,26 +28,33 @@ export function listAddressLines({ businessName, street, city, province, postalC
   return [businessName, street, `${city} ${province} ${postalCode}`];
 }
 
-export function buildPaymentSection({ paymentInstructions }: BillingSettings): TextSection {
-  return { heading: MESSAGES.howToPay, lines: [paymentInstructions || MESSAGES.defaultPaymentInstructions] };
+export function buildPaymentSection(language: Language, settings: BillingSettings): TextSection {
+  const messages = BILLING_MESSAGES[language].invoice;
+  const instructions = (language === 'fr' && settings.frenchPaymentInstructions) || settings.paymentInstructions;
+  return { heading: messages.howToPay, lines: [instructions || messages.defaultPaymentInstructions] };
 }
 
-export function buildInvoiceContent(invoice: Invoice, settings: BillingSettings): InvoiceContent {
+export function buildInvoiceContent(language: Language, invoice: Invoice, settings: BillingSettings): InvoiceContent {
+  const messages = BILLING_MESSAGES[language].invoice;
+  const { formatDate, formatDateRange, formatMoney } = FORMATTERS[language];
   const { name, address = '', taxNumbers = '' } = invoice.seller;
   const parties = [
-    { heading: MESSAGES.customer, lines: listAddressLines(invoice.billingAddress) },
-    { heading: MESSAGES.seller, lines: [name, address, taxNumbers].filter(Boolean) },
+    { heading: messages.customer, lines: listAddressLines(invoice.billingAddress) },
+    { heading: messages.seller, lines: [name, address, taxNumbers].filter(Boolean) },
   ];
   return {
-    title: MESSAGES.formatTitle(invoice.number),
+    title: messages.formatTitle(invoice.number),
     rows: [
-      { label: MESSAGES.issuedOn, value: formatDate(invoice.issuedOn) },
-      { label: MESSAGES.dueOn, value: formatDate(invoice.dueOn) },
-      { label: MESSAGES.period, value: MESSAGES.formatPeriod(invoice) },
-      { label: MESSAGES.formatPlanLine(invoice.planName), value: formatMoney(invoice.subtotal) },
-      ...invoice.taxLines.map((line) => ({ label: MESSAGES.formatTaxLine(line), value: formatMoney(line.amount) })),
+      { label: messages.issuedOn, value: formatDate(invoice.issuedOn) },
+      { label: messages.dueOn, value: formatDate(invoice.dueOn) },
+      { label: messages.period, value: formatDateRange(invoice.periodStart, invoice.periodEnd) },
+      { label: messages.formatPlanLine(invoice.planName), value: formatMoney(invoice.subtotal) },
+      ...invoice.taxLines.map((line) => ({
+        label: messages.formatTaxLine(COMMON_MESSAGES[language].taxNames[line.kind], line.rate),
+        value: formatMoney(line.amount),
+      })),
     ],
-    totalRow: { label: MESSAGES.total, value: formatMoney(invoice.total) },
-    sections: invoice.paidAt === null ? [buildPaymentSection(settings), ...parties] : parties,
+    totalRow: { label: messages.total, value: formatMoney(invoice.total) },
+    sections: invoice.paidAt === null ? [buildPaymentSection(language, settings), ...parties] : parties,
   };
 }

@@ -1,6 +1,7 @@
 import { getLocalDate } from '@fuel-fleet/domain/calendar';
 import { groupByOwnerId } from '@fuel-fleet/domain/compliance';
 import { getDocumentOwner, type DocumentExportQuery, type DocumentOwner } from '@fuel-fleet/domain/documents';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
@@ -40,7 +41,9 @@ export async function exportDocuments(
   dependencies: Dependencies,
   caller: Caller,
   query: DocumentExportQuery,
+  language: Language,
 ): Promise<Download> {
+  const messages = DOCUMENT_MESSAGES[language];
   const { database, clock } = dependencies;
   const { organisation, owner, records } = await database.runTenantQuery(caller.orgId, async (scope) => {
     const isFleetExport = query.userId === undefined && query.truckId === undefined;
@@ -49,15 +52,15 @@ export async function exportDocuments(
   });
 
   const today = getLocalDate(clock.getNow(), organisation.timeZone);
-  const sections = buildAuditSections(records, today);
+  const sections = buildAuditSections(language, records, today);
   const files = sections.flatMap((section) => section.rows).flatMap((row) => row.file ?? []);
-  const index = await renderAuditIndex(sections, organisation, today);
+  const index = await renderAuditIndex(language, sections, organisation, today);
   const entries = [
-    { path: DOCUMENT_MESSAGES.indexFileName, readContent: async () => index },
+    { path: messages.indexFileName, readContent: async () => index },
     ...files.map((file) => ({ path: file.archivePath, readContent: () => readUploadedFile(dependencies, file) })),
   ];
   return {
-    name: DOCUMENT_MESSAGES.formatArchiveName(owner ? formatOwnerName(owner) : organisation.name, today),
+    name: messages.formatArchiveName(owner ? formatOwnerName(language, owner) : organisation.name, today),
     extension: 'zip',
     content: createZipStream(entries, clock.getNow()),
   };

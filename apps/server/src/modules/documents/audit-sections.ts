@@ -1,6 +1,8 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import { groupByOwnerId, listComplianceItems, listSeries, type DocumentState } from '@fuel-fleet/domain/compliance';
 import type { DocumentType } from '@fuel-fleet/domain/documents';
+import type { Language } from '@fuel-fleet/domain/language';
+import { COMMON_MESSAGES } from '../../i18n/common.messages.ts';
 import type { UploadedFile } from '../files/file-references.service.ts';
 import { DOCUMENT_MESSAGES } from './documents.messages.ts';
 import type { StoredDocument, StoredOwner } from './documents.repository.ts';
@@ -32,8 +34,8 @@ export interface AuditRecords {
   filesByPath: Map<string, UploadedFile>;
 }
 
-export function formatOwnerName({ kind, name }: StoredOwner): string {
-  return kind === 'truck' ? DOCUMENT_MESSAGES.formatTruckName(name) : name;
+export function formatOwnerName(language: Language, { kind, name }: StoredOwner): string {
+  return kind === 'truck' ? COMMON_MESSAGES[language].formatTruckName(name) : name;
 }
 
 /** Keeps only letters and digits, so that user text is one valid path segment on any file system. */
@@ -42,23 +44,39 @@ function toPathSegment(text: string): string {
   return [...words.join('-')].slice(0, MAX_PATH_SEGMENT_LENGTH).join('');
 }
 
-function buildRow(documentType: DocumentType, status: AuditRow['status'], document?: StoredDocument): AuditRow {
+function buildRow(
+  language: Language,
+  documentType: DocumentType,
+  status: AuditRow['status'],
+  document?: StoredDocument,
+): AuditRow {
+  const messages = DOCUMENT_MESSAGES[language];
   const customTitle = documentType === 'other' ? document?.name : null;
-  return { title: customTitle ?? DOCUMENT_MESSAGES.types[documentType], status, document };
+  return { title: customTitle ?? messages.types[documentType], status, document };
 }
 
-function listOwnerRows(owner: StoredOwner, documents: StoredDocument[], today: LocalDate): AuditRow[] {
+function listOwnerRows(
+  language: Language,
+  owner: StoredOwner,
+  documents: StoredDocument[],
+  today: LocalDate,
+): AuditRow[] {
   return listComplianceItems(owner.kind, documents, today).flatMap(({ documentType, state, document }) => {
     const replacedDocuments = document === undefined ? [] : listSeries(documents, document).slice(1);
     return [
-      buildRow(documentType, state, document),
-      ...replacedDocuments.map((replacedDocument) => buildRow(documentType, 'replaced', replacedDocument)),
+      buildRow(language, documentType, state, document),
+      ...replacedDocuments.map((replacedDocument) => buildRow(language, documentType, 'replaced', replacedDocument)),
     ];
   });
 }
 
 /** Lists each owner's current documents, each followed by those that it replaced, and numbers their files in order. */
-export function buildAuditSections({ owners, documents, filesByPath }: AuditRecords, today: LocalDate): AuditSection[] {
+export function buildAuditSections(
+  language: Language,
+  { owners, documents, filesByPath }: AuditRecords,
+  today: LocalDate,
+): AuditSection[] {
+  const messages = DOCUMENT_MESSAGES[language];
   const documentsByOwnerId = groupByOwnerId(documents);
   let fileCount = 0;
 
@@ -69,13 +87,15 @@ export function buildAuditSections({ owners, documents, filesByPath }: AuditReco
     }
     fileCount += 1;
     const serialNumber = String(fileCount).padStart(3, '0');
-    const directory = `${DOCUMENT_MESSAGES.ownerDirectories[owner.kind]}/${toPathSegment(formatOwnerName(owner))}`;
+    const directory = `${messages.ownerDirectories[owner.kind]}/${toPathSegment(formatOwnerName(language, owner))}`;
     const archivePath = `${directory}/${serialNumber}-${toPathSegment(row.title)}.${file.format}`;
     return { ...row, file: { ...file, serialNumber, archivePath } };
   }
 
   return owners.map((owner) => ({
     owner,
-    rows: listOwnerRows(owner, documentsByOwnerId.get(owner.id) ?? [], today).map((row) => attachFile(owner, row)),
+    rows: listOwnerRows(language, owner, documentsByOwnerId.get(owner.id) ?? [], today).map((row) =>
+      attachFile(owner, row),
+    ),
   }));
 }

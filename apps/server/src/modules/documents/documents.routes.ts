@@ -16,6 +16,7 @@ export function registerDocumentRoutes(app: App, dependencies: Dependencies): vo
   app.get(
     '/documents/export',
     { config: { access: BROKERS }, schema: { querystring: documentExportQuerySchema } },
-    async (request, reply) => sendDownload(reply, await exportDocuments(dependencies, request.caller, request.query)),
+    async ({ caller, query, language }, reply) =>
+      sendDownload(reply, await exportDocuments(dependencies, caller, query, language)),
   );
 }

@@ -12,7 +12,10 @@ function buildRateHeaders(amountHeader: string): Record<string, string> {
   };
 }
 
-/** The columns of each export, in order. `table/headers.ts` must recognize the header of every imported field. */
+/**
+ * The columns of each export, in order, and the same in every language. `table/headers.ts` must recognize the header
+ * of every imported field.
+ */
 export const EXPORT_HEADERS = {
   zones: { name: 'Name', active: 'Active' },
   companies: { name: 'Name', contactEmail: 'Contact e-mail', active: 'Active' },

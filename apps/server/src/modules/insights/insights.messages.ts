@@ -1,49 +1,80 @@
+import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { StandardExpenseCategory } from '@fuel-fleet/domain/expenses';
-import type { Breakdown, Period } from '@fuel-fleet/domain/insights';
-import { getWeekEnd } from '@fuel-fleet/domain/pay-weeks';
+import type { Breakdown } from '@fuel-fleet/domain/insights';
+import { defineMessages } from '@fuel-fleet/domain/messages';
 
-export const LABELS = {
-  insights: 'Insights',
-  section: 'Section',
-  name: 'Name',
-  loads: 'Loads',
-  litres: 'Litres',
-  income: 'Income',
-  driverPay: 'Driver pay',
-  margin: 'Margin',
-  expenses: 'Expenses',
-  unpricedLoads: 'Loads without a customer price',
-  total: 'Total',
-  expenseCategory: 'Expense category',
-  date: 'Date',
-  bolNumber: 'BOL number',
-  terminal: 'Terminal',
-  station: 'Station',
-  billedAmount: 'Billed',
-};
-
-export const BREAKDOWN_LABELS: Record<Breakdown, string> = {
-  weeks: 'Pay week',
-  drivers: 'Driver',
-  trucks: 'Truck',
-  companies: 'Company',
-  routes: 'Route',
-};
-
-export const CATEGORY_LABELS: Record<StandardExpenseCategory, string> = {
-  fuel: 'Fuel',
-  repairs: 'Repairs',
-  insurance: 'Insurance',
-  tolls: 'Tolls',
-  permits: 'Permits',
-  lease: 'Lease',
-  other: 'Other',
-};
-
-export function formatRouteName(terminalName: string, stationName: string): string {
-  return `${terminalName} to ${stationName}`;
-}
-
-export function formatExportName(title: string, period: Period): string {
-  return `${title} ${period.firstWeekStart} to ${getWeekEnd(period.lastWeekStart)}`;
-}
+export const INSIGHT_MESSAGES = defineMessages({
+  en: {
+    insights: 'Insights',
+    section: 'Section',
+    name: 'Name',
+    loads: 'Loads',
+    litres: 'Litres',
+    income: 'Income',
+    driverPay: 'Driver pay',
+    margin: 'Margin',
+    expenses: 'Expenses',
+    unpricedLoads: 'Loads without a customer price',
+    total: 'Total',
+    expenseCategory: 'Expense category',
+    date: 'Date',
+    bolNumber: 'BOL number',
+    terminal: 'Terminal',
+    station: 'Station',
+    billedAmount: 'Billed',
+    breakdowns: {
+      weeks: 'Pay week',
+      drivers: 'Driver',
+      trucks: 'Truck',
+      companies: 'Company',
+      routes: 'Route',
+    } satisfies Record<Breakdown, string>,
+    categories: {
+      fuel: 'Fuel',
+      repairs: 'Repairs',
+      insurance: 'Insurance',
+      tolls: 'Tolls',
+      permits: 'Permits',
+      lease: 'Lease',
+      other: 'Other',
+    } satisfies Record<StandardExpenseCategory, string>,
+    formatExportName: (title: string, firstDate: LocalDate, lastDate: LocalDate) =>
+      `${title} ${firstDate} to ${lastDate}`,
+  },
+  fr: {
+    insights: 'Analyses',
+    section: 'Section',
+    name: 'Nom',
+    loads: 'Chargements',
+    litres: 'Litres',
+    income: 'Revenus',
+    driverPay: 'Paie des chauffeurs',
+    margin: 'Marge',
+    expenses: 'Dépenses',
+    unpricedLoads: 'Chargements sans prix client',
+    total: 'Total',
+    expenseCategory: 'Catégorie de dépense',
+    date: 'Date',
+    bolNumber: 'Nº de connaissement',
+    terminal: 'Terminal',
+    station: 'Station',
+    billedAmount: 'Facturé',
+    breakdowns: {
+      weeks: 'Semaine de paie',
+      drivers: 'Chauffeur',
+      trucks: 'Camion',
+      companies: 'Entreprise',
+      routes: 'Trajet',
+    },
+    categories: {
+      fuel: 'Carburant',
+      repairs: 'Réparations',
+      insurance: 'Assurance',
+      tolls: 'Péages',
+      permits: 'Permis',
+      lease: 'Location',
+      other: 'Autre',
+    },
+    formatExportName: (title, firstDate, lastDate) => `${title} du ${firstDate} au ${lastDate}`,
+  },
+});

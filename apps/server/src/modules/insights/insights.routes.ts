@@ -13,8 +13,11 @@ export function registerInsightRoutes(app: App, dependencies: Dependencies): voi
     getInsights(dependencies, caller, query),
   );
 
-  app.get('/insights/export', { config, schema: { querystring: periodSchema } }, async ({ caller, query }, reply) =>
-    sendDownload(reply, await exportInsights(dependencies, caller, query)),
+  app.get(
+    '/insights/export',
+    { config, schema: { querystring: periodSchema } },
+    async ({ caller, query, language }, reply) =>
+      sendDownload(reply, await exportInsights(dependencies, caller, query, language)),
   );
 
   app.get('/insights/dashboard', { config }, ({ caller }) => getDashboardIncome(dependencies, caller));
@@ -30,6 +33,7 @@ export function registerInsightRoutes(app: App, dependencies: Dependencies): voi
   app.get(
     '/insights/loads/export',
     { config, schema: { querystring: incomeFilterSchema } },
-    async ({ caller, query }, reply) => sendDownload(reply, await exportIncomeLoads(dependencies, caller, query)),
+    async ({ caller, query, language }, reply) =>
+      sendDownload(reply, await exportIncomeLoads(dependencies, caller, query, language)),
   );
 }

@@ -86,13 +86,14 @@ function registerExportRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     '/payroll/export',
     { config: { access: BROKERS_AND_DRIVERS }, schema: { querystring: weekExportQuerySchema } },
-    async ({ caller, query }, reply) => sendDownload(reply, await exportWeek(dependencies, caller, query)),
+    async ({ caller, query, language }, reply) =>
+      sendDownload(reply, await exportWeek(dependencies, caller, query, language)),
   );
 
   app.get(
     '/payroll/export/range',
     { config: { access: BROKERS_AND_DRIVERS }, schema: { querystring: rangeExportQuerySchema } },
-    ({ caller, query }, reply) => sendDownload(reply, exportRange(dependencies, caller, query)),
+    ({ caller, query, language }, reply) => sendDownload(reply, exportRange(dependencies, caller, query, language)),
   );
 
   app.get(

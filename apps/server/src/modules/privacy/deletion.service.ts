@@ -12,6 +12,7 @@ import { insertSessionTombstones } from '../auth/session-tombstones.repository.t
 import { getUnrevokedSession } from '../auth/sessions.service.ts';
 import { deleteFileReferences } from '../files/files.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getBrokerLanguage } from '../users/member-syncs.repository.ts';
 import { getUser, listUsers } from '../users/users.repository.ts';
 import { applyDeactivation } from '../users/users.service.ts';
 import {
@@ -47,7 +48,8 @@ async function erasePersonalData(scope: TenantScope, user: UserRecord, now: Inst
   await enqueueFileErasure(scope, directoryKeys);
 
   const isNameRetained = await hasRetainedRecords(scope, user.id);
-  await eraseProfile(scope, user.id, isNameRetained ? user.fullName : PRIVACY_MESSAGES.erasedName, now);
+  const { erasedName } = PRIVACY_MESSAGES[await getBrokerLanguage(scope)];
+  await eraseProfile(scope, user.id, isNameRetained ? user.fullName : erasedName, now);
 }
 
 /** A system transaction under the organisation's lock, for a caller whose session is still valid. */

@@ -10,14 +10,15 @@ import { exportPersonalData } from './exports/personal-export.service.ts';
 import { registerPrivacyPageRoutes } from './pages/privacy-pages.routes.ts';
 
 export function registerPrivacyRoutes(app: App, dependencies: Dependencies): void {
-  app.get('/account/export', { config: { access: MEMBERS } }, async ({ caller }, reply) =>
-    sendDownload(reply, await exportPersonalData(dependencies, caller)),
+  app.get('/account/export', { config: { access: MEMBERS } }, async ({ caller, language }, reply) =>
+    sendDownload(reply, await exportPersonalData(dependencies, caller, language)),
   );
 
   app.get(
     '/organisation/export',
     { config: { access: BROKERS }, schema: { querystring: organisationExportQuerySchema } },
-    async ({ caller, query }, reply) => sendDownload(reply, await exportOrganisation(dependencies, caller, query)),
+    async ({ caller, query, language }, reply) =>
+      sendDownload(reply, await exportOrganisation(dependencies, caller, query, language)),
   );
 
   app.delete(

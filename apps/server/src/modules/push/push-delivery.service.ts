@@ -1,8 +1,10 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
+import { DEFAULT_LANGUAGE, type Language } from '@fuel-fleet/domain/language';
 import type { PushType } from '@fuel-fleet/domain/push';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listValidSessionIds } from '../auth/sessions.repository.ts';
+import { findMemberSync } from '../users/member-syncs.repository.ts';
 import type { PushEvent, PushJobPayload } from './enqueue-push.ts';
 import { PUSH_MESSAGES } from './push.messages.ts';
 import { deletePushToken, findPushSettings, findSessionPushToken } from './push.repository.ts';
@@ -29,6 +31,7 @@ const EVENT_PUSH_TYPES: Record<PushEvent, PushType> = {
 interface Recipient {
   token: string;
   disabledTypes: PushType[];
+  language: Language;
 }
 
 /** Returns undefined when the session has ended, its user is deactivated, or its token moved to another session. */
@@ -39,7 +42,12 @@ async function findRecipient(scope: TenantScope, sessionId: string, now: Instant
     return undefined;
   }
   const settings = await findPushSettings(scope, registration.userId);
-  return { token: registration.token, disabledTypes: settings?.disabledTypes ?? [] };
+  const lastSync = await findMemberSync(scope, registration.userId);
+  return {
+    token: registration.token,
+    disabledTypes: settings?.disabledTypes ?? [],
+    language: lastSync?.language ?? DEFAULT_LANGUAGE,
+  };
 }
 
 /** Reads the recipient on every attempt, so a sign-out or a changed switch also stops a queued push. */
@@ -52,14 +60,15 @@ export async function deliverPush({ database, clock, pushService }: Dependencies
     return;
   }
 
-  const { token, disabledTypes } = recipient;
+  const { token, disabledTypes, language } = recipient;
   const type = EVENT_PUSH_TYPES[event];
   const isExpired = expiresAt !== undefined && expiresAt <= now;
   if (isExpired || disabledTypes.includes(type)) {
     return;
   }
 
-  const outcome = await pushService.sendPush({ token, ...PUSH_MESSAGES[event], payload: { type, id } }, expiresAt);
+  const text = PUSH_MESSAGES[language][event];
+  const outcome = await pushService.sendPush({ token, ...text, payload: { type, id } }, expiresAt);
   if (outcome === 'invalid_token') {
     await database.runTenantTransaction(orgId, (scope) => deletePushToken(scope, 'token', token));
   }

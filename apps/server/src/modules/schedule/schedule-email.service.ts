@@ -1,5 +1,6 @@
 import { addDays } from '@fuel-fleet/domain/calendar';
 import { listUniqueValues } from '@fuel-fleet/domain/collections';
+import { DEFAULT_LANGUAGE, type Language } from '@fuel-fleet/domain/language';
 import {
   EMAIL_CONCURRENCY,
   type ScheduleEmailInput,
@@ -12,6 +13,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { listFleetRows } from '../fleet/fleet.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { fetchMemberLanguages } from '../users/member-syncs.repository.ts';
 import { fetchActiveDrivers } from './active-drivers.ts';
 import { buildScheduleEmail, type WeekSchedule } from './schedule-email.ts';
 import { listDriverShifts } from './shifts.repository.ts';
@@ -19,7 +21,7 @@ import { listDriverShifts } from './shifts.repository.ts';
 async function fetchWeekSchedule(
   scope: TenantScope,
   { weekStart, driverIds }: ScheduleEmailInput,
-): Promise<WeekSchedule & { drivers: Map<string, UserRecord> }> {
+): Promise<WeekSchedule & { drivers: Map<string, UserRecord>; languages: Map<string, Language> }> {
   const shifts = await listDriverShifts(scope, driverIds, weekStart, addDays(weekStart, 6));
   const trucks = await listFleetRows(scope, 'truck', listUniqueValues(shifts.flatMap((shift) => shift.truckId ?? [])));
   return {
@@ -28,6 +30,7 @@ async function fetchWeekSchedule(
     organisation: await getOrganisation(scope),
     unitNumbers: new Map(trucks.map((truck) => [truck.id, truck.unitNumber])),
     drivers: await fetchActiveDrivers(scope, driverIds),
+    languages: await fetchMemberLanguages(scope, driverIds),
   };
 }
 
@@ -44,7 +47,8 @@ export async function emailSchedule(
     if (driver === undefined) {
       return { driverId, isSent: false };
     }
-    const email = buildScheduleEmail(schedule, driver, clock.getNow());
+    const language = schedule.languages.get(driverId) ?? DEFAULT_LANGUAGE;
+    const email = buildScheduleEmail(language, schedule, driver, clock.getNow());
     try {
       await mailer.sendEmail(email);
       return { driverId, isSent: true };

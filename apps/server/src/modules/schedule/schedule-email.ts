@@ -1,13 +1,15 @@
 import { addDays, MINUTE_MS, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { OrganisationRecord } from '@fuel-fleet/domain/organisation';
 import { getShiftInterval, isOvernight, sortShifts, type Shift } from '@fuel-fleet/domain/shifts';
 import type { UserRecord } from '@fuel-fleet/domain/users';
 import createCalendar, { ICalCalendarMethod } from 'ical-generator';
-import { DateTime } from 'luxon';
 import { renderEmailHtml } from '../../html/email-layout.ts';
 import { buildHtml, type Html } from '../../html/html.ts';
+import { COMMON_MESSAGES } from '../../i18n/common.messages.ts';
+import { FORMATTERS } from '../../i18n/formatter.ts';
 import type { Email, EmailAttachment } from '../../services/mailer.ts';
-import { SCHEDULE_MESSAGES as MESSAGES } from './schedule.messages.ts';
+import { SCHEDULE_MESSAGES } from './schedule.messages.ts';
 
 export interface WeekSchedule {
   organisation: OrganisationRecord;
@@ -24,41 +26,48 @@ function toSingleLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ');
 }
 
-/** The values are already wall-clock ones, so they are read and written in UTC, which has no daylight saving time. */
-function formatPattern(isoText: string, pattern: string): string {
-  return DateTime.fromISO(isoText, { zone: 'utc', locale: MESSAGES.locale }).toFormat(pattern);
+function formatWeek(language: Language, weekStart: LocalDate): string {
+  const messages = SCHEDULE_MESSAGES[language];
+  const { formatDateWithPattern } = FORMATTERS[language];
+  const firstDay = formatDateWithPattern(weekStart, messages.weekStartPattern);
+  const lastDay = formatDateWithPattern(addDays(weekStart, 6), messages.weekEndPattern);
+  return `${firstDay} – ${lastDay}`;
 }
 
-function formatWeek(weekStart: LocalDate): string {
-  const weekEnd = addDays(weekStart, 6);
-  return `${formatPattern(weekStart, MESSAGES.weekStartPattern)} – ${formatPattern(weekEnd, MESSAGES.weekEndPattern)}`;
-}
-
-function formatTruck({ unitNumbers }: WeekSchedule, { truckId }: Shift): string {
+function formatTruck(language: Language, { unitNumbers }: WeekSchedule, { truckId }: Shift): string {
   const unitNumber = truckId === null ? undefined : unitNumbers.get(truckId);
-  return unitNumber === undefined ? '' : MESSAGES.formatTruck(toSingleLine(unitNumber));
+  return unitNumber === undefined ? '' : COMMON_MESSAGES[language].formatTruckName(toSingleLine(unitNumber));
 }
 
-function listShiftCells(schedule: WeekSchedule, shift: Shift): string[] {
-  const formatHours = isOvernight(shift) ? MESSAGES.formatOvernightHours : MESSAGES.formatHours;
+function listShiftCells(language: Language, schedule: WeekSchedule, shift: Shift): string[] {
+  const messages = SCHEDULE_MESSAGES[language];
+  const { formatDateWithPattern, formatTime } = FORMATTERS[language];
+  const formatHours = isOvernight(shift) ? messages.formatOvernightHours : messages.formatHours;
   return [
-    formatPattern(shift.date, MESSAGES.dayPattern),
-    formatHours(formatPattern(shift.start, MESSAGES.timePattern), formatPattern(shift.end, MESSAGES.timePattern)),
-    formatTruck(schedule, shift),
+    formatDateWithPattern(shift.date, messages.dayPattern),
+    formatHours(formatTime(shift.start), formatTime(shift.end)),
+    formatTruck(language, schedule, shift),
   ];
 }
 
-function buildShiftTable(rows: string[][]): Html {
-  const titles = MESSAGES.columnTitles.map((title) => buildHtml`<th scope="col" style="${CELL_STYLE}">${title}</th>`);
+function buildShiftTable(language: Language, rows: string[][]): Html {
+  const messages = SCHEDULE_MESSAGES[language];
+  const titles = messages.columnTitles.map((title) => buildHtml`<th scope="col" style="${CELL_STYLE}">${title}</th>`);
   const buildCell = (text: string): Html => buildHtml`<td style="${CELL_STYLE}">${text}</td>`;
   return buildHtml`<table style="width:100%;border-collapse:collapse;font-size:15px">
     <thead><tr>${titles}</tr></thead>
     <tbody>${rows.map((cells) => buildHtml`<tr>${cells.map(buildCell)}</tr>`)}</tbody>
   </table>
-  <p style="color:#51616E;font-size:14px">${MESSAGES.footer}</p>`;
+  <p style="color:#51616E;font-size:14px">${messages.footer}</p>`;
 }
 
-function buildCalendarAttachment(schedule: WeekSchedule, shifts: Shift[], now: Instant): EmailAttachment {
+function buildCalendarAttachment(
+  language: Language,
+  schedule: WeekSchedule,
+  shifts: Shift[],
+  now: Instant,
+): EmailAttachment {
+  const messages = SCHEDULE_MESSAGES[language];
   const { organisation, weekStart } = schedule;
   const events = shifts.map((shift) => {
     const { startsAt, endsAt } = getShiftInterval(shift, organisation.timeZone);
@@ -69,37 +78,44 @@ function buildCalendarAttachment(schedule: WeekSchedule, shifts: Shift[], now: I
       stamp: new Date(now),
       start: new Date(startsAt),
       end: new Date(endsAt),
-      summary: MESSAGES.formatEventTitle(toSingleLine(organisation.name)),
-      description: formatTruck(schedule, shift) || null,
+      summary: messages.formatEventTitle(toSingleLine(organisation.name)),
+      description: formatTruck(language, schedule, shift) || null,
     };
   });
-  const prodId = { company: 'Fuel Fleet', product: 'Schedule' };
+  const prodId = { company: 'Fuel Fleet', product: 'Schedule', language };
   return {
-    filename: `schedule-${weekStart}.ics`,
+    filename: messages.formatFileName(weekStart),
     contentType: 'text/calendar; charset=utf-8; method=PUBLISH',
     content: createCalendar({ prodId, method: ICalCalendarMethod.PUBLISH, events }).toString(),
   };
 }
 
 /** Includes only the shifts of `driver`. A week without shifts has no table and no attachment. */
-export function buildScheduleEmail(schedule: WeekSchedule, driver: UserRecord, now: Instant): Email {
+export function buildScheduleEmail(
+  language: Language,
+  schedule: WeekSchedule,
+  driver: UserRecord,
+  now: Instant,
+): Email {
+  const messages = SCHEDULE_MESSAGES[language];
   const shifts = sortShifts(schedule.shifts.filter((shift) => shift.driverId === driver.id));
   const hasShifts = shifts.length > 0;
   const organisationName = toSingleLine(schedule.organisation.name);
-  const week = formatWeek(schedule.weekStart);
-  const title = MESSAGES.formatTitle(week);
-  const greeting = MESSAGES.formatGreeting(toSingleLine(driver.fullName));
-  const summary = MESSAGES.formatSummary(organisationName, shifts.length);
-  const rows = shifts.map((shift) => listShiftCells(schedule, shift));
+  const week = formatWeek(language, schedule.weekStart);
+  const title = messages.formatTitle(week);
+  const greeting = messages.formatGreeting(toSingleLine(driver.fullName));
+  const summary = messages.formatSummary(organisationName, shifts.length);
+  const rows = shifts.map((shift) => listShiftCells(language, schedule, shift));
   const textTable = rows.map((cells) => cells.filter(Boolean).join(' · ')).join('\n');
   return {
     to: driver.email,
-    subject: MESSAGES.formatSubject(organisationName, week),
-    text: [title, greeting, summary, ...(hasShifts ? [textTable, MESSAGES.footer] : [])].join('\n\n'),
+    subject: messages.formatSubject(organisationName, week),
+    text: [title, greeting, summary, ...(hasShifts ? [textTable, messages.footer] : [])].join('\n\n'),
     html: renderEmailHtml(
+      language,
       title,
-      buildHtml`<p>${greeting}</p><p>${summary}</p>${hasShifts ? buildShiftTable(rows) : ''}`,
+      buildHtml`<p>${greeting}</p><p>${summary}</p>${hasShifts ? buildShiftTable(language, rows) : ''}`,
     ),
-    attachments: hasShifts ? [buildCalendarAttachment(schedule, shifts, now)] : [],
+    attachments: hasShifts ? [buildCalendarAttachment(language, schedule, shifts, now)] : [],
   };
 }

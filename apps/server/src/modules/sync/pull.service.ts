@@ -1,4 +1,5 @@
 import { addWeeks, getLocalDate, type Instant } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import { buildRecordKey } from '@fuel-fleet/domain/records';
 import { collectionSchema, type PullQuery, type PullResponse } from '@fuel-fleet/domain/sync';
 import type { TenantScope } from '../../database/database.ts';
@@ -7,7 +8,7 @@ import type { Caller } from '../../http/caller.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { recordMemberSync } from '../users/member-syncs.service.ts';
-import { findLastSyncedAt } from '../users/member-syncs.repository.ts';
+import { findMemberSync } from '../users/member-syncs.repository.ts';
 import { listCallerChannels } from './channels.ts';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
 import { readVisibleRecords } from './record-readers.ts';
@@ -63,12 +64,17 @@ async function readChangePage(
   };
 }
 
-export async function pullChanges(dependencies: Dependencies, caller: Caller, query: PullQuery): Promise<PullResponse> {
+export async function pullChanges(
+  dependencies: Dependencies,
+  caller: Caller,
+  query: PullQuery,
+  language: Language | undefined,
+): Promise<PullResponse> {
   const { database, clock } = dependencies;
-  const { page, lastSyncedAt } = await database.runTenantQuery(caller.orgId, async (scope) => ({
+  const { page, lastSync } = await database.runTenantQuery(caller.orgId, async (scope) => ({
     page: await readChangePage(scope, caller, query, clock.getNow()),
-    lastSyncedAt: await findLastSyncedAt(scope, caller.userId),
+    lastSync: await findMemberSync(scope, caller.userId),
   }));
-  await recordMemberSync(dependencies, caller, lastSyncedAt);
+  await recordMemberSync(dependencies, caller, lastSync, language);
   return page;
 }

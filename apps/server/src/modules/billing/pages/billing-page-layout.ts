@@ -1,4 +1,5 @@
 import type { InvoiceStatus } from '@fuel-fleet/domain/billing';
+import type { Language } from '@fuel-fleet/domain/language';
 import { buildHtml, type Html } from '../../../html/html.ts';
 import { renderPageHtml } from '../../../html/page-layout.ts';
 import type { BillingAccount } from '../billing-account.ts';
@@ -9,6 +10,7 @@ import type { TextSection } from '../invoice-content.ts';
 
 /** What every page behind a billing link is rendered from. */
 export interface PageContext {
+  language: Language;
   token: string;
   brokerEmail: string;
   account: BillingAccount;
@@ -52,18 +54,20 @@ const STYLE_SHEET = buildHtml`<style>
   }
 </style>`;
 
-export function renderBillingPage(title: string, content: Html): string {
-  return renderPageHtml(title, content, STYLE_SHEET);
+export function renderBillingPage(language: Language, title: string, content: Html): string {
+  return renderPageHtml(language, title, content, STYLE_SHEET);
 }
 
 export function buildTextSection({ heading, lines }: TextSection): Html {
   return buildHtml`<section><h2>${heading}</h2><p>${lines.map((line) => buildHtml`${line}<br>`)}</p></section>`;
 }
 
-export function buildInvoiceBadge(status: InvoiceStatus): Html {
-  return buildHtml`<span class="badge ${INVOICE_TONES[status]}">${BILLING_MESSAGES.invoice.statuses[status]}</span>`;
+export function buildInvoiceBadge(language: Language, status: InvoiceStatus): Html {
+  const messages = BILLING_MESSAGES[language];
+  return buildHtml`<span class="badge ${INVOICE_TONES[status]}">${messages.invoice.statuses[status]}</span>`;
 }
 
-export function buildOverviewLink(token: string): Html {
-  return buildHtml`<a class="link" href="${buildPagePath('overview', token)}">${BILLING_MESSAGES.backToOverview}</a>`;
+export function buildOverviewLink(language: Language, token: string): Html {
+  const messages = BILLING_MESSAGES[language];
+  return buildHtml`<a class="link" href="${buildPagePath('overview', token)}">${messages.backToOverview}</a>`;
 }

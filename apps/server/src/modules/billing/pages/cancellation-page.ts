@@ -6,13 +6,15 @@ import { BILLING_MESSAGES } from '../billing.messages.ts';
 import type { StoredSubscription } from '../subscriptions.repository.ts';
 import { renderBillingPage, type PageContext } from './billing-page-layout.ts';
 
-const { cancellation: MESSAGES, overview: OVERVIEW_MESSAGES } = BILLING_MESSAGES;
-
-export function renderCancellationPage({ account, token }: PageContext, subscription: StoredSubscription): string {
+export function renderCancellationPage(
+  { language, account, token }: PageContext,
+  subscription: StoredSubscription,
+): string {
+  const { cancellation, overview } = BILLING_MESSAGES[language];
   const content = buildHtml`
-    <p>${MESSAGES.formatExplanation(account.organisation.name, getCancellationDate(subscription, account.today))}</p>
-    <p>${MESSAGES.afterwards}</p>
-    ${buildForm({ action: buildPagePath('cancel', token), submitLabel: OVERVIEW_MESSAGES.cancel, variant: 'danger' })}
-    <a class="button secondary" href="${buildPagePath('overview', token)}">${OVERVIEW_MESSAGES.resume}</a>`;
-  return renderBillingPage(MESSAGES.title, content);
+    <p>${cancellation.formatExplanation(account.organisation.name, getCancellationDate(subscription, account.today))}</p>
+    <p>${cancellation.afterwards}</p>
+    ${buildForm({ action: buildPagePath('cancel', token), submitLabel: overview.cancel, variant: 'danger' })}
+    <a class="button secondary" href="${buildPagePath('overview', token)}">${overview.resume}</a>`;
+  return renderBillingPage(language, cancellation.title, content);
 }

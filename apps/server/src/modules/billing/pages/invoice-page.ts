@@ -15,16 +15,20 @@ function buildRow({ label, value }: InvoiceRow): Html {
   return buildHtml`<tr><th scope="row">${label}</th><td>${value}</td></tr>`;
 }
 
-export function renderInvoicePage({ account, settings, token }: PageContext, invoice: Invoice): string {
-  const { title, rows, totalRow, sections } = buildInvoiceContent(invoice, settings);
+export function renderInvoicePage({ language, account, settings, token }: PageContext, invoice: Invoice): string {
+  const { title, rows, totalRow, sections } = buildInvoiceContent(language, invoice, settings);
   const content = buildHtml`
-    ${buildInvoiceBadge(getInvoiceStatus(invoice, account.today))}
+    ${buildInvoiceBadge(language, getInvoiceStatus(invoice, account.today))}
     <table><tbody>${rows.map(buildRow)}</tbody><tfoot>${buildRow(totalRow)}</tfoot></table>
     ${sections.map(buildTextSection)}
-    ${buildOverviewLink(token)}`;
-  return renderBillingPage(title, content);
+    ${buildOverviewLink(language, token)}`;
+  return renderBillingPage(language, title, content);
 }
 
-export function renderMissingInvoicePage({ token }: PageContext): string {
-  return renderBillingPage(BILLING_MESSAGES.invoice.notFoundTitle, buildOverviewLink(token));
+export function renderMissingInvoicePage({ language, token }: PageContext): string {
+  return renderBillingPage(
+    language,
+    BILLING_MESSAGES[language].invoice.notFoundTitle,
+    buildOverviewLink(language, token),
+  );
 }

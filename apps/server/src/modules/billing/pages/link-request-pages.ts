@@ -1,26 +1,38 @@
+import type { Language } from '@fuel-fleet/domain/language';
 import { buildForm, buildTextField } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
 import { renderPageHtml } from '../../../html/page-layout.ts';
 import { LINK_REQUEST_PATH } from '../billing-urls.ts';
 import { BILLING_MESSAGES } from '../billing.messages.ts';
+import { formatFieldError } from './form-values.ts';
 
-const MESSAGES = BILLING_MESSAGES.linkRequest;
-
-function buildEmailForm(value?: string, errorCode?: string): Html {
-  const error = BILLING_MESSAGES.formatFieldError(errorCode);
-  return buildForm({ action: LINK_REQUEST_PATH, submitLabel: MESSAGES.submit }, [
-    buildTextField({ name: 'email', type: 'email', autocomplete: 'email', label: MESSAGES.email, value, error }),
+function buildEmailForm(language: Language, value?: string, errorCode?: string): Html {
+  const messages = BILLING_MESSAGES[language].linkRequest;
+  const error = formatFieldError(language, errorCode);
+  return buildForm({ action: LINK_REQUEST_PATH, submitLabel: messages.submit }, [
+    buildTextField({ name: 'email', type: 'email', autocomplete: 'email', label: messages.email, value, error }),
   ]);
 }
 
-export function renderLinkRequestPage(email?: string, errorCode?: string): string {
-  return renderPageHtml(MESSAGES.title, buildHtml`<p>${MESSAGES.introduction}</p>${buildEmailForm(email, errorCode)}`);
+export function renderLinkRequestPage(language: Language, email?: string, errorCode?: string): string {
+  const messages = BILLING_MESSAGES[language].linkRequest;
+  return renderPageHtml(
+    language,
+    messages.title,
+    buildHtml`<p>${messages.introduction}</p>${buildEmailForm(language, email, errorCode)}`,
+  );
 }
 
-export function renderExpiredLinkPage(): string {
-  return renderPageHtml(MESSAGES.expiredTitle, buildHtml`<p>${MESSAGES.expiredIntroduction}</p>${buildEmailForm()}`);
+export function renderExpiredLinkPage(language: Language): string {
+  const messages = BILLING_MESSAGES[language].linkRequest;
+  return renderPageHtml(
+    language,
+    messages.expiredTitle,
+    buildHtml`<p>${messages.expiredIntroduction}</p>${buildEmailForm(language)}`,
+  );
 }
 
-export function renderLinkSentPage(email: string): string {
-  return renderPageHtml(MESSAGES.sentTitle, buildHtml`<p>${MESSAGES.formatSent(email)}</p>`);
+export function renderLinkSentPage(language: Language, email: string): string {
+  const messages = BILLING_MESSAGES[language].linkRequest;
+  return renderPageHtml(language, messages.sentTitle, buildHtml`<p>${messages.formatSent(email)}</p>`);
 }

@@ -11,15 +11,15 @@ import { renderLinkRequestPage, renderLinkSentPage } from './link-request-pages.
 export function registerLinkRequestRoutes(app: App, dependencies: Dependencies): void {
   const config = { access: 'public' } as const;
 
-  app.get(LINK_REQUEST_PATH, { config }, (_request, reply) => sendPage(reply, renderLinkRequestPage()));
+  app.get(LINK_REQUEST_PATH, { config }, ({ language }, reply) => sendPage(reply, renderLinkRequestPage(language)));
 
-  app.post(LINK_REQUEST_PATH, { config }, async (request, reply) => {
-    const { email } = parseFormValues(request.body);
+  app.post(LINK_REQUEST_PATH, { config }, async ({ body, ip, language }, reply) => {
+    const { email } = parseFormValues(body);
     const result = emailSchema.safeParse(email);
     if (!result.success) {
-      return sendPage(reply, renderLinkRequestPage(email, 'EMAIL_INVALID'), 422);
+      return sendPage(reply, renderLinkRequestPage(language, email, 'EMAIL_INVALID'), 422);
     }
-    await requestBillingLink(dependencies, result.data, request.ip);
-    return sendPage(reply, renderLinkSentPage(result.data));
+    await requestBillingLink(dependencies, result.data, ip, language);
+    return sendPage(reply, renderLinkSentPage(language, result.data));
   });
 }

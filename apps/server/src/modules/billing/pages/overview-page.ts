@@ -1,16 +1,16 @@
 import type { BillingStatus, InvoiceSummary } from '@fuel-fleet/domain/billing';
+import type { Language } from '@fuel-fleet/domain/language';
 import { isZeroAmount } from '@fuel-fleet/domain/money';
 import type { SubscriptionStatus } from '@fuel-fleet/domain/organisation';
 import { buildForm, buildNotice } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
+import { FORMATTERS } from '../../../i18n/formatter.ts';
 import { buildBillingStatus, findCurrentSubscription, summarizeInvoice } from '../billing-account.ts';
 import { buildPagePath } from '../billing-urls.ts';
 import { BILLING_MESSAGES } from '../billing.messages.ts';
 import { buildPaymentSection, listAddressLines } from '../invoice-content.ts';
 import type { StoredSubscription } from '../subscriptions.repository.ts';
 import { buildInvoiceBadge, buildTextSection, renderBillingPage, type PageContext } from './billing-page-layout.ts';
-
-const { overview: MESSAGES, formatDate, formatMoney } = BILLING_MESSAGES;
 
 const STATUS_TONES: Record<SubscriptionStatus, string> = {
   trial: 'secondary',
@@ -19,77 +19,98 @@ const STATUS_TONES: Record<SubscriptionStatus, string> = {
   canceled: 'warning',
 };
 
-function getHeadline({ plan, subscriptionStatus, trialDaysLeft }: BillingStatus): string {
+function getHeadline(language: Language, { plan, subscriptionStatus, trialDaysLeft }: BillingStatus): string {
+  const messages = BILLING_MESSAGES[language].overview;
   if (plan !== null) {
     return plan.name;
   }
   if (trialDaysLeft > 0) {
-    return MESSAGES.formatTrialDays(trialDaysLeft);
+    return messages.formatTrialDays(trialDaysLeft);
   }
-  return subscriptionStatus === 'active' ? MESSAGES.noPlan : MESSAGES.readOnly;
+  return subscriptionStatus === 'active' ? messages.noPlan : messages.readOnly;
 }
 
-function buildHero(fleetName: string, status: BillingStatus): Html {
+function buildHero(language: Language, fleetName: string, status: BillingStatus): Html {
+  const messages = BILLING_MESSAGES[language].overview;
   const { subscriptionStatus, plan, nextInvoiceOn } = status;
   return buildHtml`<div class="hero">
     <div class="item">
       <p class="item-title">${fleetName}</p>
-      <span class="badge ${STATUS_TONES[subscriptionStatus]}">${MESSAGES.statuses[subscriptionStatus]}</span>
+      <span class="badge ${STATUS_TONES[subscriptionStatus]}">${messages.statuses[subscriptionStatus]}</span>
     </div>
-    <strong>${getHeadline(status)}</strong>
-    ${plan ? buildHtml`<p>${MESSAGES.formatPrice(plan.monthlyPrice)}</p>` : ''}
-    ${nextInvoiceOn ? buildHtml`<p>${MESSAGES.formatNextInvoice(nextInvoiceOn)}</p>` : ''}
+    <strong>${getHeadline(language, status)}</strong>
+    ${plan ? buildHtml`<p>${messages.formatPrice(plan.monthlyPrice)}</p>` : ''}
+    ${nextInvoiceOn ? buildHtml`<p>${messages.formatNextInvoice(nextInvoiceOn)}</p>` : ''}
   </div>`;
 }
 
-function buildPrimaryAction({ subscriptionStatus, plan, cancelsOn }: BillingStatus, token: string): Html[] {
+function buildPrimaryAction(
+  language: Language,
+  { subscriptionStatus, plan, cancelsOn }: BillingStatus,
+  token: string,
+): Html[] {
+  const messages = BILLING_MESSAGES[language].overview;
   if (plan === null) {
-    return [buildHtml`<a class="button" href="${buildPagePath('plan', token)}">${MESSAGES.subscribe}</a>`];
+    return [buildHtml`<a class="button" href="${buildPagePath('plan', token)}">${messages.subscribe}</a>`];
   }
   if (cancelsOn === null) {
     return [];
   }
   if (subscriptionStatus === 'past_due') {
-    return [buildNotice('warning', MESSAGES.cancelledWithBalance)];
+    return [buildNotice('warning', messages.cancelledWithBalance)];
   }
   return [
-    buildNotice('warning', MESSAGES.formatCancellation(cancelsOn)),
-    buildForm({ action: buildPagePath('resume', token), submitLabel: MESSAGES.resume }),
+    buildNotice('warning', messages.formatCancellation(cancelsOn)),
+    buildForm({ action: buildPagePath('resume', token), submitLabel: messages.resume }),
   ];
 }
 
-function buildInvoiceLink({ number, issuedOn, total, status }: InvoiceSummary, token: string): Html {
+function buildInvoiceLink(
+  language: Language,
+  { number, issuedOn, total, status }: InvoiceSummary,
+  token: string,
+): Html {
+  const { formatDate, formatMoney } = FORMATTERS[language];
   return buildHtml`<a class="item" href="${buildPagePath('invoice', token)}&amp;number=${number}">
-    <span class="item-title">${BILLING_MESSAGES.invoice.formatTitle(number)}<small>${formatDate(issuedOn)}</small></span>
-    <span class="item-value">${formatMoney(total)}${buildInvoiceBadge(status)}</span>
+    <span class="item-title">${BILLING_MESSAGES[language].invoice.formatTitle(number)}<small>${formatDate(issuedOn)}</small></span>
+    <span class="item-value">${formatMoney(total)}${buildInvoiceBadge(language, status)}</span>
   </a>`;
 }
 
-function buildInvoiceList({ account, token }: PageContext): Html {
-  const links = account.invoices.map((invoice) => buildInvoiceLink(summarizeInvoice(invoice, account.today), token));
-  const content = links.length > 0 ? links : buildHtml`<p>${MESSAGES.noInvoices}</p>`;
-  return buildHtml`<section><h2>${MESSAGES.invoices}</h2>${content}</section>`;
+function buildInvoiceList({ language, account, token }: PageContext): Html {
+  const messages = BILLING_MESSAGES[language].overview;
+  const links = account.invoices.map((invoice) =>
+    buildInvoiceLink(language, summarizeInvoice(invoice, account.today), token),
+  );
+  const content = links.length > 0 ? links : buildHtml`<p>${messages.noInvoices}</p>`;
+  return buildHtml`<section><h2>${messages.invoices}</h2>${content}</section>`;
 }
 
-function buildSubscriptionDetails({ billingAddress, isRenewing }: StoredSubscription, token: string): Html {
+function buildSubscriptionDetails(
+  language: Language,
+  { billingAddress, isRenewing }: StoredSubscription,
+  token: string,
+): Html {
+  const messages = BILLING_MESSAGES[language].overview;
   const lines = [...listAddressLines(billingAddress), billingAddress.email];
   return buildHtml`
-    ${buildTextSection({ heading: MESSAGES.billingAddress, lines })}
-    <a class="button secondary" href="${buildPagePath('plan', token)}">${MESSAGES.change}</a>
-    ${isRenewing ? buildHtml`<a class="link" href="${buildPagePath('cancel', token)}">${MESSAGES.cancel}</a>` : ''}`;
+    ${buildTextSection({ heading: messages.billingAddress, lines })}
+    <a class="button secondary" href="${buildPagePath('plan', token)}">${messages.change}</a>
+    ${isRenewing ? buildHtml`<a class="link" href="${buildPagePath('cancel', token)}">${messages.cancel}</a>` : ''}`;
 }
 
 export function renderOverviewPage(context: PageContext, isAfterConfirmation: boolean): string {
-  const { account, settings, token } = context;
+  const { language, account, settings, token } = context;
+  const messages = BILLING_MESSAGES[language].overview;
   const status = buildBillingStatus(account);
   const subscription = findCurrentSubscription(account);
   const content = buildHtml`
-    ${isAfterConfirmation && status.subscriptionStatus === 'active' ? buildNotice('success', MESSAGES.confirmed) : ''}
-    ${status.subscriptionStatus === 'past_due' ? buildNotice('danger', MESSAGES.pastDue) : ''}
-    ${buildHero(account.organisation.name, status)}
-    ${buildPrimaryAction(status, token)}
+    ${isAfterConfirmation && status.subscriptionStatus === 'active' ? buildNotice('success', messages.confirmed) : ''}
+    ${status.subscriptionStatus === 'past_due' ? buildNotice('danger', messages.pastDue) : ''}
+    ${buildHero(language, account.organisation.name, status)}
+    ${buildPrimaryAction(language, status, token)}
     ${buildInvoiceList(context)}
-    ${isZeroAmount(status.amountDue) ? '' : buildTextSection(buildPaymentSection(settings))}
-    ${subscription ? buildSubscriptionDetails(subscription, token) : ''}`;
-  return renderBillingPage(MESSAGES.title, content);
+    ${isZeroAmount(status.amountDue) ? '' : buildTextSection(buildPaymentSection(language, settings))}
+    ${subscription ? buildSubscriptionDetails(language, subscription, token) : ''}`;
+  return renderBillingPage(language, messages.title, content);
 }

@@ -1,14 +1,15 @@
 import type { BillingAddress, BillingPlan, SubscriptionInput } from '@fuel-fleet/domain/billing';
 import type { FieldErrors } from '@fuel-fleet/domain/errors';
+import type { Language } from '@fuel-fleet/domain/language';
 import { buildForm, buildSelectField, buildTextField, type Field } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
+import { FORMATTERS } from '../../../i18n/formatter.ts';
 import { findCurrentSubscription, getFirstPeriodStart, type BillingAccount } from '../billing-account.ts';
 import { buildPagePath } from '../billing-urls.ts';
 import { BILLING_MESSAGES } from '../billing.messages.ts';
 import { listOfferedPlans } from '../subscriptions.service.ts';
 import { buildOverviewLink, renderBillingPage, type PageContext } from './billing-page-layout.ts';
-
-const { plan: MESSAGES, formatFieldError, formatMoney } = BILLING_MESSAGES;
+import { formatFieldError } from './form-values.ts';
 
 interface PlanFormState {
   values: Partial<Record<keyof SubscriptionInput, string>>;
@@ -22,34 +23,37 @@ function getInitialState({ account, settings, brokerEmail }: PageContext): PlanF
   return { values: { ...defaults, ...subscription?.billingAddress, planId }, errors: {} };
 }
 
-function buildPlanChoices(plans: BillingPlan[], { values, errors }: PlanFormState): Html {
+function buildPlanChoices(language: Language, plans: BillingPlan[], { values, errors }: PlanFormState): Html {
+  const messages = BILLING_MESSAGES[language].plan;
+  const { formatMoney } = FORMATTERS[language];
   const choices = plans.map(
-    ({ id, name, description = '', monthlyPrice }) => buildHtml`<label class="item">
+    ({ id, name, description = '', frenchDescription = description, monthlyPrice }) => buildHtml`<label class="item">
       <input type="radio" name="planId" value="${id}" ${id === values.planId ? 'checked' : ''}>
-      <span class="item-title">${name}<small>${description}</small></span>
-      <span class="item-value">${formatMoney(monthlyPrice)}<small>${MESSAGES.perMonth}</small></span>
+      <span class="item-title">${name}<small>${language === 'fr' ? frenchDescription : description}</small></span>
+      <span class="item-value">${formatMoney(monthlyPrice)}<small>${messages.perMonth}</small></span>
     </label>`,
   );
   return buildHtml`<fieldset>
-    <legend>${MESSAGES.plan}</legend>
+    <legend>${messages.plan}</legend>
     ${choices}
-    <p class="field-error">${formatFieldError(errors.planId) ?? ''}</p>
+    <p class="field-error">${formatFieldError(language, errors.planId) ?? ''}</p>
   </fieldset>`;
 }
 
-function buildAddressFields({ values, errors }: PlanFormState): Html[] {
+function buildAddressFields(language: Language, { values, errors }: PlanFormState): Html[] {
+  const messages = BILLING_MESSAGES[language].plan;
   function describeField(name: keyof BillingAddress, autocomplete: string): Field {
     return {
       name,
       autocomplete,
-      label: MESSAGES.fields[name],
+      label: messages.fields[name],
       value: values[name],
-      error: formatFieldError(errors[name]),
+      error: formatFieldError(language, errors[name]),
     };
   }
-  const provinceOptions = Object.entries(MESSAGES.provinces).map(([value, label]) => ({ value, label }));
+  const provinceOptions = Object.entries(messages.provinces).map(([value, label]) => ({ value, label }));
   return [
-    buildHtml`<h2>${BILLING_MESSAGES.overview.billingAddress}</h2>`,
+    buildHtml`<h2>${BILLING_MESSAGES[language].overview.billingAddress}</h2>`,
     buildTextField(describeField('businessName', 'organization')),
     buildTextField(describeField('street', 'address-line1')),
     buildTextField(describeField('city', 'address-level2')),
@@ -59,34 +63,38 @@ function buildAddressFields({ values, errors }: PlanFormState): Html[] {
   ];
 }
 
-function getPageTexts(account: BillingAccount): Record<'title' | 'introduction' | 'terms' | 'submitLabel', string> {
-  const { terms } = MESSAGES;
+function getPageTexts(
+  language: Language,
+  account: BillingAccount,
+): Record<'title' | 'introduction' | 'terms' | 'submitLabel', string> {
+  const messages = BILLING_MESSAGES[language].plan;
+  const { terms } = messages;
   if (findCurrentSubscription(account) !== undefined) {
     return {
-      title: MESSAGES.changeTitle,
-      introduction: MESSAGES.changeIntroduction,
+      title: messages.changeTitle,
+      introduction: messages.changeIntroduction,
       terms,
-      submitLabel: MESSAGES.save,
+      submitLabel: messages.save,
     };
   }
   const startDate = getFirstPeriodStart(account);
-  const schedule = startDate === account.today ? MESSAGES.firstInvoiceToday : MESSAGES.formatFirstInvoice(startDate);
+  const schedule = startDate === account.today ? messages.firstInvoiceToday : messages.formatFirstInvoice(startDate);
   return {
-    title: MESSAGES.subscribeTitle,
-    introduction: MESSAGES.subscribeIntroduction,
+    title: messages.subscribeTitle,
+    introduction: messages.subscribeIntroduction,
     terms: `${schedule} ${terms}`,
-    submitLabel: MESSAGES.subscribe,
+    submitLabel: messages.subscribe,
   };
 }
 
 export function renderPlanPage(context: PageContext, state = getInitialState(context)): string {
-  const { account, settings, token } = context;
-  const { title, introduction, terms, submitLabel } = getPageTexts(account);
+  const { language, account, settings, token } = context;
+  const { title, introduction, terms, submitLabel } = getPageTexts(language, account);
   const form = buildForm({ action: buildPagePath('plan', token), submitLabel }, [
-    buildPlanChoices(listOfferedPlans(settings, account), state),
-    ...buildAddressFields(state),
+    buildPlanChoices(language, listOfferedPlans(settings, account), state),
+    ...buildAddressFields(language, state),
     buildHtml`<p class="note">${terms}</p>`,
   ]);
-  const overviewLink = account.subscription === undefined ? '' : buildOverviewLink(token);
-  return renderBillingPage(title, buildHtml`<p>${introduction}</p>${form}${overviewLink}`);
+  const overviewLink = account.subscription === undefined ? '' : buildOverviewLink(language, token);
+  return renderBillingPage(language, title, buildHtml`<p>${introduction}</p>${form}${overviewLink}`);
 }

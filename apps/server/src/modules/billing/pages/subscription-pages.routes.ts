@@ -31,13 +31,20 @@ export function registerSubscriptionPageRoutes(app: App, dependencies: Dependenc
       url,
       config: { access: 'public' },
       async handler(request, reply) {
+        const { language } = request;
         const { token = '', ...query } = parseFormValues(request.query);
         const broker = await authenticateBillingLink(dependencies, token);
         if (broker === undefined) {
-          return sendPage(reply, renderExpiredLinkPage(), 401);
+          return sendPage(reply, renderExpiredLinkPage(language), 401);
         }
         const account = await fetchBillingAccount(dependencies, broker.orgId);
-        const context = { token, account, brokerEmail: broker.email, settings: dependencies.settings.billing };
+        const context = {
+          language,
+          token,
+          account,
+          brokerEmail: broker.email,
+          settings: dependencies.settings.billing,
+        };
         return handlePage({ ...context, query, body: parseFormValues(request.body) }, reply);
       },
     });

@@ -1,4 +1,5 @@
 import { addWeeks, getWeekStart } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import { isWeekClosed } from '@fuel-fleet/domain/pay';
 import type { PayrollQuery, RangeExportQuery, WeekExportQuery } from '@fuel-fleet/domain/payroll';
 import { getTaxRate } from '@fuel-fleet/domain/tax';
@@ -39,6 +40,7 @@ export async function exportWeek(
   { database }: Dependencies,
   caller: Caller,
   requestedQuery: WeekExportQuery,
+  language: Language,
 ): Promise<Download> {
   const { format, ...query } = restrictQuery(requestedQuery, caller);
   const week = await database.runTenantQuery(caller.orgId, (scope) => readWeek(scope, query));
@@ -53,15 +55,19 @@ export async function exportWeek(
       return {
         name,
         extension: 'pdf',
-        content: await renderPdf(driver ? buildDriverPdf(week, driver) : buildFleetPdf(week)),
+        content: await renderPdf(driver ? buildDriverPdf(language, week, driver) : buildFleetPdf(language, week)),
       };
     case 'csv':
-      return { name, extension: 'csv', content: createCsvStream(PAY_COLUMNS, [listPayRows(week)]) };
+      return { name, extension: 'csv', content: createCsvStream(PAY_COLUMNS, [listPayRows(language, week)]) };
     case 'quickbooks':
       if (!week.isClosed) {
         throw new ConflictError('WEEK_NOT_CLOSED', `weekStart=${week.weekStart} is open, so it has no bill numbers`);
       }
-      return { name: `${name}-bills`, extension: 'csv', content: createCsvStream(BILL_COLUMNS, [listBills(week)]) };
+      return {
+        name: `${name}-bills`,
+        extension: 'csv',
+        content: createCsvStream(BILL_COLUMNS, [listBills(language, week)]),
+      };
   }
 }
 
@@ -70,6 +76,7 @@ async function* generateRangePages(
   database: Database,
   orgId: string,
   { from, to, driverId }: RangeExportQuery,
+  language: Language,
 ): AsyncGenerator<PayRow[]> {
   let firstWeekStart = getWeekStart(from);
   while (firstWeekStart <= to) {
@@ -80,14 +87,19 @@ async function* generateRangePages(
     if (week === undefined) {
       return;
     }
-    yield listPayRows(week).filter((row) => row.postingDate >= from && row.postingDate <= to);
+    yield listPayRows(language, week).filter((row) => row.postingDate >= from && row.postingDate <= to);
     firstWeekStart = addWeeks(week.weekStart, 1);
   }
 }
 
-export function exportRange({ database }: Dependencies, caller: Caller, requestedQuery: RangeExportQuery): Download {
+export function exportRange(
+  { database }: Dependencies,
+  caller: Caller,
+  requestedQuery: RangeExportQuery,
+  language: Language,
+): Download {
   const query = restrictQuery(requestedQuery, caller);
-  const content = createCsvStream(PAY_COLUMNS, generateRangePages(database, caller.orgId, query));
+  const content = createCsvStream(PAY_COLUMNS, generateRangePages(database, caller.orgId, query, language));
   return { name: `payroll-${query.from}-to-${query.to}`, extension: 'csv', content };
 }
 

@@ -1,130 +1,90 @@
-import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { Product } from '@fuel-fleet/domain/loads';
-import { shiftDecimalPoint, type Decimal } from '@fuel-fleet/domain/money';
-import type { PayBreakdown, WeeklyPay } from '@fuel-fleet/domain/pay';
-import type { DriverPay, LoadPayLine } from '@fuel-fleet/domain/pay-statements';
-import { getWeekEnd } from '@fuel-fleet/domain/pay-weeks';
-import type { TaxKind } from '@fuel-fleet/domain/provinces';
-import type { ExportedWeek } from './exported-week.ts';
+import { defineMessages } from '@fuel-fleet/domain/messages';
 
-const LOCALE = 'en-CA';
-const MONEY_FORMAT = new Intl.NumberFormat(LOCALE, { style: 'currency', currency: 'CAD', maximumFractionDigits: 6 });
-const NUMBER_FORMAT = new Intl.NumberFormat(LOCALE);
-const DATE_FORMAT = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'UTC' });
-
-export const LABELS = {
-  adjustments: 'Bonuses and deductions',
-  amount: 'Amount',
-  bolNumber: 'BOL number',
-  bonus: 'Bonus',
-  bonuses: 'Bonuses',
-  date: 'Date',
-  deduction: 'Deduction',
-  deductions: 'Deductions',
-  description: 'Description',
-  driver: 'Driver',
-  estimate: 'Estimate',
-  estimateNotice: 'Estimate in Canadian dollars. No source deductions (income tax, CPP or EI) are calculated.',
-  fleet: 'Fleet',
-  lateLoad: 'Late load',
-  lineType: 'Type',
-  litres: 'Litres',
-  load: 'Load',
-  loads: 'Loads',
-  netAdjustments: 'Adjustments',
-  noLines: 'No approved loads, bonuses or deductions in this week.',
-  paidBeforeTax: 'Paid before tax',
-  paidOn: 'Paid on',
-  payPeriod: 'Pay period',
-  payWeek: 'Pay week',
-  product: 'Product',
-  routeAndPay: 'Route and calculation',
-  statement: 'Statement',
-  statements: 'Statements',
-  statementTitle: 'Pay statement',
-  station: 'Station',
-  subtotal: 'Subtotal',
-  summaryTitle: 'Payroll summary',
-  tax: 'Tax',
-  taxNumber: 'GST/HST number',
-  terminal: 'Terminal',
-  total: 'Total',
-  truck: 'Truck',
-  weekTotal: 'Week total',
-};
-
-export const TAX_NAMES: Record<TaxKind, string> = { hst: 'HST', gst: 'GST', gst_qst: 'GST + QST' };
-
-export const PRODUCT_NAMES: Record<Product, string> = {
-  regular: 'Regular',
-  premium: 'Premium',
-  diesel: 'Diesel',
-  other: 'Other',
-};
-
-export function formatMoney(amount: Decimal): string {
-  return MONEY_FORMAT.format(Number(amount)).replace('-', '−');
-}
-
-export function formatDate(date: LocalDate): string {
-  return DATE_FORMAT.format(new Date(date));
-}
-
-export function formatPeriod(weekStart: LocalDate): string {
-  return `${formatDate(weekStart)} – ${formatDate(getWeekEnd(weekStart))}`;
-}
-
-function formatLitres(litres: number): string {
-  return `${NUMBER_FORMAT.format(litres)} L`;
-}
-
-/** "48,200 L × $0.0055 + $25.00 Toll" */
-export function describeLoadPay(pay: PayBreakdown): string {
-  const rate = formatMoney(pay.amount);
-  const baseTerm = pay.basis === 'per_litre' ? `${formatLitres(pay.litres)} × ${rate}` : `Flat rate ${rate}`;
-  const adjustmentTerms = pay.adjustments.map(
-    ({ kind, amount, label }) => `${kind === 'deduction' ? '−' : '+'} ${formatMoney(amount)} ${label}`,
-  );
-  return [baseTerm, ...adjustmentTerms].join(' ');
-}
-
-export function describeRoute(load: LoadPayLine): string {
-  return `${load.terminalName} to ${load.stationName}`;
-}
-
-export function describeCargo(load: LoadPayLine): string {
-  return `${formatLitres(load.pay.litres)} ${PRODUCT_NAMES[load.product]}`;
-}
-
-export function describeLoadCount(loadCount: number): string {
-  return loadCount === 1 ? '1 load' : `${loadCount} loads`;
-}
-
-export function describeTax(pay: DriverPay): string {
-  const taxName = TAX_NAMES[pay.taxKind];
-  if (!pay.hstRegistered) {
-    return `${taxName} (not registered)`;
-  }
-  const calculation = `${taxName} ${shiftDecimalPoint(pay.hstRate, 2)}% on ${formatMoney(pay.subtotal)}`;
-  return pay.isZeroRated ? `${calculation} (zero-rated)` : calculation;
-}
-
-export function describeWeekStatus({ isClosed, paidOn }: ExportedWeek): string {
-  if (paidOn !== null) {
-    return `Paid ${formatDate(paidOn)}`;
-  }
-  return isClosed ? 'Week closed' : 'Draft: the week is open and can change';
-}
-
-export function describeIssueDate(issuedOn: LocalDate): string {
-  return `Issued ${formatDate(issuedOn)}`;
-}
-
-export function describeBill(weekStart: LocalDate, pay: WeeklyPay): string {
-  const terms = [
-    `loads ${formatMoney(pay.loadTotal)}`,
-    `bonuses ${formatMoney(pay.bonusTotal)}`,
-    `deductions ${formatMoney(pay.deductionTotal)}`,
-  ];
-  return `Week of ${formatDate(weekStart)}: ${terms.join(', ')}`;
-}
+/** CSV headers are not here, because programs read them and they are never translated. */
+export const PAYROLL_MESSAGES = defineMessages({
+  en: {
+    adjustments: 'Bonuses and deductions',
+    amount: 'Amount',
+    bolNumber: 'BOL number',
+    bonus: 'Bonus',
+    bonuses: 'Bonuses',
+    date: 'Date',
+    deduction: 'Deduction',
+    deductions: 'Deductions',
+    driver: 'Driver',
+    estimate: 'Estimate',
+    estimateNotice: 'Estimate in Canadian dollars. No source deductions (income tax, CPP or EI) are calculated.',
+    fleet: 'Fleet',
+    lateLoad: 'Late load',
+    lineType: 'Type',
+    load: 'Load',
+    loads: 'Loads',
+    netAdjustments: 'Adjustments',
+    noLines: 'No approved loads, bonuses or deductions in this week.',
+    payPeriod: 'Pay period',
+    routeAndPay: 'Route and calculation',
+    statementTitle: 'Pay statement',
+    subtotal: 'Subtotal',
+    summaryTitle: 'Payroll summary',
+    taxNumber: 'GST/HST number',
+    total: 'Total',
+    weekTotal: 'Week total',
+    weekClosed: 'Week closed',
+    weekOpen: 'Draft: the week is open and can change',
+    products: { regular: 'Regular', premium: 'Premium', diesel: 'Diesel', other: 'Other' } satisfies Record<
+      Product,
+      string
+    >,
+    formatFlatRate: (rate: string) => `Flat rate ${rate}`,
+    formatLoadCount: (loadCount: number): string => (loadCount === 1 ? '1 load' : `${loadCount} loads`),
+    formatTax: (taxName: string, rate: string, subtotal: string) => `${taxName} ${rate} on ${subtotal}`,
+    formatUnregisteredTax: (taxName: string) => `${taxName} (not registered)`,
+    formatZeroRatedTax: (calculation: string) => `${calculation} (zero-rated)`,
+    formatIssueDate: (date: string) => `Issued ${date}`,
+    formatPaymentDate: (date: string) => `Paid ${date}`,
+    formatBill: (weekStart: string, loadTotal: string, bonusTotal: string, deductionTotal: string) =>
+      `Week of ${weekStart}: loads ${loadTotal}, bonuses ${bonusTotal}, deductions ${deductionTotal}`,
+  },
+  fr: {
+    adjustments: 'Primes et retenues',
+    amount: 'Montant',
+    bolNumber: 'Nº de connaissement',
+    bonus: 'Prime',
+    bonuses: 'Primes',
+    date: 'Date',
+    deduction: 'Retenue',
+    deductions: 'Retenues',
+    driver: 'Chauffeur',
+    estimate: 'Estimation',
+    estimateNotice:
+      'Estimation en dollars canadiens. Aucune retenue à la source (impôt, RPC ou RRQ, AE) n’est calculée.',
+    fleet: 'Flotte',
+    lateLoad: 'Chargement tardif',
+    lineType: 'Type',
+    load: 'Chargement',
+    loads: 'Chargements',
+    netAdjustments: 'Ajustements',
+    noLines: 'Aucun chargement approuvé, aucune prime et aucune retenue cette semaine.',
+    payPeriod: 'Période de paie',
+    routeAndPay: 'Trajet et calcul',
+    statementTitle: 'Relevé de paie',
+    subtotal: 'Sous-total',
+    summaryTitle: 'Sommaire de la paie',
+    taxNumber: 'Nº de TPS/TVH',
+    total: 'Total',
+    weekTotal: 'Total de la semaine',
+    weekClosed: 'Semaine fermée',
+    weekOpen: 'Provisoire\u00a0: la semaine est ouverte et peut changer',
+    products: { regular: 'Ordinaire', premium: 'Super', diesel: 'Diesel', other: 'Autre' },
+    formatFlatRate: (rate) => `Tarif fixe ${rate}`,
+    formatLoadCount: (loadCount) => (loadCount < 2 ? `${loadCount} chargement` : `${loadCount} chargements`),
+    formatTax: (taxName, rate, subtotal) => `${taxName} de ${rate} sur ${subtotal}`,
+    formatUnregisteredTax: (taxName) => `${taxName} (non inscrit)`,
+    formatZeroRatedTax: (calculation) => `${calculation} (détaxé)`,
+    formatIssueDate: (date) => `Émis le ${date}`,
+    formatPaymentDate: (date) => `Payée le ${date}`,
+    formatBill: (weekStart, loadTotal, bonusTotal, deductionTotal) =>
+      `Semaine du ${weekStart}\u00a0: chargements ${loadTotal}, primes ${bonusTotal}, retenues ${deductionTotal}`,
+  },
+});

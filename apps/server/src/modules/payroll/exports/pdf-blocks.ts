@@ -1,8 +1,11 @@
+import type { Language } from '@fuel-fleet/domain/language';
 import { isNegativeAmount, type Money } from '@fuel-fleet/domain/money';
 import type { Column, Content, ContentText, TableCell } from 'pdfmake/interfaces.js';
+import { FORMATTERS } from '../../../i18n/formatter.ts';
 import { PDF_COLORS } from '../../../pdf/pdf-styles.ts';
 import type { ExportedWeek } from './exported-week.ts';
-import { describeWeekStatus, formatMoney, formatPeriod, LABELS } from './payroll.messages.ts';
+import { describeWeekStatus, formatPeriod } from './pay-descriptions.ts';
+import { PAYROLL_MESSAGES } from './payroll.messages.ts';
 
 // Every column that holds user text has a fixed width: pdfmake widens a '*' column past the page to fit a long word.
 
@@ -17,14 +20,14 @@ export interface TableColumn {
   isAmount?: boolean;
 }
 
-export function buildAmountCell(amount: Money): ContentText {
-  return { text: formatMoney(amount), style: 'amount' };
+export function buildAmountCell(language: Language, amount: Money): ContentText {
+  return { text: FORMATTERS[language].formatMoney(amount), style: 'amount' };
 }
 
 /** A negative total is highlighted. */
-export function buildTotalCell(amount: Money): ContentText {
+export function buildTotalCell(language: Language, amount: Money): ContentText {
   return {
-    ...buildAmountCell(amount),
+    ...buildAmountCell(language, amount),
     bold: true,
     color: isNegativeAmount(amount) ? PDF_COLORS.danger : PDF_COLORS.text,
   };
@@ -53,7 +56,8 @@ export function buildTable(columns: TableColumn[], rows: TableCell[][]): Content
   };
 }
 
-export function buildTitleBlock(title: string, subtitle: string, total: Money): Content {
+export function buildTitleBlock(language: Language, title: string, subtitle: string, total: Money): Content {
+  const messages = PAYROLL_MESSAGES[language];
   return [
     {
       columns: [
@@ -62,8 +66,8 @@ export function buildTitleBlock(title: string, subtitle: string, total: Money): 
           { text: subtitle, color: PDF_COLORS.textSecondary },
         ],
         [
-          { ...buildTotalCell(total), fontSize: 20 },
-          { text: LABELS.estimate, color: PDF_COLORS.textSecondary, alignment: 'right' },
+          { ...buildTotalCell(language, total), fontSize: 20 },
+          { text: messages.estimate, color: PDF_COLORS.textSecondary, alignment: 'right' },
         ],
       ],
     },
@@ -86,13 +90,14 @@ export function buildFact(label: string, value: string, detail = ''): Column {
 }
 
 /** The row of facts under the title: `leadingFacts`, then the fleet and the period. */
-export function buildFactRow(week: ExportedWeek, leadingFacts: Column[] = []): Content {
+export function buildFactRow(language: Language, week: ExportedWeek, leadingFacts: Column[] = []): Content {
+  const messages = PAYROLL_MESSAGES[language];
   return {
     columnGap: FACT_GAP,
     columns: [
       ...leadingFacts,
-      buildFact(LABELS.fleet, week.organisationName),
-      buildFact(LABELS.payPeriod, formatPeriod(week.weekStart), describeWeekStatus(week)),
+      buildFact(messages.fleet, week.organisationName),
+      buildFact(messages.payPeriod, formatPeriod(language, week.weekStart), describeWeekStatus(language, week)),
     ],
   };
 }

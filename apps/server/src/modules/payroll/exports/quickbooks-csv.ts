@@ -1,12 +1,14 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import { formatStatementNumber, type DriverPay, type StatementHeader } from '@fuel-fleet/domain/pay-statements';
 import { getWeekEnd } from '@fuel-fleet/domain/pay-weeks';
 import { DateTime } from 'luxon';
 import type { CsvColumn } from '../../../csv/write-csv.ts';
+import { COMMON_MESSAGES } from '../../../i18n/common.messages.ts';
 import type { ExportedWeek } from './exported-week.ts';
-import { describeBill, TAX_NAMES } from './payroll.messages.ts';
+import { describeBill } from './pay-descriptions.ts';
 
-type Bill = DriverPay & StatementHeader & { weekStart: LocalDate };
+type Bill = DriverPay & StatementHeader & { weekStart: LocalDate; description: string };
 
 const EXPENSE_ACCOUNT_NAME = 'Subcontractors';
 
@@ -14,12 +16,12 @@ function formatBillDate(date: LocalDate): string {
   return DateTime.fromISO(date).toFormat('dd/MM/yyyy');
 }
 
-/** The import's last step maps each of these to one of the company's own tax codes. */
+/** The import's last step maps each of these to one of the company's own tax codes, so they are never translated. */
 function getTaxCode(bill: Bill): string {
   if (!bill.hstRegistered) {
     return 'Out of Scope';
   }
-  return bill.isZeroRated ? 'Zero-rated' : TAX_NAMES[bill.taxKind];
+  return bill.isZeroRated ? 'Zero-rated' : COMMON_MESSAGES.en.taxNames[bill.taxKind];
 }
 
 /** The headers are QuickBooks Online's field names. A bill has one line, so that its tax is rounded once. */
@@ -29,12 +31,14 @@ export const BILL_COLUMNS: CsvColumn<Bill>[] = [
   { header: 'Bill Date', getValue: (bill) => formatBillDate(getWeekEnd(bill.weekStart)) },
   { header: 'Due Date', getValue: (bill) => formatBillDate(bill.issuedOn) },
   { header: 'Account', getValue: () => EXPENSE_ACCOUNT_NAME },
-  { header: 'Line Description', getValue: (bill) => describeBill(bill.weekStart, bill) },
+  { header: 'Line Description', getValue: (bill) => bill.description },
   { header: 'Line Amount', getValue: (bill) => bill.subtotal },
   { header: 'Line Tax Code', getValue: getTaxCode },
   { header: 'Line Tax Amount', getValue: (bill) => bill.hst },
 ];
 
-export function listBills({ weekStart, drivers }: ExportedWeek): Bill[] {
-  return drivers.flatMap(({ statement, ...pay }) => (statement === null ? [] : { ...pay, ...statement, weekStart }));
+export function listBills(language: Language, { weekStart, drivers }: ExportedWeek): Bill[] {
+  return drivers.flatMap(({ statement, ...pay }) =>
+    statement === null ? [] : { ...pay, ...statement, weekStart, description: describeBill(language, weekStart, pay) },
+  );
 }

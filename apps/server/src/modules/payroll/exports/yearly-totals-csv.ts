@@ -1,12 +1,11 @@
 import type { YearlyDriverTotal } from '@fuel-fleet/domain/payroll';
 import type { CsvColumn } from '../../../csv/write-csv.ts';
-import { LABELS } from './payroll.messages.ts';
 
 export const YEARLY_TOTAL_COLUMNS: CsvColumn<YearlyDriverTotal>[] = [
-  { header: LABELS.driver, getValue: (driver) => driver.fullName },
-  { header: LABELS.taxNumber, getValue: (driver) => driver.hstNumber },
-  { header: LABELS.statements, getValue: (driver) => driver.statementCount },
-  { header: LABELS.paidBeforeTax, getValue: (driver) => driver.subtotal },
-  { header: LABELS.tax, getValue: (driver) => driver.hst },
-  { header: LABELS.total, getValue: (driver) => driver.total },
+  { header: 'Driver', getValue: (driver) => driver.fullName },
+  { header: 'GST/HST number', getValue: (driver) => driver.hstNumber },
+  { header: 'Statements', getValue: (driver) => driver.statementCount },
+  { header: 'Paid before tax', getValue: (driver) => driver.subtotal },
+  { header: 'Tax', getValue: (driver) => driver.hst },
+  { header: 'Total', getValue: (driver) => driver.total },
 ];

@@ -1,5 +1,6 @@
 import type { FileFormat } from '@fuel-fleet/domain/file-format';
 import { buildFilePath } from '@fuel-fleet/domain/files';
+import type { Language } from '@fuel-fleet/domain/language';
 import { createCsvStream, type CsvValue } from '../../../csv/write-csv.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Download } from '../../../http/send-download.ts';
@@ -36,8 +37,12 @@ function buildArchivePath(fileId: string, format: FileFormat): string {
   return `${buildFilePath(fileId)}.${format}`;
 }
 
-export function buildExportArchive(dependencies: Dependencies, { ownerName, sheets, files }: ExportContent): Download {
-  const { formatName, formatReadme } = PRIVACY_MESSAGES.archive;
+export function buildExportArchive(
+  dependencies: Dependencies,
+  { ownerName, sheets, files }: ExportContent,
+  language: Language,
+): Download {
+  const { formatName, formatReadme } = PRIVACY_MESSAGES[language].archive;
   const now = dependencies.clock.getNow();
   const entries: ZipEntry[] = [
     { path: 'README.txt', readContent: async () => Buffer.from(formatReadme(ownerName, now)) },

@@ -1,4 +1,5 @@
 import { buildFilePath } from '@fuel-fleet/domain/files';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { OrganisationExportQuery } from '@fuel-fleet/domain/privacy';
 import type { TenantScope } from '../../../database/database.ts';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -49,11 +50,12 @@ export async function exportOrganisation(
   dependencies: Dependencies,
   caller: Caller,
   { includesFiles }: OrganisationExportQuery,
+  language: Language,
 ): Promise<Download> {
   const content = await dependencies.database.runTenantQuery(caller.orgId, async (scope) => ({
     ownerName: (await getOrganisation(scope)).name,
     sheets: await listTableSheets(dependencies, scope),
     files: includesFiles ? await listFleetFiles(scope) : [],
   }));
-  return buildExportArchive(dependencies, content);
+  return buildExportArchive(dependencies, content, language);
 }

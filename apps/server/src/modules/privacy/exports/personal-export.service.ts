@@ -1,5 +1,6 @@
 import { groupItems, listUniqueValues } from '@fuel-fleet/domain/collections';
 import { buildFilePath } from '@fuel-fleet/domain/files';
+import type { Language } from '@fuel-fleet/domain/language';
 import { buildRecordKey, type SyncRecord } from '@fuel-fleet/domain/records';
 import type { TenantScope } from '../../../database/database.ts';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -7,7 +8,7 @@ import type { Caller } from '../../../http/caller.ts';
 import type { Download } from '../../../http/send-download.ts';
 import { fetchUploadedFiles, type UploadedFile } from '../../files/file-references.service.ts';
 import { readVisibleRecords } from '../../sync/record-readers.ts';
-import { findLastSyncedAt } from '../../users/member-syncs.repository.ts';
+import { findMemberSync } from '../../users/member-syncs.repository.ts';
 import { getUser } from '../../users/users.repository.ts';
 import { buildExportArchive, type ExportContent, type ExportRow, type ExportSheet } from './export-archive.ts';
 import {
@@ -35,9 +36,10 @@ async function fetchPersonalContent(scope: TenantScope, caller: Caller): Promise
   const { userId } = caller;
   const user = await getUser(scope, userId);
   const recordsByKey = await readVisibleRecords(scope, caller, await listPersonalRecordReferences(scope, userId));
+  const lastSync = await findMemberSync(scope, userId);
   const rowsByName: Record<string, object[]> = {
     ...Object.fromEntries(groupItems([...recordsByKey.values()], (record) => record.type)),
-    user: [{ ...user, lastSyncedAt: await findLastSyncedAt(scope, userId) }],
+    user: [{ ...user, lastSyncedAt: lastSync?.syncedAt, language: lastSync?.language }],
     sign_in: await listSignIns(scope, userId),
     privacy_consent: await listConsents(scope, userId),
     action: await listActions(scope, userId),
@@ -49,8 +51,12 @@ async function fetchPersonalContent(scope: TenantScope, caller: Caller): Promise
   };
 }
 
-export async function exportPersonalData(dependencies: Dependencies, caller: Caller): Promise<Download> {
+export async function exportPersonalData(
+  dependencies: Dependencies,
+  caller: Caller,
+  language: Language,
+): Promise<Download> {
   const { database } = dependencies;
   const content = await database.runTenantQuery(caller.orgId, (scope) => fetchPersonalContent(scope, caller));
-  return buildExportArchive(dependencies, content);
+  return buildExportArchive(dependencies, content, language);
 }

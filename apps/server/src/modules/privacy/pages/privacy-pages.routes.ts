@@ -19,8 +19,6 @@ import {
 } from './privacy-pages.ts';
 import { finishDeletion, getPendingDeletion, startDeletions } from './web-deletion.service.ts';
 
-const MESSAGES = PRIVACY_MESSAGES.deletion;
-
 /** A handler validates each typed value itself, so that it can show the form again with the error. */
 const typedTextSchema = z.string().default('');
 const emailFormSchema = z.object({ email: typedTextSchema });
@@ -41,51 +39,58 @@ async function sendRefusalPage(reply: FastifyReply, error: unknown, refusalPages
 function registerRoutes(app: App, dependencies: Dependencies): void {
   const config = { access: 'public' } as const;
 
-  app.get(PAGE_PATHS.notice, { config }, (_request, reply) => sendPage(reply, renderNoticePage()));
+  app.get(PAGE_PATHS.notice, { config }, ({ language }, reply) => sendPage(reply, renderNoticePage(language)));
 
-  app.get(PAGE_PATHS.deletion, { config }, (_request, reply) => sendPage(reply, renderEmailPage()));
+  app.get(PAGE_PATHS.deletion, { config }, ({ language }, reply) => sendPage(reply, renderEmailPage(language)));
 
-  app.post(PAGE_PATHS.deletion, { config, schema: { body: emailFormSchema } }, async ({ body, ip }, reply) => {
+  app.post(PAGE_PATHS.deletion, { config, schema: { body: emailFormSchema } }, async (request, reply) => {
+    const { body, ip, language } = request;
+    const messages = PRIVACY_MESSAGES[language].deletion;
     try {
       const email = parseInput(emailSchema, body.email);
-      await sendMagicLink(dependencies, { email, purpose: 'confirmation' }, ip);
-      return sendPage(reply, renderCodePage(email));
+      await sendMagicLink(dependencies, { email, purpose: 'confirmation' }, ip, language);
+      return sendPage(reply, renderCodePage(language, email));
     } catch (error) {
       return sendRefusalPage(reply, error, {
-        VALIDATION_FAILED: () => renderEmailPage(body.email, MESSAGES.emailInvalid),
-        MAGIC_LINK_NOT_SENT: () => renderEmailPage(body.email, MESSAGES.emailNotSent),
+        VALIDATION_FAILED: () => renderEmailPage(language, body.email, messages.emailInvalid),
+        MAGIC_LINK_NOT_SENT: () => renderEmailPage(language, body.email, messages.emailNotSent),
       });
     }
   });
 
-  app.post(PAGE_PATHS.code, { config, schema: { body: codeFormSchema } }, async ({ body, ip }, reply) => {
+  app.post(PAGE_PATHS.code, { config, schema: { body: codeFormSchema } }, async (request, reply) => {
+    const { body, ip, language } = request;
+    const messages = PRIVACY_MESSAGES[language].deletion;
     try {
       const proof = { email: body.email, emailCode: parseInput(emailCodeSchema, body.emailCode) };
-      return sendPage(reply, renderConfirmationPage(await startDeletions(dependencies, proof, ip)));
+      return sendPage(reply, renderConfirmationPage(language, await startDeletions(dependencies, proof, ip, language)));
     } catch (error) {
-      const renderInvalidCodePage = (): string => renderCodePage(body.email, body.emailCode, MESSAGES.codeInvalid);
+      const renderInvalidCodePage = (): string =>
+        renderCodePage(language, body.email, body.emailCode, messages.codeInvalid);
       return sendRefusalPage(reply, error, {
         VALIDATION_FAILED: renderInvalidCodePage,
         EMAIL_CODE_INVALID: renderInvalidCodePage,
-        ACCOUNT_NOT_FOUND: () => renderEmailPage(body.email, MESSAGES.accountNotFound),
+        ACCOUNT_NOT_FOUND: () => renderEmailPage(language, body.email, messages.accountNotFound),
       });
     }
   });
 
-  app.post(PAGE_PATHS.confirmation, { config, schema: { body: confirmationFormSchema } }, async ({ body }, reply) => {
+  app.post(PAGE_PATHS.confirmation, { config, schema: { body: confirmationFormSchema } }, async (request, reply) => {
+    const { body, language } = request;
+    const messages = PRIVACY_MESSAGES[language].deletion;
     const { accessToken, organisationName } = body;
     try {
       const deletion = await getPendingDeletion(dependencies, accessToken);
       await finishDeletion(dependencies, deletion, organisationName);
-      return sendPage(reply, renderDeletedPage(deletion.kind));
+      return sendPage(reply, renderDeletedPage(language, deletion.kind));
     } catch (error) {
-      const renderExpiredPage = (): string => renderEmailPage('', MESSAGES.expired);
+      const renderExpiredPage = (): string => renderEmailPage(language, '', messages.expired);
       return sendRefusalPage(reply, error, {
         UNAUTHENTICATED: renderExpiredPage,
         SESSION_EXPIRED: renderExpiredPage,
         async ORGANISATION_NAME_MISMATCH() {
           const deletion = await getPendingDeletion(dependencies, accessToken);
-          return renderConfirmationPage([deletion], organisationName, MESSAGES.organisationNameMismatch);
+          return renderConfirmationPage(language, [deletion], organisationName, messages.organisationNameMismatch);
         },
       });
     }

@@ -1,3 +1,4 @@
+import type { Language } from '@fuel-fleet/domain/language';
 import { DELETION_PAGE_PATH } from '@fuel-fleet/domain/privacy';
 import { DELETION_EFFECTS, PRIVACY_NOTICE, type DeletionKind } from '@fuel-fleet/domain/privacy.messages';
 import { buildForm, buildHiddenField, buildNotice, buildTextField } from '../../../html/form-elements.ts';
@@ -13,8 +14,6 @@ export const PAGE_PATHS = {
   confirmation: `${DELETION_PAGE_PATH}/confirm`,
 };
 
-const MESSAGES = PRIVACY_MESSAGES.deletion;
-
 const STYLE_SHEET = buildHtml`<style>
   section { display: grid; gap: 6px; }
   h2 { font-size: 17px; }
@@ -22,8 +21,8 @@ const STYLE_SHEET = buildHtml`<style>
   .panel { padding: 16px; border-radius: 14px; background: var(--background); }
 </style>`;
 
-function renderPage(title: string, blocks: Html[]): string {
-  return renderPageHtml(title, buildHtml`${STYLE_SHEET}${blocks}`);
+function renderPage(language: Language, title: string, blocks: Html[]): string {
+  return renderPageHtml(language, title, buildHtml`${STYLE_SHEET}${blocks}`);
 }
 
 function buildFooterLink(path: string, label: string): Html {
@@ -35,76 +34,92 @@ function buildListPanel(title: string, items: Record<string, string>): Html {
   return buildHtml`<section class="panel"><h2>${title}</h2><ul>${listItems}</ul></section>`;
 }
 
-function buildDeletionEffects(kind: DeletionKind): Html {
-  const { erasedTitle, erased, retainedTitle, retained } = DELETION_EFFECTS[kind];
+function buildDeletionEffects(language: Language, kind: DeletionKind): Html {
+  const { erasedTitle, erased, retainedTitle, retained } = DELETION_EFFECTS[language][kind];
   return buildHtml`${buildListPanel(erasedTitle, erased)}${buildListPanel(retainedTitle, retained)}`;
 }
 
-export function renderNoticePage(): string {
-  const { title, headline, summary, sections } = PRIVACY_NOTICE;
-  return renderPage(title, [
+export function renderNoticePage(language: Language): string {
+  const messages = PRIVACY_MESSAGES[language].deletion;
+  const { title, headline, summary, sections } = PRIVACY_NOTICE[language];
+  return renderPage(language, title, [
     buildHtml`<section class="panel"><h2>${headline}</h2><p>${summary}</p></section>`,
     ...Object.values(sections).map(({ title, body }) => buildHtml`<section><h2>${title}</h2><p>${body}</p></section>`),
-    buildFooterLink(PAGE_PATHS.deletion, MESSAGES.title),
+    buildFooterLink(PAGE_PATHS.deletion, messages.title),
   ]);
 }
 
-export function renderEmailPage(value = '', error?: string): string {
-  return renderPage(MESSAGES.title, [
-    buildHtml`<p>${MESSAGES.introduction}</p>`,
-    buildForm({ action: PAGE_PATHS.deletion, submitLabel: MESSAGES.requestCode }, [
-      buildTextField({ name: 'email', label: MESSAGES.email, type: 'email', autocomplete: 'email', value, error }),
+export function renderEmailPage(language: Language, value = '', error?: string): string {
+  const messages = PRIVACY_MESSAGES[language].deletion;
+  return renderPage(language, messages.title, [
+    buildHtml`<p>${messages.introduction}</p>`,
+    buildForm({ action: PAGE_PATHS.deletion, submitLabel: messages.requestCode }, [
+      buildTextField({ name: 'email', label: messages.email, type: 'email', autocomplete: 'email', value, error }),
     ]),
-    buildDeletionEffects('account'),
-    buildFooterLink(PAGE_PATHS.notice, PRIVACY_NOTICE.title),
+    buildDeletionEffects(language, 'account'),
+    buildFooterLink(PAGE_PATHS.notice, PRIVACY_NOTICE[language].title),
   ]);
 }
 
-export function renderCodePage(email: string, value = '', error?: string): string {
-  const codeField = { name: 'emailCode', label: MESSAGES.code, autocomplete: 'one-time-code', value, error };
-  return renderPage(MESSAGES.codeTitle, [
-    buildHtml`<p>${MESSAGES.formatCodeIntroduction(email)}</p>`,
-    buildForm({ action: PAGE_PATHS.code, submitLabel: MESSAGES.submitCode }, [
+export function renderCodePage(language: Language, email: string, value = '', error?: string): string {
+  const messages = PRIVACY_MESSAGES[language].deletion;
+  const codeField = { name: 'emailCode', label: messages.code, autocomplete: 'one-time-code', value, error };
+  return renderPage(language, messages.codeTitle, [
+    buildHtml`<p>${messages.formatCodeIntroduction(email)}</p>`,
+    buildForm({ action: PAGE_PATHS.code, submitLabel: messages.submitCode }, [
       buildHiddenField('email', email),
       buildTextField({ ...codeField, inputMode: 'numeric' }),
     ]),
-    buildFooterLink(PAGE_PATHS.deletion, MESSAGES.restart),
+    buildFooterLink(PAGE_PATHS.deletion, messages.restart),
   ]);
 }
 
-function buildConfirmation(deletion: PendingDeletion, typedName: string, error: string | undefined): Html[] {
+function buildConfirmation(
+  language: Language,
+  deletion: PendingDeletion,
+  typedName: string,
+  error: string | undefined,
+): Html[] {
+  const messages = PRIVACY_MESSAGES[language].deletion;
   const { kind, accessToken, fullName, organisationName } = deletion;
   const form = { action: PAGE_PATHS.confirmation, variant: 'danger' } as const;
   const tokenField = buildHiddenField('accessToken', accessToken);
   if (kind === 'account') {
     return [
-      buildHtml`<p>${MESSAGES.formatAccountIntroduction(fullName, organisationName)}</p>`,
-      buildDeletionEffects(kind),
-      buildNotice('warning', MESSAGES.unsentWarning),
-      buildForm({ ...form, submitLabel: MESSAGES.formatDeleteAccount(organisationName) }, [tokenField]),
+      buildHtml`<p>${messages.formatAccountIntroduction(fullName, organisationName)}</p>`,
+      buildDeletionEffects(language, kind),
+      buildNotice('warning', messages.unsentWarning),
+      buildForm({ ...form, submitLabel: messages.formatDeleteAccount(organisationName) }, [tokenField]),
     ];
   }
   return [
-    buildHtml`<p>${MESSAGES.formatOrganisationIntroduction(organisationName)}</p>`,
-    buildDeletionEffects(kind),
-    buildNotice('warning', MESSAGES.retentionWarning),
-    buildForm({ ...form, submitLabel: MESSAGES.deleteOrganisation }, [
+    buildHtml`<p>${messages.formatOrganisationIntroduction(organisationName)}</p>`,
+    buildDeletionEffects(language, kind),
+    buildNotice('warning', messages.retentionWarning),
+    buildForm({ ...form, submitLabel: messages.deleteOrganisation }, [
       tokenField,
-      buildTextField({ name: 'organisationName', label: MESSAGES.organisationName, value: typedName, error }),
+      buildTextField({ name: 'organisationName', label: messages.organisationName, value: typedName, error }),
     ]),
   ];
 }
 
 /** Has one form for each of `deletions`. */
-export function renderConfirmationPage(deletions: PendingDeletion[], typedName = '', error?: string): string {
+export function renderConfirmationPage(
+  language: Language,
+  deletions: PendingDeletion[],
+  typedName = '',
+  error?: string,
+): string {
+  const messages = PRIVACY_MESSAGES[language].deletion;
   const isFleetOnly = deletions.every((deletion) => deletion.kind === 'organisation');
-  const blocks = deletions.flatMap((deletion) => buildConfirmation(deletion, typedName, error));
+  const blocks = deletions.flatMap((deletion) => buildConfirmation(language, deletion, typedName, error));
   if (deletions.length > 1) {
-    blocks.unshift(buildNotice('warning', MESSAGES.formatAccountCount(deletions.length)));
+    blocks.unshift(buildNotice('warning', messages.formatAccountCount(deletions.length)));
   }
-  return renderPage(isFleetOnly ? MESSAGES.confirmOrganisationTitle : MESSAGES.confirmAccountTitle, blocks);
+  return renderPage(language, isFleetOnly ? messages.confirmOrganisationTitle : messages.confirmAccountTitle, blocks);
 }
 
-export function renderDeletedPage(kind: DeletionKind): string {
-  return renderPage(MESSAGES[`${kind}DeletedTitle`], [buildHtml`<p>${MESSAGES.deletedIntroduction}</p>`]);
+export function renderDeletedPage(language: Language, kind: DeletionKind): string {
+  const messages = PRIVACY_MESSAGES[language].deletion;
+  return renderPage(language, messages[`${kind}DeletedTitle`], [buildHtml`<p>${messages.deletedIntroduction}</p>`]);
 }

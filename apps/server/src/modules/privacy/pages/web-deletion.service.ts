@@ -1,4 +1,5 @@
 import { addMilliseconds } from '@fuel-fleet/domain/calendar';
+import type { Language } from '@fuel-fleet/domain/language';
 import type { DeletionKind } from '@fuel-fleet/domain/privacy.messages';
 import { isLastBroker } from '@fuel-fleet/domain/users';
 import type { SystemScope } from '../../../database/database.ts';
@@ -52,12 +53,13 @@ async function startDeletionSession(
   { clock, settings }: Dependencies,
   scope: SystemScope,
   account: Omit<Caller, 'sessionId'>,
+  language: Language,
 ): Promise<string> {
   const now = clock.getNow();
   const sessionId = await insertSession(scope, {
     orgId: account.orgId,
     userId: account.userId,
-    deviceName: PRIVACY_MESSAGES.deletion.deviceName,
+    deviceName: PRIVACY_MESSAGES[language].deletion.deviceName,
     refreshTokenHash: hashSecretToken(generateSecretToken()),
     createdAt: now,
     lastUsedAt: now,
@@ -71,6 +73,7 @@ export async function startDeletions(
   dependencies: Dependencies,
   { email, emailCode }: { email: string; emailCode: string },
   ipAddress: string,
+  language: Language,
 ): Promise<PendingDeletion[]> {
   const magicLink = await limitFailures(dependencies, { signInFailuresByIp: ipAddress }, () =>
     verifyEmailCode(dependencies, email, emailCode),
@@ -79,7 +82,7 @@ export async function startDeletions(
     await consumeMagicLink(scope, magicLink);
     const tokens: string[] = [];
     for (const account of await listAccountsByEmail(scope, email)) {
-      tokens.push(await startDeletionSession(dependencies, scope, account));
+      tokens.push(await startDeletionSession(dependencies, scope, account, language));
     }
     return tokens;
   });
