@@ -22,6 +22,10 @@ test('each French text has the placeholders and tags of its English text', () =>
   expect(getPlaceholdersByKey(fr)).toStrictEqual(getPlaceholdersByKey(en));
 });
 
+test('French punctuation has a no-break space or no space', () => {
+  expect(listFrenchKeysMatching(/ [:;?!%$»]|« |[\p{L}}]:\s|[“”]/u)).toEqual([]);
+});
+
 test('no French sentence ends in a date, whose abbreviated month has its own period', () => {
   expect(listFrenchKeysMatching(/{{(date|week)}}\./)).toEqual([]);
 });
