@@ -41,7 +41,8 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('insights-loading');
     await phone.pressButton('Back');
     requestFailure.resolve();
-    await phone.locateText('Retry').scrollIntoViewIfNeeded();
+    await phone.waitForText('Retry');
+    await phone.locateText('Income this week').scrollIntoViewIfNeeded();
     await captureScreen('dashboard-error');
   },
 

@@ -10,7 +10,7 @@ import { useFormatter } from '../i18n/formatter-context.ts';
 import { IconButton } from '../ui/IconButton.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/Text.tsx';
-import { createStyles, useIsCompactLayout } from '../ui/theme.ts';
+import { createStyles } from '../ui/theme.ts';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../ui/tokens.ts';
 import { Touchable } from '../ui/Touchable.tsx';
 import { DateDialog } from './forms/DateDialog.tsx';
@@ -31,25 +31,22 @@ const MAX_FONT_SCALE = 1.4;
 
 function WeekLabel({ weekText, captionText }: { weekText: string; captionText: string | undefined }): ReactNode {
   const styles = useStyles();
-  const isCompactLayout = useIsCompactLayout();
-  const content = (
-    <>
-      <Text weight="semibold" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.weekText}>
+  return (
+    <Row gap="none" justify="center" align="baseline" canWrap style={styles.labelText}>
+      <Text weight="semibold" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.wrappingText}>
         {weekText}
       </Text>
       {captionText !== undefined && (
-        <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {isCompactLayout ? captionText : `· ${captionText}`}
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.wrappingText}
+        >
+          {captionText}
         </Text>
       )}
-    </>
-  );
-  if (isCompactLayout) {
-    return content;
-  }
-  return (
-    <Row gap="xs" justify="center" align="baseline" canWrap>
-      {content}
     </Row>
   );
 }
@@ -121,6 +118,7 @@ export function WeekPicker({
 
 const useStyles = createStyles((colors) => ({
   label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
-  weekText: { maxWidth: '100%' },
+  labelText: { columnGap: SPACING.sm },
+  wrappingText: { maxWidth: '100%' },
   picker: { paddingHorizontal: SPACING.xxs, borderRadius: RADIUS.card, backgroundColor: colors.surface },
 }));

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
 
 export function MissingRecordScreen({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={t('fleet.record.missingTitle')}
-        message={t('fleet.record.missingMessage')}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title={t('fleet.record.missingTitle')}
+          message={t('fleet.record.missingMessage')}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

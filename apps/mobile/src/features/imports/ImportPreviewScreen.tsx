@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/ErrorState.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { TruncationNote } from '../../components/TruncationNote.tsx';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { useServices } from '../../services/services-context.ts';
 import { Button, TextButton } from '../../ui/Button.tsx';
@@ -28,10 +29,12 @@ function addKeys(outcomes: RowOutcome[]): { key: string; outcome: RowOutcome }[]
 function ShareErrorsButton({ errors }: { errors: ImportRowError[] }): ReactNode {
   const { t } = useTranslation();
   const { shareSheet } = useServices();
+  const showErrorToast = useErrorToast();
 
   function shareErrors(): void {
     const descriptions = errors.map((error) => describeRowError(t, error));
-    void shareSheet.shareText(descriptions.map(({ location, cause }) => `${location}\n${cause}`).join('\n\n'));
+    const text = descriptions.map(({ location, cause }) => `${location}\n${cause}`).join('\n\n');
+    shareSheet.shareText(text).catch(showErrorToast);
   }
 
   return (

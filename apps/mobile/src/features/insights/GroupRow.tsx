@@ -13,7 +13,7 @@ import { AmountText } from '../../components/AmountRow.tsx';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
-import { EqualColumns, Row } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
@@ -34,7 +34,7 @@ function NameAndVolume({ name, group }: { name: string; group: IncomeGroup }): R
   const formatter = useFormatter();
   const styles = useStyles();
   return (
-    <Row justify="space-between" canWrap style={styles.heading}>
+    <Row gap="none" justify="space-between" canWrap style={styles.heading}>
       <Text weight="semibold" style={styles.shrinkable}>
         {name}
       </Text>
@@ -102,7 +102,7 @@ function TruckRow({ name, group, period, onOpenLoads }: RowProps): ReactNode {
       <Touchable onPress={onOpenLoads} hitSlop={{ top: SPACING.lg, bottom: SPACING.md }}>
         <NameAndVolume name={name} group={group} />
       </Touchable>
-      <EqualColumns>
+      <Row gap="xs" align="stretch" canWrap>
         <TruckFigure label={t('insights.income')} amount={group.income} onPress={onOpenLoads} />
         <TruckFigure label={t('insights.driverPay')} amount={group.driverPay} onPress={onOpenLoads} />
         <TruckFigure
@@ -110,7 +110,7 @@ function TruckRow({ name, group, period, onOpenLoads }: RowProps): ReactNode {
           amount={group.expenseTotal ?? ZERO_MONEY}
           onPress={() => navigation.navigate('Expenses', { period, truckId: group.key })}
         />
-      </EqualColumns>
+      </Row>
     </View>
   );
 }
@@ -179,11 +179,14 @@ export function GroupRow({
 
 const useStyles = createStyles((colors) => ({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  heading: { rowGap: 0 },
+  heading: { columnGap: SPACING.sm },
   shrinkable: { flexShrink: 1 },
   track: { borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  // Three fill a line. One that is too wide for its third wraps the line, so that no amount breaks.
   figure: {
+    flexGrow: 1,
+    minWidth: '31%',
     minHeight: TOUCH_TARGET_SIZE,
     padding: SPACING.sm,
     borderRadius: RADIUS.badge,

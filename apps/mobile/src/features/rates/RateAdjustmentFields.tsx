@@ -5,10 +5,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { EqualColumns } from '../../ui/layout.tsx';
+import { EqualColumns, Row } from '../../ui/layout.tsx';
 import type { RateFormHandle } from './rate-form-schema.ts';
 
 export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactNode {
@@ -49,13 +50,14 @@ export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactN
         </EqualColumns>
       ))}
       {fields.length < MAX_RATE_ADJUSTMENTS && (
-        <EqualColumns>
+        <Row canWrap>
           <Button
             isCompact
             variant="secondary"
             icon={Plus}
             label={t('fleet.rates.addon.label')}
             onPress={() => appendAdjustment('addon')}
+            style={styles.button}
           />
           <Button
             isCompact
@@ -63,9 +65,14 @@ export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactN
             icon={Minus}
             label={t('fleet.rates.deduction.label')}
             onPress={() => appendAdjustment('deduction')}
+            style={styles.button}
           />
-        </EqualColumns>
+        </Row>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

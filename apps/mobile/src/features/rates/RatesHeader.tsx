@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 
-export function RatesHeader({ type }: { type: RateType }): ReactNode {
+export function RatesHeader({ type, hasRoutes }: { type: RateType; hasRoutes: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const kind = type === 'rate' ? 'rates' : 'customer-prices';
@@ -17,11 +17,13 @@ export function RatesHeader({ type }: { type: RateType }): ReactNode {
       title={t('fleet.rates.title')}
       action={
         <Row gap="xs">
-          <IconButton
-            icon={Percent}
-            label={t('fleet.rates.bulkChange')}
-            onPress={() => navigation.navigate('BulkRateChange', { type })}
-          />
+          {hasRoutes && (
+            <IconButton
+              icon={Percent}
+              label={t('fleet.rates.bulkChange')}
+              onPress={() => navigation.navigate('BulkRateChange', { type })}
+            />
+          )}
           <TextButton label={t('fleet.rates.import')} onPress={() => navigation.navigate('Import', { kind })} />
         </Row>
       }

@@ -96,7 +96,7 @@ function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMat
 
   return (
     <Screen
-      header={<RatesHeader type={type} />}
+      header={<RatesHeader type={type} hasRoutes />}
       toolbar={
         <>
           <StatusBanner />
@@ -149,7 +149,7 @@ export function RatesScreen({ route }: RouteProps<'Rates'>): ReactNode {
     return <FilterableMatrix {...matrix} type={type} onChangeType={setType} />;
   }
   return (
-    <Screen header={<RatesHeader type={type} />}>
+    <Screen header={<RatesHeader type={type} hasRoutes={false} />}>
       <ScrollContent>
         <StatusBanner />
         {matrix === undefined ? (

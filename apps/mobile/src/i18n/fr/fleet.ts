@@ -50,7 +50,7 @@ export const fleet: typeof en.fleet = {
       emptyMessage: 'Les zones regroupent vos sites par secteur, pour que les alertes aillent aux bons chauffeurs.',
     },
     mechanic: {
-      title: 'Mécaniciens',
+      title: 'Mécanos',
       add: 'Inviter un mécanicien',
       emptyTitle: 'Aucun mécanicien',
       emptyMessage: 'Invitez un mécanicien pour lui écrire et lui envoyer des demandes de réparation.',

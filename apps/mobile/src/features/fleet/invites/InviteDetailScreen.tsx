@@ -11,10 +11,10 @@ import { StyleSheet } from 'react-native';
 import { SkeletonScreen } from '../../../components/SkeletonScreen.tsx';
 import { StatusBanner } from '../../../components/StatusBanner.tsx';
 import { useCommandButton } from '../../../components/use-command-button.ts';
+import { useErrorToast } from '../../../components/use-error-toast.ts';
 import { useNow } from '../../../data/queries/current-time.ts';
 import { useRecord } from '../../../data/queries/records.ts';
 import { useReferenceData } from '../../../data/queries/reference-data.ts';
-import { getErrorMessage } from '../../../i18n/error-messages.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { useAppNavigation, type RouteProps } from '../../../routes/routes.ts';
 import { useServices } from '../../../services/services-context.ts';
@@ -28,7 +28,6 @@ import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../../ui/ScrollContent.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { useToast } from '../../../ui/Toast.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { SEGMENT_ICONS } from '../segments.ts';
 
@@ -36,7 +35,7 @@ function InviteActions({ invite }: { invite: InviteRecord }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { apiUrl, shareSheet } = useServices();
   const { organisation } = useReferenceData();
   const revokeButton = useCommandButton({
@@ -58,7 +57,7 @@ function InviteActions({ invite }: { invite: InviteRecord }): ReactNode {
       code: invite.code,
       date: formatter.formatDate(getLocalDate(invite.expiresAt, organisation.timeZone)),
     });
-    shareSheet.shareText(text).catch((error: unknown) => showToast(getErrorMessage(t, error), 'error'));
+    shareSheet.shareText(text).catch(showErrorToast);
   }
 
   return (
