@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { userEvent } from '@testing-library/react-native/pure';
 import { fillField, pressText, screen, server } from '../../apps/mobile/test/support/render-app.tsx';
 import { openApprovals, openLoad, pressLabel, runBeforeRequest } from '../support/load-screens.ts';
 import { addDocument } from '../support/test-documents.ts';
@@ -59,7 +60,8 @@ describe('after an approval', () => {
       setRealTimeout(delayMs === DOUBLE_TAP_TIMEOUT_MS ? () => undefined : callback, delayMs, ...callbackArguments);
     await approveFirstOfTwoLoads();
 
-    await pressText('Approve');
+    // `fireEvent` would call the `onPress` prop of `Button` even while the button is busy.
+    await userEvent.press(screen.getByText('Approve'));
 
     await rejectOpenLoad();
     await screen.findByText('All caught up');
@@ -72,7 +74,7 @@ describe('after an approval', () => {
     await approveFirstOfTwoLoads();
     await screen.findByRole('button', { name: 'Approve', busy: false });
 
-    await pressText('Approve');
+    await userEvent.press(screen.getByText('Approve'));
 
     await screen.findByText('All caught up');
     expect(await fleet.driver.pullRecords('load')).toMatchObject([{ status: 'approved' }, { status: 'approved' }]);

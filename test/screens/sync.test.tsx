@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import {
   createDevice,
   launchApp,
@@ -31,10 +32,27 @@ test('the sync screen lists a waiting load with its photos', async () => {
   expect(await screen.findByText('Not sent yet · 2 files to upload')).toBeOnTheScreen();
 });
 
+test('the screen reader announces the offline banner', async () => {
+  const fleet = await createFleet(server);
+  const device = await renderApp(fleet.driver);
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  device.network.setAirplaneMode(true);
+  await saveLoad(device, fleet);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Offline\n1 load is saved on this phone and will send by itself.',
+      { queue: true },
+    ),
+  );
+});
+
 test('Sync now without a connection says why nothing was sent', async () => {
   const fleet = await createFleet(server);
   const device = await renderApp(fleet.driver);
   device.network.setAirplaneMode(true);
+  await saveLoad(device, fleet);
   await pressText('Offline');
 
   await pressButton('Sync now');

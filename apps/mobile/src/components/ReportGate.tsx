@@ -46,5 +46,5 @@ export function ReportBanner({ report }: { report: Report<unknown> }): ReactNode
     return <StatusBanner />;
   }
   const message = t('payroll.offlineReport', { time: formatter.formatDateTime(report.fetchedAt) });
-  return <Banner icon={CloudOff} title={t('status.offline')} message={message} />;
+  return <Banner isAnnounced icon={CloudOff} title={t('status.offline')} message={message} />;
 }

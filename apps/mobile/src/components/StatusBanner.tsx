@@ -43,7 +43,7 @@ export function StatusBanner({ offlineMessage }: StatusBannerProps): ReactNode {
     return <ReadOnlyBanner />;
   }
   if (isOffline && offlineMessage !== undefined) {
-    return <Banner icon={CloudOff} title={t('status.offline')} message={offlineMessage} />;
+    return <Banner isAnnounced icon={CloudOff} title={t('status.offline')} message={offlineMessage} />;
   }
   if (refusedCount > 0) {
     return (
@@ -57,7 +57,15 @@ export function StatusBanner({ offlineMessage }: StatusBannerProps): ReactNode {
     );
   }
   if (isOffline) {
-    return <Banner icon={CloudOff} title={t('status.offline')} message={waitingMessage} onPress={openSyncScreen} />;
+    return (
+      <Banner
+        isAnnounced
+        icon={CloudOff}
+        title={t('status.offline')}
+        message={waitingMessage}
+        onPress={openSyncScreen}
+      />
+    );
   }
   return <TrialEndingBanner />;
 }
