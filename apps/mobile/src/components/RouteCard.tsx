@@ -8,7 +8,7 @@ import { FieldError } from '../ui/FieldFrame.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { Column, Row } from '../ui/layout.tsx';
 import { Text } from '../ui/Text.tsx';
-import { createStyles } from '../ui/theme.ts';
+import { createStyles, useIsCompactLayout } from '../ui/theme.ts';
 import { RADIUS, SPACING } from '../ui/tokens.ts';
 import { Touchable } from '../ui/Touchable.tsx';
 
@@ -24,6 +24,7 @@ interface RouteCardProps {
 function StopRow({ stop, route, errors, onPressStop }: RouteCardProps & { stop: RouteStop }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   const { terminals, stations } = useReferenceData();
   const station = stations.get(route.stationId);
   const isTerminal = stop === 'terminal';
@@ -31,7 +32,7 @@ function StopRow({ stop, route, errors, onPressStop }: RouteCardProps & { stop: 
   const placeholder = route[`${stop}Id`] === '' ? t(`loads.choose.${stop}`) : t('common.removed');
 
   const content = (
-    <Row gap="lg" style={styles.stop}>
+    <Row gap={isCompactLayout ? 'sm' : 'lg'} style={[styles.stop, isCompactLayout && styles.compactStop]}>
       <Column align="center" style={styles.rail}>
         <View style={[styles.railLine, !isTerminal && styles.visibleLine]} />
         <View style={[styles.marker, isTerminal ? styles.terminalMarker : styles.stationMarker]} />
@@ -65,6 +66,7 @@ export function RouteCard(props: RouteCardProps): ReactNode {
 const useStyles = createStyles((colors) => ({
   card: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
   stop: { paddingLeft: 19, paddingRight: SPACING.lg },
+  compactStop: { paddingRight: SPACING.sm },
   labels: { paddingVertical: SPACING.md },
   rail: { alignSelf: 'stretch', gap: SPACING.xs },
   railLine: { flex: 1, width: 2 },

@@ -39,10 +39,18 @@ export function Banner({
       {actionLabel}
     </Text>
   );
+  const leadingIcon = <Icon icon={icon} color={foreground} />;
+  const chevron = onPress && !action && <Icon icon={ChevronRight} color={foreground} />;
   const content = (
     <Row gap="md" accessible={onPress === undefined} style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} />
+      {!isCompactLayout && leadingIcon}
       <Column isFlexible>
+        {isCompactLayout && (
+          <Row justify="space-between">
+            {leadingIcon}
+            {chevron}
+          </Row>
+        )}
         <Text variant="secondary" weight="semibold" color={foreground}>
           {title}
         </Text>
@@ -53,8 +61,7 @@ export function Banner({
         )}
         {isCompactLayout && action}
       </Column>
-      {!isCompactLayout && action}
-      {onPress && !action && <Icon icon={ChevronRight} color={foreground} />}
+      {!isCompactLayout && (action || chevron)}
     </Row>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { Column, type LayoutProps } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
-import { RADIUS, SPACING, TYPOGRAPHY } from './tokens.ts';
+import { RADIUS, SPACING } from './tokens.ts';
 
 /** The longest text that the display size fits at a width of 320 dp. */
 const MAX_DISPLAY_LENGTH = 10;
-/** The largest font size, after scaling, at which a negative seven-figure amount fits that width. */
-const MAX_LONG_VALUE_FONT_SIZE = TYPOGRAPHY.title.fontSize;
+/** At these scales a negative seven-figure amount fits that width, and no part is larger than its total. */
+const MAX_FONT_SCALES = { display: 1.15, title: 1, figure: 1.35, body: 1.5 };
 
 /** The dark card that holds the figure a screen leads with. */
 export function HeroCard({ gap = 'md', style, ...props }: LayoutProps): ReactNode {
@@ -23,8 +23,7 @@ interface HeroFigureProps {
 }
 
 export function HeroFigure({ label, value, size = 'figure', isNegative }: HeroFigureProps): ReactNode {
-  const isLong = value.length > MAX_DISPLAY_LENGTH;
-  const variant = size === 'display' && isLong ? 'title' : size;
+  const variant = size === 'display' && value.length > MAX_DISPLAY_LENGTH ? 'title' : size;
   return (
     <Column accessible aria-label={`${label}: ${value}`}>
       <Text variant="secondary" color="onHeroSecondary">
@@ -34,7 +33,7 @@ export function HeroFigure({ label, value, size = 'figure', isNegative }: HeroFi
         variant={variant}
         weight={size === 'body' ? 'semibold' : 'bold'}
         color={isNegative ? 'onHeroDanger' : 'onHero'}
-        {...(isLong && { maxFontSizeMultiplier: MAX_LONG_VALUE_FONT_SIZE / TYPOGRAPHY[variant].fontSize })}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       >
         {value}
       </Text>

@@ -40,7 +40,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     </Row>
   );
   const content = (
-    <Row gap="md" style={styles.row}>
+    <Row gap={isCompactLayout ? 'sm' : 'md'} style={[styles.row, isCompactLayout && styles.compactRow]}>
       {icon && <Icon icon={icon} color={color} />}
       {!isCompactLayout && leading}
       <Column isFlexible>
@@ -97,6 +97,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
 
 const styles = StyleSheet.create({
   row: { minHeight: PRIMARY_ACTION_HEIGHT - SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  compactRow: { paddingRight: SPACING.sm },
   accessory: { maxWidth: '55%' },
   value: { flexShrink: 1 },
 });

@@ -39,7 +39,7 @@ export function ScreenHeader({ title, isForm = false, action }: ScreenHeaderProp
   const isCompactLayout = useIsCompactLayout();
   const sideStyle = !isCompactLayout && styles.centeringSide;
   return (
-    <Row style={styles.header}>
+    <Row gap={isCompactLayout ? 'xs' : 'sm'} style={styles.header}>
       <Row style={sideStyle}>
         <BackButton isForm={isForm} />
       </Row>
@@ -49,7 +49,7 @@ export function ScreenHeader({ title, isForm = false, action }: ScreenHeaderProp
         align={isCompactLayout ? undefined : 'center'}
         isFlexible={isCompactLayout}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
         {title}

@@ -14,11 +14,11 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <Row justify="space-between" canWrap style={styles.header}>
-      <Text variant="section" role="heading" style={styles.title}>
+      <Text variant="section" role="heading" style={styles.text}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.text}>
           {detail}
         </Text>
       )}
@@ -28,6 +28,6 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   header: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm, rowGap: 0 },
 });

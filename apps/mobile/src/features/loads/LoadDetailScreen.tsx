@@ -27,6 +27,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import { useToast } from '../../ui/Toast.tsx';
 import { LoadNotices } from './LoadNotices.tsx';
 
@@ -74,6 +75,7 @@ function LoadActions({ load }: { load: LoadView }): ReactNode {
 function LoadSummaryCard({ load, payLabel }: { load: LoadView; payLabel: string }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Card>
       <Row justify="space-between" canWrap>
@@ -91,7 +93,7 @@ function LoadSummaryCard({ load, payLabel }: { load: LoadView; payLabel: string 
             </Text>
           )}
         </Column>
-        <Column gap="sm" align="flex-end">
+        <Column gap="sm" align={isCompactLayout ? 'flex-start' : 'flex-end'}>
           <LoadStatusBadge status={load.status} />
           <SyncBadge syncState={load.syncState} />
         </Column>

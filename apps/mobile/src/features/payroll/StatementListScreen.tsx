@@ -34,7 +34,7 @@ function YearHero({ year, statements }: { year: number; statements: PayStatement
       parts={[
         { label: t('payroll.beforeTax'), amount: totals.subtotal },
         { label: t('payroll.tax'), amount: totals.hst },
-        { label: t('payroll.status.paid'), amount: paidTotals.total },
+        { label: t('payroll.statements.paidTotal'), amount: paidTotals.total },
       ]}
     />
   );

@@ -69,7 +69,7 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
         </Column>
       ) : (
         <Row justify="space-between" canWrap style={styles.actions}>
-          <Text variant="secondary" weight="medium" color="warning">
+          <Text variant="secondary" weight="medium" color="warning" style={styles.status}>
             {joinDetails(
               edit && t(edit.isDeleted ? 'sync.deletionWaiting' : 'sync.editWaiting'),
               uploads.length > 0 && t('sync.uploadsWaiting', { count: uploads.length }),
@@ -86,4 +86,5 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  status: { flexShrink: 1 },
 });

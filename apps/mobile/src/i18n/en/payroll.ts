@@ -51,6 +51,7 @@ export const payroll = {
     title: 'Statements',
     yearToDate: 'Year to date',
     yearToDateDetail: 'Your statements',
+    paidTotal: 'Paid',
     yearTotal: 'Total for {{year}}',
     note: 'A statement counts in the year it’s paid. Open weeks aren’t included.',
     emptyTitle: 'No statements for {{year}}',

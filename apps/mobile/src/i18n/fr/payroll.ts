@@ -53,6 +53,7 @@ export const payroll: typeof en.payroll = {
     title: 'Relevés',
     yearToDate: 'Cumul annuel',
     yearToDateDetail: 'Vos relevés',
+    paidTotal: 'Versé',
     yearTotal: 'Total de {{year}}',
     note: 'Un relevé compte dans l’année de son paiement. Les semaines ouvertes sont exclues.',
     emptyTitle: 'Aucun relevé en {{year}}',
