@@ -23,6 +23,7 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('default-prices');
     await phone.pressButton('Cancel');
     await phone.pressButton('Skip');
+    await phone.pressButton('Discard');
     await phone.waitForText('Set a rate first');
     await captureScreen('review-no-rate');
     await phone.pressButton('Skip');
