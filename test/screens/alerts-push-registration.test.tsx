@@ -52,7 +52,7 @@ test('the explanation precedes the system prompt and the registration', async ()
   expect(device.services.permissions.statuses.notifications).toBe('denied');
   expect(device.services.pushService.token).toBeUndefined();
 
-  await pressButton('Turn on notifications');
+  await pressButton('Notify me');
 
   expect(await waitForRegistration(device, 1)).toBe(device.services.pushService.token);
 });

@@ -15,7 +15,6 @@ import { GroupedList } from '../../ui/GroupedList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
-import { useIsCompactLayout } from '../../ui/theme.ts';
 import { getContactName } from './contact-name.ts';
 import { ConversationRow } from './ConversationRow.tsx';
 
@@ -25,7 +24,6 @@ export function ConversationListScreen(): ReactNode {
   const { t } = useTranslation();
   const { role, syncEngine } = useAccount();
   const startConversation = useStartConversation();
-  const isCompactLayout = useIsCompactLayout();
   const contacts = useContacts();
   const conversations = useConversations();
   const [query, setQuery] = useState('');
@@ -49,11 +47,7 @@ export function ConversationListScreen(): ReactNode {
       header={<TabHeader title={t('tabs.Chat')} />}
       toolbar={hasSearch && <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />}
       floatingButton={
-        <FloatingButton
-          icon={SquarePen}
-          label={t(isCompactLayout ? 'chat.newMessageShort' : 'chat.newMessage')}
-          onPress={() => void startConversation()}
-        />
+        <FloatingButton icon={SquarePen} label={t('chat.newMessage')} onPress={() => void startConversation()} />
       }
     >
       <GroupedList

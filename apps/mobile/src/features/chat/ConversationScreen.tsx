@@ -3,7 +3,7 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen.tsx';
@@ -42,7 +42,9 @@ function Thread({ contactId, contact, conversation, prefill }: ThreadProps): Rea
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={SPACING.md - paddingBottom} style={styles.frame}>
       <Screen header={<ScreenHeader title={contactName} />}>
         {/* On a small phone, the banner and the keyboard together leave no room for messages. */}
-        <View style={styles.banner}>{!isKeyboardVisible && <StatusBanner />}</View>
+        <ScrollView alwaysBounceVertical={false} style={styles.banner}>
+          {!isKeyboardVisible && <StatusBanner />}
+        </ScrollView>
         <Column isFlexible>
           <MessageList contactId={contactId} contactName={contactName} conversation={conversation} />
         </Column>
@@ -102,7 +104,8 @@ export function ConversationScreen({ route: { params } }: RouteProps<'Conversati
 
 const useStyles = createStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.surface },
-  banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  // At a large font scale the banner scrolls, so that the messages keep most of the screen.
+  banner: { flexGrow: 0, maxHeight: '25%', marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   composer: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,

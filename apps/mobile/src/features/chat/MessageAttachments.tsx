@@ -40,7 +40,7 @@ export function MessageLoadLink({ loadLink: { id, bolNumber } }: { loadLink: Loa
             {t('chat.thread.viewLoad')}
           </Text>
         </Column>
-        <Icon icon={ChevronRight} />
+        {!isCompactLayout && <Icon icon={ChevronRight} />}
       </Row>
     </Touchable>
   );

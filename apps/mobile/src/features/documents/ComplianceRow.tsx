@@ -75,15 +75,17 @@ export function ComplianceRow({ compliance, today }: ComplianceRowProps): ReactN
   const { owner, name, items } = compliance;
   const requiredItems = items.filter((item) => item.documentType !== 'other');
   const urgentOtherItems = listUrgentItems(items).filter((item) => item.documentType === 'other');
+  const avatar =
+    owner.kind === 'driver' ? (
+      <Avatar fullName={name} size={AVATAR_SIZE} />
+    ) : (
+      <IconTile icon={Truck} size={AVATAR_SIZE} />
+    );
   return (
     <Column gap="xs" style={styles.row}>
       <Touchable aria-label={name} onPress={() => navigation.navigate('OwnerDocuments', toOwnerParameters(owner))}>
         <Row style={styles.heading}>
-          {owner.kind === 'driver' ? (
-            <Avatar fullName={name} size={AVATAR_SIZE} />
-          ) : (
-            <IconTile icon={Truck} size={AVATAR_SIZE} />
-          )}
+          {!isCompactLayout && avatar}
           <Text weight="semibold" isFlexible>
             {name}
           </Text>

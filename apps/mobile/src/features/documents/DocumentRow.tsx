@@ -64,8 +64,8 @@ export function DocumentRow({ documentType, document, state }: DocumentRowProps)
   const expiryText = useExpiryText(document?.expiresOn);
   const badge = <Badge tone={STATUS_TONES[state]} label={t(`documents.state.${state}`)} />;
   return (
-    <Row gap="md" align={isCompactLayout ? 'flex-start' : 'center'} style={styles.row}>
-      <IconTile icon={DOCUMENT_ICONS[documentType]} tone={STATUS_TONES[state]} />
+    <Row gap="md" style={styles.row}>
+      {!isCompactLayout && <IconTile icon={DOCUMENT_ICONS[documentType]} tone={STATUS_TONES[state]} />}
       <Column isFlexible gap={isCompactLayout ? 'xs' : 'none'}>
         <Text weight="semibold">{getDocumentTitle(t, document ?? { documentType })}</Text>
         <Text variant="secondary" color="textSecondary">

@@ -102,7 +102,7 @@ export const alerts = {
       broker: 'Know when a driver writes, asks for time off or has a card about to expire.',
       mechanic: 'Know when a broker writes or posts an alert.',
     },
-    turnOn: 'Turn on notifications',
+    turnOn: 'Notify me',
     opening: 'Opening…',
     dismiss: 'Dismiss notification',
   },

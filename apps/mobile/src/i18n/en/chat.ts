@@ -66,7 +66,6 @@ const repairs = {
 
 export const chat = {
   newMessage: 'New message',
-  newMessageShort: 'New',
   messageBroker: 'Message broker',
   formerBroker: 'Former broker',
   photo: 'Photo',

@@ -2,7 +2,7 @@ import type * as en from '../en/alerts.ts';
 
 export const alerts: typeof en.alerts = {
   title: 'Alertes',
-  type: { rack_down: 'Rampe en panne', arm_issue: 'Bras défectueux', road_closure: 'Route fermée', other: 'Autre' },
+  type: { rack_down: 'Rampe en panne', arm_issue: 'Bras en panne', road_closure: 'Route fermée', other: 'Autre' },
   bell: 'Ouvrir les alertes',
   bellWithUnread_one: 'Ouvrir les alertes, {{count}} non lue',
   bellWithUnread_other: 'Ouvrir les alertes, {{count}} non lues',
@@ -104,7 +104,7 @@ export const alerts: typeof en.alerts = {
       broker: 'Soyez au courant quand un chauffeur écrit, demande un congé ou a une carte qui va expirer.',
       mechanic: 'Soyez au courant quand un courtier écrit ou publie une alerte.',
     },
-    turnOn: 'Activer les notifications',
+    turnOn: 'M’aviser',
     opening: 'Ouverture…',
     dismiss: 'Fermer la notification',
   },

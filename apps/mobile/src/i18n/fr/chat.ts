@@ -69,7 +69,6 @@ const repairs: typeof en.chat.repairs = {
 
 export const chat: typeof en.chat = {
   newMessage: 'Nouveau message',
-  newMessageShort: 'Écrire',
   messageBroker: 'Écrire au courtier',
   formerBroker: 'Ancien courtier',
   photo: 'Photo',

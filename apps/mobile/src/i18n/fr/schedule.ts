@@ -118,14 +118,14 @@ export const schedule: typeof en.schedule = {
     inviteDriver: 'Inviter un chauffeur',
   },
   warnings: {
-    title: 'Avertissements',
+    title: 'À vérifier',
     driver_overlap: '{{name}} a deux quarts en même temps',
     truck_overlap: '{{name}} a deux quarts en même temps',
     day_off: '{{name}} a un congé approuvé',
     driver_document: '{{name}} a un document expiré',
     truck_document: '{{name}} a un document expiré',
-    more_one: '{{count}} autre avertissement',
-    more_other: '{{count}} autres avertissements',
+    more_one: '{{count}} autre point',
+    more_other: '{{count}} autres points',
   },
   editor: {
     title: 'Modifier le quart',

@@ -29,7 +29,7 @@ export const PUSH_MESSAGES = defineMessages<Record<PushEvent, { title: string; b
       body: 'Une rampe de terminal est en panne. Vérifiez avant de charger.',
     },
     arm_issue_reported: {
-      title: 'Bras défectueux',
+      title: 'Bras en panne',
       body: 'Un bras de chargement a un problème. Vérifiez avant de charger.',
     },
     road_closure_reported: { title: 'Route fermée', body: 'Une route est fermée. Vérifiez avant de partir.' },

@@ -30,7 +30,7 @@ export function BuilderActions({ builder }: { builder: WeekBuilder }): ReactNode
         (isCompactLayout ? <IconButton {...undoProps} /> : <Button {...undoProps} variant="neutral" />)}
       <Column isFlexible>
         <Button
-          icon={isCompactLayout ? undefined : Mail}
+          icon={Mail}
           label={t('schedule.email.title')}
           isBusy={saving.isPending}
           onPress={() => saving.mutate()}

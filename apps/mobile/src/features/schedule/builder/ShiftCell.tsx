@@ -6,11 +6,10 @@ import { View } from 'react-native';
 import { deepEqual } from 'rxdb/plugins/core';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { joinDetails } from '../../../i18n/formatter.ts';
-import { Text } from '../../../ui/Text.tsx';
 import { createStyles } from '../../../ui/theme.ts';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { GRID_MAX_FONT_SCALE, ShiftTile, TILE_RADIUS } from '../shifts/ShiftTile.tsx';
+import { ShiftTile, TileText, TILE_RADIUS } from '../shifts/ShiftTile.tsx';
 import { useShiftFormat } from '../shifts/use-shift-format.ts';
 
 export interface CellHandlers {
@@ -49,11 +48,7 @@ function Cell(props: ShiftCellProps): ReactNode {
     >
       {firstShift === undefined ? (
         <View style={[styles.emptyTile, isDayOff ? styles.dayOff : styles.unassigned]}>
-          {isDayOff && (
-            <Text variant="badge" color="textSecondary" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
-              {t('schedule.off')}
-            </Text>
-          )}
+          {isDayOff && <TileText lines={[t('schedule.off')]} color="textSecondary" />}
         </View>
       ) : (
         <ShiftTile

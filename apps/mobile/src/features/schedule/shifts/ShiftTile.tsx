@@ -6,7 +6,7 @@ import { Icon } from '../../../ui/Icon.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { ColorSchemeContext, useColors, type ColorScheme } from '../../../ui/theme.ts';
-import { SPACING, TONE_COLORS, TOUCH_TARGET_SIZE, type ColorPair } from '../../../ui/tokens.ts';
+import { SPACING, TONE_COLORS, TOUCH_TARGET_SIZE, type ColorName, type ColorPair } from '../../../ui/tokens.ts';
 import { getShiftIcon } from './shift-icon.ts';
 
 export const TILE_RADIUS = 10;
@@ -21,6 +21,24 @@ const OVERNIGHT_COLORS: Record<ColorScheme, ColorPair> = {
   dark: TONE_COLORS.info,
 };
 
+/** Text sized for one of seven columns. */
+export function TileText({ lines, color }: { lines: string[]; color: ColorName }): ReactNode {
+  const isCondensed = lines.some((line) => line.length > MAX_REGULAR_LINE_LENGTH);
+  return (
+    <Text
+      variant="badge"
+      color={color}
+      align="center"
+      numberOfLines={lines.length}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={isCondensed || lines.length > 1 ? 1 : GRID_MAX_FONT_SCALE}
+      style={isCondensed && styles.condensed}
+    >
+      {lines.join('\n')}
+    </Text>
+  );
+}
+
 interface ShiftTileProps {
   hours: ShiftHours;
   lines: string[];
@@ -33,21 +51,10 @@ export function ShiftTile({ hours, lines, hasWarning }: ShiftTileProps): ReactNo
   const overnightColors = OVERNIGHT_COLORS[useContext(ColorSchemeContext)];
   const shiftColors = isOvernight(hours) ? overnightColors : TONE_COLORS.primary;
   const { foreground, background } = hasWarning ? TONE_COLORS.warning : shiftColors;
-  const isCondensed = lines.some((line) => line.length > MAX_REGULAR_LINE_LENGTH);
   return (
     <Column gap="xxs" align="center" justify="center" style={[styles.tile, { backgroundColor: colors[background] }]}>
       <Icon icon={hasWarning ? TriangleAlert : getShiftIcon(hours)} color={foreground} size={14} />
-      <Text
-        variant="badge"
-        color={foreground}
-        align="center"
-        numberOfLines={lines.length}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={isCondensed || lines.length > 1 ? 1 : GRID_MAX_FONT_SCALE}
-        style={isCondensed && styles.condensed}
-      >
-        {lines.join('\n')}
-      </Text>
+      <TileText lines={lines} color={foreground} />
     </Column>
   );
 }

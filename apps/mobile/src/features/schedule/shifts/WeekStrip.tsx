@@ -8,11 +8,10 @@ import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../../routes/routes.ts';
 import { Card } from '../../../ui/Card.tsx';
 import { Column } from '../../../ui/layout.tsx';
-import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { DayHeading } from './DayHeading.tsx';
-import { GRID_MAX_FONT_SCALE, ShiftTile } from './ShiftTile.tsx';
+import { ShiftTile, TileText } from './ShiftTile.tsx';
 import { useShiftFormat } from './use-shift-format.ts';
 
 function DayColumn({ date, today, shifts }: { date: LocalDate; today: LocalDate; shifts: Shift[] }): ReactNode {
@@ -36,9 +35,7 @@ function DayColumn({ date, today, shifts }: { date: LocalDate; today: LocalDate;
       ))}
       {shifts.length === 0 && (
         <Column align="center" justify="center" style={styles.dayOff}>
-          <Text variant="secondary" weight="medium" color="textSecondary" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
-            {t('schedule.off')}
-          </Text>
+          <TileText lines={[t('schedule.off')]} color="textSecondary" />
         </Column>
       )}
     </>
@@ -67,7 +64,7 @@ function DayColumn({ date, today, shifts }: { date: LocalDate; today: LocalDate;
 export function WeekStrip({ weekStart, shifts }: { weekStart: LocalDate; shifts: Shift[] }): ReactNode {
   const today = useToday();
   return (
-    <Card style={styles.card}>
+    <Card gap="none" style={styles.card}>
       {listWeekDates(weekStart).map((date) => (
         <DayColumn key={date} date={date} today={today} shifts={shifts.filter((shift) => shift.date === date)} />
       ))}
@@ -76,7 +73,7 @@ export function WeekStrip({ weekStart, shifts }: { weekStart: LocalDate; shifts:
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 3, padding: SPACING.sm },
-  day: { flex: 1, gap: SPACING.xs },
+  card: { flexDirection: 'row', padding: SPACING.sm },
+  day: { flex: 1, gap: SPACING.xs, paddingHorizontal: 1.5 },
   dayOff: { minHeight: 64 },
 });
