@@ -36,10 +36,15 @@ export const SCENARIOS: Scenarios = {
     await phone.setSwitch('airplaneMode', false);
     clock.advanceTime(4 * DAY_MS);
     await phone.waitForText('isn’t available');
+    await captureScreen('detail-missing');
     await phone.launchApp();
     await phone.pressButton('Open alerts');
     await phone.waitForText('No alerts in your zones');
     await captureScreen('feed-empty');
+    await phone.page.route('**/api/sync/changes*', () => undefined);
+    await postUnknownPush(phone, 'tapPush');
+    await phone.page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    await captureScreen('detail-loading');
   },
 
   async broker({ phone, captureScreen }) {
@@ -67,6 +72,12 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Niagara');
     await phone.page.getByRole('radio', { name: 'Rack down' }).click();
     await captureScreen('new');
+    await phone.page.route('**/api/alerts', (route) => route.fulfill({ status: 500 }));
+    await phone.pressButton('Publish alert');
+    await captureScreen('new-error');
+    await phone.page.route('**/api/alerts', () => undefined);
+    await phone.pressButton(/^(Publish alert|Retry)$/);
+    await captureScreen('new-submitting');
   },
 
   async empty({ phone, captureScreen }) {

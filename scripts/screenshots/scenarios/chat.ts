@@ -126,6 +126,18 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('ABS light');
     await phone.waitForText('Message broker');
     await captureScreen('mechanic-request');
+    await phone.pressButton('Message broker');
+    await phone.page.getByLabel('Take a photo').waitFor();
+    await captureScreen('mechanic-thread');
+    await phone.setSwitch('airplaneMode', true);
+    await phone.launchApp();
+    await phone.waitForText('ABS light');
+    await captureScreen('mechanic-offline');
+    await phone.pressButton('Open alerts');
+    await captureScreen('mechanic-alerts');
+    await phone.pressButton('Back');
+    await phone.pressButton('Settings');
+    await captureScreen('mechanic-settings');
   },
 
   async empty({ phone, captureScreen }) {

@@ -5,6 +5,7 @@ import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
+const LONG_NAME = 'Marie-Christine de la Rochefoucauld-Bellefontaine';
 
 async function choosePdf(phone: PreviewPhone, content: string): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
@@ -92,6 +93,19 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(/^Unit 209$/);
     await phone.waitForText('Annual safety inspection');
     await captureScreen('truck-documents-offline');
+  },
+
+  async longContent({ phone, captureScreen, demo }) {
+    await seedInvitedMember(demo.dependencies, demo.broker, 'driver', LONG_NAME);
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.pressButton('Documents expiring');
+    await phone.fillField('Search', 'marie');
+    await phone.waitForText(LONG_NAME);
+    await captureScreen('compliance-long-name');
+    await phone.pressButton(LONG_NAME);
+    await phone.page.route('**/api/document-requests', () => undefined);
+    await phone.pressButton('Send reminder');
+    await captureScreen('reminder-submitting');
   },
 
   async newBroker({ phone, captureScreen }) {

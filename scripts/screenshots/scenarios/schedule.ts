@@ -90,7 +90,17 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Swap with Ali');
     await captureScreen('swap-answer');
     await phone.pressButton('Back');
+    await phone.pressButton('Dentist');
+    await phone.waitForText('Withdraw');
+    await captureScreen('own-request');
+    await phone.pressButton('Edit');
+    await phone.fillField('Reason', 'Dentist in the morning');
+    await captureScreen('request-edit');
     await phone.setSwitch('airplaneMode', true);
+    await phone.pressButton('Send request');
+    await phone.pressButton('Back');
+    await phone.waitForText('1 request is saved');
+    await captureScreen('driver-offline');
     await phone.pressButton(/^Saturday, Jan 9/);
     await phone.page.getByRole('radio', { name: 'Swap' }).click();
     await phone.pressButton('Send request');
