@@ -101,7 +101,7 @@ describe('a schedule e-mail', () => {
   test("follows each driver's language, not the sender's", async () => {
     const { frenchEmail, englishEmail } = await emailSchedules();
 
-    expect(frenchEmail.subject).toBe('Votre horaire chez Sandhu Petroleum, 1er févr. – 7 févr. 2027');
+    expect(frenchEmail.subject).toBe('Votre horaire chez Sandhu Petroleum, 1er\u00a0févr. – 7\u00a0févr. 2027');
     expect(englishEmail.subject).toBe('Your Sandhu Petroleum schedule, Feb 1 – Feb 7, 2027');
   });
 

@@ -70,7 +70,7 @@ describe('exports', () => {
       {
         'Bill Date': '03/01/2027',
         Account: 'Subcontractors',
-        'Line Description': expect.stringContaining('Semaine du 28 déc. 2026'),
+        'Line Description': expect.stringContaining('Semaine du 28\u00a0déc. 2026'),
         'Line Amount': '1164.25',
         'Line Tax Code': 'HST',
       },
@@ -123,6 +123,7 @@ describe('pages', () => {
 
   test.each([
     ['/auth/link?token=unknown&purpose=sign_in', 'Ce lien a expiré'],
+    ['/invite/C4D3PC94', 'Joignez-vous à votre flotte'],
     ['/invite/x', 'Ce lien d’invitation est incomplet'],
     ['/privacy', 'Avis de confidentialité'],
     ['/delete-account', 'Supprimer votre compte'],

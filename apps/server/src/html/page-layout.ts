@@ -33,6 +33,7 @@ const STYLE_SHEET = buildHtml`<style>
   .button {
     display: grid; place-items: center; min-height: 56px; padding: 8px 16px; border: 0; border-radius: 16px;
     background: #FFB020; color: #231500; font: inherit; font-size: 17px; font-weight: 600; text-decoration: none;
+    text-align: center;
   }
   .button:active { opacity: 0.65; }
   .code {

@@ -31,13 +31,13 @@ function createFormatter(language: Language): Formatter {
     return DateTime.fromISO(isoText, { zone: 'utc', locale }).toFormat(pattern);
   }
 
-  /** `Intl` does not write the French ordinal "1er". */
-  function replaceFirstDay(dateText: string): string {
-    return dateText.replace(/\b1\b/, firstDayOfMonth);
+  /** `Intl` writes neither the French ordinal "1er" nor a no-break space between a day and its month. */
+  function refineDayOfMonth(dateText: string): string {
+    return dateText.replace(/\b1\b/, firstDayOfMonth).replace(/\b(\d\w*) /, '$1\u00a0');
   }
 
   function formatDate(date: LocalDate): string {
-    return replaceFirstDay(dateFormat.format(new Date(date)));
+    return refineDayOfMonth(dateFormat.format(new Date(date)));
   }
 
   return {
@@ -46,7 +46,7 @@ function createFormatter(language: Language): Formatter {
     formatLitres: (litres) => `${numberFormat.format(litres)} L`,
     formatDate,
     formatDateRange: (firstDate, lastDate) => `${formatDate(firstDate)} – ${formatDate(lastDate)}`,
-    formatDateWithPattern: (date, pattern) => replaceFirstDay(formatIsoText(date, pattern)),
+    formatDateWithPattern: (date, pattern) => refineDayOfMonth(formatIsoText(date, pattern)),
     formatTime: (time) => formatIsoText(time, timePattern),
   };
 }

@@ -39,6 +39,7 @@ const STYLE_SHEET = buildHtml`<style>
   fieldset { display: grid; gap: 8px; min-width: 0; padding: 0; border: 0; }
   legend { margin-bottom: 8px; }
   label.item { padding: 14px; border: 1.5px solid var(--border); border-radius: 16px; cursor: pointer; }
+  label.item:lang(fr) { flex-wrap: wrap; justify-content: end; overflow-wrap: break-word; }
   label.item:has(:checked) { border-color: var(--primary); background: var(--primary-soft); }
   label.item input { flex: none; width: 20px; height: 20px; accent-color: var(--primary); }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
