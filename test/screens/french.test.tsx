@@ -9,8 +9,8 @@ import {
   screen,
   server,
 } from '../../apps/mobile/test/support/render-app.tsx';
-import { pressLabel, uploadPhoto } from '../support/load-screens.ts';
-import { createFleet } from '../support/test-fleet.ts';
+import { openLoad, pressLabel, uploadPhoto } from '../support/load-screens.ts';
+import { approveLoad, createFleet, setRate, submitLoad } from '../support/test-fleet.ts';
 
 function createDeviceWithLocale(languageTag) {
   const device = createDevice();
@@ -59,6 +59,18 @@ test('a driver with a French phone logs a load with French separators', async ()
 
   await screen.findByText('Envoyé');
   expect(await fleet.broker.pullRecords('load')).toMatchObject([{ bolNumber: 'BL-20931', litres: 30_000.5 }]);
+});
+
+test('an accessorial that was approved in English is named in French', async () => {
+  const fleet = await createFleet(server);
+  await setRate(fleet);
+  const load = await submitLoad(fleet, { bolNumber: 'BL-200', accessorials: [{ kind: 'split_drop' }] });
+  await approveLoad(fleet, load, { accessorialAmounts: ['40.00'] });
+  await renderFrenchApp(fleet.driver);
+
+  await openLoad('BL-200');
+
+  expect(await screen.findByLabelText(/^Livraison partagée\s?: \+40,00\s\$$/)).toBeOnTheScreen();
 });
 
 test('sync pulls and file downloads send Accept-Language', async () => {
