@@ -24,6 +24,7 @@ export interface ListRowProps {
   onPress?: () => void;
   hasChevron?: boolean;
   accessibilityLabel?: string;
+  accessibilityHint?: string;
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
@@ -64,7 +65,11 @@ export function ListRow(props: ListRowProps): ReactNode {
     return content;
   }
   return (
-    <Touchable onPress={() => onPress()} aria-label={props.accessibilityLabel}>
+    <Touchable
+      onPress={() => onPress()}
+      aria-label={props.accessibilityLabel}
+      accessibilityHint={props.accessibilityHint}
+    >
       {content}
     </Touchable>
   );

@@ -36,6 +36,7 @@ function TaskRow({ icon, tone, title, subtitle, count, showsZeroCounts, onPress 
       subtitle={subtitle}
       trailing={(count > 0 || showsZeroCounts) && <Text variant="figure">{count}</Text>}
       accessibilityLabel={t('dashboard.countLabel', { title, count })}
+      accessibilityHint={subtitle}
       onPress={onPress}
     />
   );

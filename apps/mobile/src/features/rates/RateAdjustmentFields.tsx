@@ -5,11 +5,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { EqualColumns, Row } from '../../ui/layout.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import type { RateFormHandle } from './rate-form-schema.ts';
 
 export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactNode {
@@ -39,12 +40,14 @@ export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactN
             aria-label={t(`fleet.rates.${kind}.amountField`, { number: index + 1 })}
             inputMode="decimal"
             trailing={
-              <IconButton
-                icon={X}
-                color="textSecondary"
-                label={t('fleet.rates.removeAdjustment', { number: index + 1 })}
-                onPress={() => remove(index)}
-              />
+              <View style={styles.removeButton}>
+                <IconButton
+                  icon={X}
+                  color="textSecondary"
+                  label={t('fleet.rates.removeAdjustment', { number: index + 1 })}
+                  onPress={() => remove(index)}
+                />
+              </View>
             }
           />
         </EqualColumns>
@@ -75,4 +78,5 @@ export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactN
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
+  removeButton: { marginRight: -SPACING.md },
 });
