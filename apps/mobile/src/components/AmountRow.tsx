@@ -7,6 +7,9 @@ import { Text, type TextProps } from '../ui/Text.tsx';
 import { useIsCompactLayout } from '../ui/theme.ts';
 import type { ColorName } from '../ui/tokens.ts';
 
+/** An amount cannot wrap. At this scale a negative eight-figure one fits a card at a width of 320 dp. */
+const MAX_AMOUNT_FONT_SCALE = 1.75;
+
 export type AmountKind = 'line' | 'adjustment' | 'total';
 
 interface AmountProps {
@@ -30,7 +33,13 @@ function useAmountText(amount: Money, kind: AmountKind): string {
 export function AmountText({ amount, kind = 'line', style }: AmountProps & Pick<TextProps, 'style'>): ReactNode {
   const amountText = useAmountText(amount, kind);
   return (
-    <Text weight="semibold" isTabular color={getAmountColor(amount, kind)} style={style}>
+    <Text
+      weight="semibold"
+      isTabular
+      color={getAmountColor(amount, kind)}
+      maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+      style={style}
+    >
       {amountText}
     </Text>
   );

@@ -23,9 +23,10 @@ interface HeroFigureProps {
 }
 
 export function HeroFigure({ label, value, size = 'figure', isNegative }: HeroFigureProps): ReactNode {
+  const styles = useStyles();
   const variant = size === 'display' && value.length > MAX_DISPLAY_LENGTH ? 'title' : size;
   return (
-    <Column accessible aria-label={`${label}: ${value}`}>
+    <Column accessible aria-label={`${label}: ${value}`} style={styles.figure}>
       <Text variant="secondary" color="onHeroSecondary">
         {label}
       </Text>
@@ -43,4 +44,5 @@ export function HeroFigure({ label, value, size = 'figure', isNegative }: HeroFi
 
 const useStyles = createStyles((colors) => ({
   card: { paddingHorizontal: 20, paddingVertical: SPACING.lg, borderRadius: RADIUS.hero, backgroundColor: colors.hero },
+  figure: { maxWidth: '100%' },
 }));

@@ -51,6 +51,7 @@ export function IncomeCard({ insights, period }: { insights: Insights; period: P
           <Touchable
             aria-label={t('insights.totalIncome', { amount: incomeText })}
             onPress={() => navigation.navigate('IncomeLoads', { title: t('insights.income'), filter: period })}
+            style={styles.totalButton}
           >
             <Text variant="secondary" color="textSecondary">
               {t(hasChart ? 'insights.breakdown.weeks' : 'insights.income')}
@@ -71,5 +72,6 @@ export function IncomeCard({ insights, period }: { insights: Insights; period: P
 
 const styles = StyleSheet.create({
   summary: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  totalButton: { maxWidth: '100%' },
   total: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import type { RateType } from '@fuel-fleet/domain/customer-prices';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Percent from 'lucide-react-native/icons/percent';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +8,14 @@ import { TextButton } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 
 export function RatesHeader({ type, hasRoutes }: { type: RateType; hasRoutes: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const kind = type === 'rate' ? 'rates' : 'customer-prices';
+  const importButton = { label: t('fleet.rates.import'), onPress: () => navigation.navigate('Import', { kind }) };
   return (
     <ScreenHeader
       title={t('fleet.rates.title')}
@@ -24,7 +28,7 @@ export function RatesHeader({ type, hasRoutes }: { type: RateType; hasRoutes: bo
               onPress={() => navigation.navigate('BulkRateChange', { type })}
             />
           )}
-          <TextButton label={t('fleet.rates.import')} onPress={() => navigation.navigate('Import', { kind })} />
+          {isCompactLayout ? <IconButton icon={FileUp} {...importButton} /> : <TextButton {...importButton} />}
         </Row>
       }
     />

@@ -61,8 +61,8 @@ const customerPrice: typeof en.rates.customer_price = {
 
 export const rates: typeof en.rates = {
   title: 'Tarifs',
-  search_one: 'Chercher dans {{count}} station',
-  search_other: 'Chercher dans {{count}} stations',
+  search_one: 'Filtrer {{count}} station',
+  search_other: 'Filtrer {{count}} stations',
   rate: driverRate,
   customer_price: customerPrice,
   import: 'Importer',

@@ -3,7 +3,7 @@ import { invite, member } from './fleet-members.ts';
 import { rates, tax, versions } from './fleet-rates.ts';
 
 export const fleet: typeof en.fleet = {
-  search: 'Chercher dans la flotte',
+  search: 'Rechercher',
   segmentWithCount: '{{title}}, {{count}}',
   active: 'Actifs',
   archived: 'Archivé',
