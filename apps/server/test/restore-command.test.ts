@@ -3,11 +3,13 @@ import fs from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { signInAgain } from '../../../test/support/device-loads.ts';
+import { signUpSubscriber } from '../../../test/support/test-billing.ts';
 import { approveLoad, createFleet, setRate, signUpUser, submitLoad } from '../../../test/support/test-fleet.ts';
 import { runAdminQuery } from '../dev/databases.ts';
 import { startDevServer } from '../dev/dev-server.ts';
 import { finishRestore } from '../src/modules/restore/restore.service.ts';
 import { dumpDatabase } from './support/backups.ts';
+import { getLatestInvoice } from './support/billing-jobs.ts';
 import { createOwnedDatabase } from './support/owned-database.ts';
 import { createTestServer } from './support/test-server.ts';
 
@@ -19,14 +21,23 @@ function runOperatorCommand(databaseUrl, ...commandArguments) {
   return promisify(execFile)(process.execPath, ['apps/server/src/cli/main.ts', ...commandArguments], { env });
 }
 
-async function restoreAndPullLoads({ broker }, databaseUrl) {
-  await runOperatorCommand(databaseUrl, 'restore', await dumpDatabase(server.databaseUrl));
+async function startRestoredServer(dumpPath, databaseUrl) {
+  await runOperatorCommand(databaseUrl, 'restore', dumpPath);
   const restoredServer = await startDevServer({
     databaseUrl,
     fileDirectory: server.fileDirectory,
     clock: server.clock,
   });
   onTestFinished(() => restoredServer.stopServer());
+  return restoredServer;
+}
+
+async function issueInvoiceNumber(targetServer) {
+  return (await getLatestInvoice(await signUpSubscriber(targetServer))).number;
+}
+
+async function restoreAndPullLoads({ broker }, databaseUrl) {
+  const restoredServer = await startRestoredServer(await dumpDatabase(server.databaseUrl), databaseUrl);
   return (await signInAgain({ server: restoredServer, user: broker.user })).pullRecords('load');
 }
 
@@ -47,6 +58,24 @@ test.runIf(EMPTY_CLUSTER_TEST_URL)('restore works in a cluster that has no tenan
   const databaseUrl = await createOwnedDatabase({ clusterUrl: EMPTY_CLUSTER_TEST_URL, roleOptions: 'createrole' });
 
   expect(await restoreAndPullLoads(fleet, databaseUrl)).toMatchObject([{ id }]);
+});
+
+test('restore does not reuse the number of an invoice that was issued after the backup', async () => {
+  const dumpPath = await dumpDatabase(server.databaseUrl);
+  await issueInvoiceNumber(server);
+  const lastLostNumber = await issueInvoiceNumber(server);
+
+  const restoredServer = await startRestoredServer(dumpPath, await createOwnedDatabase());
+
+  expect(await issueInvoiceNumber(restoredServer)).toBeGreaterThan(lastLostNumber);
+});
+
+test('invoice numbers after a restore depend on its time, so two restores of one backup share none', async () => {
+  server.clock.setNow('2050-01-01T00:00:00.000Z');
+
+  await finishRestore(server.dependencies);
+
+  expect(await issueInvoiceNumber(server)).toBe(757_382_401);
 });
 
 test('restore refuses a database that has tables', async () => {

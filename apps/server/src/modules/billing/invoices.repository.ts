@@ -1,5 +1,5 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { SystemScope, TenantScope } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 
@@ -62,4 +62,10 @@ export function lockInvoice({ transaction }: SystemScope, invoiceNumber: number)
 export function listAllInvoices({ transaction }: SystemScope, filter: 'unpaid' | 'all'): Promise<Invoice[]> {
   const query = transaction.selectFrom('invoices').selectAll().orderBy('number');
   return (filter === 'unpaid' ? query.where('paidAt', 'is', null) : query).execute();
+}
+
+/** Makes every later invoice number greater than `lowerBound`. The sequence never moves backwards. */
+export async function advanceInvoiceSequence({ transaction }: SystemScope, lowerBound: number): Promise<void> {
+  const sequence = sql`pg_get_serial_sequence('invoices', 'number')`;
+  await sql`select setval(${sequence}, greatest(nextval(${sequence}), ${lowerBound}))`.execute(transaction);
 }

@@ -1,8 +1,10 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { countMillisecondsBetween, type Instant } from '@fuel-fleet/domain/calendar';
 import type { LastRestore } from '@fuel-fleet/domain/restore';
 import { migrateDatabase } from '../../database/migrate.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { advanceInvoiceSequence } from '../billing/invoices.repository.ts';
 import {
   createTenantRoleIfAbsent,
   findLastRestoredAt,
@@ -12,6 +14,9 @@ import {
   revokeAllCredentials,
   rotateSyncEpochs,
 } from './restore.repository.ts';
+
+/** Seconds since this instant fit `invoices.number`, a 32-bit integer, until 2094. */
+const INVOICE_NUMBER_EPOCH = '2026-01-01T00:00:00.000Z';
 
 type RestoreDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
@@ -40,6 +45,14 @@ export async function importDump({ database }: RestoreDependencies, dumpPath: st
   await runPgRestore(database.connectionString, dumpPath);
 }
 
+/**
+ * The backup lacks the numbers issued after it, and a fixed offset would repeat on a second restore of that backup.
+ * The elapsed seconds exceed every issued number, provided that invoices average fewer than one a second.
+ */
+function calculateInvoiceNumberBound(now: Instant): number {
+  return Math.floor(countMillisecondsBetween(INVOICE_NUMBER_EPOCH, now) / 1000);
+}
+
 /** Makes a restored database safe to serve. No server may use the database before this has succeeded. */
 export async function finishRestore({ database, clock }: RestoreDependencies): Promise<RestoreSummary> {
   await migrateDatabase(database.connectionString);
@@ -47,6 +60,7 @@ export async function finishRestore({ database, clock }: RestoreDependencies): P
   return database.runSystemTransaction(async (scope) => {
     const organisationCount = await rotateSyncEpochs(scope);
     await revokeAllCredentials(scope, now);
+    await advanceInvoiceSequence(scope, calculateInvoiceNumberBound(now));
     await insertRestore(scope, now);
     return { organisationCount, flaggedLoadCount: await flagPendingLoads(scope) };
   });
