@@ -4,6 +4,7 @@ import { buildWrongCode, requestMagicLink } from '../../../test/support/magic-li
 import { buildEmail, signUpBroker, TEST_PASSWORD } from '../../../test/support/test-fleet.ts';
 import { startDevServer } from '../dev/dev-server.ts';
 import { AUTH_CLEANUP_JOB } from '../src/modules/auth/auth.jobs.ts';
+import { countAttempt } from '../src/modules/auth/rate-limits.service.ts';
 import { countStatusCodes, listTableRows, postAuth } from './support/auth-requests.ts';
 import { createTestServer } from './support/test-server.ts';
 
@@ -23,6 +24,19 @@ function postCode(email, emailCode) {
 
 function postInviteCode(inviteCode, ipAddress, email = buildEmail()) {
   return postAuth(server, 'sign-up', { email, fullName: 'Ali Hassan', password: TEST_PASSWORD, inviteCode }, ipAddress);
+}
+
+function postFleetSignUp(ipAddress) {
+  const body = { email: buildEmail(), fullName: 'Rita Novak', password: TEST_PASSWORD, organisationName: 'Novak' };
+  return postAuth(server, 'sign-up', body, ipAddress);
+}
+
+/** Sets the counter directly, because each real sign-up computes an Argon2 hash. */
+async function setFleetSignUpCount(ipAddress, attemptCount) {
+  const [{ key }] = await countAttempt(server.dependencies, { fleetSignUpsByIp: { ipAddress } });
+  await server.dependencies.database.runSystemTransaction(({ transaction }) =>
+    transaction.updateTable('rateLimitCounters').set({ attemptCount }).where('key', '=', key).execute(),
+  );
 }
 
 test('of 30 concurrent wrong passwords on two server processes, 10 are checked', async () => {
@@ -72,6 +86,24 @@ test('wrong passwords from many IP addresses stop at 60', async () => {
   expect(counts).toEqual({ 401: 60, 429: 2 });
 });
 
+test('the addresses of one IPv6 /64 share the password limit', async () => {
+  const email = await createUserEmail();
+
+  const counts = await countStatusCodes(12, (index) => postPassword(email, 'wrong', `2001:db8:0:1::${index}`));
+
+  expect(counts).toEqual({ 401: 10, 429: 2 });
+});
+
+test.each([
+  ['IPv6 /64 subnets', '2001:db8:0:2::1', '2001:db8:0:3::1'],
+  ['IPv4-mapped addresses', '::ffff:127.0.7.1', '::ffff:127.0.7.2'],
+])('two %s have separate password limits', async (_, blockedAddress, otherAddress) => {
+  const email = await createUserEmail();
+  await countStatusCodes(10, () => postPassword(email, 'wrong', blockedAddress));
+
+  expect((await postPassword(email, TEST_PASSWORD, otherAddress)).statusCode).toBe(200);
+});
+
 test('of 20 concurrent wrong codes, 5 are checked', async () => {
   const email = await createUserEmail();
   const { emailCode } = await requestMagicLink(server, email);
@@ -109,6 +141,19 @@ test('wrong codes stop at 20 a day', async () => {
 
 test('wrong invite codes from one IP address stop at 200', async () => {
   expect(await countStatusCodes(205, () => postInviteCode('WRONG000', '127.0.3.1'))).toEqual({ 422: 200, 429: 5 });
+});
+
+test('new fleets from one IP address stop at 1,000', async () => {
+  await setFleetSignUpCount('127.0.8.1', 998);
+
+  expect(await countStatusCodes(3, () => postFleetSignUp('127.0.8.1'))).toEqual({ 200: 2, 429: 1 });
+});
+
+test('the limit on new fleets does not block an invited driver', async () => {
+  const { code } = await (await signUpBroker(server)).fetchBody('POST', '/invites', { role: 'driver' });
+  await setFleetSignUpCount('127.0.8.2', 1000);
+
+  expect((await postInviteCode(code, '127.0.8.2')).statusCode).toBe(200);
 });
 
 test('of 10 concurrent requests for one address, 4 send an e-mail', async () => {

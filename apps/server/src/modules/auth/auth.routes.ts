@@ -13,7 +13,7 @@ import type { App } from '../../http/app-type.ts';
 import { signUp } from './auth.service.ts';
 import { registerLandingPageRoutes } from './landing-pages.routes.ts';
 import { sendMagicLink } from './magic-links.service.ts';
-import { limitFailures } from './rate-limits.service.ts';
+import { countAttempt, limitFailures } from './rate-limits.service.ts';
 import { registerSecurityRoutes } from './security.routes.ts';
 import { endSession, refreshSession } from './sessions.service.ts';
 import { resetPassword, signIn, signInWithLinkToken } from './sign-in.service.ts';
@@ -21,12 +21,15 @@ import { resetPassword, signIn, signInWithLinkToken } from './sign-in.service.ts
 export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
   const config = { access: 'public' } as const;
 
-  app.post('/auth/sign-up', { config, schema: { body: signUpSchema } }, ({ body, ip }) =>
-    limitFailures(dependencies, { signUpFailuresByIp: ip }, () => signUp(dependencies, body)),
-  );
+  app.post('/auth/sign-up', { config, schema: { body: signUpSchema } }, async ({ body, ip }) => {
+    if (body.inviteCode === undefined) {
+      await countAttempt(dependencies, { fleetSignUpsByIp: { ipAddress: ip } });
+    }
+    return limitFailures(dependencies, { signUpFailuresByIp: { ipAddress: ip } }, () => signUp(dependencies, body));
+  });
 
   app.post('/auth/sign-in', { config, schema: { body: signInSchema } }, ({ body, ip }) =>
-    limitFailures(dependencies, { signInFailuresByIp: ip }, () => signIn(dependencies, body, ip)),
+    limitFailures(dependencies, { signInFailuresByIp: { ipAddress: ip } }, () => signIn(dependencies, body, ip)),
   );
 
   app.post('/auth/magic-link', { config, schema: { body: magicLinkRequestSchema } }, async (request, reply) => {
@@ -35,7 +38,7 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
   });
 
   app.post('/auth/password-reset', { config, schema: { body: passwordResetSchema } }, ({ body, ip }) =>
-    limitFailures(dependencies, { signInFailuresByIp: ip }, () => resetPassword(dependencies, body)),
+    limitFailures(dependencies, { signInFailuresByIp: { ipAddress: ip } }, () => resetPassword(dependencies, body)),
   );
 
   app.post('/auth/link/sign-in', { config, schema: { body: linkSignInSchema } }, ({ body }) =>

@@ -23,7 +23,7 @@ export function verifyPassword(
   { email, password = '', ipAddress }: PasswordAttempt,
   createMismatchError: () => HttpError,
 ): Promise<Credentials> {
-  const subjects = { passwordFailuresByEmailAndIp: `${email} ${ipAddress}`, passwordFailuresByEmail: email };
+  const subjects = { passwordFailuresByEmailAndIp: { email, ipAddress }, passwordFailuresByEmail: { email } };
   return limitFailures(dependencies, subjects, async () => {
     const credentials = await dependencies.database.runSystemQuery((scope) => findActiveCredentials(scope, email));
     const isMatch = await matchesPasswordHash(credentials?.passwordHash ?? UNMATCHABLE_PASSWORD_HASH, password);

@@ -14,7 +14,7 @@ import {
   listNewestMagicLinks,
   type MagicLink,
 } from './magic-links.repository.ts';
-import { countAttempt, limitFailures } from './rate-limits.service.ts';
+import { countEmailRequest, limitFailures } from './rate-limits.service.ts';
 import { generateEmailCode, generateSecretToken, hashGuessableValue, hashSecretToken } from './tokens.ts';
 
 /** A delayed e-mail still works after one resend. Each further valid code would make a guess likelier. */
@@ -41,11 +41,7 @@ export async function sendMagicLink(
   language: Language,
 ): Promise<void> {
   const { database, clock, settings } = dependencies;
-  await countAttempt(dependencies, {
-    magicLinksByEmailAndIp: `${email} ${ipAddress}`,
-    magicLinksByEmail: email,
-    magicLinksByIp: ipAddress,
-  });
+  await countEmailRequest(dependencies, email, ipAddress);
 
   const code = generateEmailCode();
   const token = generateSecretToken();
@@ -89,7 +85,8 @@ export async function verifyLinkToken(
 export function verifyEmailCode(dependencies: Dependencies, email: string, emailCode: string): Promise<MagicLink> {
   const { database, clock } = dependencies;
   const codeHash = hashEmailCode(dependencies, email, emailCode);
-  return limitFailures(dependencies, { codeFailuresByEmail: email, dailyCodeFailuresByEmail: email }, async () => {
+  const subjects = { codeFailuresByEmail: { email }, dailyCodeFailuresByEmail: { email } };
+  return limitFailures(dependencies, subjects, async () => {
     const candidates = await database.runSystemQuery((scope) =>
       listNewestMagicLinks(scope, email, clock.getNow(), VALID_CODE_COUNT),
     );

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@fuel-fleet/domain/calendar';
 import type { Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/errors.ts';
@@ -12,6 +13,7 @@ import { hashGuessableValue } from './tokens.ts';
 const RATE_LIMITS = [
   { name: 'signInFailuresByIp', maxCount: 1000, windowMs: 15 * MINUTE_MS },
   { name: 'signUpFailuresByIp', maxCount: 200, windowMs: 15 * MINUTE_MS },
+  { name: 'fleetSignUpsByIp', maxCount: 1000, windowMs: 15 * MINUTE_MS },
   { name: 'passwordFailuresByEmailAndIp', maxCount: 10, windowMs: 15 * MINUTE_MS },
   { name: 'passwordFailuresByEmail', maxCount: 60, windowMs: HOUR_MS },
   { name: 'codeFailuresByEmail', maxCount: 5, windowMs: 15 * MINUTE_MS },
@@ -21,8 +23,18 @@ const RATE_LIMITS = [
   { name: 'magicLinksByIp', maxCount: 300, windowMs: HOUR_MS },
 ] as const;
 
-/** Maps each limit that applies to the value that it counts by. */
-export type RateLimitSubjects = Partial<Record<(typeof RATE_LIMITS)[number]['name'], string>>;
+interface RateLimitSubject {
+  email?: string;
+  ipAddress?: string;
+}
+
+/** Maps each limit that applies to the values that it counts by. */
+type RateLimitSubjects = Partial<Record<(typeof RATE_LIMITS)[number]['name'], RateLimitSubject>>;
+
+/** An IPv6 client controls every address of its /64 subnet, so `normalizeIP` reduces the address to that prefix. */
+function serializeSubject({ email = '', ipAddress = '' }: RateLimitSubject = {}): string {
+  return `${email} ${normalizeIP(ipAddress)}`;
+}
 
 /** Counts one attempt against each limit. Beyond any of them it throws a 429 and counts nothing. */
 export function countAttempt(
@@ -33,7 +45,7 @@ export function countAttempt(
   return database.runSystemTransaction(async (scope) => {
     const counters: RateLimitCounter[] = [];
     for (const { name, maxCount, windowMs } of RATE_LIMITS.filter((limit) => limit.name in subjects)) {
-      const key = hashGuessableValue(`${name}:${subjects[name]}`, settings.jwtSecret);
+      const key = hashGuessableValue(`${name}:${serializeSubject(subjects[name])}`, settings.jwtSecret);
       const counter = await incrementCounter(scope, key, now, addMilliseconds(now, windowMs));
       if (counter.attemptCount > maxCount) {
         throw new HttpError(429, 'TOO_MANY_ATTEMPTS', `Rate limit ${name} reached maxCount=${maxCount}`);
@@ -41,6 +53,15 @@ export function countAttempt(
       counters.push(counter);
     }
     return counters;
+  });
+}
+
+/** Counts one request for an e-mail that an unauthenticated client can trigger. */
+export async function countEmailRequest(dependencies: Dependencies, email: string, ipAddress: string): Promise<void> {
+  await countAttempt(dependencies, {
+    magicLinksByEmailAndIp: { email, ipAddress },
+    magicLinksByEmail: { email },
+    magicLinksByIp: { ipAddress },
   });
 }
 

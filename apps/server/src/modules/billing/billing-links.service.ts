@@ -5,7 +5,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
 import { findActiveCredentials } from '../auth/auth.repository.ts';
-import { countAttempt } from '../auth/rate-limits.service.ts';
+import { countEmailRequest } from '../auth/rate-limits.service.ts';
 import { listValidSessionIds } from '../auth/sessions.repository.ts';
 import { listUsers } from '../users/users.repository.ts';
 import { SEND_BILLING_LINK_JOB } from './billing-job-names.ts';
@@ -76,11 +76,7 @@ export async function requestBillingLink(
   ipAddress: string,
   language: Language,
 ): Promise<void> {
-  await countAttempt(dependencies, {
-    magicLinksByEmailAndIp: `${email} ${ipAddress}`,
-    magicLinksByEmail: email,
-    magicLinksByIp: ipAddress,
-  });
+  await countEmailRequest(dependencies, email, ipAddress);
   await dependencies.database.runSystemTransaction(async (scope) => {
     const user = await findActiveCredentials(scope, email);
     if (user !== undefined) {

@@ -75,7 +75,7 @@ export async function startDeletions(
   ipAddress: string,
   language: Language,
 ): Promise<PendingDeletion[]> {
-  const magicLink = await limitFailures(dependencies, { signInFailuresByIp: ipAddress }, () =>
+  const magicLink = await limitFailures(dependencies, { signInFailuresByIp: { ipAddress } }, () =>
     verifyEmailCode(dependencies, email, emailCode),
   );
   const accessTokens = await dependencies.database.runSystemTransaction(async (scope) => {
