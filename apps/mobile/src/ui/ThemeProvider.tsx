@@ -8,7 +8,8 @@ export type ThemePreference = ColorScheme | 'system';
 
 interface ThemeSetting {
   preference: ThemePreference;
-  setPreference: (preference: ThemePreference) => void;
+  /** Applies `preference` at once, and rejects if it cannot be stored. */
+  setPreference: (preference: ThemePreference) => Promise<void>;
 }
 
 const PREFERENCE_KEY = 'theme';
@@ -34,7 +35,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
       preference,
       setPreference(value) {
         setPreference(value);
-        void preferences.setValue(PREFERENCE_KEY, value);
+        return preferences.setValue(PREFERENCE_KEY, value);
       },
     }),
     [preference, preferences],

@@ -24,5 +24,10 @@ export function ConsentLink(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: TOUCH_TARGET_SIZE, marginVertical: -SPACING.sm, justifyContent: 'center' },
+  link: {
+    minHeight: TOUCH_TARGET_SIZE,
+    marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+    justifyContent: 'center',
+  },
 });

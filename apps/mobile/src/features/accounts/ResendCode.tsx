@@ -2,7 +2,7 @@ import type { MagicLinkRequest } from '@fuel-fleet/domain/auth';
 import { countMillisecondsBetween } from '@fuel-fleet/domain/calendar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../i18n/error-messages.ts';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useServices } from '../../services/services-context.ts';
 import { TextButton } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -34,6 +34,7 @@ function useResendCountdown(): { remainingSeconds: number; restartCountdown: () 
 export function ResendCode({ email, purpose }: MagicLinkRequest): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { requestMagicLink } = useAuthentication();
   const { remainingSeconds, restartCountdown } = useResendCountdown();
   const [isSending, setIsSending] = useState(false);
@@ -45,7 +46,7 @@ export function ResendCode({ email, purpose }: MagicLinkRequest): ReactNode {
       restartCountdown();
       showToast(t('accounts.emailCode.resent'));
     } catch (error) {
-      showToast(getErrorMessage(t, error), 'error');
+      showErrorToast(error);
     } finally {
       setIsSending(false);
     }

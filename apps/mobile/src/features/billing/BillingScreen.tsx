@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { BillingHero } from './BillingHero.tsx';
 import { BillingTerms } from './BillingTerms.tsx';
 import { PlanCard } from './PlanCard.tsx';
@@ -40,6 +41,7 @@ export function BillingScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useBillingStatus();
   const isPurchaseLinkHidden = useRemoteConfig().purchase_link_hidden_on.includes(Platform.OS);
+  useAnnouncement([t('billing.unavailable'), t('billing.unavailableMessage')], query.isError);
   return (
     <Screen
       header={<ScreenHeader title={t('billing.title')} />}

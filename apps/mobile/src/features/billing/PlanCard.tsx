@@ -16,7 +16,7 @@ export function PlanCard({ status: { plan, trialDaysLeft } }: { status: BillingS
   const planName = plan?.name ?? t(trialDaysLeft > 0 ? 'billing.trial' : 'billing.noPlan');
   return (
     <ListCard>
-      <ListRow icon={Truck} title={t('billing.account')} value={organisation.name} />
+      <ListRow icon={Truck} title={t('billing.account')} subtitle={organisation.name} />
       <ListRow icon={Layers} title={t('billing.plan')} value={planName} />
       {plan && (
         <ListRow

@@ -4,22 +4,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { useProfileSubmission } from './use-profile-submission.ts';
 
 const formSchema = memberInputSchema.pick({ fullName: true, phone: true });
 
 export function ProfileSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { fullName, phone, email } = useReferenceData().currentUser;
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: formSchema,
     defaultValues: { fullName, phone: phone ?? '' },
-    ...useProfileSubmission(t('accounts.settings.profileSaved')),
+    sendCommand: (api, body) => api.sendRequest('PATCH', '/account', { body }),
+    successMessage: t('accounts.settings.profileSaved'),
   });
   return (
     <FormScreen title={t('accounts.settings.profile')} submitLabel={t('common.save')} submission={submission}>

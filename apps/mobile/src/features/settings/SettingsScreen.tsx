@@ -9,7 +9,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import appConfig from '../../../app.json';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useOutboxEntries, useSyncStatus } from '../../data/queries/sync-status.ts';
 import { useAccount } from '../../data/session/session-context.ts';
@@ -25,6 +27,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { useThemeSetting, type ThemePreference } from '../../ui/ThemeProvider.tsx';
 import { BillingRow } from './BillingRow.tsx';
 import { LanguageSection } from './LanguageSection.tsx';
@@ -117,7 +120,7 @@ function SyncSection(): ReactNode {
           icon={RefreshCw}
           title={t('accounts.settings.sync')}
           subtitle={
-            lastSyncedAt
+            lastSyncedAt && unsentCount === 0
               ? t('accounts.settings.lastSynced', { time: formatter.formatDateTime(lastSyncedAt) })
               : undefined
           }
@@ -136,6 +139,7 @@ function SyncSection(): ReactNode {
 function ThemeSection(): ReactNode {
   const { t } = useTranslation();
   const { preference, setPreference } = useThemeSetting();
+  const showErrorToast = useErrorToast();
   return (
     <>
       <SectionHeader title={t('accounts.settings.theme')} />
@@ -143,7 +147,7 @@ function ThemeSection(): ReactNode {
         label={t('accounts.settings.theme')}
         options={THEME_PREFERENCES.map((value) => ({ value, label: t(`accounts.settings.themes.${value}`) }))}
         value={preference}
-        onChange={setPreference}
+        onChange={(value) => void setPreference(value).catch(showErrorToast)}
       />
     </>
   );
@@ -152,6 +156,7 @@ function ThemeSection(): ReactNode {
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useAccount();
+  const { version, buildNumber } = appConfig;
   const { confirmSignOut, isSigningOut } = useSignOut();
   return (
     <Screen header={<ScreenHeader title={t('common.settings')} />}>
@@ -171,6 +176,9 @@ export function SettingsScreen(): ReactNode {
           isBusy={isSigningOut}
           onPress={() => void confirmSignOut()}
         />
+        <Text variant="secondary" color="textSecondary" align="center" selectable>
+          {t('accounts.settings.version', { version, buildNumber })}
+        </Text>
       </ScrollContent>
     </Screen>
   );

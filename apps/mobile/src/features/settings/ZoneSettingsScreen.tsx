@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { getValidationMessage } from '../../i18n/error-messages.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -23,7 +23,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { useProfileSubmission } from './use-profile-submission.ts';
 
 const formSchema = memberInputSchema.pick({ zoneIds: true });
 
@@ -37,7 +36,13 @@ interface ZoneRowProps {
 function ZoneRow({ title, subtitle, isChecked, onPress }: ZoneRowProps): ReactNode {
   const mark = isChecked ? <Icon icon={SquareCheck} color="primary" size={24} /> : <Icon icon={Square} size={24} />;
   return (
-    <Touchable role="checkbox" aria-label={title} aria-checked={isChecked} onPress={onPress}>
+    <Touchable
+      role="checkbox"
+      aria-label={title}
+      accessibilityHint={subtitle}
+      aria-checked={isChecked}
+      onPress={onPress}
+    >
       <ListRow leading={mark} title={title} subtitle={subtitle} />
     </Touchable>
   );
@@ -46,14 +51,14 @@ function ZoneRow({ title, subtitle, isChecked, onPress }: ZoneRowProps): ReactNo
 function ZoneForm({ options }: { options: ZoneRecord[] }): ReactNode {
   const { t } = useTranslation();
   const { currentUser, zones } = useReferenceData();
-  const { submitValues, onSuccess } = useProfileSubmission(t('accounts.settings.zonesSaved'));
   // A zone that a broker deletes while this form is open loses its row, so the user could not clear it.
   const omitDeletedZones = (zoneIds: string[]): string[] => zoneIds.filter((id) => zones.has(id));
-  const { form, submission } = useSubmittableForm({
+  const { form, submission } = useCommandForm({
     schema: formSchema,
     defaultValues: { zoneIds: currentUser.zoneIds },
-    submitValues: ({ zoneIds }) => submitValues({ zoneIds: omitDeletedZones(zoneIds) }),
-    onSuccess,
+    sendCommand: (api, { zoneIds }) =>
+      api.sendRequest('PATCH', '/account', { body: { zoneIds: omitDeletedZones(zoneIds) } }),
+    successMessage: t('accounts.settings.zonesSaved'),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'zoneIds' });
   const selectedIds = omitDeletedZones(field.value);
@@ -99,7 +104,7 @@ export function ZoneSettingsScreen({ navigation }: RouteProps<'ZoneSettings'>): 
     return <ZoneForm options={formatter.sortByName(options, (zone) => zone.name)} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('accounts.settings.zones')} />}>
+    <Screen header={<ScreenHeader title={t('accounts.settings.zones')} isForm />}>
       <ScrollContent>
         <EmptyState
           icon={MapIcon}

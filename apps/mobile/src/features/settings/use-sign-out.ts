@@ -2,23 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
 import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
-import { getErrorMessage } from '../../i18n/error-messages.ts';
 import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
-import { useToast } from '../../ui/Toast.tsx';
 
 export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOut: boolean } {
   const { t } = useTranslation();
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const sessionManager = useSessionManager();
   const { outbox } = useAccount();
   const { email } = useReferenceData().currentUser;
   const signOut = useMutation({
     mutationFn: () => sessionManager.signOut(),
-    onError: (error) => showToast(getErrorMessage(t, error), 'error'),
+    onError: showErrorToast,
   });
 
   function buildConfirmation(unsentCount: number): Confirmation {

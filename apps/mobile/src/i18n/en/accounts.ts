@@ -115,6 +115,7 @@ export const accounts = {
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     language: 'Language',
     languages: { system: 'Auto', en: 'English', fr: 'Français' },
+    version: 'Fuel Fleet, version {{version}} ({{buildNumber}})',
   },
   signOut: {
     label: 'Sign out',

@@ -43,7 +43,7 @@ export const accounts: typeof en.accounts = {
     message: 'Connectez-vous avec le courriel que vous utilisez pour votre flotte.',
     submit: 'Se connecter',
     forgotPassword: 'Mot de passe oublié',
-    useCode: 'Recevoir un lien de connexion',
+    useCode: 'Connexion par courriel',
     done: 'Connexion réussie',
   },
   reauthenticate: {
@@ -64,7 +64,7 @@ export const accounts: typeof en.accounts = {
   },
   emailCode: {
     title: 'Vérifiez vos courriels',
-    message: 'Nous avons envoyé un code à {{email}}. Il est valide {{minuteCount}} minutes.',
+    message: 'Nous avons envoyé un code à {{email}}. Il est valide {{minuteCount}}\u00a0minutes.',
     createAccount: 'Créer le compte',
     resendHint: 'Rien reçu? Vérifiez vos courriels indésirables.',
     resend: 'Envoyer un nouveau code',
@@ -121,6 +121,7 @@ export const accounts: typeof en.accounts = {
     themes: { system: 'Système', light: 'Clair', dark: 'Sombre' },
     language: 'Langue',
     languages: { system: 'Auto', en: 'English', fr: 'Français' },
+    version: 'Fuel Fleet, version {{version}} ({{buildNumber}})',
   },
   signOut: {
     label: 'Se déconnecter',
