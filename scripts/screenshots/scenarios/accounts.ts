@@ -62,6 +62,19 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('reset-password-refused');
   },
 
+  async slowServer({ phone, captureScreen }) {
+    await phone.page.route('**/auth/**', () => undefined);
+    await phone.launchApp();
+    await phone.pressButton('Sign in');
+    await phone.fillField('E-mail', buildDemoEmail(DRIVER_NAME));
+    await phone.fillField('Password', DEMO_PASSWORD);
+    await phone.pressButton(/^Sign in$/);
+    await captureScreen('sign-in-submitting');
+    await openLink(phone, '/auth/link?token=unused');
+    await phone.waitForText('Signing you in');
+    await captureScreen('link-loading');
+  },
+
   async links({ phone, captureScreen, server }) {
     await phone.launchAs(DRIVER_NAME);
     await openLink(phone, '/auth/link?token=expired');
@@ -107,6 +120,8 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Zones');
     await captureScreen('zones-offline');
     await phone.pressButton('Cancel');
+    await phone.locateText('Fuel Fleet, version').scrollIntoViewIfNeeded();
+    await captureScreen('settings-driver-unsent');
     await phone.pressButton('Sign out');
     await captureScreen('sign-out-unsent');
     await phone.pressButton('Stay signed in');
@@ -125,5 +140,24 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Cancel');
     await phone.pressButton('Zones');
     await captureScreen('zones-empty');
+  },
+
+  async readOnlyMechanicSettings({ phone, captureScreen, server }) {
+    const { accessToken, user } = await phone.launchAsNewBroker();
+    const headers = { authorization: `Bearer ${accessToken}` };
+    const invite = await server.app.inject({ method: 'POST', url: '/invites', headers, payload: { role: 'mechanic' } });
+    const payload = {
+      fullName: 'Marie-Christine Papadopoulos-Charbonneau',
+      email: 'marie-christine.charbonneau@garage-saint-laurent.example',
+      password: DEMO_PASSWORD,
+      inviteCode: invite.json<{ code: string }>().code,
+    };
+    const session = await server.app.inject({ method: 'POST', url: '/auth/sign-up', payload });
+    const url = `/dev/organisations/${user.orgId}/subscription`;
+    await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled', trialDaysLeft: -1 } });
+    await phone.launchWithSession(session.json());
+    await phone.pressButton('Settings');
+    await phone.waitForText('Ask your broker to renew');
+    await captureScreen('settings-mechanic-read-only');
   },
 };

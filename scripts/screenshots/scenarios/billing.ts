@@ -82,6 +82,12 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('cancelled-link-hidden');
   },
 
+  async loading(context) {
+    await context.phone.page.route('**/billing/status*', () => undefined);
+    await openBilling(context);
+    await context.captureScreen('loading');
+  },
+
   async subscribed(context) {
     const { phone, captureScreen, demo } = context;
     await subscribeForTwoMonths(context);

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@fuel-fleet/domain/calendar';
+import type { Route } from 'playwright-core';
 import {
   buildDemoEmail,
   DEMO_BROKER_NAME,
@@ -20,7 +21,12 @@ export const SCENARIOS: Scenarios = {
     const response = await server.app.inject({ ...signIn, payload: { ...credentials, deviceName: 'iPhone' } });
     await phone.launchWithSession(response.json());
     await phone.pressButton('Settings');
+    const sessionsRoute = new Promise<Route>(
+      (resolve) => void phone.page.route('**/auth/sessions*', resolve, { times: 1 }),
+    );
     await phone.pressButton('Signed-in devices');
+    await captureScreen('devices-loading');
+    await (await sessionsRoute).continue();
     await phone.waitForText('iPad');
     await captureScreen('devices');
     await phone.pressButton('Sign out all other devices');
@@ -81,6 +87,14 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('last-broker');
     await phone.pressButton('Delete fleet and account');
     await captureScreen('delete-fleet');
+    await phone.pressButton('Cancel');
+    await phone.setSwitch('airplaneMode', true);
+    await phone.waitForText('need a connection');
+    await captureScreen('privacy-offline');
+    await phone.pressButton('Back');
+    await phone.pressButton('Signed-in devices');
+    await phone.waitForText('Retry');
+    await captureScreen('devices-offline');
   },
 
   async deactivated({ phone, captureScreen, server, demo }) {
