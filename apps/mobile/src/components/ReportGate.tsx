@@ -15,10 +15,12 @@ import { ListSkeleton } from '../ui/Skeleton.tsx';
 interface ReportGateProps<Result> {
   query: UseQueryResult<Report<Result>>;
   renderReport: (report: Report<Result>) => ReactNode;
+  /** Replaces the default loading state, which is a hero above a list. */
+  skeleton?: ReactNode;
 }
 
 /** Shows the loading and error states of a report. After an error it hides the old figures, which may be wrong. */
-export function ReportGate<Result>({ query, renderReport }: ReportGateProps<Result>): ReactNode {
+export function ReportGate<Result>({ query, renderReport, skeleton }: ReportGateProps<Result>): ReactNode {
   if (query.isError) {
     return (
       <ScrollContent>
@@ -28,11 +30,7 @@ export function ReportGate<Result>({ query, renderReport }: ReportGateProps<Resu
     );
   }
   if (query.isPending) {
-    return (
-      <ScrollContent>
-        <ListSkeleton heroHeight={160} />
-      </ScrollContent>
-    );
+    return <ScrollContent>{skeleton ?? <ListSkeleton heroHeight={160} />}</ScrollContent>;
   }
   return renderReport(query.data);
 }

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
@@ -8,6 +8,9 @@ import { useColors, useIsCompactLayout } from './theme.ts';
 import { RADIUS, SPACING, TONE_COLORS, TOUCH_TARGET_SIZE, type Tone } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 import { useAnnouncement } from './use-announcement.ts';
+
+/** On a narrower screen, an action beside the text leaves room for about two words a line. */
+const MIN_INLINE_ACTION_WIDTH = 360;
 
 export interface BannerProps {
   tone?: Tone;
@@ -33,6 +36,8 @@ export function Banner({
   useAnnouncement([title, message], isAnnounced);
   const colors = useColors();
   const isCompactLayout = useIsCompactLayout();
+  const { width } = useWindowDimensions();
+  const isActionInline = !isCompactLayout && width >= MIN_INLINE_ACTION_WIDTH;
   const { foreground, background } = TONE_COLORS[tone];
   const action = actionLabel !== undefined && (
     <Text variant="secondary" weight="bold" color={foreground}>
@@ -59,9 +64,10 @@ export function Banner({
             {message}
           </Text>
         )}
-        {isCompactLayout && action}
+        {!isActionInline && action}
       </Column>
-      {!isCompactLayout && (action || chevron)}
+      {isActionInline && action}
+      {!isCompactLayout && chevron}
     </Row>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;

@@ -23,7 +23,7 @@ function EffectList({ title, items, icon, color }: EffectListProps): ReactNode {
         {title}
       </Text>
       {Object.values(items).map((item) => (
-        <Row key={item}>
+        <Row key={item} align="flex-start">
           <Icon icon={icon} color={color} size={18} />
           <Text variant="secondary" color="textSecondary" isFlexible>
             {item}

@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompactLayout } from '../../ui/theme.ts';
 
@@ -39,7 +40,7 @@ function SignOutButton({ sessionId, name }: { sessionId: string; name: string })
       isCompact
       variant="secondary"
       icon={LogOut}
-      label={t('accounts.signOut.label')}
+      label={t('privacy.devices.signOut')}
       accessibilityLabel={t('privacy.devices.signOutLabel', { name })}
       {...buttonProps}
     />
@@ -118,6 +119,7 @@ export function DevicesScreen(): ReactNode {
     <Screen header={<ScreenHeader title={t('privacy.devices.title')} />}>
       <ReportGate
         query={query}
+        skeleton={<ListSkeleton rowCount={2} />}
         renderReport={({ result }) => (
           <ScrollContent onRefresh={query.refetch}>
             <StatusBanner offlineMessage={t('privacy.devices.offline')} />

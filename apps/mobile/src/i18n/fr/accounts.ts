@@ -106,7 +106,7 @@ export const accounts: typeof en.accounts = {
     addZones: 'Ajouter des zones',
     notifications: 'Notifications',
     security: 'Sécurité et confidentialité',
-    privacySummary: 'Télécharger ou supprimer vos données',
+    privacySummary: 'Télécharger ou supprimer',
     fleet: 'Flotte',
     organisation: 'Organisation',
     organisationSummary: 'Nom, province et fuseau horaire',

@@ -48,6 +48,7 @@ export const privacy: typeof en.privacy = {
     lastUsedAt: 'Dernier usage\u00a0: {{time}}',
     noOthersTitle: 'Aucun autre appareil',
     noOthersMessage: 'Seul ce téléphone est connecté à votre compte.',
+    signOut: 'Déconnecter',
     signOutLabel: 'Déconnecter {{name}}',
     signOutTitle: 'Déconnecter {{name}}?',
     signOutMessage: 'Il cesse aussitôt de se synchroniser. Ce qu’il a déjà téléchargé ou pas encore envoyé y reste.',
