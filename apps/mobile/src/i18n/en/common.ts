@@ -1,3 +1,5 @@
+import { PROVINCE_NAMES } from '@fuel-fleet/domain/names.messages';
+
 export const common = {
   appName: 'Fuel Fleet',
   add: 'Add',
@@ -37,21 +39,7 @@ export const common = {
   nextPeriod: 'Next period',
   thisWeek: 'This week',
   lastWeek: 'Last week',
-  provinces: {
-    AB: 'Alberta',
-    BC: 'British Columbia',
-    MB: 'Manitoba',
-    NB: 'New Brunswick',
-    NL: 'Newfoundland and Labrador',
-    NS: 'Nova Scotia',
-    NT: 'Northwest Territories',
-    NU: 'Nunavut',
-    ON: 'Ontario',
-    PE: 'Prince Edward Island',
-    QC: 'Quebec',
-    SK: 'Saskatchewan',
-    YT: 'Yukon',
-  },
+  provinces: PROVINCE_NAMES.en,
   taxKind: { hst: 'HST', gst: 'GST', gst_qst: 'GST + QST' },
   role: { broker: 'Broker', driver: 'Driver', mechanic: 'Mechanic' },
 };

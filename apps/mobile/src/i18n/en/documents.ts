@@ -1,16 +1,7 @@
+import { DOCUMENT_TYPE_NAMES } from '@fuel-fleet/domain/names.messages';
+
 export const documents = {
-  type: {
-    licence: 'Driver’s licence',
-    tdg: 'Dangerous goods (TDG)',
-    whmis: 'WHMIS',
-    cfa: 'CFA card',
-    medical: 'Medical',
-    safety_inspection: 'Annual safety inspection',
-    tank_test: 'Tank test (CSA B620)',
-    insurance: 'Insurance',
-    registration: 'Registration',
-    other: 'Other document',
-  },
+  type: DOCUMENT_TYPE_NAMES.en,
   shortType: {
     licence: 'Licence',
     tdg: 'TDG',

@@ -1,3 +1,5 @@
+import { EXPENSE_CATEGORY_NAMES } from '@fuel-fleet/domain/names.messages';
+
 export const expenses = {
   title: 'Expenses',
   add: 'Add expense',
@@ -6,15 +8,7 @@ export const expenses = {
   monthPattern: 'LLLL yyyy',
   emptyTitle: 'No expenses in this period',
   emptyMessage: 'Add fuel, insurance and other costs to see what each truck really earns.',
-  categories: {
-    fuel: 'Fuel',
-    repairs: 'Repairs',
-    insurance: 'Insurance',
-    tolls: 'Tolls',
-    permits: 'Permits',
-    lease: 'Lease',
-    other: 'Other',
-  },
+  categories: EXPENSE_CATEGORY_NAMES.en,
   category: 'Category',
   allCategories: 'All categories',
   newCategory: 'New category…',

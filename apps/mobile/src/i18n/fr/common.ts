@@ -1,3 +1,4 @@
+import { PROVINCE_NAMES } from '@fuel-fleet/domain/names.messages';
 import type * as en from '../en/common.ts';
 
 export const common: typeof en.common = {
@@ -39,21 +40,7 @@ export const common: typeof en.common = {
   nextPeriod: 'Période suivante',
   thisWeek: 'Cette semaine',
   lastWeek: 'Semaine passée',
-  provinces: {
-    AB: 'Alberta',
-    BC: 'Colombie-Britannique',
-    MB: 'Manitoba',
-    NB: 'Nouveau-Brunswick',
-    NL: 'Terre-Neuve-et-Labrador',
-    NS: 'Nouvelle-Écosse',
-    NT: 'Territoires du Nord-Ouest',
-    NU: 'Nunavut',
-    ON: 'Ontario',
-    PE: 'Île-du-Prince-Édouard',
-    QC: 'Québec',
-    SK: 'Saskatchewan',
-    YT: 'Yukon',
-  },
+  provinces: PROVINCE_NAMES.fr,
   taxKind: { hst: 'TVH', gst: 'TPS', gst_qst: 'TPS + TVQ' },
   role: { broker: 'Courtier', driver: 'Chauffeur', mechanic: 'Mécanicien' },
 };

@@ -1,18 +1,8 @@
+import { DOCUMENT_TYPE_NAMES } from '@fuel-fleet/domain/names.messages';
 import type * as en from '../en/documents.ts';
 
 export const documents: typeof en.documents = {
-  type: {
-    licence: 'Permis de conduire',
-    tdg: 'Marchandises dangereuses (TMD)',
-    whmis: 'SIMDUT',
-    cfa: 'Carte CFA',
-    medical: 'Examen médical',
-    safety_inspection: 'Inspection annuelle',
-    tank_test: 'Essai de citerne (CSA B620)',
-    insurance: 'Assurance',
-    registration: 'Immatriculation',
-    other: 'Autre document',
-  },
+  type: DOCUMENT_TYPE_NAMES.fr,
   shortType: {
     licence: 'Permis',
     tdg: 'TMD',

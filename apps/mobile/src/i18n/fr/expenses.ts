@@ -1,3 +1,4 @@
+import { EXPENSE_CATEGORY_NAMES } from '@fuel-fleet/domain/names.messages';
 import type * as en from '../en/expenses.ts';
 
 export const expenses: typeof en.expenses = {
@@ -9,15 +10,7 @@ export const expenses: typeof en.expenses = {
   emptyTitle: 'Aucune dépense pour cette période',
   emptyMessage:
     'Ajoutez le carburant, l’assurance et les autres coûts pour voir ce que chaque camion rapporte vraiment.',
-  categories: {
-    fuel: 'Carburant',
-    repairs: 'Réparations',
-    insurance: 'Assurance',
-    tolls: 'Péages',
-    permits: 'Permis',
-    lease: 'Location',
-    other: 'Autre',
-  },
+  categories: EXPENSE_CATEGORY_NAMES.fr,
   category: 'Catégorie',
   allCategories: 'Toutes les catégories',
   newCategory: 'Nouvelle catégorie…',

@@ -2,8 +2,8 @@ import { PAYMENT_TERM_DAYS, type InvoiceStatus } from '@fuel-fleet/domain/billin
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import { defineMessages } from '@fuel-fleet/domain/messages';
 import type { Decimal, Money } from '@fuel-fleet/domain/money';
+import { PROVINCE_NAMES } from '@fuel-fleet/domain/names.messages';
 import type { SubscriptionStatus } from '@fuel-fleet/domain/organisation';
-import type { Province } from '@fuel-fleet/domain/provinces';
 import { FORMATTERS } from '../../i18n/formatter.ts';
 import { LINK_VALIDITY_MINUTES } from './billing-urls.ts';
 
@@ -58,21 +58,7 @@ export const BILLING_MESSAGES = defineMessages({
         province: 'Province or territory',
         postalCode: 'Postal code',
       },
-      provinces: {
-        AB: 'Alberta',
-        BC: 'British Columbia',
-        MB: 'Manitoba',
-        NB: 'New Brunswick',
-        NL: 'Newfoundland and Labrador',
-        NT: 'Northwest Territories',
-        NS: 'Nova Scotia',
-        NU: 'Nunavut',
-        ON: 'Ontario',
-        PE: 'Prince Edward Island',
-        QC: 'Quebec',
-        SK: 'Saskatchewan',
-        YT: 'Yukon',
-      } satisfies Record<Province, string>,
+      provinces: PROVINCE_NAMES.en,
       firstInvoiceToday: 'We’ll e-mail your first invoice today, then one each month.',
       formatFirstInvoice: (date: LocalDate) =>
         `The rest of your trial stays free. We’ll e-mail your first invoice on ${en.formatDate(date)}, then one each month.`,
@@ -175,21 +161,7 @@ export const BILLING_MESSAGES = defineMessages({
         province: 'Province ou territoire',
         postalCode: 'Code postal',
       },
-      provinces: {
-        AB: 'Alberta',
-        BC: 'Colombie-Britannique',
-        PE: 'Île-du-Prince-Édouard',
-        MB: 'Manitoba',
-        NB: 'Nouveau-Brunswick',
-        NS: 'Nouvelle-Écosse',
-        NU: 'Nunavut',
-        ON: 'Ontario',
-        QC: 'Québec',
-        SK: 'Saskatchewan',
-        NL: 'Terre-Neuve-et-Labrador',
-        NT: 'Territoires du Nord-Ouest',
-        YT: 'Yukon',
-      },
+      provinces: PROVINCE_NAMES.fr,
       firstInvoiceToday: 'Nous vous enverrons votre première facture par courriel aujourd’hui, puis une chaque mois.',
       formatFirstInvoice: (date) =>
         `Le reste de votre essai demeure gratuit. Nous vous enverrons votre première facture par courriel le ${fr.formatDate(date)}, puis une chaque mois.`,

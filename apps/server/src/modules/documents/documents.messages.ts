@@ -1,7 +1,8 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { DocumentState } from '@fuel-fleet/domain/compliance';
-import type { DocumentOwnerKind, DocumentType } from '@fuel-fleet/domain/documents';
+import type { DocumentOwnerKind } from '@fuel-fleet/domain/documents';
 import { defineMessages } from '@fuel-fleet/domain/messages';
+import { DOCUMENT_TYPE_NAMES } from '@fuel-fleet/domain/names.messages';
 
 export const DOCUMENT_MESSAGES = defineMessages({
   en: {
@@ -9,18 +10,7 @@ export const DOCUMENT_MESSAGES = defineMessages({
     indexFileName: 'Index.pdf',
     ownerDirectories: { driver: 'Drivers', truck: 'Trucks' } satisfies Record<DocumentOwnerKind, string>,
     columns: ['Document', 'Number', 'Expires', 'Status', 'Added', 'File'],
-    types: {
-      licence: 'Driver’s licence',
-      tdg: 'Dangerous goods (TDG)',
-      whmis: 'WHMIS',
-      cfa: 'CFA card',
-      medical: 'Medical',
-      safety_inspection: 'Annual safety inspection',
-      tank_test: 'Tank test (CSA B620)',
-      insurance: 'Insurance',
-      registration: 'Registration',
-      other: 'Other document',
-    } satisfies Record<DocumentType, string>,
+    types: DOCUMENT_TYPE_NAMES.en,
     statuses: {
       valid: 'Valid',
       expiring: 'Expiring',
@@ -40,18 +30,7 @@ export const DOCUMENT_MESSAGES = defineMessages({
     indexFileName: 'Index.pdf',
     ownerDirectories: { driver: 'Chauffeurs', truck: 'Camions' },
     columns: ['Document', 'Numéro', 'Expiration', 'État', 'Ajouté le', 'Fichier'],
-    types: {
-      licence: 'Permis de conduire',
-      tdg: 'Marchandises dangereuses (TMD)',
-      whmis: 'SIMDUT',
-      cfa: 'Carte CFA',
-      medical: 'Examen médical',
-      safety_inspection: 'Inspection annuelle',
-      tank_test: 'Essai de citerne (CSA B620)',
-      insurance: 'Assurance',
-      registration: 'Immatriculation',
-      other: 'Autre document',
-    },
+    types: DOCUMENT_TYPE_NAMES.fr,
     statuses: {
       valid: 'Valide',
       expiring: 'À renouveler',

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
-import type { StandardExpenseCategory } from '@fuel-fleet/domain/expenses';
 import type { Breakdown } from '@fuel-fleet/domain/insights';
 import { defineMessages } from '@fuel-fleet/domain/messages';
+import { EXPENSE_CATEGORY_NAMES } from '@fuel-fleet/domain/names.messages';
 
 export const INSIGHT_MESSAGES = defineMessages({
   en: {
@@ -29,15 +29,7 @@ export const INSIGHT_MESSAGES = defineMessages({
       companies: 'Company',
       routes: 'Route',
     } satisfies Record<Breakdown, string>,
-    categories: {
-      fuel: 'Fuel',
-      repairs: 'Repairs',
-      insurance: 'Insurance',
-      tolls: 'Tolls',
-      permits: 'Permits',
-      lease: 'Lease',
-      other: 'Other',
-    } satisfies Record<StandardExpenseCategory, string>,
+    categories: EXPENSE_CATEGORY_NAMES.en,
     formatExportName: (title: string, firstDate: LocalDate, lastDate: LocalDate) =>
       `${title} ${firstDate} to ${lastDate}`,
   },
@@ -66,15 +58,7 @@ export const INSIGHT_MESSAGES = defineMessages({
       companies: 'Entreprise',
       routes: 'Trajet',
     },
-    categories: {
-      fuel: 'Carburant',
-      repairs: 'Réparations',
-      insurance: 'Assurance',
-      tolls: 'Péages',
-      permits: 'Permis',
-      lease: 'Location',
-      other: 'Autre',
-    },
+    categories: EXPENSE_CATEGORY_NAMES.fr,
     formatExportName: (title, firstDate, lastDate) => `${title} du ${firstDate} au ${lastDate}`,
   },
 });
