@@ -230,3 +230,14 @@ describe('isolation', () => {
     expect((await sendRequestAction((await createFleet(server)).broker, request, action)).statusCode).toBe(404);
   });
 });
+
+test('a delayed edit does not outlast the edit that undid it', async () => {
+  const { driver } = await createFleet(server);
+  const request = buildRequest({ reason: 'Dentist', editSeriesId: randomUUID() });
+  await driver.pushRecord({ ...request, editNumber: 1 });
+  await driver.pushRecord({ ...request, editNumber: 3 });
+
+  const { record } = await driver.pushRecord({ ...request, editNumber: 2, reason: 'Wedding' });
+
+  expect(record.reason).toBe('Dentist');
+});

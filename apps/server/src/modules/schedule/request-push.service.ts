@@ -43,11 +43,26 @@ async function withdrawRequest(
   }
 }
 
+/** The edit may undo an earlier one that is still in transit, which its stamp then outranks. */
+async function stampUnchangedRequest(
+  scope: PushContext['scope'],
+  edit: PushedEdit,
+  stored: StoredRequest,
+): Promise<void> {
+  const { editSeriesId, editNumber, editedAt } = edit;
+  if (editSeriesId !== null && isEditNewer(edit, stored)) {
+    await upsertRequest(scope, { ...stored, editSeriesId, editNumber, editedAt });
+  }
+}
+
 async function saveRequest({ scope, caller }: PushContext, edit: PushedEdit, stored?: StoredRequest): Promise<void> {
   const input = parseInput(scheduleRequestInputSchema, edit.fields);
   if (stored !== undefined) {
-    if (stored.isWithdrawn || isEditReplayed(edit, stored) || isDeepStrictEqual(input, pickRequestInput(stored))) {
+    if (stored.isWithdrawn || isEditReplayed(edit, stored)) {
       return;
+    }
+    if (isDeepStrictEqual(input, pickRequestInput(stored))) {
+      return stampUnchangedRequest(scope, edit, stored);
     }
     assertPending(stored);
     if (!isEditNewer(edit, stored)) {
