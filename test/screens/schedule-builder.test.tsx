@@ -171,13 +171,13 @@ test('a truck with overlapping shifts shows a warning', async () => {
 
 test('a search hides the other drivers', async () => {
   await openBuilder(await createTwoDriverFleet(server));
-  await screen.findByLabelText('Ali Hassan');
+  await screen.findByText('Ali Hassan');
 
   await pressButton('Search');
   await fillField('Search drivers', 'tremb');
 
-  await waitFor(() => expect(screen.queryByLabelText('Ali Hassan')).toBeNull());
-  expect(screen.getByLabelText('Marc Tremblay')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Ali Hassan')).toBeNull());
+  expect(screen.getByText('Marc Tremblay')).toBeOnTheScreen();
 });
 
 test('a tap in a read-only organisation says why it does nothing', async () => {

@@ -27,24 +27,22 @@ function AlertCard({ alert, isUnread }: { alert: AlertRecord; isUnread: boolean 
   const isCompactLayout = useIsCompactLayout();
   const { isActive, ageText, expiryText } = useAlertTiming(alert);
   const { icon, tone } = ALERT_APPEARANCES[alert.alertType];
-  const heading = (
-    <Column isFlexible={!isCompactLayout}>
-      <Text weight="semibold">{alert.title}</Text>
-      <Text variant="secondary" color="textSecondary">
-        {joinDetails(t(`alerts.type.${alert.alertType}`), ageText)}
-      </Text>
-    </Column>
-  );
   return (
     <Touchable onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })} style={styles.card}>
-      <Row gap="md" justify="space-between">
-        <IconTile icon={icon} tone={isActive ? tone : 'neutral'} />
-        {!isCompactLayout && heading}
-        {isUnread && (
-          <Badge tone="primary" label={t(alert.editedAt === null ? 'alerts.unreadNew' : 'alerts.unreadUpdated')} />
-        )}
+      <Row gap="md" align="flex-start">
+        {!isCompactLayout && <IconTile icon={icon} tone={isActive ? tone : 'neutral'} />}
+        <Column isFlexible>
+          <Text weight="semibold">{alert.title}</Text>
+          <Row gap="xs" justify="space-between" canWrap>
+            <Text variant="secondary" color="textSecondary" style={styles.detail}>
+              {joinDetails(t(`alerts.type.${alert.alertType}`), ageText)}
+            </Text>
+            {isUnread && (
+              <Badge tone="primary" label={t(alert.editedAt === null ? 'alerts.unreadNew' : 'alerts.unreadUpdated')} />
+            )}
+          </Row>
+        </Column>
       </Row>
-      {isCompactLayout && heading}
       <Text numberOfLines={4} color={isActive ? 'text' : 'textSecondary'}>
         {alert.body}
       </Text>
@@ -77,4 +75,5 @@ export function AlertList({ alerts, unreadIds, offlineMessage, empty }: AlertLis
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },
+  detail: { flexShrink: 1 },
 });

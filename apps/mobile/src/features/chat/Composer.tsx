@@ -34,7 +34,7 @@ export function Composer({ contactId, prefill }: { contactId: string; prefill?: 
   const showToast = useToast();
   const [draft, updateDraft] = useMessageDraft(contactId, prefill);
   useUnsavedChangesGuard(draft.photoPath !== null);
-  const hasText = draft.text.trim() !== '';
+  const hasTypedText = draft.text.trim() !== '' && draft.text !== prefill?.text;
   const { data: input, error: inputError } = messageInputSchema.safeParse({ ...draft, recipientId: contactId });
 
   async function attachPhoto(source: PhotoSource): Promise<void> {
@@ -61,7 +61,7 @@ export function Composer({ contactId, prefill }: { contactId: string; prefill?: 
   return (
     <Column gap="md">
       <DraftAttachments draft={draft} onChange={updateDraft} />
-      {hasText && <FieldError message={getValidationMessage(t, inputError?.issues[0]?.message)} />}
+      {hasTypedText && <FieldError message={getValidationMessage(t, inputError?.issues[0]?.message)} />}
       <Row align="flex-end">
         <IconButton
           icon={Camera}
@@ -81,7 +81,7 @@ export function Composer({ contactId, prefill }: { contactId: string; prefill?: 
             onChangeText={(text) => updateDraft({ text })}
             style={[styles.input, draft.text === '' && styles.emptyInput]}
           />
-          {!hasText && (
+          {!hasTypedText && (
             <IconButton
               icon={ImageIcon}
               label={t('chat.composer.choosePhoto')}

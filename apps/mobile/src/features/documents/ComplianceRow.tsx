@@ -43,6 +43,7 @@ function ComplianceCell({
   const title = getDocumentTitle(t, document ?? item);
   const { foreground } = TONE_COLORS[STATUS_TONES[state]];
   const stateText = t(`documents.state.${state}`);
+  const shortStateText = state === 'missing' ? t('documents.compliance.missing') : stateText;
   const daysLeft = document && state === 'expiring' ? countDaysBetween(today, document.expiresOn) : undefined;
   return (
     <Touchable
@@ -61,7 +62,7 @@ function ComplianceCell({
         {documentType === 'other' ? title : t(`documents.shortType.${documentType}`)}
       </Text>
       <Text variant="badge" align="center" color={foreground}>
-        {daysLeft === undefined ? stateText : t('documents.compliance.daysLeft', { count: daysLeft })}
+        {daysLeft === undefined ? shortStateText : t('documents.compliance.daysLeft', { count: daysLeft })}
       </Text>
     </Touchable>
   );
@@ -108,7 +109,7 @@ export function ComplianceRow({ compliance, today }: ComplianceRowProps): ReactN
 
 const useStyles = createStyles((colors) => ({
   row: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  heading: { minHeight: TOUCH_TARGET_SIZE, marginBottom: -SPACING.xs },
+  heading: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.sm, marginBottom: -SPACING.xs },
   cell: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: 10 },
   equalCell: { flex: 1 },
   wrappingCell: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },

@@ -2,6 +2,7 @@ import { getDocumentState, listSeries } from '@fuel-fleet/domain/compliance';
 import { canEditDocument } from '@fuel-fleet/domain/documents';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,9 +13,9 @@ import type { DocumentView } from '../../data/queries/documents.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { TextButton } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
@@ -49,7 +50,11 @@ function DocumentDetail({ document, series }: { document: DocumentView; series: 
   const [currentDocument = document, ...replacedDocuments] = series;
   const isCurrent = currentDocument.id === documentId;
   const editButton = canEditDocument(account, document) && (
-    <TextButton label={t('common.edit')} onPress={() => navigation.navigate('EditDocument', { documentId })} />
+    <IconButton
+      icon={Pencil}
+      label={t('common.edit')}
+      onPress={() => navigation.navigate('EditDocument', { documentId })}
+    />
   );
 
   return (

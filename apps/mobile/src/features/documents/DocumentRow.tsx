@@ -62,23 +62,24 @@ export function DocumentRow({ documentType, document, state }: DocumentRowProps)
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
   const expiryText = useExpiryText(document?.expiresOn);
-  const badge = <Badge tone={STATUS_TONES[state]} label={t(`documents.state.${state}`)} />;
   return (
     <Row gap="md" style={styles.row}>
       {!isCompactLayout && <IconTile icon={DOCUMENT_ICONS[documentType]} tone={STATUS_TONES[state]} />}
-      <Column isFlexible gap={isCompactLayout ? 'xs' : 'none'}>
-        <Text weight="semibold">{getDocumentTitle(t, document ?? { documentType })}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {expiryText}
-        </Text>
-        {document && <SyncNote document={document} />}
-        {isCompactLayout && <Row>{badge}</Row>}
-      </Column>
-      {!isCompactLayout && badge}
+      <Row gap="xs" justify="space-between" canWrap isFlexible>
+        <Column style={styles.text}>
+          <Text weight="semibold">{getDocumentTitle(t, document ?? { documentType })}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {expiryText}
+          </Text>
+          {document && <SyncNote document={document} />}
+        </Column>
+        <Badge tone={STATUS_TONES[state]} label={t(`documents.state.${state}`)} />
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  text: { flexShrink: 1 },
 });

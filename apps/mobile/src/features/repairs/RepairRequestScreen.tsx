@@ -2,6 +2,7 @@ import type { RepairRequestRecord } from '@fuel-fleet/domain/repairs';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -12,8 +13,9 @@ import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
-import { Button, TextButton } from '../../ui/Button.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
@@ -69,7 +71,11 @@ function BrokerRequestDetail({ request }: { request: RepairRequestRecord }): Rea
   const navigation = useAppNavigation();
   const params = { requestId: request.id };
   const editButton = (
-    <TextButton label={t('common.edit')} onPress={() => navigation.navigate('RepairRequestForm', params)} />
+    <IconButton
+      icon={Pencil}
+      label={t('common.edit')}
+      onPress={() => navigation.navigate('RepairRequestForm', params)}
+    />
   );
   return (
     <Screen

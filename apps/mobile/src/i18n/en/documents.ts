@@ -93,6 +93,7 @@ export const documents = {
       expiring: 'Expiring',
       missing: 'Missing',
     },
+    missing: 'Missing',
     daysLeft_zero: 'Today',
     daysLeft_one: '{{count}} day',
     daysLeft_other: '{{count}} days',

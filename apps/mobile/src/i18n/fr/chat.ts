@@ -24,7 +24,7 @@ const repairs: typeof en.chat.repairs = {
   },
   detail: {
     title: 'Réparation',
-    requested: 'Demandée',
+    requested: 'Créée',
     completed: 'Terminée',
     noInvoice: 'Aucun',
     offline: 'Il faut une connexion pour modifier cette demande.',
