@@ -13,6 +13,7 @@ import { Text } from '../ui/Text.tsx';
 import { createStyles } from '../ui/theme.ts';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../ui/tokens.ts';
 import { Touchable } from '../ui/Touchable.tsx';
+import { announceMessage } from '../ui/use-announcement.ts';
 import { DateDialog } from './forms/DateDialog.tsx';
 
 interface WeekPickerProps {
@@ -74,6 +75,12 @@ export function WeekPicker({
     [addWeeks(currentWeekStart, 1)]: t('common.nextWeek'),
   };
   const captionText = caption ?? (isOneWeek ? relativeCaptions[weekStart] : undefined);
+
+  function selectWeek(selectedWeekStart: LocalDate): void {
+    onChange(selectedWeekStart);
+    announceMessage(formatter.formatPeriod(buildPeriod(selectedWeekStart, weekCount)));
+  }
+
   return (
     <Row gap="none" style={styles.picker}>
       <IconButton
@@ -81,12 +88,11 @@ export function WeekPicker({
         color="text"
         label={t(isOneWeek ? 'common.previousWeek' : 'common.previousPeriod')}
         isDisabled={weekStart === firstWeekStart}
-        onPress={() => onChange(addWeeks(weekStart, -weekCount))}
+        onPress={() => selectWeek(addWeeks(weekStart, -weekCount))}
       />
       <Touchable
         aria-label={t('payroll.chooseWeekLabel', { week: weekText })}
         accessibilityHint={captionText}
-        aria-live="polite"
         onPress={() => setIsCalendarOpen(true)}
         style={styles.label}
       >
@@ -98,7 +104,7 @@ export function WeekPicker({
         label={t(isOneWeek ? 'common.nextWeek' : 'common.nextPeriod')}
         isDisabled={weekStart === lastWeekStart}
         onPress={() =>
-          onChange(lastWeekStart !== undefined && nextWeekStart > lastWeekStart ? lastWeekStart : nextWeekStart)
+          selectWeek(lastWeekStart !== undefined && nextWeekStart > lastWeekStart ? lastWeekStart : nextWeekStart)
         }
       />
       {isCalendarOpen && (
@@ -108,7 +114,7 @@ export function WeekPicker({
           value={weekStart}
           minimumValue={firstWeekStart}
           maximumValue={lastWeekStart && getWeekEnd(lastWeekStart)}
-          onChange={(date) => onChange(getWeekStart(date))}
+          onChange={(date) => selectWeek(getWeekStart(date))}
           onClose={() => setIsCalendarOpen(false)}
         />
       )}

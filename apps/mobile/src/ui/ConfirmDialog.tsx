@@ -102,6 +102,8 @@ const useStyles = createStyles((colors) => ({
   dialog: {
     maxHeight: '88%',
     borderRadius: SPACING.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },

@@ -18,6 +18,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   value?: string;
   trailing?: ReactNode;
+  /** Puts `value` and `trailing` below the title, as the compact layout always does. */
+  isStacked?: boolean;
   color?: ColorName;
   error?: string;
   /** Adds a chevron unless `hasChevron` is false. */
@@ -30,10 +32,11 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, leading, value, trailing, color, error, onPress, hasChevron = true } = props;
   const isCompactLayout = useIsCompactLayout();
+  const isStacked = isCompactLayout || props.isStacked === true;
   const accessory = (value !== undefined || Boolean(trailing)) && (
-    <Row style={!isCompactLayout && styles.accessory}>
+    <Row style={!isStacked && styles.accessory}>
       {value !== undefined && (
-        <Text weight="semibold" align={isCompactLayout ? undefined : 'right'} style={styles.value}>
+        <Text weight="semibold" align={isStacked ? undefined : 'right'} style={styles.value}>
           {value}
         </Text>
       )}
@@ -54,10 +57,10 @@ export function ListRow(props: ListRowProps): ReactNode {
             {subtitle}
           </Text>
         )}
-        {isCompactLayout && accessory}
+        {isStacked && accessory}
         <FieldError message={error} fieldLabel={title} />
       </Column>
-      {!isCompactLayout && accessory}
+      {!isStacked && accessory}
       {onPress && hasChevron && <Icon icon={ChevronRight} />}
     </Row>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { createStyles, useIsCompactLayout } from './theme.ts';
+import { createStyles, useIsCompactLayout, useIsNarrowLayout } from './theme.ts';
 import { RADIUS, SPACING } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -22,6 +22,7 @@ export function TilePicker<Value extends string>({
 }: TilePickerProps<Value>): ReactNode {
   const styles = useStyles();
   const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" canWrap={isCompactLayout}>
       {options.map((option) => {
@@ -32,7 +33,12 @@ export function TilePicker<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, isCompactLayout && styles.halfWidth, isSelected && styles.selected]}
+            style={[
+              styles.option,
+              isNarrowLayout && styles.contentWidth,
+              isCompactLayout && styles.halfWidth,
+              isSelected && styles.selected,
+            ]}
           >
             {option.mark}
             <Text variant="secondary" weight="semibold" align="center" color={isSelected ? 'primary' : 'text'}>
@@ -58,6 +64,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  contentWidth: { flexBasis: 'auto', flexShrink: 1 },
   halfWidth: { flexBasis: '40%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
 }));

@@ -5,6 +5,7 @@ import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens.ts';
 export type ColorScheme = 'light' | 'dark';
 
 const COMPACT_WIDTH = 300;
+const NARROW_WIDTH = 350;
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
@@ -29,4 +30,10 @@ export function createStyles<Styles extends Record<string, ViewStyle | TextStyle
 export function useIsCompactLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < COMPACT_WIDTH;
+}
+
+/** True on a 320 dp phone, and whenever the layout is compact. */
+export function useIsNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_WIDTH;
 }

@@ -15,12 +15,14 @@ import { ListCard } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 import { DriverWeekView } from './DriverWeekView.tsx';
 
 function YearToDateCard({ year }: { year: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const statements = useYearStatements(year);
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <ListCard>
       <ListRow
@@ -28,6 +30,7 @@ function YearToDateCard({ year }: { year: number }): ReactNode {
         title={t('payroll.statements.yearToDate')}
         subtitle={t('payroll.statements.yearToDateDetail')}
         trailing={statements && <AmountText kind="total" amount={sumWeeklyPay(statements).total} />}
+        isStacked={isNarrowLayout}
         onPress={() => navigation.navigate('Statements')}
       />
     </ListCard>
