@@ -42,7 +42,7 @@ export function useMessageDraft(
       setIsRestored(true);
     }
     restoreDraft().catch(() => undefined);
-  }, [drafts, draftKey]);
+  }, [drafts, draftKey, initialText]);
 
   useEffect(() => {
     if (isRestored) {
