@@ -33,7 +33,7 @@ const MAX_FONT_SCALE = 1.4;
 function WeekLabel({ weekText, captionText }: { weekText: string; captionText: string | undefined }): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="none" justify="center" align="baseline" canWrap style={styles.labelText}>
+    <Row justify="center" align="baseline" canWrap style={styles.labelText}>
       <Text weight="semibold" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.wrappingText}>
         {weekText}
       </Text>
@@ -124,7 +124,7 @@ export function WeekPicker({
 
 const useStyles = createStyles((colors) => ({
   label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
-  labelText: { columnGap: SPACING.sm },
+  labelText: { rowGap: 0 },
   wrappingText: { maxWidth: '100%' },
   picker: { paddingHorizontal: SPACING.xxs, borderRadius: RADIUS.card, backgroundColor: colors.surface },
 }));

@@ -34,7 +34,7 @@ function NameAndVolume({ name, group }: { name: string; group: IncomeGroup }): R
   const formatter = useFormatter();
   const styles = useStyles();
   return (
-    <Row gap="none" justify="space-between" canWrap style={styles.heading}>
+    <Row justify="space-between" canWrap style={styles.heading}>
       <Text weight="semibold" style={styles.shrinkable}>
         {name}
       </Text>
@@ -179,7 +179,7 @@ export function GroupRow({
 
 const useStyles = createStyles((colors) => ({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  heading: { columnGap: SPACING.sm },
+  heading: { rowGap: 0 },
   shrinkable: { flexShrink: 1 },
   track: { borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
