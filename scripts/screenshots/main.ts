@@ -1,7 +1,9 @@
 import fs from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { parseArgs } from 'node:util';
-import { writeContactSheets } from './contact-sheet.ts';
+import { tileImages, writeContactSheets } from './contact-sheet.ts';
 import { listLayoutDefects } from './layout-defects.ts';
 import { createPreviewEnvironment } from './preview-environment.ts';
 import { openPreviewPhone } from './preview-phone.ts';
@@ -13,6 +15,9 @@ const SCENARIO_DIRECTORY = path.join(import.meta.dirname, 'scenarios');
 const COVERAGE_DIRECTORY = path.join(import.meta.dirname, 'coverage');
 /** Lets images decode and sheets fade in. */
 const SETTLE_DELAY_MS = 250;
+/** Each area has its own server, whose pool counts against PostgreSQL's connection limit. */
+const MAX_CONCURRENT_AREAS = 4;
+const README_SCREENSHOTS = ['loads/list', 'loads/new', 'payroll/pay', 'insights/dashboard', 'approvals/list'];
 
 interface Capture {
   name: string;
@@ -98,7 +103,14 @@ async function captureArea(area: string): Promise<void> {
   }
 }
 
-for (const fileName of await fs.readdir(SCENARIO_DIRECTORY)) {
-  await captureArea(path.parse(fileName).name);
+const areas = (await fs.readdir(SCENARIO_DIRECTORY)).map((fileName) => path.parse(fileName).name);
+await Readable.from(areas).forEach(captureArea, {
+  concurrency: Math.min(os.availableParallelism(), MAX_CONCURRENT_AREAS),
+});
+
+const readmeVariant = variants.find((variant) => variant.name === '390-en-light');
+if (readmeVariant !== undefined && fontScale === 1 && filters.length === 0) {
+  const imagePaths = README_SCREENSHOTS.map((name) => getOutputPath(readmeVariant, `${name}.png`));
+  await tileImages(imagePaths, 'docs/screens.png');
 }
 console.log(`Screenshots and contact sheets are in ${variants.map((variant) => getOutputPath(variant)).join(', ')}`);

@@ -9,7 +9,7 @@ export const PRIVACY_NOTICE = defineMessages({
     sections: {
       collection: {
         title: 'What we collect',
-        body: 'Your name, e-mail address and the model of each phone that you sign in on. Then what you or your broker add: your phone number, loads and BOL photos, pay and tax details, shifts, messages, and documents such as your licence, training cards and medical.',
+        body: 'Your name, e-mail address, language and the model of each phone that you sign in on. Then what you or your broker add: your phone number, loads and BOL photos, pay and tax details, shifts, messages, and documents such as your licence, training cards and medical.',
       },
       purpose: {
         title: 'Why we need it',
@@ -45,7 +45,7 @@ export const PRIVACY_NOTICE = defineMessages({
     sections: {
       collection: {
         title: 'Ce que nous recueillons',
-        body: 'Votre nom, votre adresse courriel et le modèle de chaque téléphone sur lequel vous vous connectez. Puis ce que vous ou votre courtier ajoutez\u00a0: votre numéro de téléphone, vos chargements et photos de connaissement, vos renseignements de paie et de taxes, vos quarts, vos messages, et des documents comme votre permis, vos cartes de formation et votre examen médical.',
+        body: 'Votre nom, votre adresse courriel, votre langue et le modèle de chaque téléphone sur lequel vous vous connectez. Puis ce que vous ou votre courtier ajoutez\u00a0: votre numéro de téléphone, vos chargements et photos de connaissement, vos renseignements de paie et de taxes, vos quarts, vos messages, et des documents comme votre permis, vos cartes de formation et votre examen médical.',
       },
       purpose: {
         title: 'Pourquoi nous en avons besoin',
