@@ -12,7 +12,7 @@ export interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'none', align, justify, isFlexible, style, ...props }: LayoutProps): ReactNode {
-  const layoutStyle = { gap: SPACING[gap], alignItems: align, justifyContent: justify };
+  const layoutStyle = { gap: gap === 'none' ? undefined : SPACING[gap], alignItems: align, justifyContent: justify };
   return <View {...props} style={[layoutStyle, isFlexible && styles.flexible, style]} />;
 }
 
