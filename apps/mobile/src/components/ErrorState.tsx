@@ -7,6 +7,7 @@ import { getErrorMessage } from '../i18n/error-messages.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { Button } from '../ui/Button.tsx';
 import { EmptyState } from '../ui/EmptyState.tsx';
+import { MAX_FOOTER_FONT_SCALE } from '../ui/tokens.ts';
 import { useAnnouncement } from '../ui/use-announcement.ts';
 
 interface ErrorStateProps {
@@ -35,5 +36,9 @@ export function ErrorState({ error, onRetry, children }: ErrorStateProps): React
 /** Shows why an action failed, beside the button that retries it. Renders nothing without an error. */
 export function ErrorBanner({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
-  return Boolean(error) && <Banner tone="danger" icon={CircleAlert} title={getErrorMessage(t, error)} />;
+  return (
+    Boolean(error) && (
+      <Banner tone="danger" icon={CircleAlert} title={getErrorMessage(t, error)} maxFontScale={MAX_FOOTER_FONT_SCALE} />
+    )
+  );
 }

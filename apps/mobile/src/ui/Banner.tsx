@@ -18,10 +18,11 @@ export interface BannerProps {
   title: string;
   message?: string;
   onPress?: () => void;
-  /** Replaces the chevron of a pressable banner. */
+  /** Replaces the chevron of a pressable banner. On a narrow screen it follows the message instead. */
   actionLabel?: string;
   /** A screen reader speaks the banner when it appears. Defaults to true for the 'danger' and 'warning' tones. */
   isAnnounced?: boolean;
+  maxFontScale?: number;
 }
 
 export function Banner({
@@ -32,6 +33,7 @@ export function Banner({
   onPress,
   actionLabel,
   isAnnounced = tone === 'danger' || tone === 'warning',
+  maxFontScale,
 }: BannerProps): ReactNode {
   useAnnouncement([title, message], isAnnounced);
   const colors = useColors();
@@ -40,12 +42,12 @@ export function Banner({
   const isActionInline = !isCompactLayout && width >= MIN_INLINE_ACTION_WIDTH;
   const { foreground, background } = TONE_COLORS[tone];
   const action = actionLabel !== undefined && (
-    <Text variant="secondary" weight="bold" color={foreground}>
+    <Text variant="secondary" weight="bold" color={foreground} maxFontSizeMultiplier={maxFontScale}>
       {actionLabel}
     </Text>
   );
   const leadingIcon = <Icon icon={icon} color={foreground} />;
-  const chevron = onPress && !action && <Icon icon={ChevronRight} color={foreground} />;
+  const chevron = onPress && !(action && isActionInline) && <Icon icon={ChevronRight} color={foreground} />;
   const content = (
     <Row gap="md" accessible={onPress === undefined} style={[styles.banner, { backgroundColor: colors[background] }]}>
       {!isCompactLayout && leadingIcon}
@@ -56,11 +58,11 @@ export function Banner({
             {chevron}
           </Row>
         )}
-        <Text variant="secondary" weight="semibold" color={foreground}>
+        <Text variant="secondary" weight="semibold" color={foreground} maxFontSizeMultiplier={maxFontScale}>
           {title}
         </Text>
         {message !== undefined && (
-          <Text variant="secondary" color={foreground}>
+          <Text variant="secondary" color={foreground} maxFontSizeMultiplier={maxFontScale}>
             {message}
           </Text>
         )}

@@ -100,7 +100,13 @@ export function TextButton({
       style={[styles.textButton, isCompact && styles.compactTextButton]}
     >
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <Text variant={isCompact ? 'secondary' : 'body'} weight="semibold" color={color} style={styles.label}>
+      <Text
+        variant={isCompact ? 'secondary' : 'body'}
+        weight="semibold"
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

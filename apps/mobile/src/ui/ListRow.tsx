@@ -45,7 +45,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
   const content = (
     <Row gap={isCompactLayout ? 'sm' : 'md'} style={[styles.row, isCompactLayout && styles.compactRow]}>
-      {icon && <Icon icon={icon} color={color} />}
+      {icon && !isCompactLayout && <Icon icon={icon} color={color} />}
       {!isCompactLayout && leading}
       <Column isFlexible>
         {isCompactLayout && leading}

@@ -20,6 +20,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import { PrivacyHero } from './PrivacyHero.tsx';
 
 type SectionName = keyof typeof PRIVACY_NOTICE.en.sections;
@@ -36,6 +37,7 @@ const SECTION_ICONS: Record<SectionName, IconComponent> = {
 
 function NoticeLayout({ footer }: { footer?: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Screen header={<ScreenHeader title={t('privacy.notice.title')} />} footer={footer}>
       <ScrollContent>
@@ -43,7 +45,7 @@ function NoticeLayout({ footer }: { footer?: ReactNode }): ReactNode {
         {(Object.keys(SECTION_ICONS) as SectionName[]).map((name) => (
           <Card key={name}>
             <Row gap="md">
-              <IconTile icon={SECTION_ICONS[name]} size={36} />
+              {!isCompactLayout && <IconTile icon={SECTION_ICONS[name]} size={36} />}
               <Text variant="section" role="heading" isFlexible>
                 {t(`privacy.notice.sections.${name}.title`)}
               </Text>
