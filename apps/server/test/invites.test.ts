@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createFleet, signUpBroker, signUpUser } from '../../../test/support/test-fleet.ts';
+import { createFleet, inviteMember, signUpBroker, signUpUser } from '../../../test/support/test-fleet.ts';
 import { createTestServer } from './support/test-server.ts';
 
 const server = await createTestServer();
@@ -25,6 +25,28 @@ test('a revoked invite cannot be used', async () => {
   await expect(signUpUser(server, { fullName: 'Ali Hassan', inviteCode: invite.code })).rejects.toThrow(
     'INVITE_INVALID',
   );
+});
+
+test('a deactivated broker cannot rejoin with a broker invite', async () => {
+  const broker = await signUpBroker(server);
+  const formerBroker = await inviteMember(broker, 'broker');
+  const invite = await formerBroker.fetchBody('POST', '/invites', { role: 'broker' });
+
+  await broker.fetchBody('POST', `/users/${formerBroker.user.id}/deactivate`);
+
+  await expect(signUpUser(server, { fullName: 'Ali Hassan', inviteCode: invite.code })).rejects.toThrow(
+    'INVITE_INVALID',
+  );
+});
+
+test('a driver invite outlasts the deactivation of a broker', async () => {
+  const broker = await signUpBroker(server);
+  const formerBroker = await inviteMember(broker, 'broker');
+  const invite = await createInvite(broker);
+
+  await broker.fetchBody('POST', `/users/${formerBroker.user.id}/deactivate`);
+
+  expect(await broker.pullRecords('invite')).toContainEqual(invite);
 });
 
 test('a used invite cannot be revoked', async () => {

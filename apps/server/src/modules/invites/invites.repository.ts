@@ -71,3 +71,12 @@ export async function markInviteUsed(
 export async function deleteInvite({ transaction, orgId }: TenantScope, id: string): Promise<void> {
   await transaction.deleteFrom('invites').where('orgId', '=', orgId).where('id', '=', id).execute();
 }
+
+export async function deleteUnusedInvites({ transaction, orgId }: TenantScope, role: Role): Promise<void> {
+  await transaction
+    .deleteFrom('invites')
+    .where('orgId', '=', orgId)
+    .where('role', '=', role)
+    .where('usedBy', 'is', null)
+    .execute();
+}

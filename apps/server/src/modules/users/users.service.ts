@@ -8,6 +8,7 @@ import type { Caller } from '../../http/caller.ts';
 import { ConflictError, UnprocessableError } from '../../http/errors.ts';
 import { revokeUserSessions } from '../auth/sessions.repository.ts';
 import { listFleetRows } from '../fleet/fleet.repository.ts';
+import { deleteUnusedInvites } from '../invites/invites.repository.ts';
 import { deleteLaterAdjustments } from '../payroll/driver-deactivation.ts';
 import { deleteFutureSchedule } from '../schedule/driver-deactivation.ts';
 import { getUser, listUsers, updateUser } from './users.repository.ts';
@@ -46,6 +47,10 @@ export async function applyDeactivation(
   }
   await updateUser(scope, member.id, { active: false });
   await revokeUserSessions(scope, member.id, now);
+  if (member.role === 'broker') {
+    // Every broker receives the unused codes, and could sign up again with one.
+    await deleteUnusedInvites(scope, 'broker');
+  }
   if (member.role === 'driver') {
     await deleteLaterAdjustments(scope, caller, member.id, now);
     await deleteFutureSchedule(scope, caller, member.id, now);
