@@ -92,6 +92,16 @@ test('a workbook is read from the sheet named for the list, without binary round
   });
 });
 
+test.each([
+  ['rates', 'Driver rates', 'Customer rates'],
+  ['customer-prices', 'Tarifs clients', 'Tarifs chauffeurs'],
+])('an import of %s reads the sheet %j, not the earlier %j', async (kind, sheetName, otherSheetName) => {
+  const data = [['Terminal', 'Station', 'Rate per load']];
+  const workbook = await writeXlsxFile([otherSheetName, sheetName].map((sheet) => ({ sheet, data }))).toBuffer();
+
+  expect(await previewFile(kind, workbook)).toMatchObject({ layout: { sheetName } });
+});
+
 test('a unit number that a workbook shows as 007 keeps its zeros', async () => {
   const workbook = await writeXlsxFile([
     { sheet: 'Notes', data: [['Updated in January']] },

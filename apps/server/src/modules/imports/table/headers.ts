@@ -86,8 +86,9 @@ export const SHEET_NAME_PATTERNS: Record<ImportKind, RegExp> = {
   stations: /station|site/i,
   trucks: /truck|camion/i,
   drivers: /drivers|^chauffeurs/i,
-  rates: /rate|taux|tarif/i,
-  'customer-prices': /price|prix/i,
+  // A sheet such as "Customer rates" holds prices, which drivers must not receive.
+  rates: /^(?!.*(customer|client)).*(rate|taux|tarif)/i,
+  'customer-prices': /price|prix|^(?=.*(customer|client)).*(rate|taux|tarif)/i,
 };
 
 /** Keeps letters and digits, without French articles: "Nom de la station" gives "nomstation". */
