@@ -218,6 +218,7 @@ export const importsValidation = {
   CURRENCY_AMBIGUOUS: 'This could be cents or dollars per litre. Go back and choose what the amounts are in.',
   DATE_AMBIGUOUS: 'The day and month could be either way round. Write it like 2027-02-01.',
   ADJUSTMENTS_INVALID: 'Write add-ons and deductions like: Toll +48.50; Card fee -2.00',
+  ADJUSTMENT_NOT_FLAT: 'An add-on or deduction is a flat amount per load. Include this one in the rate instead.',
   RATE_BELOW_ZERO: 'That would take a route below zero.',
   CHANGE_ZERO: 'Enter more than 0.',
 };

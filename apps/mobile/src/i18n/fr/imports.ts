@@ -225,6 +225,8 @@ export const importsValidation: typeof en.importsValidation = {
   CURRENCY_AMBIGUOUS: 'Cents ou dollars par litre? Revenez en arrière et choisissez l’unité des montants.',
   DATE_AMBIGUOUS: 'Le jour et le mois pourraient être inversés. Écrivez la date comme 2027-02-01.',
   ADJUSTMENTS_INVALID: 'Écrivez les suppléments et retenues ainsi\u00a0: Péage +48,50; Frais de carte -2,00',
+  ADJUSTMENT_NOT_FLAT:
+    'Un supplément ou une retenue est un montant fixe par chargement. Incluez plutôt ce montant dans le tarif.',
   RATE_BELOW_ZERO: 'Un trajet passerait sous zéro.',
   CHANGE_ZERO: 'Entrez plus de 0.',
 };

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { adjustmentsCellSchema, formatAdjustments, moneyCellSchema } from '../cells/adjustments-cell.ts';
 import { buildMatchKey } from '../cells/cell-text.ts';
 import { createDateCellSchema } from '../cells/date-cell.ts';
-import { listTitleUnits } from '../cells/rate-units.ts';
+import { listPossibleUnits, listTitleUnits } from '../cells/rate-units.ts';
 import type { ImportReport, KeyedRow } from '../import-report.ts';
 import { findCellText, readCell, readOptionalCell, RowError, type ImportRow } from '../import-row.ts';
 import type { NamedRecord, RecordIndex } from '../record-index.ts';
@@ -51,6 +51,11 @@ function readSite<Site extends NamedRecord>(
   return site;
 }
 
+/** False for a header such as "Surcharge (¢/L)" or "Surcharge %", whose amounts are not dollars per load. */
+function isFlatAmountHeader(header: string): boolean {
+  return !header.includes('%') && listPossibleUnits(header).includes('dollars_per_load');
+}
+
 /** An add-on or deduction column holds amounts, and its header is their label. */
 function readAdjustments(row: ImportRow): RateAdjustment[] | undefined {
   const { cells } = row;
@@ -61,7 +66,11 @@ function readAdjustments(row: ImportRow): RateAdjustment[] | undefined {
   for (const kind of ['addon', 'deduction'] as const) {
     const amount = readOptionalCell(row, kind, ADJUSTMENT_AMOUNT_SCHEMAS[kind]);
     if (amount !== undefined && !isZeroAmount(amount)) {
-      adjustments.push({ label: cells[kind]?.column ?? '', amount, kind });
+      const label = cells[kind]?.column ?? '';
+      if (!isFlatAmountHeader(label)) {
+        throw new RowError(row, kind, 'ADJUSTMENT_NOT_FLAT');
+      }
+      adjustments.push({ label, amount, kind });
     }
   }
   if (!rateInputSchema.shape.adjustments.safeParse(adjustments).success) {
