@@ -33,6 +33,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, leading, value, trailing, color, error, onPress, hasChevron = true } = props;
   const isCompactLayout = useIsCompactLayout();
   const isStacked = isCompactLayout || props.isStacked === true;
+  const showsChevron = onPress !== undefined && hasChevron;
   const accessory = (value !== undefined || Boolean(trailing)) && (
     <Row style={!isStacked && styles.accessory}>
       {value !== undefined && (
@@ -45,7 +46,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
   const content = (
     <Row gap={isCompactLayout ? 'sm' : 'md'} style={[styles.row, isCompactLayout && styles.compactRow]}>
-      {icon && !isCompactLayout && <Icon icon={icon} color={color} />}
+      {icon && !(isCompactLayout && showsChevron) && <Icon icon={icon} color={color} />}
       {!isCompactLayout && leading}
       <Column isFlexible>
         {isCompactLayout && leading}
@@ -61,7 +62,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         <FieldError message={error} fieldLabel={title} />
       </Column>
       {!isStacked && accessory}
-      {onPress && hasChevron && <Icon icon={ChevronRight} />}
+      {showsChevron && <Icon icon={ChevronRight} />}
     </Row>
   );
   if (onPress === undefined) {

@@ -13,16 +13,7 @@ export function ConsentLink(): ReactNode {
       <Text variant="secondary" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE} color="textSecondary" align="center">
         <Trans
           i18nKey="accounts.signUp.consent"
-          components={{
-            notice: (
-              <Text
-                variant="secondary"
-                maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
-                color="primary"
-                weight="semibold"
-              />
-            ),
-          }}
+          components={{ notice: <Text variant="secondary" color="primary" weight="semibold" /> }}
         />
       </Text>
     </Touchable>
