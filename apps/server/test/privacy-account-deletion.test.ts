@@ -160,6 +160,15 @@ test('a deleted account cannot be reactivated', async () => {
   expect(response).toMatchObject({ statusCode: 409, body: { code: 'ACCOUNT_ERASED' } });
 });
 
+test('a broker cannot write a phone number back to a deleted account', async () => {
+  const { broker, driver } = await createFleet(server);
+  await deleteAccount(driver);
+
+  const response = await broker.sendRequest('PATCH', `/users/${driver.user.id}`, { phone: '416 555 0100' });
+
+  expect(response).toMatchObject({ statusCode: 409, body: { code: 'ACCOUNT_ERASED' } });
+});
+
 test('an e-mail code deletes an account in a read-only fleet', async () => {
   const fleet = await createFleet(server);
   await setSubscription(fleet, 'past_due');

@@ -22,6 +22,12 @@ async function assertZonesExist(scope: TenantScope, zoneIds: string[]): Promise<
   }
 }
 
+async function assertAccountNotErased(scope: TenantScope, userId: string): Promise<void> {
+  if ((await getUser(scope, userId)).isErased) {
+    throw new ConflictError('ACCOUNT_ERASED', `userId=${userId} deleted their account`);
+  }
+}
+
 export function editMember(
   { database }: Dependencies,
   caller: Caller,
@@ -29,6 +35,7 @@ export function editMember(
   update: MemberUpdate,
 ): Promise<UserRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
+    await assertAccountNotErased(scope, userId);
     await assertZonesExist(scope, update.zoneIds ?? []);
     await updateUser(scope, userId, update);
     return getUser(scope, userId);
@@ -76,9 +83,7 @@ export async function deactivateMember(
 /** Revoked sessions stay revoked, so the member signs in again. */
 export function reactivateMember({ database }: Dependencies, caller: Caller, userId: string): Promise<UserRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
-    if ((await getUser(scope, userId)).isErased) {
-      throw new ConflictError('ACCOUNT_ERASED', `userId=${userId} deleted their account`);
-    }
+    await assertAccountNotErased(scope, userId);
     try {
       await updateUser(scope, userId, { active: true });
     } catch (error) {
