@@ -33,6 +33,18 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'fc.assert returns a promise. Without await, the test passes whatever the property finds.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.cjs', 'apps/mobile/*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['apps/mobile/{src,dev}/**'],

@@ -32,8 +32,8 @@ function createCorruptionArbitrary(text) {
     .map(([index, removedCount, insertion]) => text.slice(0, index) + insertion + text.slice(index + removedCount));
 }
 
-test('every sync cursor decodes to what was encoded', () => {
-  fc.assert(
+test('every sync cursor decodes to what was encoded', async () => {
+  await fc.assert(
     fc.property(syncCursorArbitrary, (cursor) => {
       expect(decodeCursor(encodeCursor(cursor))).toEqual(cursor);
     }),
@@ -56,10 +56,10 @@ test('a corrupted sync cursor gets a page or a cursor error', async () => {
   );
 });
 
-test("every page cursor parses to the sort key of its page's last item", () => {
+test("every page cursor parses to the sort key of its page's last item", async () => {
   const rowArbitrary = fc.record({ time: instantArbitrary, id: fc.uuid() });
 
-  fc.assert(
+  await fc.assert(
     fc.property(rowArbitrary, rowArbitrary, (lastItem, nextItem) => {
       const { nextCursor } = buildPage([lastItem, nextItem], 1, (item) => item.time);
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { adjustmentsCellSchema, formatAdjustments } from '../src/modules/imports/cells/adjustments-cell.ts';
-import { dateCellSchema } from '../src/modules/imports/cells/date-cell.ts';
+import { createDateCellSchema } from '../src/modules/imports/cells/date-cell.ts';
 import { readRateAmount } from '../src/modules/imports/importers/rate-amounts.ts';
 import { parseTable } from '../src/modules/imports/table/parse-table.ts';
 
@@ -70,8 +70,8 @@ test.each([
   },
 );
 
-test('a per-litre rate has the same amount in dollars and in cents, in English and in French', () => {
-  fc.assert(
+test('a per-litre rate has the same amount in dollars and in cents, in English and in French', async () => {
+  await fc.assert(
     fc.property(fc.nat(9), fc.stringMatching(/^\d{0,3}[1-9]$/), (cents, fraction) => {
       const amount = `0.0${cents}${fraction}`;
       const texts = [
@@ -88,36 +88,38 @@ test('a per-litre rate has the same amount in dollars and in cents, in English a
   );
 });
 
-test('formatted adjustments are read back unchanged', () => {
+test('formatted adjustments are read back unchanged', async () => {
   const adjustmentArbitrary = fc.record({
     label: nameArbitrary,
     kind: fc.constantFrom('addon', 'deduction'),
     amount: moneyArbitrary,
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(adjustmentArbitrary), (adjustments) => {
       expect(adjustmentsCellSchema.parse(formatAdjustments(adjustments))).toEqual(adjustments);
     }),
   );
 });
 
-test.each(['en-CA', 'fr-CA'])('every date formatted for %s is read back', (locale) => {
-  fc.assert(
+test.each(['en-CA', 'fr-CA'])('every date formatted for %s is read back', async (locale) => {
+  await fc.assert(
     fc.property(dateArbitrary, fc.constantFrom('short', 'medium', 'long'), (date, dateStyle) => {
       const text = date.toLocaleDateString(locale, { dateStyle, timeZone: 'UTC' });
 
-      expect(dateCellSchema.parse(text)).toBe(date.toISOString().slice(0, 10));
+      expect(createDateCellSchema([]).parse(text)).toBe(date.toISOString().slice(0, 10));
     }),
   );
 });
 
 test.each(['en-GB', 'en-US'])(
   'a numeric date in the order of %s is read correctly or refused as ambiguous',
-  (locale) => {
-    fc.assert(
+  async (locale) => {
+    await fc.assert(
       fc.property(dateArbitrary, (date) => {
-        const { data, error } = dateCellSchema.safeParse(date.toLocaleDateString(locale, { timeZone: 'UTC' }));
+        const { data, error } = createDateCellSchema([]).safeParse(
+          date.toLocaleDateString(locale, { timeZone: 'UTC' }),
+        );
 
         expect([date.toISOString().slice(0, 10), 'DATE_AMBIGUOUS']).toContain(data ?? error.issues[0].message);
       }),

@@ -35,8 +35,8 @@ test('a cycle that starts on the 31st returns to the 31st after February', () =>
   ]);
 });
 
-test('every day of a subscription is in exactly one period', () => {
-  fc.assert(
+test('every day of a subscription is in exactly one period', async () => {
+  await fc.assert(
     fc.property(fc.nat(1500), fc.nat(400), (anchorOffset, dayOffset) => {
       const anchorDate = addDays('2027-01-01', anchorOffset);
       const date = addDays(anchorDate, dayOffset);

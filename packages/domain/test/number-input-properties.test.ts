@@ -28,13 +28,13 @@ const typedNumberArbitrary = fc
     };
   });
 
-test('a number in any style is read exactly or refused, and never misread', () => {
+test('a number in any style is read exactly or refused, and never misread', async () => {
   // "30,000" typed for thirty is, by the product's rule, thirty thousand.
   const isReadAsThousands = ({ text }, maxDecimals) => maxDecimals < 3 && /^[1-9]\d{0,2},\d{3}$/.test(text);
   // "1.250" typed for 1250 is, by the product's rule, one and a quarter.
   const isReadAsDecimals = ({ text }, maxDecimals) => maxDecimals >= 3 && /^[1-9]\d{0,2}\.\d{3}$/.test(text);
 
-  fc.assert(
+  await fc.assert(
     fc.property(typedNumberArbitrary, maxDecimalsArbitrary, (number, maxDecimals) => {
       fc.pre(!isReadAsThousands(number, maxDecimals) && !isReadAsDecimals(number, maxDecimals));
 
@@ -43,8 +43,8 @@ test('a number in any style is read exactly or refused, and never misread', () =
   );
 });
 
-test('a number with more than three decimals is never rounded to cents', () => {
-  fc.assert(
+test('a number with more than three decimals is never rounded to cents', async () => {
+  await fc.assert(
     fc.property(
       typedNumberArbitrary.filter(({ decimalCount }) => decimalCount > 3),
       ({ text }) => {
@@ -54,8 +54,8 @@ test('a number with more than three decimals is never rounded to cents', () => {
   );
 });
 
-test('a dollar sign and surrounding spaces do not change the result', () => {
-  fc.assert(
+test('a dollar sign and surrounding spaces do not change the result', async () => {
+  await fc.assert(
     fc.property(
       typedNumberArbitrary,
       fc.constantFrom(['$', ''], [' $ ', ' '], ['', ' $']),
@@ -66,8 +66,8 @@ test('a dollar sign and surrounding spaces do not change the result', () => {
   );
 });
 
-test('any text gives either an error code or a canonical decimal within the precision', () => {
-  fc.assert(
+test('any text gives either an error code or a canonical decimal within the precision', async () => {
+  await fc.assert(
     fc.property(fc.oneof(numberLikeTextArbitrary, fc.string({ unit: 'binary' })), (text) => {
       const { value, error } = parseNumberInput(text, 2);
 

@@ -31,10 +31,10 @@ test.each([
   expect(parseNumberInput(input, maxDecimals)).toEqual({ error });
 });
 
-test.each(['en-CA', 'fr-CA'])('reads back every amount formatted for %s', (locale) => {
+test.each(['en-CA', 'fr-CA'])('reads back every amount formatted for %s', async (locale) => {
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: 999_999_999 }), (cents) => {
       expect(parseNumberInput(numberFormat.format(cents / 100), 2)).toEqual({ value: String(cents / 100) });
     }),
