@@ -1,6 +1,7 @@
 import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import type { Scenarios } from '../scenario.ts';
+import { setLanguage } from '../variants.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
 
@@ -86,6 +87,17 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('History');
     await phone.waitForText('Logged by');
     await captureScreen('history');
+  },
+
+  /** A dialog or toast keeps the language in which it opened, so the variants cannot show these in French. */
+  async french({ phone, captureScreen }) {
+    await phone.launchAs(DRIVER_NAME);
+    await phone.pressButton('Submitted');
+    await setLanguage(phone.page, 'fr');
+    await phone.pressButton('Supprimer');
+    await captureScreen('delete-confirmation-french');
+    await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Supprimer' }).click();
+    await captureScreen('toast-french');
   },
 
   async empty({ phone, captureScreen, demo, server }) {

@@ -6,7 +6,7 @@ import { Button } from './Button.tsx';
 import { IconTile, type IconComponent } from './Icon.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { createStyles } from './theme.ts';
+import { createStyles, useIsCompactLayout } from './theme.ts';
 import { FLOATING_SHADOW, SPACING } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
@@ -32,6 +32,7 @@ export { useConfirm };
 function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive, onAnswer }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   useAnnouncement([title, message]);
 
   useEffect(() => {
@@ -50,10 +51,10 @@ function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive
       role="alertdialog"
       aria-modal
       onAccessibilityEscape={() => onAnswer(false)}
-      style={[StyleSheet.absoluteFill, styles.scrim]}
+      style={[StyleSheet.absoluteFill, styles.scrim, isCompactLayout && styles.compactScrim]}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content} bounces={false}>
+        <ScrollView contentContainerStyle={[styles.content, isCompactLayout && styles.compactSection]} bounces={false}>
           {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />}
           <Column gap="sm">
             <Text variant="figure" role="heading">
@@ -62,7 +63,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive
             <Text color="textSecondary">{message}</Text>
           </Column>
         </ScrollView>
-        <Column gap="sm" style={styles.actions}>
+        <Column gap="sm" style={[styles.actions, isCompactLayout && styles.compactSection]}>
           <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
           <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={() => onAnswer(false)} />
         </Column>
@@ -108,5 +109,7 @@ const useStyles = createStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: 0 },
+  compactScrim: { paddingHorizontal: SPACING.sm },
+  compactSection: { paddingHorizontal: SPACING.md },
   actions: { padding: SPACING.xl, paddingTop: SPACING.lg },
 }));

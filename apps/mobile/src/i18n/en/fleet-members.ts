@@ -57,7 +57,8 @@ export const member = {
     driver:
       'They’re signed out at once. Future shifts are removed, as are bonuses and deductions after this week. Pay history stays, and they can share any unsent loads from their phone.',
     mechanic: 'They’re signed out at once. Your conversation and their repair requests stay.',
-    broker: 'They’re signed out at once and lose all access. Revoke any pending invite whose code they know.',
+    broker:
+      'They’re signed out at once and lose all access. Unused broker invites are revoked. Revoke any other invite whose code they know.',
   },
   lastSyncedAt: 'Their phone last synced: {{time}}',
   deactivateConfirm: 'Deactivate',

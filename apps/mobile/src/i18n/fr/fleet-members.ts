@@ -65,7 +65,7 @@ export const member: typeof en.member = {
       'La personne est aussitôt déconnectée. Ses quarts à venir sont retirés, comme ses primes et retenues après cette semaine. L’historique de paie reste, et elle peut partager ses chargements non envoyés depuis son téléphone.',
     mechanic: 'La personne est aussitôt déconnectée. Votre conversation et ses demandes de réparation restent.',
     broker:
-      'La personne est aussitôt déconnectée et perd tout accès. Révoquez les invitations en attente dont elle connaît le code.',
+      'La personne est aussitôt déconnectée et perd tout accès. Les invitations de courtier inutilisées sont révoquées. Révoquez les autres invitations dont elle connaît le code.',
   },
   lastSyncedAt: 'Dernière synchro de son téléphone\u00a0: {{time}}',
   deactivateConfirm: 'Désactiver',
