@@ -3,12 +3,14 @@ import os from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { parseArgs } from 'node:util';
+import { languageSchema, LOCALES } from '@fuel-fleet/domain/language';
+import { i18n } from '../../apps/mobile/src/i18n/i18n.ts';
 import { tileImages, writeContactSheets } from './contact-sheet.ts';
 import { listLayoutDefects } from './layout-defects.ts';
 import { createPreviewEnvironment } from './preview-environment.ts';
 import { openPreviewPhone } from './preview-phone.ts';
 import type { Scenarios } from './scenario.ts';
-import { applyVariant, parseVariant, setLanguage, type Variant } from './variants.ts';
+import { applyVariant, parseVariant, type Variant } from './variants.ts';
 
 const SCENARIO_DIRECTORY = path.join(import.meta.dirname, 'scenarios');
 /** One file per area lists the screens that its scenarios capture. A test compares them with the registered screens. */
@@ -28,25 +30,25 @@ interface Capture {
 const { values, positionals: filters } = parseArgs({
   allowPositionals: true,
   options: {
-    variants: { type: 'string', default: '390-en-dark,390-en-light' },
+    variants: { type: 'string', default: '390x844-dark,390x844-light' },
+    language: { type: 'string', default: 'en' },
     'font-scale': { type: 'string', default: '1' },
   },
 });
 const variants = values.variants.split(',').map(parseVariant);
+const language = languageSchema.parse(values.language);
 const fontScale = Number(values['font-scale']);
+await i18n.changeLanguage(LOCALES[language]);
 
 await using environment = await createPreviewEnvironment();
 
 function getOutputPath(variant: Variant, ...segments: string[]): string {
-  return path.join('screenshots', `${variant.name}-${fontScale}x`, ...segments);
+  return path.join('screenshots', `${language}-${fontScale}x`, variant.name, ...segments);
 }
 
 async function runScenario(area: string, scenarioName: string, scenario: Scenarios[string]): Promise<Capture[]> {
   await using deployment = await environment.startDeployment();
-  const phone = await openPreviewPhone(environment.browser, deployment, {
-    width: variants[0]?.width ?? 390,
-    fontScale,
-  });
+  const phone = await openPreviewPhone(environment.browser, deployment, { language, fontScale });
   const { page, problems } = phone;
   const captures: Capture[] = [];
 
@@ -62,8 +64,6 @@ async function runScenario(area: string, scenarioName: string, scenario: Scenari
         console.warn(`Check ${area}/${name} at ${variant.name}: ${defects.slice(0, 5).join('; ')}`);
       }
     }
-    // Scenarios find controls by their English names.
-    await setLanguage(page, 'en');
   }
 
   try {
@@ -92,7 +92,7 @@ async function captureArea(area: string): Promise<void> {
 
   for (const variant of variants) {
     const imagePaths = captures.map(({ name }) => getOutputPath(variant, area, `${name}.png`));
-    await writeContactSheets(imagePaths, getOutputPath(variant, area));
+    await writeContactSheets(imagePaths, variant, getOutputPath(variant, area));
   }
   if (isWholeArea) {
     // A web page, or a screen outside the navigator, has a title that is not a screen name.
@@ -108,9 +108,9 @@ await Readable.from(areas).forEach(captureArea, {
   concurrency: Math.min(os.availableParallelism(), MAX_CONCURRENT_AREAS),
 });
 
-const readmeVariant = variants.find((variant) => variant.name === '390-en-light');
-if (readmeVariant !== undefined && fontScale === 1 && filters.length === 0) {
+const readmeVariant = variants.find((variant) => variant.name === '390x844-light');
+if (readmeVariant !== undefined && language === 'en' && fontScale === 1 && filters.length === 0) {
   const imagePaths = README_SCREENSHOTS.map((name) => getOutputPath(readmeVariant, `${name}.png`));
-  await tileImages(imagePaths, 'docs/screens.png');
+  await tileImages(imagePaths, imagePaths.length, 'docs/screens.png');
 }
 console.log(`Screenshots and contact sheets are in ${variants.map((variant) => getOutputPath(variant)).join(', ')}`);

@@ -1,4 +1,5 @@
 import type { AuthResponse } from '@fuel-fleet/domain/auth';
+import { LOCALES, type Language } from '@fuel-fleet/domain/language';
 import type { Browser, Locator, Page } from 'playwright-core';
 import type { SwitchName } from '../../apps/mobile/dev/preview/switches.ts';
 import { buildDemoEmail, DEMO_PASSWORD } from '../../apps/server/dev/seed/demo-data.ts';
@@ -8,8 +9,13 @@ import type { DemoDeployment } from './preview-environment.ts';
 const IGNORED_LOG_PATTERN = /RxDB Open Core|Failed to load resource|useNativeDriver/;
 
 export interface PhoneOptions {
-  width: number;
+  language: Language;
   fontScale: number;
+}
+
+interface MatchOptions {
+  /** Matches the whole text. By default a string matches any part of it, ignoring case. */
+  exact?: boolean;
 }
 
 /** Drives the preview as a user would. */
@@ -75,33 +81,40 @@ export class PreviewPhone {
     );
   }
 
-  /** Presses the first visible button whose name contains `name`. */
-  pressButton(name: string | RegExp): Promise<void> {
-    return this.page.getByRole('button', { name }).first().click();
+  /** Presses the first visible button whose name matches `name`. */
+  pressButton(name: string | RegExp, options: MatchOptions = {}): Promise<void> {
+    return this.page
+      .getByRole('button', { name, ...options })
+      .first()
+      .click();
   }
 
   openTab(name: string): Promise<void> {
-    return this.page.getByRole('tab', { name: new RegExp(`^${name}\\b`) }).click();
+    return this.page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
   }
 
   fillField(label: string, text: string): Promise<void> {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
   }
 
-  locateText(text: string | RegExp): Locator {
-    return this.page.getByText(text).filter({ visible: true }).first();
+  locateText(text: string | RegExp, options: MatchOptions = {}): Locator {
+    return this.page.getByText(text, options).filter({ visible: true }).first();
   }
 
-  waitForText(text: string | RegExp): Promise<void> {
-    return this.locateText(text).waitFor();
+  waitForText(text: string | RegExp, options: MatchOptions = {}): Promise<void> {
+    return this.locateText(text, options).waitFor();
   }
 }
 
 export async function openPreviewPhone(
   browser: Browser,
   deployment: DemoDeployment,
-  options: PhoneOptions = { width: 390, fontScale: 1 },
+  options: PhoneOptions = { language: 'en', fontScale: 1 },
 ): Promise<PreviewPhone> {
-  const page = await browser.newPage({ viewport: { width: options.width, height: 844 }, deviceScaleFactor: 1.5 });
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 1.5,
+    locale: LOCALES[options.language],
+  });
   return new PreviewPhone(page, deployment, options);
 }

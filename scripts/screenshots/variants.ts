@@ -1,30 +1,23 @@
 import type { Page } from 'playwright-core';
 
-const SCREEN_HEIGHT = 844;
-
-/** How one screenshot shows a screen. Its name has the form "320-fr-dark". */
+/** The screen size in dp and the theme of one screenshot. Its name has the form "320x693-dark". */
 export interface Variant {
   name: string;
   width: number;
-  language: string;
+  height: number;
   colorScheme: 'light' | 'dark';
 }
 
 export function parseVariant(name: string): Variant {
-  const [, width, language, colorScheme] = /^(\d{3})-(en|fr)-(light|dark)$/.exec(name) ?? [];
-  if (language === undefined) {
-    throw new Error(`variant=${name} does not have the form <width>-<en|fr>-<light|dark>`);
+  const [, width, height, colorScheme] = /^(\d+)x(\d+)-(light|dark)$/.exec(name) ?? [];
+  if (colorScheme !== 'light' && colorScheme !== 'dark') {
+    throw new Error(`variant=${name} does not have the form <width>x<height>-<light|dark>`);
   }
-  return { name, width: Number(width), language, colorScheme: colorScheme === 'dark' ? 'dark' : 'light' };
+  return { name, width: Number(width), height: Number(height), colorScheme };
 }
 
 /** Changes the running app, so that one pass through a scenario serves every variant. */
-export async function applyVariant(page: Page, { width, language, colorScheme }: Variant): Promise<void> {
-  await page.setViewportSize({ width, height: SCREEN_HEIGHT });
+export async function applyVariant(page: Page, { width, height, colorScheme }: Variant): Promise<void> {
+  await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
-  await setLanguage(page, language);
-}
-
-export async function setLanguage(page: Page, language: string): Promise<void> {
-  await page.evaluate((detail) => window.dispatchEvent(new CustomEvent('preview-language', { detail })), language);
 }

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@fuel-fleet/domain/calendar';
 import { buildDemoEmail, DEMO_DRIVER_NAMES, DEMO_PASSWORD } from '../../../apps/server/dev/seed/demo-data.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -17,78 +18,78 @@ function openLink({ page }: PreviewPhone, linkPath: string): Promise<void> {
 export const SCENARIOS: Scenarios = {
   async signUp({ phone, captureScreen }) {
     await phone.launchApp();
-    await phone.waitForText('I run a fleet');
+    await phone.waitForText(t('accounts.welcome.runFleet'));
     await captureScreen('welcome');
-    await phone.pressButton('I run a fleet');
-    await phone.fillField('Fleet name', 'Novak Fuels');
-    await phone.fillField('Full name', 'Rita Novak');
+    await phone.pressButton(t('accounts.welcome.runFleet'));
+    await phone.fillField(t('accounts.fields.organisationName'), 'Novak Fuels');
+    await phone.fillField(t('accounts.fields.fullName'), 'Rita Novak');
     await captureScreen('fleet-sign-up');
-    await phone.locateText('No password').click();
-    await phone.pressButton('Send code');
+    await phone.locateText(t('accounts.signUp.withoutPassword')).click();
+    await phone.pressButton(t('accounts.requestCode.submit'));
     await captureScreen('fleet-sign-up-passwordless');
-    await phone.pressButton('Back');
-    await phone.pressButton('Discard');
-    await phone.pressButton('I have an invite code');
-    await phone.fillField('Invite code', 'K7MQ2XWD');
-    await phone.fillField('Full name', 'Zoe Arsenault');
-    await phone.fillField('E-mail', 'zoe@demo.example');
-    await phone.fillField('Password', DEMO_PASSWORD);
-    await phone.pressButton('Join fleet');
-    await phone.waitForText('wrong, used or expired');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.discard'));
+    await phone.pressButton(t('accounts.welcome.haveInvite'));
+    await phone.fillField(t('accounts.fields.inviteCode'), 'K7MQ2XWD');
+    await phone.fillField(t('accounts.fields.fullName'), 'Zoe Arsenault');
+    await phone.fillField(t('accounts.fields.email'), 'zoe@demo.example');
+    await phone.fillField(t('accounts.fields.password'), DEMO_PASSWORD);
+    await phone.pressButton(t('accounts.signUp.inviteSubmit'));
+    await phone.waitForText(t('errors.INVITE_INVALID'));
     await captureScreen('invite-sign-up-refused');
   },
 
   async signIn({ phone, captureScreen }) {
     await phone.launchApp();
-    await phone.pressButton('Sign in');
-    await phone.fillField('E-mail', buildDemoEmail(DRIVER_NAME));
-    await phone.fillField('Password', 'wrong password');
-    await phone.pressButton(/^Sign in$/);
+    await phone.pressButton(t('accounts.signIn.submit'));
+    await phone.fillField(t('accounts.fields.email'), buildDemoEmail(DRIVER_NAME));
+    await phone.fillField(t('accounts.fields.password'), 'wrong password');
+    await phone.pressButton(t('accounts.signIn.submit'), { exact: true });
     await phone.waitForText('don’t match');
     await captureScreen('sign-in-refused');
     await phone.pressButton('E-mail me');
     await captureScreen('request-code');
-    await phone.pressButton('Send code');
-    await phone.fillField('Code from the e-mail', '4821');
+    await phone.pressButton(t('accounts.requestCode.submit'));
+    await phone.fillField(t('accounts.fields.emailCode'), '4821');
     await captureScreen('email-code');
-    await phone.pressButton('Back');
-    await phone.pressButton('Back');
-    await phone.pressButton('Forgot password');
-    await phone.pressButton('Send code');
-    await phone.fillField('Code from the e-mail', '482193');
-    await phone.fillField('New password', DEMO_PASSWORD);
-    await phone.pressButton('Save and sign in');
-    await phone.waitForText('wrong or has expired');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('accounts.signIn.forgotPassword'));
+    await phone.pressButton(t('accounts.requestCode.submit'));
+    await phone.fillField(t('accounts.fields.emailCode'), '482193');
+    await phone.fillField(t('accounts.fields.newPassword'), DEMO_PASSWORD);
+    await phone.pressButton(t('accounts.newPassword.submit'));
+    await phone.waitForText(t('errors.EMAIL_CODE_INVALID'));
     await captureScreen('reset-password-refused');
   },
 
   async slowServer({ phone, captureScreen }) {
     await phone.page.route('**/auth/**', () => undefined);
     await phone.launchApp();
-    await phone.pressButton('Sign in');
-    await phone.fillField('E-mail', buildDemoEmail(DRIVER_NAME));
-    await phone.fillField('Password', DEMO_PASSWORD);
-    await phone.pressButton(/^Sign in$/);
+    await phone.pressButton(t('accounts.signIn.submit'));
+    await phone.fillField(t('accounts.fields.email'), buildDemoEmail(DRIVER_NAME));
+    await phone.fillField(t('accounts.fields.password'), DEMO_PASSWORD);
+    await phone.pressButton(t('accounts.signIn.submit'), { exact: true });
     await captureScreen('sign-in-submitting');
     await openLink(phone, '/auth/link?token=unused');
-    await phone.waitForText('Signing you in');
+    await phone.waitForText(t('accounts.magicLink.signingIn'));
     await captureScreen('link-loading');
   },
 
   async links({ phone, captureScreen, server }) {
     await phone.launchAs(DRIVER_NAME);
     await openLink(phone, '/auth/link?token=expired');
-    await phone.waitForText('Get a new link');
+    await phone.waitForText(t('accounts.magicLink.requestNew'));
     await captureScreen('link-expired');
     await openLink(phone, '/auth/link?token=unused&purpose=password_reset');
-    await phone.waitForText('Choose a new password');
+    await phone.waitForText(t('accounts.newPassword.title'));
     await captureScreen('link-new-password');
     await openLink(phone, '/invite/K7MQ2XWD');
-    await phone.waitForText('already in a fleet');
+    await phone.waitForText(t('accounts.signedInInvite.title'));
     await captureScreen('invite-signed-in');
     await phone.setSwitch('airplaneMode', true);
     await openLink(phone, '/auth/link?token=unused');
-    await phone.waitForText('Retry');
+    await phone.waitForText(t('common.retry'));
     await captureScreen('link-offline');
 
     await server.app.inject({
@@ -108,37 +109,37 @@ export const SCENARIOS: Scenarios = {
   async driverSettings({ phone, captureScreen, clock }) {
     await phone.launchAs(DRIVER_NAME);
     await phone.setSwitch('airplaneMode', true);
-    await phone.pressButton('New load');
+    await phone.pressButton(t('loads.newLoad'));
     await phone.pressButton('→');
-    await phone.fillField('BOL number', 'BL-30931');
-    await phone.fillField('Litres', '48,200');
-    await phone.pressButton('Save load');
-    await phone.waitForText('Local');
+    await phone.fillField(t('loads.bolNumber'), 'BL-30931');
+    await phone.fillField(t('loads.litres'), '48,200');
+    await phone.pressButton(t('loads.form.save'));
+    await phone.waitForText(t('status.syncState.local'));
     await phone.launchApp();
-    await phone.pressButton('Settings');
+    await phone.pressButton(t('common.settings'));
     await captureScreen('settings-driver-offline');
-    await phone.pressButton('Zones');
+    await phone.pressButton(t('accounts.settings.zones'));
     await captureScreen('zones-offline');
-    await phone.pressButton('Cancel');
+    await phone.pressButton(t('common.cancel'));
     await phone.locateText('Fuel Fleet, version').scrollIntoViewIfNeeded();
     await captureScreen('settings-driver-unsent');
     await phone.pressButton('Sign out');
     await captureScreen('sign-out-unsent');
-    await phone.pressButton('Stay signed in');
+    await phone.pressButton(t('accounts.signOut.cancel'));
     clock.advanceTime(91 * DAY_MS);
     await phone.setSwitch('airplaneMode', false);
-    await phone.pressButton('Sign in again');
+    await phone.pressButton(t('accounts.reauthenticate.title'));
     await captureScreen('reauthenticate');
   },
 
   async brokerSettings({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
-    await phone.pressButton('Settings');
+    await phone.pressButton(t('common.settings'));
     await captureScreen('settings-broker');
-    await phone.pressButton('Profile');
+    await phone.pressButton(t('accounts.settings.profile'));
     await captureScreen('profile');
-    await phone.pressButton('Cancel');
-    await phone.pressButton('Zones');
+    await phone.pressButton(t('common.cancel'));
+    await phone.pressButton(t('accounts.settings.zones'));
     await captureScreen('zones-empty');
   },
 
@@ -156,8 +157,8 @@ export const SCENARIOS: Scenarios = {
     const url = `/dev/organisations/${user.orgId}/subscription`;
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled', trialDaysLeft: -1 } });
     await phone.launchWithSession(session.json());
-    await phone.pressButton('Settings');
-    await phone.waitForText('Ask your broker to renew');
+    await phone.pressButton(t('common.settings'));
+    await phone.waitForText(t('status.readOnlyMember'));
     await captureScreen('settings-mechanic-read-only');
   },
 };

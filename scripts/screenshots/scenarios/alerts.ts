@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS } from '@fuel-fleet/domain/calendar';
 import type { PushControlMessage } from '../../../apps/mobile/dev/preview/push-controls.ts';
 import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { publishAlert } from '../../../apps/server/src/modules/alerts/alerts.service.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -23,7 +24,7 @@ export const SCENARIOS: Scenarios = {
     await phone.launchAs(DRIVER_NAME);
     await phone.waitForText('more alert');
     await captureScreen('banner');
-    await phone.pressButton('Open alerts');
+    await phone.pressButton(t('alerts.bell'));
     await phone.waitForText('Use racks 1 and 3');
     await captureScreen('feed');
     await phone.pressButton('Use racks 1 and 3');
@@ -31,49 +32,49 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('detail-with-foreground-push');
     await phone.setSwitch('airplaneMode', true);
     await postUnknownPush(phone, 'tapPush');
-    await phone.waitForText('hasn’t reached your phone');
+    await phone.waitForText(t('status.unsyncedTitle'));
     await captureScreen('detail-unsynced');
     await phone.setSwitch('airplaneMode', false);
     clock.advanceTime(4 * DAY_MS);
     await phone.waitForText('isn’t available');
     await captureScreen('detail-missing');
     await phone.launchApp();
-    await phone.pressButton('Open alerts');
-    await phone.waitForText('No alerts in your zones');
+    await phone.pressButton(t('alerts.bell'));
+    await phone.waitForText(t('alerts.feed.emptyTitle'));
     await captureScreen('feed-empty');
     await phone.page.route('**/api/sync/changes*', () => undefined);
     await postUnknownPush(phone, 'tapPush');
-    await phone.page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    await phone.page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
     await captureScreen('detail-loading');
   },
 
   async broker({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.openTab('Alerts');
+    await phone.openTab(t('alerts.title'));
     await phone.waitForText('Use racks 1 and 3');
     await captureScreen('active');
     await phone.pressButton('Use racks 1 and 3');
     await captureScreen('broker-detail');
-    await phone.pressButton('Edit');
-    await phone.locateText('People in a zone').scrollIntoViewIfNeeded();
+    await phone.pressButton(t('common.edit'));
+    await phone.locateText(t('alerts.editor.notifyAgainHint')).scrollIntoViewIfNeeded();
     await captureScreen('edit');
-    await phone.pressButton('Cancel');
-    await phone.pressButton('End now');
+    await phone.pressButton(t('common.cancel'));
+    await phone.pressButton(t('alerts.detail.end'));
     await captureScreen('end-confirmation');
-    await phone.pressButton('End alert');
-    await phone.waitForText('Post again');
+    await phone.pressButton(t('alerts.detail.endConfirm'));
+    await phone.waitForText(t('alerts.detail.postAgain'));
     await captureScreen('ended');
-    await phone.pressButton('Back');
-    await phone.page.getByRole('radio', { name: 'Past' }).click();
+    await phone.pressButton(t('common.back'));
+    await phone.page.getByRole('radio', { name: t('alerts.broker.past') }).click();
     await captureScreen('past');
-    await phone.pressButton('New alert');
-    await phone.fillField('Title', 'Rack 4 down at Nanticoke');
-    await phone.fillField('Details', 'Load at Hamilton until further notice.');
+    await phone.pressButton(t('alerts.newAlert'));
+    await phone.fillField(t('alerts.editor.title'), 'Rack 4 down at Nanticoke');
+    await phone.fillField(t('alerts.editor.body'), 'Load at Hamilton until further notice.');
     await phone.pressButton('Niagara');
-    await phone.page.getByRole('radio', { name: 'Rack down' }).click();
+    await phone.page.getByRole('radio', { name: t('alerts.type.rack_down') }).click();
     await captureScreen('new');
     await phone.page.route('**/api/alerts', (route) => route.fulfill({ status: 500 }));
-    await phone.pressButton('Publish alert');
+    await phone.pressButton(t('alerts.editor.publish'));
     await captureScreen('new-error');
     await phone.page.route('**/api/alerts', () => undefined);
     await phone.pressButton(/^(Publish alert|Retry)$/);
@@ -82,11 +83,11 @@ export const SCENARIOS: Scenarios = {
 
   async empty({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
-    await phone.openTab('Alerts');
+    await phone.openTab(t('alerts.title'));
     await captureScreen('active-empty');
     await phone.setSwitch('airplaneMode', true);
-    await phone.pressButton('New alert');
-    await phone.pressButton('Publish alert');
+    await phone.pressButton(t('alerts.newAlert'));
+    await phone.pressButton(t('alerts.editor.publish'));
     await captureScreen('new-offline-required');
   },
 
@@ -101,7 +102,7 @@ export const SCENARIOS: Scenarios = {
     const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
     await phone.launchAs(DRIVER_NAME);
-    await phone.pressButton('Open alerts');
+    await phone.pressButton(t('alerts.bell'));
     await phone.waitForText('expect long lines');
     await captureScreen('feed-long-read-only');
   },
@@ -110,12 +111,12 @@ export const SCENARIOS: Scenarios = {
     await phone.launchAs(DRIVER_NAME);
     await phone.setSwitch('notificationsUnrequested', true);
     await phone.launchApp();
-    await phone.waitForText('Hear about it right away');
+    await phone.waitForText(t('alerts.push.explanationTitle'));
     await captureScreen('permission-explanation');
-    await phone.pressButton('Not now');
-    await phone.pressButton('Settings');
-    await phone.pressButton('Notifications');
-    await phone.page.getByLabel('Pay statements').click();
+    await phone.pressButton(t('common.notNow'));
+    await phone.pressButton(t('common.settings'));
+    await phone.pressButton(t('alerts.settings.title'));
+    await phone.page.getByLabel(t('alerts.settings.type.statement.title')).click();
     await captureScreen('notification-settings');
   },
 };

@@ -3,11 +3,12 @@ import { createBillingLink } from '../../../apps/server/src/modules/billing/bill
 import { billOrganisation } from '../../../apps/server/src/modules/billing/billing.jobs.ts';
 import { confirmSubscription, setRenewal } from '../../../apps/server/src/modules/billing/subscriptions.service.ts';
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
+import { t } from '../language.ts';
 import type { ScenarioContext, Scenarios } from '../scenario.ts';
 
 async function openBilling({ phone }: ScenarioContext): Promise<void> {
   await phone.launchAs(DEMO_BROKER_NAME);
-  await phone.pressButton('Settings');
+  await phone.pressButton(t('common.settings'));
   await phone.pressButton(/^Billing/);
 }
 
@@ -51,34 +52,34 @@ export const SCENARIOS: Scenarios = {
   async trial(context) {
     const { phone, captureScreen, server } = context;
     await openBilling(context);
-    await phone.waitForText('How billing works');
+    await phone.waitForText(t('billing.terms.title'));
     await captureScreen('trial');
     await setStatus(context, 'trial', 4.5);
-    await phone.pressButton('Back');
+    await phone.pressButton(t('common.back'));
     await phone.waitForText('5 days left');
     await captureScreen('settings');
-    await phone.pressButton('Back');
+    await phone.pressButton(t('common.back'));
     await phone.waitForText('ends in 5 days');
     await captureScreen('trial-warning');
     await setStatus(context, 'trial', -1);
-    await phone.waitForText('Your free trial has ended');
+    await phone.waitForText(t('billing.banner.trialEnded'));
     await captureScreen('dashboard-read-only');
-    await phone.pressButton('Your free trial has ended');
-    await phone.waitForText('How billing works');
+    await phone.pressButton(t('billing.banner.trialEnded'));
+    await phone.waitForText(t('billing.terms.title'));
     await captureScreen('trial-ended');
     await phone.setSwitch('airplaneMode', true);
-    await phone.pressButton('Subscribe');
-    await phone.waitForText('Billing unavailable');
+    await phone.pressButton(t('billing.subscribe'));
+    await phone.waitForText(t('billing.unavailable'));
     await captureScreen('link-unavailable');
-    await phone.pressButton('Back');
-    await phone.pressButton('Your free trial has ended');
-    await phone.waitForText('access hasn’t changed');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('billing.banner.trialEnded'));
+    await phone.waitForText(t('billing.unavailableMessage'));
     await captureScreen('unavailable');
     await phone.setSwitch('airplaneMode', false);
     server.dependencies.settings.billing.purchaseLinkHiddenOn = ['web'];
     await setStatus(context, 'canceled', -1);
     await openBilling(context);
-    await phone.waitForText('can’t be changed in this app');
+    await phone.waitForText(t('billing.purchaseLinkHidden'));
     await captureScreen('cancelled-link-hidden');
   },
 
@@ -92,14 +93,14 @@ export const SCENARIOS: Scenarios = {
     const { phone, captureScreen, demo } = context;
     await subscribeForTwoMonths(context);
     await openBilling(context);
-    await phone.waitForText('Recent invoices');
+    await phone.waitForText(t('billing.invoices.title'));
     await captureScreen('active');
     await setRenewal(demo.dependencies, demo.broker.orgId, false);
     await phone.waitForText('becomes read-only');
     await captureScreen('ending');
     await runBillingJob(context, '2027-03-12');
     await openBilling(context);
-    await phone.waitForText('Amount due');
+    await phone.waitForText(t('billing.amountDue'));
     await captureScreen('past-due');
   },
 

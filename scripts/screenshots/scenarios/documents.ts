@@ -1,6 +1,7 @@
 import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { requestDocuments } from '../../../apps/server/src/modules/documents/document-reminders.service.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -9,45 +10,45 @@ const LONG_NAME = 'Marie-Christine de la Rochefoucauld-Bellefontaine';
 
 async function choosePdf(phone: PreviewPhone, content: string): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(/^PDF$/);
+  await phone.pressButton(t('documents.file.choosePdf'), { exact: true });
   await (await fileChooser).setFiles({ name: 'card.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) });
 }
 
 export const SCENARIOS: Scenarios = {
   async driver({ phone, captureScreen }) {
     await phone.launchAs(DRIVER_NAME);
-    await phone.openTab('Documents');
-    await phone.waitForText('Needs attention');
+    await phone.openTab(t('tabs.Documents'));
+    await phone.waitForText(t('documents.needsAttention'));
     await captureScreen('list');
-    await phone.pressButton('Dangerous goods');
-    await phone.waitForText('opens with no signal');
+    await phone.pressButton(t('documents.type.tdg'));
+    await phone.waitForText(t('documents.file.savedOffline'));
     await captureScreen('detail');
-    await phone.pressButton('Edit');
-    await phone.waitForText('Expiry date');
+    await phone.pressButton(t('common.edit'));
+    await phone.waitForText(t('documents.form.expiresOn'));
     await captureScreen('edit');
-    await phone.pressButton('Cancel');
+    await phone.pressButton(t('common.cancel'));
     await phone.setSwitch('airplaneMode', true);
     await phone.pressButton('Valid until');
-    await phone.waitForText('isn’t on this phone yet');
+    await phone.waitForText(t('documents.file.unavailable'));
     await captureScreen('replaced-offline');
-    await phone.pressButton('Back');
-    await phone.pressButton('Back');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.back'));
 
     await phone.pressButton('Replace WHMIS');
-    await phone.pressButton('Save document');
+    await phone.pressButton(t('documents.form.save'));
     await choosePdf(phone, 'Not a PDF');
-    await phone.waitForText('isn’t a photo or a PDF');
+    await phone.waitForText(t('documents.file.unsupported'));
     await captureScreen('form-errors');
-    await phone.pressButton('Camera');
-    await phone.pressButton('Expiry date');
+    await phone.pressButton(t('photos.camera'));
+    await phone.pressButton(t('documents.form.expiresOn'));
     await phone.fillField('Picker value', '2028-01-08');
     await phone.pressButton(/^OK$/);
     await captureScreen('form');
-    await phone.pressButton('Save document');
-    await phone.waitForText('Local');
+    await phone.pressButton(t('documents.form.save'));
+    await phone.waitForText(t('status.syncState.local'));
     await captureScreen('list-offline');
-    await phone.pressButton('WHMIS');
-    await phone.pressButton('Delete document');
+    await phone.pressButton(t('documents.type.whmis'));
+    await phone.pressButton(t('documents.detail.delete'));
     await captureScreen('delete-confirmation');
   },
 
@@ -55,63 +56,63 @@ export const SCENARIOS: Scenarios = {
     const driver = await seedInvitedMember(demo.dependencies, demo.broker, 'driver', 'Zoe Arsenault');
     await requestDocuments(demo.dependencies, demo.broker, [driver.userId]);
     await phone.launchAs('Zoe Arsenault');
-    await phone.openTab('Documents');
-    await phone.waitForText('Your broker asked');
+    await phone.openTab(t('tabs.Documents'));
+    await phone.waitForText(t('documents.reminder.received'));
     await captureScreen('list-empty');
     const url = `/dev/organisations/${driver.orgId}/subscription`;
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
-    await phone.pressButton('Add another document');
+    await phone.pressButton(t('documents.addAnother'));
     await choosePdf(phone, '%PDF-1.7');
-    await phone.waitForText('Open PDF');
+    await phone.waitForText(t('documents.file.openPdf'));
     await captureScreen('form-read-only');
   },
 
   async broker({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.pressButton('Documents expiring');
-    await phone.waitForText('Needs attention');
+    await phone.pressButton(t('dashboard.documentsExpiring'));
+    await phone.waitForText(t('documents.needsAttention'));
     await captureScreen('compliance');
     await phone.pressButton(/^Remind \d+ drivers/);
     await captureScreen('remind-confirmation');
-    await phone.pressButton('Cancel');
+    await phone.pressButton(t('common.cancel'));
     await phone.pressButton('Marc Tremblay, WHMIS');
     await phone.page.getByLabel('Open photo 1').waitFor();
     await captureScreen('broker-detail');
-    await phone.pressButton('Remind');
+    await phone.pressButton(t('documents.reminder.remind'));
     await phone.waitForText('Reminder sent');
-    await phone.pressButton('Back');
+    await phone.pressButton(t('common.back'));
     await phone.pressButton(/^Marc Tremblay$/);
     await phone.waitForText('Last reminder');
     await captureScreen('driver-documents');
-    await phone.pressButton('Back');
-    await phone.fillField('Search', 'nobody');
+    await phone.pressButton(t('common.back'));
+    await phone.fillField(t('common.search'), 'nobody');
     await captureScreen('compliance-no-results');
-    await phone.pressButton('Show all');
-    await phone.pressButton(/^Trucks$/);
+    await phone.pressButton(t('common.showAll'));
+    await phone.pressButton(t('documents.compliance.filter.truck'), { exact: true });
     await captureScreen('compliance-trucks');
     await phone.setSwitch('airplaneMode', true);
     await phone.pressButton(/^Unit 209$/);
-    await phone.waitForText('Annual safety inspection');
+    await phone.waitForText(t('documents.type.safety_inspection'));
     await captureScreen('truck-documents-offline');
   },
 
   async longContent({ phone, captureScreen, demo }) {
     await seedInvitedMember(demo.dependencies, demo.broker, 'driver', LONG_NAME);
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.pressButton('Documents expiring');
-    await phone.fillField('Search', 'marie');
+    await phone.pressButton(t('dashboard.documentsExpiring'));
+    await phone.fillField(t('common.search'), 'marie');
     await phone.waitForText(LONG_NAME);
     await captureScreen('compliance-long-name');
     await phone.pressButton(LONG_NAME);
     await phone.page.route('**/api/document-requests', () => undefined);
-    await phone.pressButton('Send reminder');
+    await phone.pressButton(t('documents.reminder.send'));
     await captureScreen('reminder-submitting');
   },
 
   async newBroker({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
-    await phone.pressButton('Documents expiring');
-    await phone.waitForText('No drivers or trucks yet');
+    await phone.pressButton(t('dashboard.documentsExpiring'));
+    await phone.waitForText(t('documents.compliance.emptyTitle'));
     await captureScreen('compliance-empty');
   },
 };

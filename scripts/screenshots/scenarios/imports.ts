@@ -1,4 +1,5 @@
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -13,40 +14,40 @@ const STATION_LINES = [
 
 async function chooseFile(phone: PreviewPhone, name: string, lines: string[]): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose a file');
+  await phone.pressButton(t('imports.start.chooseFile'));
   await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
 }
 
 async function openRates(phone: PreviewPhone): Promise<void> {
-  await phone.openTab('Fleet');
-  await phone.pressButton(/^Rates$/);
+  await phone.openTab(t('tabs.Fleet'));
+  await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
   await phone.waitForText('Appleby Line');
 }
 
 export const SCENARIOS: Scenarios = {
   async stations({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
-    await phone.pressButton('Start from Excel or CSV');
+    await phone.pressButton(t('dashboard.setup.import'));
     await captureScreen('lists');
-    await phone.pressButton('Driver rates');
+    await phone.pressButton(t('imports.kind.rates.name'));
     await captureScreen('sites-first');
-    await phone.pressButton('Back');
-    await phone.pressButton('Back');
-    await phone.openTab('Fleet');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.back'));
+    await phone.openTab(t('tabs.Fleet'));
     await phone.pressButton(/^Stations,/);
     await captureScreen('empty-list');
-    await phone.pressButton('Import a spreadsheet');
+    await phone.pressButton(t('imports.importSpreadsheet'));
     await captureScreen('choose-file');
     await chooseFile(phone, 'Empty.csv', [' ']);
-    await phone.waitForText('This file can’t be imported');
+    await phone.waitForText(t('imports.mapping.refusedTitle'));
     await captureScreen('file-refused');
-    await phone.pressButton('Choose another file');
+    await phone.pressButton(t('imports.mapping.chooseAnother'));
     await chooseFile(phone, 'Delivery sites 2027.csv', STATION_LINES);
-    await phone.pressButton('Preview import');
+    await phone.pressButton(t('imports.mapping.preview'));
     await captureScreen('mapping-error');
     await phone.fillField('Zone for all rows', 'GTA West');
-    await phone.pressButton('Preview import');
-    await phone.waitForText('Ready to import');
+    await phone.pressButton(t('imports.mapping.preview'));
+    await phone.waitForText(t('imports.preview.ready'));
     await captureScreen('preview');
     await phone.pressButton('Import 3 entries');
     await phone.waitForText('Imported: 3 new');
@@ -56,30 +57,30 @@ export const SCENARIOS: Scenarios = {
   async grid({ phone, captureScreen, demo: { stations, terminals } }) {
     await phone.launchAs(DEMO_BROKER_NAME);
     await openRates(phone);
-    await phone.pressButton(/^Import$/);
+    await phone.pressButton(t('imports.import'), { exact: true });
     await chooseFile(phone, 'Rate sheet.csv', [
       ['Station', ...terminals.slice(0, 2).map(({ name }) => name)].join(),
       ...stations.map(({ name }, index) => `${name},${250 + index * 7},${280 + index * 5}`),
     ]);
-    await phone.pressButton('Amounts are in');
-    await phone.pressButton('Dollars per load');
+    await phone.pressButton(t('imports.mapping.unitLabel'));
+    await phone.pressButton(t('imports.bulk.value.per_load'));
     await captureScreen('grid-mapping');
     await phone.setSwitch('airplaneMode', true);
-    await phone.pressButton('Preview import');
-    await phone.waitForText('Retry');
+    await phone.pressButton(t('imports.mapping.preview'));
+    await phone.waitForText(t('common.retry'));
     await captureScreen('preview-offline');
     await phone.setSwitch('airplaneMode', false);
-    await phone.waitForText('Ready to import');
+    await phone.waitForText(t('imports.preview.ready'));
     await captureScreen('grid-preview');
   },
 
   async bulk({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
     await openRates(phone);
-    await phone.pressButton('Bulk change');
-    await phone.fillField('Percentage', '3.5');
+    await phone.pressButton(t('imports.bulk.title'));
+    await phone.fillField(t('imports.bulk.value.percentage'), '3.5');
     await captureScreen('bulk-form');
-    await phone.pressButton('Preview change');
+    await phone.pressButton(t('imports.bulk.preview'));
     await phone.waitForText('Up 3.5%');
     await captureScreen('bulk-preview');
   },

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -9,26 +10,26 @@ function scrollToText(phone: PreviewPhone, text: string | RegExp): Promise<void>
 
 async function openInsights(phone: PreviewPhone): Promise<void> {
   await phone.launchAs(DEMO_BROKER_NAME);
-  await phone.pressButton('Income this week');
-  await phone.waitForText('Top drivers');
+  await phone.pressButton(t('dashboard.income'));
+  await phone.waitForText(t('insights.breakdown.drivers'));
 }
 
 export const SCENARIOS: Scenarios = {
   async dashboard({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.waitForText('Income this week');
+    await phone.waitForText(t('dashboard.income'));
     await captureScreen('dashboard');
-    await phone.pressButton(/^Rates$/);
-    await phone.pressButton('Customer price');
+    await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
+    await phone.pressButton(t('fleet.rates.customer_price.name'));
     await captureScreen('price-matrix');
     await phone.pressButton('Hamilton to Appleby Line');
     await captureScreen('price-form');
-    await phone.pressButton('Cancel');
-    await phone.pressButton('Back');
+    await phone.pressButton(t('common.cancel'));
+    await phone.pressButton(t('common.back'));
     await phone.setSwitch('airplaneMode', true);
     await captureScreen('dashboard-offline');
-    await phone.pressButton('Income this week');
-    await phone.waitForText('Retry');
+    await phone.pressButton(t('dashboard.income'));
+    await phone.waitForText(t('common.retry'));
     await captureScreen('insights-error');
   },
 
@@ -37,12 +38,12 @@ export const SCENARIOS: Scenarios = {
     await phone.page.route(/\/api\/insights/, (route) => requestFailure.promise.then(() => route.abort()));
     await phone.launchAs(DEMO_BROKER_NAME);
     await captureScreen('dashboard-loading');
-    await phone.pressButton(/^Insights$/);
+    await phone.pressButton(t('insights.title'), { exact: true });
     await captureScreen('insights-loading');
-    await phone.pressButton('Back');
+    await phone.pressButton(t('common.back'));
     requestFailure.resolve();
-    await phone.waitForText('Retry');
-    await phone.locateText('Income this week').scrollIntoViewIfNeeded();
+    await phone.waitForText(t('common.retry'));
+    await phone.locateText(t('dashboard.income')).scrollIntoViewIfNeeded();
     await captureScreen('dashboard-error');
   },
 
@@ -50,14 +51,14 @@ export const SCENARIOS: Scenarios = {
     await phone.launchAsNewBroker();
     await phone.waitForText('Set up your fleet');
     await captureScreen('checklist');
-    await phone.pressButton(/^Insights$/);
+    await phone.pressButton(t('insights.title'), { exact: true });
     await phone.waitForText('No approved loads');
     await captureScreen('insights-empty');
-    await phone.pressButton('Back');
-    await phone.pressButton(/^Expenses$/);
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('insights.expenses.title'), { exact: true });
     await captureScreen('expenses-empty');
-    await phone.pressButton('Add expense');
-    await phone.pressButton('Save expense');
+    await phone.pressButton(t('insights.expenses.add'));
+    await phone.pressButton(t('insights.expenses.save'));
     await captureScreen('expense-errors');
   },
 
@@ -65,25 +66,25 @@ export const SCENARIOS: Scenarios = {
     await openInsights(phone);
     await phone.page.getByRole('img', { name: 'Bar chart' }).click({ position: { x: 180, y: 120 } });
     await captureScreen('income');
-    await scrollToText(phone, 'Top drivers');
+    await scrollToText(phone, t('insights.breakdown.drivers'));
     await captureScreen('drivers-and-expenses');
     await scrollToText(phone, /^Trucks$/);
     await captureScreen('trucks');
-    await scrollToText(phone, 'Margin by company');
+    await scrollToText(phone, t('insights.breakdown.companies'));
     await captureScreen('margins');
-    await phone.pressButton('All drivers');
+    await phone.pressButton(t('insights.showAll.drivers'));
     await captureScreen('all-drivers');
     await phone.pressButton('Ali Hassan');
-    await phone.waitForText('Margin');
+    await phone.waitForText(t('insights.margin'));
     await captureScreen('driver-loads');
   },
 
   async expenses({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.pressButton(/^Expenses$/);
+    await phone.pressButton(t('insights.expenses.title'), { exact: true });
     await phone.waitForText('Cardlock statement');
     await captureScreen('expenses');
-    await phone.pressButton(/^Category$/);
+    await phone.pressButton(t('insights.expenses.category'), { exact: true });
     await phone.page.getByRole('dialog').getByText('Repairs').click();
     await phone.pressButton('Replace both steer tires');
     await captureScreen('repair-expense');
@@ -96,8 +97,8 @@ export const SCENARIOS: Scenarios = {
       `.execute(transaction),
     );
     await openInsights(phone);
-    await phone.pressButton(/^Year$/);
-    await phone.waitForText('Top drivers');
+    await phone.pressButton(t('insights.period.year'), { exact: true });
+    await phone.waitForText(t('insights.breakdown.drivers'));
     await captureScreen('year-with-negative-weeks');
     await scrollToText(phone, /^Trucks$/);
     await captureScreen('trucks-seven-figures');

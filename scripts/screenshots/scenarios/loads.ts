@@ -1,26 +1,26 @@
 import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
+import { t } from '../language.ts';
 import type { Scenarios } from '../scenario.ts';
-import { setLanguage } from '../variants.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
 
 export const SCENARIOS: Scenarios = {
   async offline({ phone, captureScreen }) {
     await phone.launchAs(DRIVER_NAME);
-    await phone.waitForText('Yesterday');
+    await phone.waitForText(t('format.yesterday'));
     await captureScreen('list');
     await phone.setSwitch('airplaneMode', true);
-    await phone.pressButton('New load');
+    await phone.pressButton(t('loads.newLoad'));
     await phone.pressButton('→');
-    await phone.fillField('BOL number', 'BL-30931');
-    await phone.pressButton('Camera');
-    await phone.fillField('Litres', '48,200');
+    await phone.fillField(t('loads.bolNumber'), 'BL-30931');
+    await phone.pressButton(t('photos.camera'));
+    await phone.fillField(t('loads.litres'), '48,200');
     await captureScreen('new');
-    await phone.pressButton('Gallery');
+    await phone.pressButton(t('photos.gallery'));
     await phone.page.getByLabel('Open photo 2').waitFor();
-    await phone.pressButton('Save load');
-    await phone.waitForText('Local');
+    await phone.pressButton(t('loads.form.save'));
+    await phone.waitForText(t('status.syncState.local'));
     await captureScreen('list-offline');
   },
 
@@ -30,84 +30,73 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('detail-approved');
     await phone.pressButton('Open photo 1');
     await captureScreen('photo-viewer');
-    await phone.pressButton('Back');
-    await phone.pressButton('Back');
-    await phone.pressButton('Rejected');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('loads.status.rejected'));
     await captureScreen('detail-rejected');
-    await phone.pressButton('Delete');
+    await phone.pressButton(t('common.delete'));
     await captureScreen('delete-confirmation');
-    await phone.pressButton('Cancel');
-    await phone.pressButton('Fix and resubmit');
+    await phone.pressButton(t('common.cancel'));
+    await phone.pressButton(t('loads.detail.fixAndResubmit'));
     await captureScreen('resubmit');
   },
 
   async validation({ phone, captureScreen }) {
     await phone.launchAs(DRIVER_NAME);
-    await phone.pressButton('New load');
-    await phone.pressButton('Save load');
+    await phone.pressButton(t('loads.newLoad'));
+    await phone.pressButton(t('loads.form.save'));
     await captureScreen('new-required');
-    await phone.pressButton('Choose a station');
+    await phone.pressButton(t('loads.choose.station'));
     await captureScreen('station-picker');
     await phone.pressButton('Appleby Line');
-    await phone.fillField('BOL number', 'BL-18200');
-    await phone.fillField('Litres', '40000');
-    await phone.pressButton('Add another product');
+    await phone.fillField(t('loads.bolNumber'), 'BL-18200');
+    await phone.fillField(t('loads.litres'), '40000');
+    await phone.pressButton(t('loads.form.addProduct'));
     await phone.fillField('Litres, product 2', '19500');
     await phone.waitForText('already logged');
     await captureScreen('new-warnings');
     await phone.launchApp();
-    await phone.pressButton('New load');
-    await phone.waitForText('Start over');
+    await phone.pressButton(t('loads.newLoad'));
+    await phone.waitForText(t('loads.form.startOver'));
     await captureScreen('new-draft');
     await phone.setSwitch('camera', true);
-    await phone.pressButton('Camera');
+    await phone.pressButton(t('photos.camera'));
     await captureScreen('camera-denied');
   },
 
   async extras({ phone, captureScreen }) {
     const bolNumber = 'WMWMWMWMWM0123456789WMWMWMWMW9';
     await phone.launchAs(DRIVER_NAME);
-    await phone.pressButton('New load');
+    await phone.pressButton(t('loads.newLoad'));
     await phone.pressButton('→');
-    await phone.page.getByLabel('BOL number', { exact: true }).pressSequentially(bolNumber);
-    await phone.fillField('Litres', '48,200');
+    await phone.page.getByLabel(t('loads.bolNumber'), { exact: true }).pressSequentially(bolNumber);
+    await phone.fillField(t('loads.litres'), '48,200');
     await captureScreen('new-long-bol');
-    await phone.pressButton('Wait time');
-    await phone.fillField('Wait time (minutes)', '95');
-    await phone.pressButton('Split drop');
-    await phone.pressButton(/^Other$/);
-    await phone.fillField('Other extra', 'Pump-off');
+    await phone.pressButton(t('loads.extras.kind.wait_time'));
+    await phone.fillField(t('loads.extras.minutes'), '95');
+    await phone.pressButton(t('loads.extras.kind.split_drop'));
+    await phone.pressButton(t('loads.product.other'), { exact: true });
+    await phone.fillField(t('loads.extras.description'), 'Pump-off');
     await captureScreen('new-extras');
-    await phone.pressButton('Save load');
+    await phone.pressButton(t('loads.form.save'));
     await phone.waitForText('Load saved');
     await phone.locateText(bolNumber).scrollIntoViewIfNeeded();
     await captureScreen('list-long-bol');
     await phone.pressButton(bolNumber);
     await captureScreen('detail-long-bol');
-    await phone.pressButton('History');
+    await phone.pressButton(t('approvals.history.title'));
     await phone.waitForText('Logged by');
     await captureScreen('history');
-  },
-
-  /** A dialog or toast keeps the language in which it opened, so the variants cannot show these in French. */
-  async french({ phone, captureScreen }) {
-    await phone.launchAs(DRIVER_NAME);
-    await phone.pressButton('Submitted');
-    await setLanguage(phone.page, 'fr');
-    await phone.pressButton('Supprimer');
-    await captureScreen('delete-confirmation-french');
-    await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Supprimer' }).click();
-    await captureScreen('toast-french');
   },
 
   async empty({ phone, captureScreen, demo, server }) {
     await seedInvitedMember(demo.dependencies, demo.broker, 'driver', 'Zoe Arsenault');
     await phone.launchAs('Zoe Arsenault');
-    await phone.waitForText('No loads yet');
+    await phone.waitForText(t('approvals.search.emptyTitle'));
     await captureScreen('list-empty');
     const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
-    await phone.waitForText('Ask your broker to renew');
+    await phone.waitForText(t('status.readOnlyMember'));
     await captureScreen('list-read-only');
   },
 };

@@ -5,13 +5,14 @@ import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
 import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
 import { createFleetRecord } from '../../../apps/server/src/modules/fleet/fleet.service.ts';
 import { setRate } from '../../../apps/server/src/modules/rates/rates.service.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
 async function openRates(phone: PreviewPhone): Promise<void> {
   await phone.launchAs(DEMO_BROKER_NAME);
-  await phone.openTab('Fleet');
-  await phone.pressButton(/^Rates$/);
+  await phone.openTab(t('tabs.Fleet'));
+  await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
   await phone.waitForText('Appleby Line');
 }
 
@@ -21,14 +22,14 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('matrix');
     await phone.page.getByPlaceholder(/^Search \d+ stations/).fill('Sarnia');
     await captureScreen('no-results');
-    await phone.pressButton('Show all');
+    await phone.pressButton(t('common.showAll'));
     await phone.pressButton('Not set ·');
     await phone.page.mouse.move(250, 500);
     await phone.page.mouse.wheel(130, 0);
     await captureScreen('not-set-scrolled');
     await phone.pressButton(': not set');
-    await phone.pressButton('Add-on');
-    await phone.pressButton('Save rate');
+    await phone.pressButton(t('fleet.rates.addon.label'));
+    await phone.pressButton(t('fleet.rates.rate.save'));
     await captureScreen('first-rate-errors');
   },
 
@@ -72,7 +73,7 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('matrix-offline');
     await phone.pressButton('Hamilton to Aéroport');
     await captureScreen('form');
-    await phone.locateText('From the start').scrollIntoViewIfNeeded();
+    await phone.locateText(t('fleet.versions.fromStart')).scrollIntoViewIfNeeded();
     await captureScreen('form-history');
   },
 };

@@ -1,4 +1,5 @@
 import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -7,24 +8,24 @@ const RENDER_ERROR_MESSAGE = 'Simulated render error';
 
 async function fillNewLoad(phone: PreviewPhone): Promise<void> {
   await phone.launchAs(DRIVER_NAME);
-  await phone.pressButton('New load');
+  await phone.pressButton(t('loads.newLoad'));
   await phone.pressButton('→');
-  await phone.fillField('BOL number', 'BL-30931');
-  await phone.fillField('Litres', '48200');
+  await phone.fillField(t('loads.bolNumber'), 'BL-30931');
+  await phone.fillField(t('loads.litres'), '48200');
 }
 
 async function queueLoad(phone: PreviewPhone): Promise<void> {
   await phone.page.route('**/sync/push', (route) => route.abort());
   await fillNewLoad(phone);
-  await phone.pressButton('Save load');
-  await phone.waitForText('Local');
+  await phone.pressButton(t('loads.form.save'));
+  await phone.waitForText(t('status.syncState.local'));
 }
 
 export const SCENARIOS: Scenarios = {
   async renderError({ phone, captureScreen }) {
     await queueLoad(phone);
     await phone.launchApp();
-    await phone.waitForText('Local');
+    await phone.waitForText(t('status.syncState.local'));
     await phone.page.evaluate((message) => {
       Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
         get() {
@@ -49,16 +50,16 @@ export const SCENARIOS: Scenarios = {
 
   async storageFull({ phone, captureScreen }) {
     await fillNewLoad(phone);
-    await phone.pressButton('Camera');
+    await phone.pressButton(t('photos.camera'));
     await phone.page.getByLabel('Open photo 1').waitFor();
     await phone.setSwitch('storageFull', true);
-    await phone.pressButton('Save load');
-    await phone.waitForText('storage is full');
+    await phone.pressButton(t('loads.form.save'));
+    await phone.waitForText(t('errors.STORAGE_FULL'));
     await captureScreen('storage-full-load');
-    await phone.pressButton('Camera');
+    await phone.pressButton(t('photos.camera'));
     await captureScreen('storage-full-photo');
     await phone.launchApp();
-    await phone.waitForText('Reopen Fuel Fleet');
+    await phone.waitForText(t('recovery.reopen'));
     await captureScreen('storage-full-start');
   },
 };

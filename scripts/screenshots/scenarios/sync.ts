@@ -1,5 +1,6 @@
 import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
+import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -7,23 +8,23 @@ const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
 
 async function saveLoadOffline(phone: PreviewPhone): Promise<void> {
   await phone.launchAs(DRIVER_NAME);
-  await phone.waitForText('Yesterday');
+  await phone.waitForText(t('format.yesterday'));
   await phone.setSwitch('airplaneMode', true);
-  await phone.pressButton('New load');
+  await phone.pressButton(t('loads.newLoad'));
   await phone.pressButton('→');
-  await phone.fillField('BOL number', 'BL-30931');
-  await phone.fillField('Litres', '48200');
-  await phone.pressButton('Camera');
+  await phone.fillField(t('loads.bolNumber'), 'BL-30931');
+  await phone.fillField(t('loads.litres'), '48200');
+  await phone.pressButton(t('photos.camera'));
   await phone.page.getByLabel('Open photo 1').waitFor();
-  await phone.pressButton('Save load');
-  await phone.waitForText('Local');
+  await phone.pressButton(t('loads.form.save'));
+  await phone.waitForText(t('status.syncState.local'));
   await phone.launchApp();
 }
 
 export const SCENARIOS: Scenarios = {
   async queue({ phone, captureScreen, clock }) {
     await saveLoadOffline(phone);
-    await phone.pressButton('Offline');
+    await phone.pressButton(t('status.offline'));
     await captureScreen('waiting');
 
     const refusal = {
@@ -32,14 +33,14 @@ export const SCENARIOS: Scenarios = {
     };
     await phone.page.route('**/sync/push', (route) => route.fulfill(refusal), { times: 1 });
     await phone.setSwitch('airplaneMode', false);
-    await phone.waitForText('Not permitted');
+    await phone.waitForText(t('errors.NOT_PERMITTED'));
     await captureScreen('refused');
-    await phone.pressButton('Back');
+    await phone.pressButton(t('common.back'));
     await captureScreen('loads-conflict');
 
     await phone.pressButton('couldn’t be sent');
-    await phone.pressButton('Retry');
-    await phone.waitForText('Everything is sent');
+    await phone.pressButton(t('common.retry'));
+    await phone.waitForText(t('sync.emptyTitle'));
     await captureScreen('empty');
   },
 
@@ -47,10 +48,10 @@ export const SCENARIOS: Scenarios = {
     const pullFailure = Promise.withResolvers<void>();
     await phone.page.route('**/sync/changes*', (route) => pullFailure.promise.then(() => route.abort()));
     const launch = phone.launchAs(DRIVER_NAME);
-    await phone.waitForText('Getting your fleet ready');
+    await phone.waitForText(t('sync.firstSyncTitle'));
     await captureScreen('first-sync');
     pullFailure.resolve();
-    await phone.waitForText('Retry');
+    await phone.waitForText(t('common.retry'));
     await captureScreen('first-sync-failed');
     await phone.page.unrouteAll();
     await phone.setSwitch('airplaneMode', false);
@@ -59,7 +60,7 @@ export const SCENARIOS: Scenarios = {
 
   async deactivated({ phone, captureScreen, demo }) {
     await saveLoadOffline(phone);
-    await phone.waitForText('Local');
+    await phone.waitForText(t('status.syncState.local'));
     await demo.dependencies.database.runTenantTransaction(demo.broker.orgId, ({ transaction }) =>
       transaction
         .updateTable('users')
@@ -68,7 +69,7 @@ export const SCENARIOS: Scenarios = {
         .execute(),
     );
     await phone.setSwitch('airplaneMode', false);
-    await phone.waitForText('Unsent loads');
+    await phone.waitForText(t('sync.unsentLoads'));
     await captureScreen('deactivated');
   },
 };

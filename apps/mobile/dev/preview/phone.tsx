@@ -1,14 +1,13 @@
-import { LOCALES, type Language } from '@fuel-fleet/domain/language';
 import { createRoot } from 'react-dom/client';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 import { systemClock } from '../../src/adapters/system-clock.ts';
 import { App } from '../../src/App.tsx';
-import { i18n } from '../../src/i18n/i18n.ts';
 import type { Services } from '../../src/services/services.ts';
 import { simulateFullDisk } from '../fakes/fake-disk.ts';
 import { createFakeDeviceServices } from '../fakes/fake-services.ts';
 import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog.tsx';
+import { simulateStalledQueries } from '../fakes/stalled-queries.ts';
 import {
   browserDocumentPicker,
   createTabStorage,
@@ -24,6 +23,7 @@ import { isSwitchOn } from './switches.ts';
 const PHONE_INSETS = { top: 47, bottom: 28, left: 0, right: 0 };
 
 const fakes = createFakeDeviceServices(await openBlobStore(), drawSamplePhoto);
+fakes.deviceLocale.languageTag = navigator.language;
 const services: Services = {
   ...fakes,
   apiUrl: `${location.origin}/api`,
@@ -38,6 +38,7 @@ const services: Services = {
   shareSheet: { shareText: async (text) => void window.prompt('Share', text), shareDocument: downloadDocument },
 };
 simulateFullDisk(services, () => isSwitchOn('storageFull'));
+simulateStalledQueries(services, () => isSwitchOn('stalledQueries'));
 
 function applySwitches(): void {
   fakes.transport.setAirplaneMode(isSwitchOn('airplaneMode'));
@@ -59,11 +60,6 @@ for (const methodName of ['pushState', 'replaceState'] as const) {
   const updateHistory = history[methodName].bind(history);
   history[methodName] = (state: unknown) => updateHistory(state, '');
 }
-
-window.addEventListener('preview-language', (event) => {
-  fakes.deviceLocale.languageTag = LOCALES[(event as CustomEvent<Language>).detail];
-  void i18n.changeLanguage(fakes.deviceLocale.languageTag);
-});
 
 const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
 if (fontScale !== 1) {

@@ -1,6 +1,7 @@
 export const SWITCH_LABELS = {
   airplaneMode: 'Airplane mode',
   storageFull: 'Storage is full',
+  stalledQueries: 'Stall the local database',
   camera: 'Deny the camera',
   photos: 'Deny photos',
   notifications: 'Deny notifications',
