@@ -36,6 +36,13 @@ export function allowBlank<Output>(
 export const idSchema = z.guid('REQUIRED').toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
+/**
+ * A retry with the same client-generated `newId` updates the record of the earlier attempt. The field is not named
+ * `id`, so that posting a copy of a record cannot overwrite the original.
+ */
+export const creationSchema = z.object({ newId: idSchema.optional() });
+export type Creation = z.infer<typeof creationSchema>;
+
 export const nameSchema = createTextSchema(120);
 export const emailSchema = createTextSchema(254).toLowerCase().pipe(z.email('EMAIL_INVALID'));
 export const phoneSchema = createTextSchema(30).regex(/^\+?[\d\s().-]{7,}$/, 'PHONE_INVALID');

@@ -15,13 +15,6 @@ export const stationInputSchema = terminalInputSchema.extend({
   address: allowBlank(createTextSchema(200)),
 });
 
-/**
- * A retry with the same client-generated `newId` updates the record of the earlier attempt. The field is not named
- * `id`, so that posting a copy of a record cannot overwrite the original.
- */
-export const fleetCreationSchema = z.object({ newId: idSchema.optional() });
-
-export type FleetCreation = z.infer<typeof fleetCreationSchema>;
 export type ZoneInput = z.infer<typeof zoneInputSchema>;
 export type CompanyInput = z.infer<typeof companyInputSchema>;
 export type TruckInput = z.infer<typeof truckInputSchema>;

@@ -47,6 +47,8 @@ export interface RateRecord extends Route, RateTerms {
   id: string;
   orgId: string;
   effectiveFrom: LocalDate | null;
+  /** Set by a daily job once a later version has taken effect. It limits reads, and never decides a load's rate. */
+  replacedOn: LocalDate | null;
 }
 
 export function buildRouteKey(route: Route): string {

@@ -22,11 +22,15 @@ export interface PullResponse {
   hasMore: boolean;
 }
 
+const clockOffsetSchema = z.int().min(-1e13).max(1e13);
+
 /** Records are validated one by one, so that an invalid record does not fail its batch. */
 export const pushRequestSchema = z.object({
   records: z.array(z.looseObject({ id: z.string().max(100) })).max(MAX_PUSH_RECORDS, 'TOO_MANY'),
   /** The phone's uncorrected clock when it sent the request. */
   sentAt: deviceInstantSchema.optional(),
+  /** The phone's latest correction to that clock. With it, the server can tell a delayed request from a wrong clock. */
+  clockOffsetMs: clockOffsetSchema.optional(),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
@@ -42,7 +46,7 @@ export const pushEnvelopeSchema = z.object({
   editSeriesId: idSchema.nullable().default(null),
   editNumber: z.int32().nonnegative().default(0),
   /** The correction that the phone applied to the times that it showed during the edit. */
-  clockOffsetMs: z.int().min(-1e13).max(1e13).default(0),
+  clockOffsetMs: clockOffsetSchema.default(0),
   /** True when the phone sends its copy again because the server was restored from a backup. */
   isRestored: z.boolean().default(false),
 });

@@ -1,4 +1,5 @@
 import type { PushResponse, PushResult } from '@fuel-fleet/domain/sync';
+import { hasStatusCode } from '../api/api-error.ts';
 import { applyServerRecords } from '../database/replica.ts';
 import type { RecordEntry } from './outbox-entry.ts';
 import type { EntryOutcome } from './outbox.ts';
@@ -20,9 +21,29 @@ function toOutcome(entry: RecordEntry, result: PushResult | undefined): EntryOut
   return { entry, refusal: null, missingFileIds: record && 'missingFileIds' in record ? record.missingFileIds : [] };
 }
 
-async function pushBatch({ api, clock, database, outbox }: SyncContext, entries: RecordEntry[]): Promise<void> {
-  const body = { records: entries.map(toPushedRecord), sentAt: clock.getDeviceNow() };
-  const { results } = await api.sendRequest<PushResponse>('POST', '/sync/push', { body });
+/**
+ * The server refuses an outdated `clockOffsetMs`, and that response corrects the clock. A response that is too slow to
+ * do so must not hold the records back, so the second attempt then omits the offset.
+ */
+async function sendRecords({ api, clock }: SyncContext, records: object[]): Promise<PushResponse> {
+  function sendAttempt(clockOffsetMs: number | undefined): Promise<PushResponse> {
+    return api.sendRequest('POST', '/sync/push', { body: { records, sentAt: clock.getDeviceNow(), clockOffsetMs } });
+  }
+
+  const firstOffsetMs = clock.offsetMs;
+  try {
+    return await sendAttempt(firstOffsetMs);
+  } catch (error) {
+    if (!hasStatusCode(error, 422) || error.fieldErrors.clockOffsetMs === undefined) {
+      throw error;
+    }
+    return sendAttempt(clock.offsetMs === firstOffsetMs ? undefined : clock.offsetMs);
+  }
+}
+
+async function pushBatch(context: SyncContext, entries: RecordEntry[]): Promise<void> {
+  const { database, outbox } = context;
+  const { results } = await sendRecords(context, entries.map(toPushedRecord));
 
   // The replica gets each record before the outbox drops it, so a crash in between only repeats the push.
   await applyServerRecords(

@@ -15,6 +15,8 @@ export interface CoreTables {
     subscriptionStatus: SubscriptionStatus;
     trialEndsAt: Instant;
     syncEpoch: Generated<string>;
+    /** Every new statement number exceeds this. A restore raises it past the numbers that the backup lacks. */
+    statementNumberBound: Generated<number>;
     createdAt: Instant;
   };
   syncChanges: {

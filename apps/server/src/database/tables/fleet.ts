@@ -33,6 +33,7 @@ export interface FleetTables {
     amount: Decimal;
     adjustments: JSONColumnType<RateAdjustment[]>;
     effectiveFrom: LocalDate | null;
+    replacedOn: LocalDate | null;
   };
   taxRates: {
     orgId: string;

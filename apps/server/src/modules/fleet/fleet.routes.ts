@@ -1,8 +1,7 @@
-import { idParamsSchema } from '@fuel-fleet/domain/fields';
+import { creationSchema, idParamsSchema } from '@fuel-fleet/domain/fields';
 import {
   companyInputSchema,
   FLEET_RESOURCE_PATHS,
-  fleetCreationSchema,
   stationInputSchema,
   terminalInputSchema,
   truckInputSchema,
@@ -28,7 +27,7 @@ export function registerFleetRoutes(app: App, dependencies: Dependencies): void 
   for (const { type, body } of FLEET_RESOURCES) {
     const path = FLEET_RESOURCE_PATHS[type];
 
-    app.post(path, { config, schema: { body: fleetCreationSchema.extend(body.shape) } }, (request) =>
+    app.post(path, { config, schema: { body: creationSchema.extend(body.shape) } }, (request) =>
       createFleetRecord(dependencies, request.caller, type, request.body),
     );
 

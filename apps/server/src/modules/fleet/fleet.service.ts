@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { FleetCreation, FleetRecord, FleetRecordType } from '@fuel-fleet/domain/fleet';
+import type { Creation } from '@fuel-fleet/domain/fields';
+import type { FleetRecord, FleetRecordType } from '@fuel-fleet/domain/fleet';
 import type { RecordOfType } from '@fuel-fleet/domain/records';
 import { isForeignKeyViolation } from '../../database/database-errors.ts';
 import type { TenantScope } from '../../database/database.ts';
@@ -37,7 +38,7 @@ export function createFleetRecord(
   { database }: Dependencies,
   caller: Caller,
   type: FleetRecordType,
-  { newId: id = randomUUID(), ...input }: FleetCreation & Record<string, unknown>,
+  { newId: id = randomUUID(), ...input }: Creation & Record<string, unknown>,
 ): Promise<FleetRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
     await upsertFleetRows(scope, type, [{ ...input, id }]);

@@ -8,7 +8,7 @@ import type { Tables } from '../../database/tables.ts';
 
 type RateTable = 'rates' | 'customerPrices';
 
-export type NewRateVersion = Omit<RateVersion, 'type' | 'id' | 'orgId'>;
+export type NewRateVersion = Omit<RateVersion, 'type' | 'id' | 'orgId' | 'replacedOn'>;
 
 /** The two tables have the same columns. They are separate because drivers receive only one of them. */
 export function getRateTable(type: RateType): RateTable {

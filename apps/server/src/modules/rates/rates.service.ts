@@ -32,7 +32,7 @@ function auditRates(
 ): Promise<void> {
   return insertAuditEntries(
     scope,
-    rates.map(({ type, id, orgId, ...details }) => ({
+    rates.map(({ type, id, orgId, replacedOn, ...details }) => ({
       actorId: caller.userId,
       recordType: type,
       recordId: id,
