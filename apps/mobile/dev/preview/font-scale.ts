@@ -6,6 +6,8 @@ interface Fiber {
 }
 
 const FIBER_SEARCH_DEPTH = 5;
+/** react-native-web sets `dir` on each text and input, and renders a nested text as a span without it. */
+const TEXT_SELECTOR = '[dir=auto], [dir=auto] span';
 
 /** react-native-web drops the scaling props before they reach the DOM, so they are read from the React tree. */
 function getMaxFontScale(element: Element): number {
@@ -16,7 +18,9 @@ function getMaxFontScale(element: Element): number {
       return allowFontScaling === false ? 1 : Number(maxFontSizeMultiplier);
     }
   }
-  return Infinity;
+  // As on a phone, a nested text inherits the limit of the text around it.
+  const outerText = element.parentElement?.closest(TEXT_SELECTOR);
+  return outerText ? getMaxFontScale(outerText) : Infinity;
 }
 
 /** Imitates the system's text size setting, which a browser does not have. */
@@ -27,7 +31,7 @@ export function simulateFontScale(fontScale: number): void {
 
   const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto]')];
+    const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
     for (const element of elements.filter((candidate) => !scaledElements.has(candidate))) {
       const scale = Math.min(fontScale, getMaxFontScale(element));
       const { fontSize, lineHeight } = getComputedStyle(element);

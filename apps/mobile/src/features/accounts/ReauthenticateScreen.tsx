@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -24,7 +25,7 @@ export function ReauthenticateScreen(): ReactNode {
       submission={submission}
     >
       <ListCard>
-        <ListRow leading={<Avatar fullName={fullName} />} title={fullName} subtitle={email} />
+        <ListRow leading={<Avatar fullName={fullName} />} title={fullName} subtitle={formatEmailAddress(email)} />
       </ListCard>
       <FormTextField form={form} name="password" {...passwordProps} />
       <PasswordAlternatives email={email} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
@@ -26,7 +27,10 @@ export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>): Rea
   return (
     <AuthFormScreen
       title={t('accounts.emailCode.title')}
-      message={t('accounts.emailCode.message', { email, minuteCount: EMAIL_CODE_VALIDITY_MINUTES })}
+      message={t('accounts.emailCode.message', {
+        email: formatEmailAddress(email),
+        minuteCount: EMAIL_CODE_VALIDITY_MINUTES,
+      })}
       submitLabel={t('accounts.newPassword.submit')}
       submission={submission}
     >

@@ -9,6 +9,7 @@ import { usePasswordFieldProps } from '../../components/forms/credential-fields.
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
+import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import { Button } from '../../ui/Button.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
@@ -27,6 +28,7 @@ function CodeFields<Values extends IdentityValues>({ form }: FormProps<Values>):
     mutationFn: () => api.sendRequest('POST', '/auth/magic-link', { body: { email, purpose: 'confirmation' } }),
     onSuccess: () => form.setFocus(name),
   });
+  const emailText = formatEmailAddress(email);
   const isSent = codeRequest.isSuccess;
   return (
     <>
@@ -45,8 +47,8 @@ function CodeFields<Values extends IdentityValues>({ form }: FormProps<Values>):
         label={t('accounts.fields.emailCode')}
         hint={
           isSent
-            ? t('accounts.emailCode.message', { email, minuteCount: EMAIL_CODE_VALIDITY_MINUTES })
-            : t('privacy.identity.codeUnsent', { email })
+            ? t('accounts.emailCode.message', { email: emailText, minuteCount: EMAIL_CODE_VALIDITY_MINUTES })
+            : t('privacy.identity.codeUnsent', { email: emailText })
         }
         isFigure
         inputMode="numeric"

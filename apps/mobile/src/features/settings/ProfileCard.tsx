@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { HeroCard } from '../../ui/HeroCard.tsx';
@@ -29,7 +30,7 @@ export function ProfileCard(): ReactNode {
             {joinDetails(t(`common.role.${currentUser.role}`), organisation.name)}
           </Text>
           <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={1.5}>
-            {currentUser.email}
+            {formatEmailAddress(currentUser.email)}
           </Text>
         </Column>
       </Row>

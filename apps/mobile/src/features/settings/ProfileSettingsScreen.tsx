@@ -6,6 +6,7 @@ import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -43,7 +44,7 @@ export function ProfileSettingsScreen(): ReactNode {
         inputMode="tel"
         autoComplete="tel"
       />
-      <Banner icon={Mail} title={t('accounts.settings.signInAddress')} message={email} />
+      <Banner icon={Mail} title={t('accounts.settings.signInAddress')} message={formatEmailAddress(email)} />
     </FormScreen>
   );
 }

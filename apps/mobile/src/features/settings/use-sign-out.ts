@@ -6,6 +6,7 @@ import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
 import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
+import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
 
 export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOut: boolean } {
@@ -14,7 +15,7 @@ export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOu
   const showErrorToast = useErrorToast();
   const sessionManager = useSessionManager();
   const { outbox } = useAccount();
-  const { email } = useReferenceData().currentUser;
+  const email = formatEmailAddress(useReferenceData().currentUser.email);
   const signOut = useMutation({
     mutationFn: () => sessionManager.signOut(),
     onError: showErrorToast,
