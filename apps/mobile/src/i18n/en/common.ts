@@ -27,6 +27,7 @@ export const common = {
   showAll: 'Show all',
   errorTitle: 'That didn’t work',
   removed: 'Removed',
+  labelAndValue: '{{label}}: {{value}}',
   tabWithUnread: '{{title}}, {{count}} unread',
   unit: 'Unit {{unitNumber}}',
   route: '{{terminal}} → {{station}}',

@@ -27,11 +27,11 @@ export const sync: typeof en.sync = {
   deactivatedMessage:
     'Vous n’avez plus accès à {{organisation}}. Si c’est une erreur, communiquez avec votre courtier.',
   deactivatedWithLoads:
-    '{{organisation}} n’a jamais reçu certains chargements. Partagez-les avec votre courtier pour qu’ils vous soient payés. Touchez une photo pour la partager aussi.',
-  unsentLoads: 'Chargements non envoyés',
+    '{{organisation}} n’a jamais reçu certains voyages. Partagez-les avec votre courtier pour qu’ils vous soient payés. Touchez une photo pour la partager aussi.',
+  unsentLoads: 'Voyages non envoyés',
   sharePhoto: 'Partager la photo {{number}}',
-  deactivatedSignOutTitle_one: 'Se déconnecter avec {{count}} chargement non envoyé?',
-  deactivatedSignOutTitle_other: 'Se déconnecter avec {{count}} chargements non envoyés?',
+  deactivatedSignOutTitle_one: 'Se déconnecter avec {{count}} voyage non envoyé?',
+  deactivatedSignOutTitle_other: 'Se déconnecter avec {{count}} voyages non envoyés?',
   deactivatedSignOutMessage:
     'Vous ne pourrez plus vous connecter à ce compte. Partagez d’abord ce dont vous avez besoin.',
 };
