@@ -1,5 +1,6 @@
 import { isNegativeAmount, type Money } from '@fuel-fleet/domain/money';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../i18n/formatter-context.ts';
 import { Row } from '../ui/layout.tsx';
@@ -47,6 +48,7 @@ export function AmountText({ amount, kind = 'line', style }: AmountProps & Pick<
 
 /** One line of a calculation. */
 export function AmountRow({ label, amount, kind = 'line' }: AmountProps & { label: string }): ReactNode {
+  const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
   const isTotal = kind === 'total';
   const amountText = useAmountText(amount, kind);
@@ -56,7 +58,7 @@ export function AmountRow({ label, amount, kind = 'line' }: AmountProps & { labe
       align="flex-start"
       canWrap={isCompactLayout}
       accessible
-      aria-label={`${label}: ${amountText}`}
+      aria-label={t('common.labelAndValue', { label, value: amountText })}
       style={styles.row}
     >
       <Text weight={isTotal ? 'semibold' : 'regular'} color={isTotal ? 'text' : 'textSecondary'} style={styles.label}>

@@ -1,16 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { useColors, useIsCompactLayout } from './theme.ts';
+import { useColors, useIsCompactLayout, useIsNarrowLayout } from './theme.ts';
 import { RADIUS, SPACING, TONE_COLORS, TOUCH_TARGET_SIZE, type Tone } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 import { useAnnouncement } from './use-announcement.ts';
-
-/** On a narrower screen, an action beside the text leaves room for about two words a line. */
-const MIN_INLINE_ACTION_WIDTH = 360;
 
 export interface BannerProps {
   tone?: Tone;
@@ -38,8 +35,7 @@ export function Banner({
   useAnnouncement([title, message], isAnnounced);
   const colors = useColors();
   const isCompactLayout = useIsCompactLayout();
-  const { width } = useWindowDimensions();
-  const isActionInline = !isCompactLayout && width >= MIN_INLINE_ACTION_WIDTH;
+  const isActionInline = !useIsNarrowLayout();
   const { foreground, background } = TONE_COLORS[tone];
   const action = actionLabel !== undefined && (
     <Text variant="secondary" weight="bold" color={foreground} maxFontSizeMultiplier={maxFontScale}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Column, type LayoutProps } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
@@ -23,10 +24,11 @@ interface HeroFigureProps {
 }
 
 export function HeroFigure({ label, value, size = 'figure', isNegative }: HeroFigureProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const variant = size === 'display' && value.length > MAX_DISPLAY_LENGTH ? 'title' : size;
   return (
-    <Column accessible aria-label={`${label}: ${value}`} style={styles.figure}>
+    <Column accessible aria-label={t('common.labelAndValue', { label, value })} style={styles.figure}>
       <Text variant="secondary" color="onHeroSecondary">
         {label}
       </Text>

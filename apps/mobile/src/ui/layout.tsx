@@ -12,7 +12,9 @@ export interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'none', align, justify, isFlexible, style, ...props }: LayoutProps): ReactNode {
-  const layoutStyle = { gap: gap === 'none' ? undefined : SPACING[gap], alignItems: align, justifyContent: justify };
+  const spacing = gap === 'none' ? undefined : SPACING[gap];
+  // One property per axis, so that `style` can override `rowGap` or `columnGap` alone.
+  const layoutStyle = { rowGap: spacing, columnGap: spacing, alignItems: align, justifyContent: justify };
   return <View {...props} style={[layoutStyle, isFlexible && styles.flexible, style]} />;
 }
 
