@@ -35,6 +35,24 @@ test('a load arrives without a refresh, and its photos open', async () => {
   expect(await screen.findByLabelText('Photo 2 of 2')).toBeOnTheScreen();
 });
 
+describe('a load without a rate', () => {
+  beforeEach(async () => {
+    const unratedFleet = await createFleet(server);
+    await submitLoad(unratedFleet, { bolNumber: 'BL-100' });
+    await openApprovals(unratedFleet);
+  });
+
+  test('has no control nested in its row', async () => {
+    expect(await screen.findByRole('button', { name: /Rate not set/ })).not.toHaveTextContent(/Set rate/);
+  });
+
+  test('opens the rate form of its route', async () => {
+    await pressLabel('Set rate for load BL-100');
+
+    expect(await screen.findByText('Oakville → Dixie & Derry')).toBeOnTheScreen();
+  });
+});
+
 describe('bulk approval', () => {
   test('clears 150 loads in two taps', async () => {
     await fleet.driver.fetchBody('POST', '/sync/push', {

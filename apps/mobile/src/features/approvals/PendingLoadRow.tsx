@@ -1,5 +1,5 @@
 import { listReviewFlags } from '@fuel-fleet/domain/approvals';
-import { isNegativeAmount } from '@fuel-fleet/domain/money';
+import { isNegativeAmount, type Money } from '@fuel-fleet/domain/money';
 import Check from 'lucide-react-native/icons/check';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -15,6 +15,7 @@ import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Badge } from '../../ui/Badge.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
@@ -49,27 +50,27 @@ function SelectionCheckbox({ load, isSelected, onToggle }: PendingLoadRowProps):
   );
 }
 
-function PendingAmount({ load }: { load: LoadView }): ReactNode {
+function SetRateButton({ load: { terminalId, stationId, bolNumber } }: { load: LoadView }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const styles = useStyles();
   const navigation = useAppNavigation();
-  const { pay, terminalId, stationId } = load;
-  if (pay === undefined) {
-    return (
-      <Touchable
-        role="link"
-        hitSlop={SPACING.lg}
-        onPress={() => navigation.navigate('RateForm', { terminalId, stationId })}
-      >
-        <Text variant="secondary" weight="semibold" color="primary">
-          {t('approvals.setRate')}
-        </Text>
-      </Touchable>
-    );
-  }
   return (
-    <Text weight="semibold" isTabular color={isNegativeAmount(pay.payAmount) ? 'danger' : 'text'}>
-      {formatter.formatMoney(pay.payAmount)}
+    <Button
+      variant="secondary"
+      isCompact
+      label={t('approvals.setRate')}
+      accessibilityLabel={t('approvals.setRateForLoad', { bolNumber })}
+      onPress={() => navigation.navigate('RateForm', { terminalId, stationId })}
+      style={styles.setRateButton}
+    />
+  );
+}
+
+function PendingAmount({ amount }: { amount: Money }): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <Text weight="semibold" isTabular color={isNegativeAmount(amount) ? 'danger' : 'text'}>
+      {formatter.formatMoney(amount)}
     </Text>
   );
 }
@@ -99,16 +100,20 @@ export const PendingLoadRow = memo(function PendingLoadRow(props: PendingLoadRow
   const [flag] = listReviewFlags(load, load.pay);
   const timeText = showsDate ? formatter.formatDate(load.localDate) : formatter.formatTime(load.loadedAt);
   return (
-    <LoadRow
-      load={load}
-      details={joinDetails(users.get(load.driverId)?.fullName, load.bolNumber, timeText)}
-      leading={flag === undefined && <SelectionCheckbox {...props} />}
-      amount={<PendingAmount load={load} />}
-      badge={
-        flag ? <Badge {...FLAG_APPEARANCES[flag]} label={t(`approvals.flag.${flag}`)} /> : <ReadyBadge {...props} />
-      }
-      onPress={() => onPress(load.id)}
-    />
+    <>
+      <LoadRow
+        load={load}
+        details={joinDetails(users.get(load.driverId)?.fullName, load.bolNumber, timeText)}
+        leading={flag === undefined && <SelectionCheckbox {...props} />}
+        amount={load.pay && <PendingAmount amount={load.pay.payAmount} />}
+        badge={
+          flag ? <Badge {...FLAG_APPEARANCES[flag]} label={t(`approvals.flag.${flag}`)} /> : <ReadyBadge {...props} />
+        }
+        onPress={() => onPress(load.id)}
+      />
+      {/* VoiceOver cannot focus a control inside the row, which is one accessibility element. */}
+      {load.pay === undefined && <SetRateButton load={load} />}
+    </>
   );
 });
 
@@ -124,4 +129,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.placeholder,
   },
   selectedCircle: { borderColor: colors.primary, backgroundColor: colors.primary },
+  setRateButton: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 }));

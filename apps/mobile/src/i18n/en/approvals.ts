@@ -10,6 +10,7 @@ export const approvals = {
   noPhoto: 'No photo',
   expiredDocument: 'Doc expired',
   setRate: 'Set rate',
+  setRateForLoad: 'Set rate for load {{bolNumber}}',
   startReview: 'Review one by one',
   offline: 'You can look through loads, but approving them needs a connection.',
   emptyTitle: 'All caught up',
