@@ -29,9 +29,9 @@ export const audit: typeof en.audit = {
   all: 'Tout',
   emptyTitle: 'Rien au journal',
   emptyMessage:
-    'Chaque modification d’un chargement, d’un tarif, d’un ajustement ou d’une taxe figure ici et ne peut pas être effacée.',
+    'Chaque modification d’un voyage, d’un tarif, d’un ajustement ou d’une taxe figure ici et ne peut pas être effacée.',
   recordType: {
-    load: 'Chargements',
+    load: 'Voyages',
     rate: 'Tarifs',
     customer_price: 'Prix clients',
     pay_adjustment: 'Ajustements',
@@ -53,7 +53,7 @@ export const audit: typeof en.audit = {
   },
   rate: { set: 'Tarif fixé', deleted: 'Tarif supprimé' },
   customer_price: { set: 'Prix client fixé', deleted: 'Prix client supprimé' },
-  rateTerms: { per_load: '{{amount}} par chargement', per_litre: '{{amount}} le litre' },
+  rateTerms: { per_load: '{{amount}} par voyage', per_litre: '{{amount}} le litre' },
   labelledAmount: '{{label}} {{amount}}',
   taxRateSet: '{{taxKind}} fixée à {{percentage}}',
   driverTaxSet: 'Taxes modifiées pour {{name}}',

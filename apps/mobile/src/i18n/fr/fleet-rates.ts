@@ -10,9 +10,9 @@ export const versions: typeof en.versions = {
 
 const driverRate: typeof en.rates.rate = {
   name: 'Paie',
-  startHint: 'Les chargements déjà approuvés gardent leur paie.',
+  startHint: 'Les voyages déjà approuvés gardent leur paie.',
   allSetTitle: 'Chaque trajet a un tarif',
-  allSetMessage: 'Aucun chargement ne sera bloqué faute de tarif.',
+  allSetMessage: 'Aucun voyage ne sera bloqué faute de tarif.',
   setRate: 'Fixer le tarif',
   waitingLoads_one: '{{count}} en attente',
   waitingLoads_other: '{{count}} en attente',
@@ -21,23 +21,23 @@ const driverRate: typeof en.rates.rate = {
   firstRateTitle: 'C’est le premier tarif du trajet',
   includeEarlierLoads_one: 'Incluez-le pour corriger une erreur de saisie. Dès le {{date}}, ce tarif s’appliquera.',
   includeEarlierLoads_other: 'Incluez-les pour corriger une erreur de saisie. Dès le {{date}}, ce tarif s’appliquera.',
-  examplePrompt: 'Entrez le tarif pour voir ce que paie un chargement.',
+  examplePrompt: 'Entrez le tarif pour voir ce que paie un voyage.',
   save: 'Enregistrer le tarif',
   saved: 'Tarif enregistré',
   remove: 'Retirer le tarif de {{terms}}',
   removeTitle: 'Retirer le tarif de {{terms}}?',
-  removeMessage: 'Ses chargements suivront les autres tarifs du trajet. Ceux déjà approuvés gardent leur paie.',
+  removeMessage: 'Ses voyages suivront les autres tarifs du trajet. Ceux déjà approuvés gardent leur paie.',
   removeOnlyRateMessage:
-    'Il faudra un autre tarif pour approuver les chargements de ce trajet. Ceux déjà approuvés gardent leur paie.',
+    'Il faudra un autre tarif pour approuver les voyages de ce trajet. Ceux déjà approuvés gardent leur paie.',
   removeConfirm: 'Retirer le tarif',
   removed: 'Tarif retiré',
 };
 
 const customerPrice: typeof en.rates.customer_price = {
   name: 'Prix client',
-  startHint: 'Les chargements déjà approuvés gardent leur montant facturé.',
+  startHint: 'Les voyages déjà approuvés gardent leur montant facturé.',
   allSetTitle: 'Chaque trajet a un prix client',
-  allSetMessage: 'La marge de chaque nouveau chargement paraîtra dans Analyses.',
+  allSetMessage: 'La marge de chaque nouveau voyage paraîtra dans Analyses.',
   setRate: 'Fixer le prix',
   waitingLoads_one: '{{count}} nouveau',
   waitingLoads_other: '{{count}} nouveaux',
@@ -46,15 +46,14 @@ const customerPrice: typeof en.rates.customer_price = {
   firstRateTitle: 'C’est le premier prix du trajet. Les chauffeurs ne le voient jamais',
   includeEarlierLoads_one: 'Incluez-le pour corriger une erreur de saisie. Dès le {{date}}, ce prix s’appliquera.',
   includeEarlierLoads_other: 'Incluez-les pour corriger une erreur de saisie. Dès le {{date}}, ce prix s’appliquera.',
-  examplePrompt: 'Entrez le prix pour voir le montant facturé par chargement.',
+  examplePrompt: 'Entrez le prix pour voir le montant facturé par voyage.',
   save: 'Enregistrer le prix',
   saved: 'Prix enregistré',
   remove: 'Retirer le prix de {{terms}}',
   removeTitle: 'Retirer le prix de {{terms}}?',
-  removeMessage:
-    'Ses chargements suivront les autres prix du trajet. Ceux déjà approuvés gardent leur montant facturé.',
+  removeMessage: 'Ses voyages suivront les autres prix du trajet. Ceux déjà approuvés gardent leur montant facturé.',
   removeOnlyRateMessage:
-    'Les nouveaux chargements de ce trajet seront comptés selon la paie du chauffeur. Ceux déjà approuvés gardent leur montant facturé.',
+    'Les nouveaux voyages de ce trajet seront comptés selon la paie du chauffeur. Ceux déjà approuvés gardent leur montant facturé.',
   removeConfirm: 'Retirer le prix',
   removed: 'Prix retiré',
 };
@@ -79,9 +78,9 @@ export const rates: typeof en.rates = {
   emptyCell: '{{terminal}} vers {{station}}\u00a0: à fixer',
   history: 'Historique',
   basis: { per_load: 'Montant fixe', per_litre: 'Au litre' },
-  amount: { per_load: 'Dollars par chargement', per_litre: 'Dollars par litre' },
+  amount: { per_load: 'Dollars par voyage', per_litre: 'Dollars par litre' },
   centsHint: 'Soit {{cents}} le litre.',
-  terms: { per_load: '{{amount}} par chargement', per_litre: '{{amount}} le litre' },
+  terms: { per_load: '{{amount}} par voyage', per_litre: '{{amount}} le litre' },
   adjustmentSummary: '{{label}} {{amount}}',
   addon: {
     label: 'Supplément',
@@ -99,11 +98,11 @@ export const rates: typeof en.rates = {
   },
   removeAdjustment: 'Retirer la ligne {{number}}',
   effectiveFrom: 'Entrée en vigueur',
-  firstRateMessage: 'Il s’applique à tout chargement pas encore approuvé.',
-  earlierLoads_one: '{{count}} chargement antérieur à approuver',
-  earlierLoads_other: '{{count}} chargements antérieurs à approuver',
+  firstRateMessage: 'Il s’applique à tout voyage pas encore approuvé.',
+  earlierLoads_one: '{{count}} voyage antérieur à approuver',
+  earlierLoads_other: '{{count}} voyages antérieurs à approuver',
   example: 'Exemple',
-  exampleLoad: 'Un chargement de {{litres}}',
+  exampleLoad: 'Un voyage de {{litres}}',
 };
 
 export const tax: typeof en.tax = {
@@ -118,7 +117,7 @@ export const tax: typeof en.tax = {
   province: 'Province ou territoire',
   provinceHint: 'La taxe habituelle y est la {{kind}} à {{rate}}. Votre taux se modifie séparément.',
   timeZone: 'Fuseau horaire',
-  timeZoneHint: 'Fixe le début des jours et des semaines de paie. Les chargements déjà inscrits gardent leur date.',
+  timeZoneHint: 'Fixe le début des jours et des semaines de paie. Les voyages déjà inscrits gardent leur date.',
   organisationSaved: 'Organisation enregistrée',
   changeRate: 'Modifier le taux',
   kind: 'Nom de la taxe',
