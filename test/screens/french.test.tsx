@@ -47,7 +47,7 @@ test.each([
 test('a driver with a French phone logs a load with French separators', async () => {
   const fleet = await createFleet(server);
   await renderFrenchApp(fleet.driver);
-  await pressButton('Nouveau chargement');
+  await pressButton('Nouveau voyage');
   await pressText('Choisir un terminal');
   await pressText('Oakville');
   await pressText('Choisir une station');
@@ -59,6 +59,19 @@ test('a driver with a French phone logs a load with French separators', async ()
 
   await screen.findByText('Envoyé');
   expect(await fleet.broker.pullRecords('load')).toMatchObject([{ bolNumber: 'BL-20931', litres: 30_000.5 }]);
+});
+
+test('the rate form prefills its amounts with a decimal comma', async () => {
+  const fleet = await createFleet(server);
+  const adjustments = [{ label: 'Péage', amount: '48.50', kind: 'addon' }];
+  await setRate(fleet, { basis: 'per_litre', amount: '0.0055', adjustments });
+  await renderFrenchApp(fleet.broker);
+  await pressButton('Tarifs');
+
+  await pressButton(/^Oakville vers Dixie & Derry/);
+
+  expect(await screen.findByLabelText('Dollars par litre')).toHaveDisplayValue('0,0055');
+  expect(screen.getByLabelText('Ligne 1, dollars ajoutés')).toHaveDisplayValue('48,50');
 });
 
 test('an accessorial that was approved in English is named in French', async () => {

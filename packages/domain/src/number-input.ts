@@ -49,6 +49,16 @@ export function parseNumberInput(input: string, maxDecimals: number): NumberInpu
   return { value: value.toFixed() };
 }
 
+/**
+ * The text with which a number field is prefilled, which `parseNumberInput` reads back as `value`. It has no grouping,
+ * and "1,125", which could be thousands, becomes "1,1250".
+ */
+export function formatNumberInput(value: Decimal, decimalSeparator: string): string {
+  const decimalCount = value.split('.')[1]?.length ?? 0;
+  const text = value.replace('.', decimalSeparator);
+  return isAmbiguousNumber(text, decimalCount) ? `${text}0` : text;
+}
+
 /** A form field that turns typed text into a decimal string. Pipe it into the API schema of the value. */
 export function createNumberInputSchema(maxDecimals: number): z.ZodType<Decimal, string> {
   return z.string().transform((input, context) => {

@@ -1,6 +1,7 @@
 import { addDays, getLocalDate, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
 import type { Period } from '@fuel-fleet/domain/insights';
 import { isNegativeAmount, isZeroAmount, shiftDecimalPoint, type Decimal, type Money } from '@fuel-fleet/domain/money';
+import { formatNumberInput } from '@fuel-fleet/domain/number-input';
 import type { TFunction } from 'i18next';
 import { DateTime } from 'luxon';
 
@@ -66,6 +67,17 @@ export class Formatter {
     return this.numberFormat.format(value);
   }
 
+  /** The text with which a number field is prefilled: "1510.00" or "1510,00". An absent value gives a blank field. */
+  formatNumberInput(value: Decimal | number | null | undefined): string {
+    const decimalSeparator = this.formatNumber(0.5).charAt(1);
+    return formatNumberInput(String(value ?? ''), decimalSeparator);
+  }
+
+  /** The text with which a percentage field is prefilled: "0.14975" gives "14.975" or "14,975". */
+  formatPercentageInput(fraction: Decimal): string {
+    return this.formatNumber(Number(shiftDecimalPoint(fraction, 2)));
+  }
+
   /** "950", "86.4k", "160k" or "5.9M". Hermes has no compact notation on iOS. */
   formatCompactNumber(value: number): string {
     const rounded = Number(value.toPrecision(3));
@@ -83,7 +95,7 @@ export class Formatter {
 
   /** "0.13" gives "13%". */
   formatPercentage(fraction: Decimal): string {
-    return this.t('format.percentage', { value: this.formatNumber(Number(shiftDecimalPoint(fraction, 2))) });
+    return this.t('format.percentage', { value: this.formatPercentageInput(fraction) });
   }
 
   /** "6:42 a.m." */

@@ -33,9 +33,9 @@ function PricesForm({ prices }: { prices: AccessorialPrices }): ReactNode {
   const { form, submission } = useCommandForm({
     schema: pricesFormSchema,
     defaultValues: {
-      waitTimeHourlyAmount: prices.waitTimeHourlyAmount ?? '',
-      freeWaitMinutes: String(prices.freeWaitMinutes),
-      splitDropAmount: prices.splitDropAmount ?? '',
+      waitTimeHourlyAmount: formatter.formatNumberInput(prices.waitTimeHourlyAmount),
+      freeWaitMinutes: formatter.formatNumberInput(prices.freeWaitMinutes),
+      splitDropAmount: formatter.formatNumberInput(prices.splitDropAmount),
     },
     sendCommand: (api, body) => api.sendRequest('PUT', '/accessorial-prices', { body }),
     successMessage: t('approvals.pricing.saved'),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getAccessorialLabel } from '../../components/accessorial-label.ts';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useAccessorialPrices } from '../../data/queries/load-reports.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { TextButton } from '../../ui/Button.tsx';
 import { FieldFrame } from '../../ui/FieldFrame.tsx';
@@ -81,6 +82,7 @@ export function AccessorialPricing({
   accessorials: Accessorial[];
 }): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useAppNavigation();
   const prices = useAccessorialPrices().data?.result ?? NO_ACCESSORIAL_PRICES;
   return (
@@ -101,7 +103,7 @@ export function AccessorialPricing({
           form={form}
           index={index}
           claim={getAccessorialLabel(t, accessorial)}
-          defaultAmount={findDefaultAmount(accessorial, prices) ?? ''}
+          defaultAmount={formatter.formatNumberInput(findDefaultAmount(accessorial, prices))}
         />
       ))}
     </>

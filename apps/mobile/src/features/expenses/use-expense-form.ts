@@ -11,6 +11,7 @@ import type { Submission } from '../../components/forms/use-submittable-form.ts'
 import { useToday } from '../../data/queries/current-time.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { uploadOriginals } from '../../data/uploads/upload-originals.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 
 /** The value of `category` that selects the text typed in `newCategory`. */
 export const NEW_CATEGORY = '(new category)';
@@ -38,7 +39,8 @@ export function useExpenseForm(expense: ExpenseRecord | undefined): {
   const account = useAccount();
   const today = useToday();
   const [newExpenseId] = useState(() => generateUuid());
-  const { amount = '', category = '', date = today, truckId, notes, receiptPath = null } = expense ?? {};
+  const amount = useFormatter().formatNumberInput(expense?.amount);
+  const { category = '', date = today, truckId, notes, receiptPath = null } = expense ?? {};
   return useCommandForm({
     schema: expenseFormSchema,
     defaultValues: { amount, category, newCategory: '', date, truckId: truckId ?? '', notes: notes ?? '', receiptPath },

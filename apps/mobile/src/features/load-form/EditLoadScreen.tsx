@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadGate } from '../../components/LoadGate.tsx';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import { useLoads, type LoadView } from '../../data/queries/loads.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { toLoadFormValues } from './load-form-schema.ts';
@@ -12,8 +13,9 @@ import { useLoadForm } from './use-load-form.ts';
 
 function EditLoadForm({ load }: { load: LoadView }): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const recentLoads = useLoads({ limit: RECENT_LOAD_COUNT }) ?? [];
-  const [defaultValues] = useState(() => toLoadFormValues(load));
+  const [defaultValues] = useState(() => toLoadFormValues(load, formatter));
   const { form, submission } = useLoadForm({ loadId: load.id, defaultValues, isNew: false });
   const isRejected = load.status === 'rejected';
   return (

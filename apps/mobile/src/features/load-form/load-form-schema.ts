@@ -18,6 +18,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { LoadFormValues } from '../../data/mutations/load-draft.ts';
 import type { ReferenceData } from '../../data/queries/reference-data.ts';
+import type { Formatter } from '../../i18n/formatter.ts';
 
 export type LoadFormHandle = UseFormReturn<LoadFormValues, unknown, LoadEntry>;
 
@@ -86,9 +87,12 @@ export function createEmptyFormValues(
   };
 }
 
-export function toLoadFormValues(load: LoadRecord): LoadFormValues {
+export function toLoadFormValues(load: LoadRecord, formatter: Formatter): LoadFormValues {
   const { driverId, terminalId, stationId, truckId, bolNumber, loadedAt, photoPaths } = load;
-  const productLines = load.productLines.map((line) => ({ product: line.product, litres: String(line.litres) }));
+  const productLines = load.productLines.map((line) => ({
+    product: line.product,
+    litres: formatter.formatNumberInput(line.litres),
+  }));
   const accessorials = load.accessorials.map((accessorial) =>
     accessorial.kind === 'wait_time' ? { ...accessorial, minutes: String(accessorial.minutes) } : accessorial,
   );

@@ -74,14 +74,21 @@ function RouteSummary({ route, oppositeType, oppositeTerms }: RouteSummaryProps)
 
 function RateForm({ route, type, routeRates, submittedLoads }: RateFormProps): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const today = useToday();
   const rates = routeRates[type];
   const oppositeType = OPPOSITE_RATE_TYPES[type];
   const oppositeTerms = findEffectiveVersion(routeRates[oppositeType], today);
-  const { basis = 'per_load', amount = '', adjustments = [] } = findEffectiveVersion(rates, today) ?? {};
+  const { basis = 'per_load', amount, adjustments = [] } = findEffectiveVersion(rates, today) ?? {};
   const { form, submission } = useCommandForm({
     schema: rateFormSchema,
-    defaultValues: { basis, amount, adjustments, effectiveFrom: today, includesEarlierLoads: false },
+    defaultValues: {
+      basis,
+      amount: formatter.formatNumberInput(amount),
+      adjustments: adjustments.map((line) => ({ ...line, amount: formatter.formatNumberInput(line.amount) })),
+      effectiveFrom: today,
+      includesEarlierLoads: false,
+    },
     sendCommand: (api, values) => api.sendRequest('POST', RATE_PATHS[type], { body: { ...route, ...values } }),
     successMessage: t(`fleet.rates.${type}.saved`),
   });

@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormFields.tsx';
+import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../../routes/routes.ts';
 import { ListCard } from '../../../ui/Card.tsx';
 import { IconTile } from '../../../ui/Icon.tsx';
@@ -16,6 +17,7 @@ const truckFormSchema = truckInputSchema.extend({ capacityLitres: litresInputSch
 
 export function TruckForm({ record }: { record?: TruckRecord }): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { form, editor } = useRecordForm({
     type: 'truck',
@@ -24,7 +26,7 @@ export function TruckForm({ record }: { record?: TruckRecord }): ReactNode {
     defaultValues: {
       unitNumber: record?.unitNumber ?? '',
       plate: record?.plate ?? '',
-      capacityLitres: String(record?.capacityLitres ?? ''),
+      capacityLitres: formatter.formatNumberInput(record?.capacityLitres),
     },
   });
   return (

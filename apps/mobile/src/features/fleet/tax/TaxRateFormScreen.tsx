@@ -1,6 +1,5 @@
 import { getWeekStart } from '@fuel-fleet/domain/calendar';
 import { weekStartSchema } from '@fuel-fleet/domain/fields';
-import { shiftDecimalPoint } from '@fuel-fleet/domain/money';
 import { taxKindSchema } from '@fuel-fleet/domain/provinces';
 import { getTaxRate, taxPercentageInputSchema, type TaxRateRecord } from '@fuel-fleet/domain/tax';
 import type { ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { FormScreen } from '../../../components/forms/FormScreen.tsx';
 import { useCommandForm } from '../../../components/forms/use-command-form.ts';
 import { SkeletonScreen } from '../../../components/SkeletonScreen.tsx';
 import { useToday } from '../../../data/queries/current-time.ts';
+import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
 import { EffectiveWeekField } from './EffectiveWeekField.tsx';
 import { useTaxHistory } from './use-tax-history.ts';
@@ -24,11 +24,12 @@ const taxRateFormSchema = z.object({
 
 function TaxRateForm({ taxRates }: { taxRates: readonly TaxRateRecord[] }): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const currentWeekStart = getWeekStart(useToday());
   const { hstRate, taxKind } = getTaxRate(taxRates, currentWeekStart);
   const { form, submission } = useCommandForm({
     schema: taxRateFormSchema,
-    defaultValues: { hstRate: shiftDecimalPoint(hstRate, 2), taxKind, effectiveFrom: currentWeekStart },
+    defaultValues: { hstRate: formatter.formatPercentageInput(hstRate), taxKind, effectiveFrom: currentWeekStart },
     sendCommand: (api, body) => api.sendRequest('PUT', '/organisation/tax-rate', { body }),
     successMessage: t('fleet.tax.rateSaved'),
   });
