@@ -165,6 +165,35 @@ test('a deleted adjustment leaves the total', async () => {
   expect(await screen.findByLabelText('Total: $250.00')).toBeOnTheScreen();
 });
 
+describe('deleting an adjustment with unsaved edits', () => {
+  let device;
+
+  beforeEach(async () => {
+    const fleet = await createFleetWithLoad();
+    await addAdjustment(fleet);
+    device = await openPreviousWeek(fleet);
+    await pressText('Marc Tremblay');
+    await pressText('Safety bonus');
+    await fillField('Amount', '40');
+    await pressButton('Delete');
+  });
+
+  test('keeps the edits when the request fails', async () => {
+    device.network.setAirplaneMode(true);
+
+    await pressButton('Delete adjustment');
+
+    await screen.findByText(/^Can’t reach the server/);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
+  });
+
+  test('closes the form without asking about the edits', async () => {
+    await pressButton('Delete adjustment');
+
+    expect(await screen.findByLabelText('Total: $250.00')).toBeOnTheScreen();
+  });
+});
+
 test('offline, a week that was opened before shows its figures with their time', async () => {
   const device = await openPreviousWeek(await createFleetWithLoad());
   device.network.setAirplaneMode(true);

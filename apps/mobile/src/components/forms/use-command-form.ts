@@ -1,10 +1,10 @@
-import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import type { ApiClient } from '../../data/api/api-client.ts';
 import { useCommand } from '../../data/api/use-command.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { useToast } from '../../ui/Toast.tsx';
-import { useSubmittableForm, type Submission } from './use-submittable-form.ts';
+import { useSubmittableForm, type SubmittableForm } from './use-submittable-form.ts';
 
 interface CommandFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
@@ -16,7 +16,7 @@ interface CommandFormOptions<Values extends FieldValues, Output> {
 /** A form that sends one command, then shows a toast and closes its screen. */
 export function useCommandForm<Values extends FieldValues, Output extends FieldValues>(
   options: CommandFormOptions<Values, Output>,
-): { form: UseFormReturn<Values, unknown, Output>; submission: Submission } {
+): SubmittableForm<Values, Output> {
   const { schema, defaultValues, sendCommand, successMessage } = options;
   const navigation = useAppNavigation();
   const showToast = useToast();

@@ -23,10 +23,17 @@ export interface Submission {
   submitError: unknown;
 }
 
+export interface SubmittableForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  submission: Submission;
+  /** Lets the screen close without asking about unsaved changes, as after the deletion of its record. */
+  markSaved: () => void;
+}
+
 /** A validated form. A failed submission keeps the values, and the server's field errors appear on their fields. */
 export function useSubmittableForm<Values extends FieldValues, Output extends FieldValues, Result>(
   options: SubmittableFormOptions<Values, Output, Result>,
-): { form: UseFormReturn<Values, unknown, Output>; submission: Submission } {
+): SubmittableForm<Values, Output> {
   const { schema, defaultValues, submitValues, onSuccess, guardsUnsavedChanges = true } = options;
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
   const { isDirty, isSubmitting, submitCount } = form.formState;
@@ -67,5 +74,5 @@ export function useSubmittableForm<Values extends FieldValues, Output extends Fi
     });
   }
 
-  return { form, submission: { submitForm, isSubmitting, submitCount, submitError } };
+  return { form, submission: { submitForm, isSubmitting, submitCount, submitError }, markSaved };
 }

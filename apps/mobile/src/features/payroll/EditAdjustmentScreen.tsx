@@ -3,70 +3,41 @@ import type { PayAdjustmentDeletion, PayAdjustmentRecord } from '@fuel-fleet/dom
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
-import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
-import { useErrorToast } from '../../components/use-error-toast.ts';
-import { useCommand } from '../../data/api/use-command.ts';
+import { useCommandForm } from '../../components/forms/use-command-form.ts';
+import { useCommandButton } from '../../components/use-command-button.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
-import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
+import type { RouteProps } from '../../routes/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
-import { useConfirm } from '../../ui/ConfirmDialog.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { useToast } from '../../ui/Toast.tsx';
-import { adjustmentFormSchema, type AdjustmentValues } from './adjustment-form-schema.ts';
+import { adjustmentFormSchema } from './adjustment-form-schema.ts';
 import { KindField, RepeatFields, TermFields, WeekField } from './AdjustmentFields.tsx';
 
 interface DeleteButtonProps extends PayAdjustmentDeletion {
   adjustment: PayAdjustmentRecord;
   driverName: string;
-  onConfirm: () => void;
+  onDeleted: () => void;
 }
 
-function DeleteButton({ adjustment, extent, driverName, onConfirm }: DeleteButtonProps): ReactNode {
+function DeleteButton({ adjustment, extent, driverName, onDeleted }: DeleteButtonProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
-  const showToast = useToast();
-  const showError = useErrorToast();
-  const command = useCommand((api) =>
-    api.sendRequest('DELETE', `/pay-adjustments/${adjustment.id}`, { query: { extent } }),
-  );
-  const week = formatter.formatWeek(adjustment.weekStart);
-
-  async function deleteAdjustment(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const week = useFormatter().formatWeek(adjustment.weekStart);
+  const buttonProps = useCommandButton({
+    confirmation: {
       title: t('payroll.adjustment.deleteTitle', { label: adjustment.label }),
       message: t(`payroll.adjustment.deleteMessage.${extent}`, { driver: driverName, week }),
       confirmLabel: t('payroll.adjustment.deleteConfirm'),
       isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    onConfirm();
-    command.mutate(undefined, {
-      onSuccess() {
-        showToast(t('payroll.adjustment.deleted'));
-        navigation.goBack();
-      },
-      onError: showError,
-    });
-  }
-
+    },
+    sendCommand: (api) => api.sendRequest('DELETE', `/pay-adjustments/${adjustment.id}`, { query: { extent } }),
+    successMessage: t('payroll.adjustment.deleted'),
+    onSuccess: onDeleted,
+  });
   const label =
     adjustment.repeatUntil === null ? t('common.delete') : t(`payroll.adjustment.delete.${extent}`, { week });
-  return (
-    <Button
-      variant="danger"
-      isCompact
-      label={label}
-      isBusy={command.isPending}
-      onPress={() => void deleteAdjustment()}
-    />
-  );
+  return <Button variant="danger" isCompact label={label} {...buttonProps} />;
 }
 
 export function EditAdjustmentScreen({ route, navigation }: RouteProps<'EditAdjustment'>): ReactNode {
@@ -75,23 +46,29 @@ export function EditAdjustmentScreen({ route, navigation }: RouteProps<'EditAdju
   const isRecurring = repeatUntil !== null;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const showToast = useToast();
   const driverName = useReferenceData().users.get(driverId)?.fullName ?? t('common.removed');
-  const command = useCommand((api, values: AdjustmentValues) =>
-    api.sendRequest('PUT', `/pay-adjustments/${id}`, { body: { ...values, effectiveFrom: values.weekStart } }),
-  );
-  const { form, submission } = useSubmittableForm({
+  const { form, submission, markSaved } = useCommandForm({
     schema: adjustmentFormSchema,
-    defaultValues: { driverId, weekStart, kind, label, amount, isRecurring, repeatUntil: repeatUntil ?? '' },
-    submitValues: (values) => command.mutateAsync(values),
-    onSuccess() {
-      showToast(t('payroll.adjustment.saved'));
-      navigation.goBack();
+    defaultValues: {
+      driverId,
+      weekStart,
+      kind,
+      label,
+      amount: formatter.formatNumberInput(amount),
+      isRecurring,
+      repeatUntil: repeatUntil ?? '',
     },
+    sendCommand: (api, values) =>
+      api.sendRequest('PUT', `/pay-adjustments/${id}`, { body: { ...values, effectiveFrom: values.weekStart } }),
+    successMessage: t('payroll.adjustment.saved'),
   });
-  // Resetting the form keeps the unsaved-changes question from following a deletion.
-  const deleteProps = { adjustment, driverName, onConfirm: () => form.reset() };
 
+  function closeForm(): void {
+    markSaved();
+    navigation.goBack();
+  }
+
+  const deleteProps = { adjustment, driverName, onDeleted: closeForm };
   return (
     <FormScreen title={t('payroll.adjustment.editTitle')} submitLabel={t('common.save')} submission={submission}>
       <KindField form={form} />
