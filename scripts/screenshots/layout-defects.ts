@@ -11,7 +11,7 @@ export function listLayoutDefects(): string[] {
     while (scroller !== null && !['auto', 'scroll'].includes(getComputedStyle(scroller).overflowX)) {
       scroller = scroller.parentElement;
     }
-    for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[^\s\-–/@]+/g)) {
+    for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[^\s\u200b\-–/@]+/g)) {
       const range = document.createRange();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
