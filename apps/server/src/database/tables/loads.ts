@@ -32,6 +32,8 @@ export interface LoadTables {
     payBreakdown: JSONColumnType<PayBreakdown | null, string | null, string | null>;
     /** The customer's price at approval. Drivers never receive it. */
     billedAmount: Money | null;
+    /** The station's company at approval. */
+    companyId: string | null;
     entryFlags: ReviewFlag[];
     isDuplicateBol: Generated<boolean>;
     version: number;

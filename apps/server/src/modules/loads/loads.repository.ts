@@ -7,7 +7,9 @@ import type { Tables } from '../../database/tables.ts';
 
 type LoadRow = Selectable<Tables['loads']>;
 
-export type StoredLoad = Omit<LoadRow, 'litres' | 'normalizedBolNumber' | 'reversedBolNumber'> & { litres: number };
+export type StoredLoad = Omit<LoadRow, 'litres' | 'normalizedBolNumber' | 'reversedBolNumber' | 'companyId'> & {
+  litres: number;
+};
 
 /** Selects a `StoredLoad`, so that no row has to be copied. */
 export const STORED_LOAD_COLUMNS = [
