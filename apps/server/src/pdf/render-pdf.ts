@@ -47,8 +47,8 @@ async function renderInWorker(definition: PdfDefinition): Promise<Buffer> {
 }
 
 /**
- * Renders letter-size pages with page numbers, in Roboto, which has no arrow glyph. pdfmake is CPU-bound, so it runs
- * in a worker thread. Documents render one at a time, which bounds the CPU and memory of a burst of exports.
+ * Renders letter-size pages with page numbers. The fonts have no italics and no arrows. pdfmake is CPU-bound, so it
+ * runs in a worker thread. Documents render one at a time, which bounds the CPU and memory of a burst of exports.
  */
 export function renderPdf(definition: PdfDefinition): Promise<Buffer> {
   const render = previousRender.then(() => renderInWorker(definition));
