@@ -60,7 +60,7 @@ describe('exports', () => {
 
   test('the payroll CSV has French text under English headers, with decimal points', async () => {
     expect(await fetchCsvRows(await createBrokerWithPay(), `${WEEK_PATH}&format=csv`)).toMatchObject([
-      { Type: 'Chargement', Date: '2027-01-01', Litres: '44570', Amount: '1164.25' },
+      { Type: 'Voyage', Date: '2027-01-01', Litres: '44570', Amount: '1164.25' },
       { Type: 'Total de la semaine', Tax: '151.35', Total: '1315.60' },
     ]);
   });

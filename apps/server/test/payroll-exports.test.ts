@@ -90,6 +90,13 @@ describe('a PDF', () => {
     ]);
   });
 
+  test('prints a Chinese name in the page header and under its label', async () => {
+    const fleet = await createRatedFleet(server);
+    const driver = await inviteMember(fleet.broker, 'driver', { fullName: '陳大文' });
+
+    expect((await fetchPdfPages(driver))[0]).toMatch(/^陳大文 · .*Driver.*陳大文/);
+  });
+
   test('labels a late load with its own date', async () => {
     const fleet = await createRatedFleet(server);
     await closeWeek(fleet);
@@ -151,6 +158,24 @@ test('the QuickBooks CSV has one bill for each statement', async () => {
       'Line Amount': '562.56',
       'Line Tax Code': 'HST',
       'Line Tax Amount': '73.13',
+    },
+  ]);
+});
+
+test('the QuickBooks CSV has a negative statement as a bill of zero that names the credit to enter', async () => {
+  const fleet = await createRatedFleet(server);
+  await registerForHst(fleet);
+  await addAdjustment(fleet, { kind: 'deduction', amount: '100.00' });
+  await closeWeek(fleet);
+
+  expect(await fetchWeekRows(fleet.broker, 'quickbooks')).toMatchObject([
+    {
+      Supplier: 'Marc Tremblay',
+      'Line Description': expect.stringContaining(
+        'Enter a supplier credit of $113.00 by hand ($100.00 plus $13.00 tax).',
+      ),
+      'Line Amount': '0.00',
+      'Line Tax Amount': '0.00',
     },
   ]);
 });

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { Language } from '@fuel-fleet/domain/language';
+import { negateMoney } from '@fuel-fleet/domain/money';
 import type { PayBreakdown, WeeklyPay } from '@fuel-fleet/domain/pay';
 import type { DriverPay, LoadPayLine } from '@fuel-fleet/domain/pay-statements';
 import { getWeekEnd } from '@fuel-fleet/domain/pay-weeks';
@@ -55,6 +56,16 @@ export function describeWeekStatus(language: Language, { isClosed, paidOn }: Exp
 
 export function describeIssueDate(language: Language, issuedOn: LocalDate): string {
   return PAYROLL_MESSAGES[language].formatIssueDate(FORMATTERS[language].formatDate(issuedOn));
+}
+
+/** `pay` is negative, and a credit is entered with positive amounts. */
+export function describeSupplierCredit(language: Language, pay: WeeklyPay): string {
+  const { formatMoney } = FORMATTERS[language];
+  return PAYROLL_MESSAGES[language].formatSupplierCredit(
+    formatMoney(negateMoney(pay.total)),
+    formatMoney(negateMoney(pay.subtotal)),
+    formatMoney(negateMoney(pay.hst)),
+  );
 }
 
 export function describeBill(language: Language, weekStart: LocalDate, pay: WeeklyPay): string {

@@ -45,6 +45,8 @@ export const PAYROLL_MESSAGES = defineMessages({
     formatPaymentDate: (date: string) => `Paid ${date}`,
     formatBill: (weekStart: string, loadTotal: string, bonusTotal: string, deductionTotal: string) =>
       `Week of ${weekStart}: loads ${loadTotal}, bonuses ${bonusTotal}, deductions ${deductionTotal}`,
+    formatSupplierCredit: (total: string, subtotal: string, tax: string) =>
+      `Enter a supplier credit of ${total} by hand (${subtotal} plus ${tax} tax).`,
   },
   fr: {
     adjustments: 'Primes et retenues',
@@ -60,12 +62,12 @@ export const PAYROLL_MESSAGES = defineMessages({
     estimateNotice:
       'Estimation en dollars canadiens. Aucune retenue à la source (impôt, RPC ou RRQ, AE) n’est calculée.',
     fleet: 'Flotte',
-    lateLoad: 'Chargement tardif',
+    lateLoad: 'Voyage tardif',
     lineType: 'Type',
-    load: 'Chargement',
-    loads: 'Chargements',
+    load: 'Voyage',
+    loads: 'Voyages',
     netAdjustments: 'Ajustements',
-    noLines: 'Aucun chargement approuvé, aucune prime et aucune retenue cette semaine.',
+    noLines: 'Aucun voyage approuvé, aucune prime et aucune retenue cette semaine.',
     payPeriod: 'Période de paie',
     routeAndPay: 'Trajet et calcul',
     statementTitle: 'Relevé de paie',
@@ -78,13 +80,15 @@ export const PAYROLL_MESSAGES = defineMessages({
     weekOpen: 'Provisoire\u00a0: la semaine est ouverte et peut changer',
     products: { regular: 'Ordinaire', premium: 'Super', diesel: 'Diesel', other: 'Autre' },
     formatFlatRate: (rate) => `Tarif fixe ${rate}`,
-    formatLoadCount: (loadCount) => (loadCount < 2 ? `${loadCount} chargement` : `${loadCount} chargements`),
+    formatLoadCount: (loadCount) => (loadCount < 2 ? `${loadCount} voyage` : `${loadCount} voyages`),
     formatTax: (taxName, rate, subtotal) => `${taxName} de ${rate} sur ${subtotal}`,
     formatUnregisteredTax: (taxName) => `${taxName} (non inscrit)`,
     formatZeroRatedTax: (calculation) => `${calculation} (détaxé)`,
     formatIssueDate: (date) => `Émis le ${date}`,
     formatPaymentDate: (date) => `Payée le ${date}`,
     formatBill: (weekStart, loadTotal, bonusTotal, deductionTotal) =>
-      `Semaine du ${weekStart}\u00a0: chargements ${loadTotal}, primes ${bonusTotal}, retenues ${deductionTotal}`,
+      `Semaine du ${weekStart}\u00a0: voyages ${loadTotal}, primes ${bonusTotal}, retenues ${deductionTotal}`,
+    formatSupplierCredit: (total, subtotal, tax) =>
+      `Saisissez manuellement un crédit fournisseur de ${total} (${subtotal} plus ${tax} de taxes).`,
   },
 });

@@ -1,12 +1,13 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { Language } from '@fuel-fleet/domain/language';
+import { isNegativeAmount, ZERO_MONEY } from '@fuel-fleet/domain/money';
 import { formatStatementNumber, type DriverPay, type StatementHeader } from '@fuel-fleet/domain/pay-statements';
 import { getWeekEnd } from '@fuel-fleet/domain/pay-weeks';
 import { DateTime } from 'luxon';
 import type { CsvColumn } from '../../../csv/write-csv.ts';
 import { COMMON_MESSAGES } from '../../../i18n/common.messages.ts';
 import type { ExportedWeek } from './exported-week.ts';
-import { describeBill } from './pay-descriptions.ts';
+import { describeBill, describeSupplierCredit } from './pay-descriptions.ts';
 
 type Bill = DriverPay & StatementHeader & { weekStart: LocalDate; description: string };
 
@@ -37,8 +38,18 @@ export const BILL_COLUMNS: CsvColumn<Bill>[] = [
   { header: 'Line Tax Amount', getValue: (bill) => bill.hst },
 ];
 
+/** QuickBooks refuses a negative bill, so a negative statement gets a bill of zero that names the credit to enter. */
+function buildBill(language: Language, statement: Omit<Bill, 'description'>): Bill {
+  const description = describeBill(language, statement.weekStart, statement);
+  if (isNegativeAmount(statement.total)) {
+    const instruction = describeSupplierCredit(language, statement);
+    return { ...statement, subtotal: ZERO_MONEY, hst: ZERO_MONEY, description: `${instruction} ${description}` };
+  }
+  return { ...statement, description };
+}
+
 export function listBills(language: Language, { weekStart, drivers }: ExportedWeek): Bill[] {
   return drivers.flatMap(({ statement, ...pay }) =>
-    statement === null ? [] : { ...pay, ...statement, weekStart, description: describeBill(language, weekStart, pay) },
+    statement === null ? [] : buildBill(language, { ...pay, ...statement, weekStart }),
   );
 }
