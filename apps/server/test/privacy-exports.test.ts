@@ -25,6 +25,7 @@ const server = await createTestServer({ logLevel: 'silent' });
 const UNEXPORTED_TABLES = {
   privateToMembers: ['conversations', 'messages', 'push_settings'],
   copiedToInvoices: ['subscriptions'],
+  derivedFromLoads: ['income_summaries'],
   credentials: ['magic_links', 'push_tokens', 'rate_limit_counters', 'session_tombstones', 'sessions'],
   internalState: ['document_reminders', 'file_references', 'files', 'restores', 'socket_leases', 'sync_changes'],
 };

@@ -45,7 +45,9 @@ async function billApprovedLoads({ transaction, orgId }: TenantScope, prices: Cu
     ]),
   );
   await sql`
-    update loads set billed_amount = (${JSON.stringify(amountsById)}::jsonb ->> id::text)::numeric
+    update loads set
+      billed_amount = (${JSON.stringify(amountsById)}::jsonb ->> id::text)::numeric,
+      company_id = (select company_id from stations where org_id = ${orgId} and id = station_id)
     where org_id = ${orgId} and status = 'approved'
   `.execute(transaction);
 }

@@ -6,6 +6,7 @@ import { AUTH_JOBS } from '../modules/auth/auth.jobs.ts';
 import { BILLING_JOBS } from '../modules/billing/billing.jobs.ts';
 import { PRIVACY_JOBS } from '../modules/privacy/privacy.jobs.ts';
 import { CLEANUP_JOBS } from '../modules/cleanup/cleanup.jobs.ts';
+import { INSIGHT_JOBS } from '../modules/insights/insights.jobs.ts';
 
 export const JOB_DEFINITIONS: JobDefinition[] = [
   ...CLEANUP_JOBS,
@@ -15,4 +16,5 @@ export const JOB_DEFINITIONS: JobDefinition[] = [
   ...SCHEDULE_JOBS,
   ...DOCUMENT_JOBS,
   ...PUSH_JOBS,
+  ...INSIGHT_JOBS,
 ];

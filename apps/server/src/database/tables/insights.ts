@@ -1,5 +1,6 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
-import type { Money } from '@fuel-fleet/domain/money';
+import type { Breakdown } from '@fuel-fleet/domain/insights';
+import type { Decimal, Money } from '@fuel-fleet/domain/money';
 import type { Generated } from 'kysely';
 import type { FleetTables } from './fleet.ts';
 
@@ -15,5 +16,17 @@ export interface InsightTables {
     notes: string | null;
     receiptPath: string | null;
     repairRequestId: string | null;
+  };
+  incomeSummaries: {
+    orgId: string;
+    monthStart: LocalDate;
+    breakdown: Breakdown | 'totals';
+    key: string;
+    loadCount: number;
+    pricedLoadCount: number;
+    litres: Decimal;
+    driverPay: Money;
+    billedAmount: Money | null;
+    unpricedPay: Money | null;
   };
 }

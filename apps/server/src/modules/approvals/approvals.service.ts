@@ -16,12 +16,15 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { insertAuditEntries } from '../audit/audit.repository.ts';
+import { listFleetRows } from '../fleet/fleet.repository.ts';
+import { deleteIncomeSummaries } from '../insights/income-summaries.repository.ts';
 import { buildLoadRecord, buildLoadRecords } from '../loads/load-records.ts';
-import { listStoredLoads, upsertLoads } from '../loads/loads.repository.ts';
+import { listStoredLoads } from '../loads/loads.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { listRouteRates } from '../rates/rates.repository.ts';
 import { toRefusal } from '../sync/record-writer.ts';
+import { updateDecidedLoads } from './approvals.repository.ts';
 import {
   decideApproval,
   decideRejection,
@@ -32,12 +35,14 @@ import {
 
 async function fetchDecisionContext(scope: TenantScope, loadIds: string[], now: Instant): Promise<DecisionContext> {
   const loads = await listStoredLoads(scope, loadIds);
+  const stationIds = loads.map((load) => load.stationId);
   return {
     now,
     firstOpenWeekStart: (await getOrganisation(scope)).firstOpenWeekStart,
     loadsById: indexById(loads),
     ratesByRoute: groupItems(await listRouteRates(scope, 'rate', loads), buildRouteKey),
     pricesByRoute: groupItems(await listRouteRates(scope, 'customer_price', loads), buildRouteKey),
+    stationsById: indexById(await listFleetRows(scope, 'station', stationIds)),
   };
 }
 
@@ -51,7 +56,9 @@ async function saveDecisions(scope: TenantScope, caller: Caller, decisions: Load
     details: auditDetails,
     createdAt: load.updatedAt,
   }));
-  await upsertLoads(scope, loads);
+  const incomeWeekStarts = decisions.flatMap((decision) => decision.incomeWeekStart ?? []);
+  await updateDecidedLoads(scope, loads);
+  await deleteIncomeSummaries(scope, incomeWeekStarts);
   await insertAuditEntries(scope, auditEntries);
 }
 

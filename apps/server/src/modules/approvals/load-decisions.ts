@@ -9,8 +9,10 @@ import { PENDING_DECISION_FLAGS, type LoadStatus } from '@fuel-fleet/domain/load
 import { calculateLoadPay, getPayWeekStart, isWeekClosed, type PayBreakdown } from '@fuel-fleet/domain/pay';
 import { buildRouteKey, type RateRecord } from '@fuel-fleet/domain/rates';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import type { FleetRow } from '../fleet/fleet.repository.ts';
 import type { StoredLoad } from '../loads/loads.repository.ts';
 import { formatAccessorialLabel } from './approvals.messages.ts';
+import type { DecidedLoad, DecisionChanges } from './approvals.repository.ts';
 
 /** All that a decision reads, so that any number of loads is decided without a further query. */
 export interface DecisionContext {
@@ -19,13 +21,16 @@ export interface DecisionContext {
   loadsById: Map<string, StoredLoad>;
   ratesByRoute: Map<string, RateRecord[]>;
   pricesByRoute: Map<string, CustomerPriceRecord[]>;
+  stationsById: Map<string, FleetRow<'station'>>;
 }
 
 export interface LoadDecision {
   /** The load as the decision leaves it. */
-  load: StoredLoad;
+  load: DecidedLoad;
   action: LoadAction;
   auditDetails: object;
+  /** The pay week whose income the decision changes. */
+  incomeWeekStart?: LocalDate;
 }
 
 function getReviewedLoad(context: DecisionContext, id: string, status: LoadStatus, version: number): StoredLoad {
@@ -42,9 +47,9 @@ function getReviewedLoad(context: DecisionContext, id: string, status: LoadStatu
   return load;
 }
 
-function buildNextVersion(load: StoredLoad, now: Instant, changes: Partial<StoredLoad>): StoredLoad {
+function buildNextVersion(load: StoredLoad, now: Instant, changes: DecisionChanges): DecidedLoad {
   const entryFlags = load.entryFlags.filter((flag) => !PENDING_DECISION_FLAGS.includes(flag));
-  return { ...load, entryFlags, version: load.version + 1, updatedAt: now, ...changes };
+  return { ...load, companyId: null, entryFlags, version: load.version + 1, updatedAt: now, ...changes };
 }
 
 function calculateApprovedPay(context: DecisionContext, load: StoredLoad, input: ApproveLoadInput): PayBreakdown {
@@ -80,11 +85,13 @@ export function decideApproval(context: DecisionContext, loadId: string, input: 
   const payWeekStart = getPayWeekStart(load.localDate, context.firstOpenWeekStart);
   const pay = { payAmount, payWeekStart, payBreakdown, accessorialAmounts };
   const billedAmount = calculateBilledAmount(context.pricesByRoute.get(buildRouteKey(load)) ?? [], load);
+  const companyId = context.stationsById.get(load.stationId)?.companyId;
   return {
-    load: buildNextVersion(load, context.now, { status: 'approved', ...pay, billedAmount }),
+    load: buildNextVersion(load, context.now, { status: 'approved', ...pay, billedAmount, companyId }),
     action: 'approved',
     // A load's audit entries are the source of its driver's history, so they omit `billedAmount`.
     auditDetails: pay,
+    incomeWeekStart: payWeekStart,
   };
 }
 
@@ -114,5 +121,6 @@ export function decideReopening(context: DecisionContext, loadId: string, input:
     }),
     action: 'reopened',
     auditDetails: { reason: input.reason, payAmount: load.payAmount, payWeekStart: load.payWeekStart },
+    incomeWeekStart: load.payWeekStart,
   };
 }

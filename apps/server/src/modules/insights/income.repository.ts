@@ -1,12 +1,5 @@
 import { addWeeks, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
-import type {
-  Breakdown,
-  IncomeFilter,
-  IncomeGroup,
-  IncomeLoadQuery,
-  Period,
-  WeeklyIncome,
-} from '@fuel-fleet/domain/insights';
+import type { IncomeFilter, IncomeLoadQuery, IncomeTotals, Period, WeeklyIncome } from '@fuel-fleet/domain/insights';
 import { ZERO_MONEY, type Money } from '@fuel-fleet/domain/money';
 import { buildPage, type Page } from '@fuel-fleet/domain/paging';
 import { sql, type RawBuilder } from 'kysely';
@@ -16,13 +9,32 @@ import { STORED_LOAD_COLUMNS, type StoredLoad } from '../loads/loads.repository.
 
 // The aggregates read only columns of the index `loads_income`. An approved load's `updated_at` is its approval time.
 
-export type IncomeGroupRow = IncomeGroup & { breakdown: Breakdown | 'totals' };
+/** Aggregates loads into sums that can be added up again. */
+export const LOAD_SUM_COLUMNS = sql`
+  count(*)::integer as load_count,
+  count(billed_amount)::integer as priced_load_count,
+  sum(litres) as litres,
+  sum(pay_amount) as driver_pay,
+  sum(billed_amount) as billed_amount,
+  sum(pay_amount) filter (where billed_amount is null) as unpriced_pay
+`;
 
-const EXACT_FILTER_FIELDS = ['driverId', 'truckId', 'terminalId', 'stationId'] as const;
+/** Selects `IncomeTotals` from a row of `LOAD_SUM_COLUMNS`. */
+export const INCOME_TOTAL_COLUMNS = sql`
+  load_count,
+  load_count - priced_load_count as unpriced_load_count,
+  litres::double precision,
+  coalesce(billed_amount, 0) + coalesce(unpriced_pay, 0) as income,
+  driver_pay,
+  billed_amount,
+  billed_amount - (driver_pay - coalesce(unpriced_pay, 0)) as margin
+`;
+
+const EXACT_FILTER_FIELDS = ['driverId', 'truckId', 'companyId', 'terminalId', 'stationId'] as const;
 const INCOME = sql<Money>`sum(coalesce(billed_amount, pay_amount))`.as('income');
 
 function matchIncomeLoads(orgId: string, filter: IncomeFilter): RawBuilder<boolean> {
-  const { firstWeekStart, lastWeekStart, companyId, hasCustomerPrice } = filter;
+  const { firstWeekStart, lastWeekStart, hasCustomerPrice } = filter;
   const conditions = [
     sql`org_id = ${orgId} and status = 'approved' and pay_week_start between ${firstWeekStart} and ${lastWeekStart}`,
   ];
@@ -31,59 +43,23 @@ function matchIncomeLoads(orgId: string, filter: IncomeFilter): RawBuilder<boole
       conditions.push(sql`${sql.ref(field)} = ${filter[field]}`);
     }
   }
-  if (companyId !== undefined) {
-    conditions.push(
-      sql`station_id = any(array(select id from stations where org_id = ${orgId} and company_id = ${companyId}))`,
-    );
-  }
   if (hasCustomerPrice !== undefined) {
     conditions.push(sql`(billed_amount is not null) = ${hasCustomerPrice}`);
   }
   return sql<boolean>`${sql.join(conditions, sql` and `)}`;
 }
 
-/** Reads the loads once. Companies are then added up from the routes, and the totals from the weeks. */
-export async function listIncomeGroups(
+/** Returns undefined when no load matches `filter`. */
+export async function findIncomeTotals(
   { transaction, orgId }: TenantScope,
   filter: IncomeFilter,
-): Promise<IncomeGroupRow[]> {
-  const { rows } = await sql<IncomeGroupRow>`
-    with subtotals as (
-      select
-        pay_week_start, driver_id, truck_id, terminal_id, station_id,
-        count(*) as load_count,
-        count(billed_amount) as priced_load_count,
-        sum(litres) as litres,
-        sum(billed_amount) as billed_amount,
-        coalesce(sum(pay_amount) filter (where billed_amount is not null), 0) as priced_pay,
-        coalesce(sum(pay_amount) filter (where billed_amount is null), 0) as unpriced_pay
-      from loads
-      where ${matchIncomeLoads(orgId, filter)}
-      group by grouping sets (pay_week_start, driver_id, truck_id, (terminal_id, station_id))
-    )
-    select
-      breakdown,
-      key,
-      sum(load_count)::integer as load_count,
-      sum(load_count - priced_load_count)::integer as unpriced_load_count,
-      sum(litres)::double precision as litres,
-      sum(coalesce(billed_amount, 0) + unpriced_pay) as income,
-      sum(priced_pay + unpriced_pay) as driver_pay,
-      sum(billed_amount) as billed_amount,
-      sum(billed_amount - priced_pay) as margin
-    from subtotals, lateral (values
-      ('totals', case when pay_week_start is not null then '' end),
-      ('weeks', to_char(pay_week_start, 'YYYY-MM-DD')),
-      ('drivers', driver_id::text),
-      ('trucks', truck_id::text),
-      ('routes', terminal_id || ':' || station_id),
-      ('companies', (select company_id::text from stations where org_id = ${orgId} and id = station_id))
-    ) as group_keys (breakdown, key)
-    where key is not null
-    group by breakdown, key
-    order by income desc, key
+): Promise<IncomeTotals | undefined> {
+  const { rows } = await sql<IncomeTotals>`
+    select ${INCOME_TOTAL_COLUMNS}
+    from (select ${LOAD_SUM_COLUMNS} from loads where ${matchIncomeLoads(orgId, filter)}) as sums
+    where load_count > 0
   `.execute(transaction);
-  return rows;
+  return rows[0];
 }
 
 export async function findFirstIncomeWeekStart({ transaction, orgId }: TenantScope): Promise<LocalDate | undefined> {

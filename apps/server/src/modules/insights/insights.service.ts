@@ -32,13 +32,13 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { buildLoadRecords } from '../loads/load-records.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { listIncomeGroups, type IncomeGroupRow } from './income-summaries.repository.ts';
 import {
   findFirstIncomeWeekStart,
+  findIncomeTotals,
   getIncomeLoadPage,
-  listIncomeGroups,
   listIncomeToDate,
   sumIncome,
-  type IncomeGroupRow,
 } from './income.repository.ts';
 import { sumExpensesByCategory, sumExpensesByTruck } from './insights.repository.ts';
 
@@ -82,7 +82,7 @@ function mergeCategorySpellings(totals: CategoryTotal[]): CategoryTotal[] {
   return [...totalsByKey.values()].sort((first, second) => Number(second.amount) - Number(first.amount));
 }
 
-async function fetchCurrentWeekStart(scope: TenantScope, now: Instant): Promise<LocalDate> {
+export async function fetchCurrentWeekStart(scope: TenantScope, now: Instant): Promise<LocalDate> {
   const { timeZone } = await getOrganisation(scope);
   return getWeekStart(getLocalDate(now, timeZone));
 }
@@ -125,7 +125,7 @@ export function getDashboardIncome({ database, clock }: Dependencies, caller: Ca
     const trendPeriod = buildPeriod(currentWeekStart, TREND_WEEK_COUNT);
     const weeks = await listIncomeToDate(scope, trendPeriod, now);
     return {
-      totals: pickTotals(await listIncomeGroups(scope, buildPeriod(currentWeekStart, 1))),
+      totals: (await findIncomeTotals(scope, buildPeriod(currentWeekStart, 1))) ?? NO_INCOME,
       trend: listPeriodWeeks(trendPeriod).map(
         (weekStart) => weeks.find((week) => week.weekStart === weekStart) ?? { weekStart, income: ZERO_MONEY },
       ),
@@ -138,7 +138,7 @@ export async function getIncomeTotals(
   caller: Caller,
   filter: IncomeFilter,
 ): Promise<IncomeTotals> {
-  return pickTotals(await database.runTenantQuery(caller.orgId, (scope) => listIncomeGroups(scope, filter)));
+  return (await database.runTenantQuery(caller.orgId, (scope) => findIncomeTotals(scope, filter))) ?? NO_INCOME;
 }
 
 export function listIncomeLoads(
