@@ -2,11 +2,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useSubjectValue } from '../data/queries/use-observable.ts';
 import { SessionManagerContext, useSessionManager } from '../data/session/session-context.ts';
 import type { SessionManager } from '../data/session/session-manager.ts';
-import { PushTokenCleanup } from '../features/push/PushTokenCleanup.tsx';
 import { ErrorBoundary } from '../features/recovery/ErrorBoundary.tsx';
 import { RecoveryScreen } from '../features/recovery/RecoveryScreen.tsx';
 import { SignedInApp } from './SignedInApp.tsx';
-import { StackNavigator } from './StackNavigator.tsx';
+import { SignedOutApp } from './SignedOutApp.tsx';
 
 function SessionScreens(): ReactNode {
   const sessionManager = useSessionManager();
@@ -17,11 +16,7 @@ function SessionScreens(): ReactNode {
     case 'failed':
       return <RecoveryScreen error={session.error} onReopen={() => void sessionManager.restoreSession()} />;
     case 'signed_out':
-      return (
-        <StackNavigator audience="signed_out">
-          <PushTokenCleanup />
-        </StackNavigator>
-      );
+      return <SignedOutApp />;
     case 'signed_in':
       return <SignedInApp key={session.account.userId} account={session.account} />;
   }

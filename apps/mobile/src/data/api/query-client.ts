@@ -6,15 +6,17 @@ import type { Account } from '../session/account.ts';
 /** Requests run whatever the reported network state, and fail at once: each screen offers its own Retry. */
 const REQUEST_OPTIONS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
 
+export function createQueryClient(): QueryClient {
+  return new QueryClient({ defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS } });
+}
+
 function isAffectedBySync(query: Query): boolean {
   return query.queryKey[0] === 'report' || query.state.status === 'error';
 }
 
 /** One account's request cache. Reports and failed requests refetch after a pull with changes or a reconnection. */
 export function useAccountQueryClient({ syncEngine }: Account): QueryClient {
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS } }),
-  );
+  const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
     const reconnections = syncEngine.status.pipe(

@@ -4,15 +4,15 @@ import { useEffect } from 'react';
 import { filter } from 'rxjs';
 import { BUNDLED_CONFIG } from '../../config.ts';
 import { useServices } from '../../services/services-context.ts';
-import { useAccount } from '../session/session-context.ts';
+import { useSessionManager } from '../session/session-context.ts';
 
-/** The last answer of `GET /config` since the app started. Asks on mount and on return to the foreground. */
+/** The last answer of `GET /config` in this session. Asks on mount and on return to the foreground. */
 export function useServerConfig(): Partial<RemoteConfig> | undefined {
-  const { api } = useAccount();
+  const { http } = useSessionManager();
   const { appLifecycle } = useServices();
   const { data, refetch } = useQuery({
     queryKey: ['config'],
-    queryFn: () => api.sendRequest<Partial<RemoteConfig>>('GET', '/config'),
+    queryFn: () => http.sendRequest<Partial<RemoteConfig>>('GET', '/config'),
     gcTime: Infinity,
   });
 

@@ -1,5 +1,4 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Share from 'lucide-react-native/icons/share';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
@@ -12,7 +11,6 @@ import { getErrorCode } from '../../data/api/api-error.ts';
 import { useSubjectValue } from '../../data/queries/use-observable.ts';
 import { useSessionManager } from '../../data/session/session-context.ts';
 import { useServices } from '../../services/services-context.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { useConfirm } from '../../ui/ConfirmDialog.tsx';
@@ -89,7 +87,6 @@ function TroubleshootingCard({ error, onReopen }: RecoveryScreenProps): ReactNod
 /** Replaces the app after a render error, or when the stored session cannot be opened. */
 export function RecoveryScreen({ error, onReopen }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { account } = useSubjectValue(useSessionManager().state);
   const isStorageFull = getErrorCode(error) === 'STORAGE_FULL';
   const explanation = isStorageFull
     ? { icon: HardDrive, title: t('recovery.storageFullTitle'), message: t('recovery.storageFullMessage') }
@@ -98,11 +95,7 @@ export function RecoveryScreen({ error, onReopen }: RecoveryScreenProps): ReactN
     <Screen footer={<Button label={t('recovery.reopen')} onPress={onReopen} />}>
       <ScrollContent>
         <EmptyState tone="warning" {...explanation} />
-        {account ? (
-          <UnsentWorkBanner outbox={account.outbox} />
-        ) : (
-          <Banner icon={Info} title={t('recovery.unsentMessage')} />
-        )}
+        <UnsentWorkBanner />
         {!isStorageFull && <TroubleshootingCard error={error} onReopen={onReopen} />}
       </ScrollContent>
     </Screen>

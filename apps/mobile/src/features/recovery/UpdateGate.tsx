@@ -7,7 +7,6 @@ import { Linking, Platform } from 'react-native';
 import appConfig from '../../../app.json';
 import { ErrorBanner } from '../../components/ErrorState.tsx';
 import { useRemoteConfig } from '../../data/api/use-remote-config.ts';
-import { useAccount } from '../../data/session/session-context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -25,7 +24,6 @@ interface UpdateRequiredScreenProps {
 
 function UpdateRequiredScreen({ minimumVersion, appStoreUrl }: UpdateRequiredScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { outbox } = useAccount();
   const store =
     Platform.OS === 'ios'
       ? { label: t('recovery.openAppStore'), url: appStoreUrl ?? APP_STORE_HOME_URL }
@@ -46,13 +44,13 @@ function UpdateRequiredScreen({ minimumVersion, appStoreUrl }: UpdateRequiredScr
             {t('recovery.requiredVersion', { version: appConfig.version, minimumVersion })}
           </Text>
         </EmptyState>
-        <UnsentWorkBanner outbox={outbox} />
+        <UnsentWorkBanner />
       </ScrollContent>
     </Screen>
   );
 }
 
-/** Replaces `children` while the server requires a later version. The account stays open, and keeps sending its outbox. */
+/** Replaces `children` while the server requires a later version. An open account keeps sending its outbox. */
 export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
   const { minimum_app_version: minimumVersion, app_store_url: appStoreUrl } = useRemoteConfig();
   if (minimumVersion !== undefined && isVersionBelow(appConfig.version, minimumVersion)) {
