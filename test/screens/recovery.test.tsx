@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { simulateFullDisk } from '../../apps/mobile/dev/fakes/fake-disk.ts';
+import { StorageFullError } from '../../apps/mobile/src/services/storage-full-error.ts';
 import {
   createDevice,
   fireEvent,
@@ -13,8 +14,8 @@ import {
   waitFor,
 } from '../../apps/mobile/test/support/render-app.tsx';
 import { dropRequest, saveLoad, stopIntercepting } from '../support/device-loads.ts';
-import { fillNewLoad } from '../support/load-screens.ts';
-import { createFleet, TEST_NOW } from '../support/test-fleet.ts';
+import { fillNewLoad, pressLabel, uploadPhoto } from '../support/load-screens.ts';
+import { createFleet, submitLoad, TEST_NOW } from '../support/test-fleet.ts';
 
 const STORAGE_FULL_MESSAGE = /^This phone’s storage is full/;
 const UNSENT_TITLE = '1 unsent item is safe on this phone';
@@ -131,17 +132,44 @@ describe('when storage is full', () => {
   });
 });
 
-describe('below the minimum version', () => {
+test('a photo that cannot be downloaded for lack of space says why', async () => {
+  await submitLoad(fleet, { photoPaths: [await uploadPhoto(fleet.driver)] });
+  const device = createDevice();
+  device.services.fileStorage.downloadFile = () => Promise.reject(new StorageFullError());
+  await renderApp(fleet.driver, device);
+
+  await pressText(/Dixie & Derry/);
+  await pressLabel('Open photo 1');
+
+  expect(await screen.findByText(STORAGE_FULL_MESSAGE)).toBeOnTheScreen();
+});
+
+/** Answers `GET /config` with a minimum version above the app's, and drops every other request. */
+function requireUpdate(device) {
   const config = { minimum_app_version: '99.0.0', app_store_url: 'https://store.example/id1' };
+  device.network.interceptRequest = async ({ url }) =>
+    url.endsWith('/config')
+      ? new Response(JSON.stringify(config), { headers: { 'x-server-time': TEST_NOW } })
+      : dropRequest();
+}
+
+test('the update screen replaces the welcome screen below the minimum version', async () => {
+  const device = createDevice();
+  requireUpdate(device);
+
+  await launchApp(device);
+
+  expect(await screen.findByText('Update Fuel Fleet')).toBeOnTheScreen();
+  expect(screen.queryByText('I run a fleet')).not.toBeOnTheScreen();
+});
+
+describe('signed in below the minimum version', () => {
   let device;
 
   beforeEach(async () => {
     device = createDevice();
     await device.signIn(fleet.driver);
-    device.network.interceptRequest = async ({ url }) =>
-      url.endsWith('/config')
-        ? new Response(JSON.stringify(config), { headers: { 'x-server-time': TEST_NOW } })
-        : dropRequest();
+    requireUpdate(device);
     await saveLoad(device, fleet);
     await device.sessionManager.close();
     await launchApp(device);

@@ -91,6 +91,15 @@ test('a sent load and its photo do not remain on the phone after sign-out', asyn
   expect(device.files.size).toBe(0);
 });
 
+test('a copy that the share sheet made does not remain on the phone after sign-out', async () => {
+  const { device } = await createDriverDevice(server);
+  device.files.set('temporary/statement.pdf', new Blob());
+
+  await device.sessionManager.signOut();
+
+  expect(device.files.size).toBe(0);
+});
+
 test('a sent load does not remain on disk after sign-out although the clock was set back', async () => {
   const { fleet, device } = await createDriverDevice(server);
   await saveLoad(device, fleet, { bolNumber: 'BL-CONFIDENTIAL' });

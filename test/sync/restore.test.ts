@@ -233,6 +233,19 @@ test('a load and its photo return when the driver signs out before signing in ag
   expect(await fleet.broker.pullRecords('load')).toMatchObject([{ id, missingFileIds: [] }]);
 });
 
+test('a load newer than the backup survives a sign-out after a failed start', async () => {
+  const dumpPath = await dumpDatabase(server.databaseUrl);
+  const id = await saveLoad(device, fleet);
+  await restoreServer(dumpPath);
+  await device.services.secureStorage.setValue('session', '{');
+  await device.restartDataLayer();
+
+  await device.sessionManager.signOut();
+  await recoverDevice();
+
+  expect(await fleet.broker.pullRecords('load')).toMatchObject([{ id }]);
+});
+
 test('a load whose truck is newer than the backup stays on the phone for the driver to correct', async () => {
   const dumpPath = await dumpDatabase(server.databaseUrl);
   const truck = await fleet.broker.fetchBody('POST', '/trucks', {

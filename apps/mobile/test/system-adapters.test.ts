@@ -1,13 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import { request, requestNotifications } from 'react-native-permissions';
+import { check, checkNotifications, openSettings, request, requestNotifications } from 'react-native-permissions';
 import { firstValueFrom } from 'rxjs';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { nativeAppLifecycle } from '../src/adapters/native-app-lifecycle.ts';
+import { nativeDeviceLocale } from '../src/adapters/native-device-locale.ts';
 import { nativeHaptics } from '../src/adapters/native-haptics.ts';
 import { createNativeNetworkMonitor } from '../src/adapters/native-network-monitor.ts';
 import { nativePermissionService } from '../src/adapters/native-permission-service.ts';
+import { systemClock } from '../src/adapters/system-clock.ts';
 
 vi.mock('react-native', () => ({ Platform: {}, AppState: { addEventListener: vi.fn(() => ({ remove: vi.fn() })) } }));
 vi.mock('@react-native-community/netinfo', () => ({ default: { configure: vi.fn(), addEventListener: vi.fn() } }));
@@ -17,6 +19,9 @@ vi.mock('react-native-permissions', () => ({
     IOS: { CAMERA: 'ios.CAMERA', PHOTO_LIBRARY: 'ios.PHOTO_LIBRARY' },
     ANDROID: { CAMERA: 'android.CAMERA', WRITE_EXTERNAL_STORAGE: 'android.STORAGE' },
   },
+  check: vi.fn(),
+  checkNotifications: vi.fn(),
+  openSettings: vi.fn(),
   request: vi.fn(async () => 'granted'),
   requestNotifications: vi.fn(),
 }));
@@ -45,6 +50,23 @@ describe('permissions', () => {
     request.mockResolvedValueOnce('granted').mockResolvedValueOnce('blocked');
 
     expect(await nativePermissionService.requestPermission('camera')).toBe('blocked');
+  });
+
+  test.each([
+    ['photos', 'limited'],
+    ['notifications', 'denied'],
+  ])('checking %s returns %s without a prompt', async (permission, expectedStatus) => {
+    Object.assign(Platform, { OS: 'ios', Version: '18.0' });
+    check.mockResolvedValue('limited');
+    checkNotifications.mockResolvedValue({ status: 'denied', settings: {} });
+
+    expect(await nativePermissionService.checkPermission(permission)).toBe(expectedStatus);
+  });
+
+  test('the settings open on the app’s page', async () => {
+    await nativePermissionService.openSettings();
+
+    expect(openSettings).toHaveBeenCalledWith('application');
   });
 
   test('notifications return the status of their own request', async () => {
@@ -92,4 +114,19 @@ test.each([
   nativeHaptics.playFeedback(kind);
 
   expect(trigger).toHaveBeenCalledWith(expectedType);
+});
+
+test('the device locale is the engine’s default at the time of the call', () => {
+  const resolvedOptions = vi.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  onTestFinished(() => resolvedOptions.mockRestore());
+  resolvedOptions.mockReturnValueOnce({ locale: 'en-CA' }).mockReturnValueOnce({ locale: 'fr-CA' });
+
+  expect([nativeDeviceLocale.getLanguageTag(), nativeDeviceLocale.getLanguageTag()]).toEqual(['en-CA', 'fr-CA']);
+});
+
+test('the clock returns the system time in UTC', () => {
+  vi.setSystemTime('2027-01-08T07:30-05:00');
+  onTestFinished(() => void vi.useRealTimers());
+
+  expect(systemClock.getNow()).toBe('2027-01-08T12:30:00.000Z');
 });

@@ -3,7 +3,7 @@ import { StorageFullError } from '../../src/services/storage-full-error.ts';
 
 type StorageServices = Pick<Services, 'databaseStorage' | 'fileStorage'>;
 
-/** Changes `services` so that database writes and file imports fail whenever `isFull` returns true. */
+/** Changes `services` so that database writes, file imports and downloads fail whenever `isFull` returns true. */
 export function simulateFullDisk({ databaseStorage, fileStorage }: StorageServices, isFull: () => boolean): void {
   function requireFreeSpace<Arguments extends unknown[], Result>(
     write: (...writeArguments: Arguments) => Promise<Result>,
@@ -13,6 +13,7 @@ export function simulateFullDisk({ databaseStorage, fileStorage }: StorageServic
   }
 
   fileStorage.importFile = requireFreeSpace(fileStorage.importFile.bind(fileStorage));
+  fileStorage.downloadFile = requireFreeSpace(fileStorage.downloadFile.bind(fileStorage));
 
   const createInstance = databaseStorage.createStorageInstance.bind(databaseStorage);
   databaseStorage.createStorageInstance = async (parameters) => {

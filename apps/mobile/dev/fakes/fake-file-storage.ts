@@ -58,4 +58,8 @@ export class FakeFileStorage implements FileStorage {
       await this.blobs.delete(`${path}/${fileName}`);
     }
   }
+
+  deleteTemporaryFiles(): Promise<void> {
+    return this.deletePath('temporary');
+  }
 }

@@ -9,6 +9,13 @@ import { Sheet } from '../ui/Sheet.tsx';
 import { ColorSchemeContext } from '../ui/theme.ts';
 import { pickAndroidDateTime } from './android-date-time-picker.ts';
 
+function clampDate(date: Date, minimumDate: Date | undefined, maximumDate: Date | undefined): Date {
+  if (minimumDate !== undefined && date < minimumDate) {
+    return minimumDate;
+  }
+  return maximumDate !== undefined && date > maximumDate ? maximumDate : date;
+}
+
 function IosDialog({
   title,
   mode,
@@ -21,7 +28,8 @@ function IosDialog({
 }: DateTimeDialogProps): ReactNode {
   const { t, i18n } = useTranslation();
   const colorScheme = useContext(ColorSchemeContext);
-  const [selectedDate, setSelectedDate] = useState(value);
+  // The picker shows the nearest bound for a value outside its range, and reports no change.
+  const [selectedDate, setSelectedDate] = useState(clampDate(value, minimumDate, maximumDate));
   return (
     <Sheet
       title={title}

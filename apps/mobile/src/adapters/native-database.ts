@@ -8,12 +8,19 @@ import { detectFullStorage } from './storage-errors.ts';
 
 // op-sqlite opens a file synchronously. Both adapters open theirs on first use, so that a failure is a rejection.
 
+function openDatabase(databaseName: string): DB {
+  const database = open({ name: `${databaseName}.sqlite`, location: PRIVATE_DIRECTORY });
+  // On iOS, a plain fsync leaves a commit in the drive's cache, which a power loss empties. Android ignores this.
+  database.executeSync('pragma fullfsync = ON');
+  return database;
+}
+
 export function createSqlDriver(databaseName: string): SqlDriver {
   let database: DB | undefined;
   return {
     executeSql: (statement, parameters) =>
       detectFullStorage(async () => {
-        database ??= open({ name: `${databaseName}.sqlite`, location: PRIVATE_DIRECTORY });
+        database ??= openDatabase(databaseName);
         return (await database.execute(statement, parameters)).rows;
       }),
     closeDatabase: async () => database?.close(),

@@ -2,7 +2,9 @@ import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/
 import { viewDocument } from '@react-native-documents/viewer';
 import type { DocumentPicker, DocumentViewer } from '../services/documents.ts';
 import { hasErrorCode } from './native-error.ts';
+import { deleteIfExists, fromFileUri } from './native-paths.ts';
 import { detectFullStorage } from './storage-errors.ts';
+import { replaceCachedFile } from './temporary-files.ts';
 
 const DOCUMENT_TYPES = { pdf: [types.pdf], spreadsheet: [types.csv, types.plainText, types.xls, types.xlsx].flat() };
 
@@ -12,7 +14,12 @@ async function createLocalCopy(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`Could not copy the picked document: ${copy.copyError}`);
   }
-  return copy.localUri;
+  // The library's copy is in a directory with a random name, where a sign-out would not find it.
+  try {
+    return await replaceCachedFile('picked-document', copy.localUri);
+  } finally {
+    await deleteIfExists(fromFileUri(copy.localUri));
+  }
 }
 
 export const nativeDocumentPicker: DocumentPicker = {

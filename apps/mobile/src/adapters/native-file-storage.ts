@@ -1,19 +1,16 @@
 import { copyFile, downloadFile, exists, mkdir, moveFile, readdir } from '@dr.pogodin/react-native-fs';
 import { v4 as generateUuid } from 'uuid';
 import type { DownloadRequest, FileStorage } from '../services/file-storage.ts';
-import { deleteIfExists, fromFileUri, toFileUri } from './native-paths.ts';
+import { deleteIfExists, fromFileUri, getParentPath, toFileUri } from './native-paths.ts';
 import { PRIVATE_DIRECTORY } from './private-directory.ts';
 import { detectFullStorage } from './storage-errors.ts';
+import { deleteTemporaryFiles } from './temporary-files.ts';
 
 const DOWNLOAD_CONNECTION_TIMEOUT_MS = 30_000;
 const DOWNLOAD_READ_TIMEOUT_MS = 60_000;
 
 function toAbsolutePath(path: string): string {
   return `${PRIVATE_DIRECTORY}/${path}`;
-}
-
-function createParentDirectory(absolutePath: string): Promise<void> {
-  return mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
 }
 
 /** Resolves to the HTTP status. */
@@ -37,7 +34,7 @@ export const nativeFileStorage: FileStorage = {
   importFile: (sourceUri, path) =>
     detectFullStorage(async () => {
       const destination = toAbsolutePath(path);
-      await createParentDirectory(destination);
+      await mkdir(getParentPath(destination));
       await deleteIfExists(destination);
       await copyFile(fromFileUri(sourceUri), destination);
     }),
@@ -45,14 +42,17 @@ export const nativeFileStorage: FileStorage = {
   async downloadFile(request) {
     const destination = toAbsolutePath(request.path);
     const partialPath = `${destination}.${generateUuid()}.partial`;
-    await createParentDirectory(destination);
+    // The partial file is deleted last, since that frees the space whose lack is to be detected.
     try {
-      const statusCode = await saveResponse(request, partialPath);
-      if (statusCode === 200) {
-        await deleteIfExists(destination);
-        await moveFile(partialPath, destination);
-      }
-      return statusCode;
+      return await detectFullStorage(async () => {
+        await mkdir(getParentPath(destination));
+        const statusCode = await saveResponse(request, partialPath);
+        if (statusCode === 200) {
+          await deleteIfExists(destination);
+          await moveFile(partialPath, destination);
+        }
+        return statusCode;
+      });
     } finally {
       await deleteIfExists(partialPath);
     }
@@ -73,4 +73,6 @@ export const nativeFileStorage: FileStorage = {
   },
 
   deletePath: (path) => deleteIfExists(toAbsolutePath(path)),
+
+  deleteTemporaryFiles,
 };

@@ -1,4 +1,4 @@
-import { CachesDirectoryPath, copyFile, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { exists, unlink } from '@dr.pogodin/react-native-fs';
 
 const FILE_SCHEME = 'file://';
 
@@ -11,22 +11,12 @@ export function fromFileUri(uri: string): string {
   return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
 }
 
+export function getParentPath(absolutePath: string): string {
+  return absolutePath.slice(0, absolutePath.lastIndexOf('/'));
+}
+
 export async function deleteIfExists(absolutePath: string): Promise<void> {
   if (await exists(absolutePath)) {
     await unlink(absolutePath);
   }
-}
-
-/** Replaces the content of the cache's subdirectory `directoryName` with copies of files, and returns their URIs. */
-export async function replaceCachedFiles(directoryName: string, sourceUris: string[]): Promise<string[]> {
-  const directory = `${CachesDirectoryPath}/${directoryName}`;
-  await deleteIfExists(directory);
-  await mkdir(directory);
-  return Promise.all(
-    sourceUris.map(fromFileUri).map(async (sourcePath) => {
-      const copyPath = `${directory}${sourcePath.slice(sourcePath.lastIndexOf('/'))}`;
-      await copyFile(sourcePath, copyPath);
-      return toFileUri(copyPath);
-    }),
-  );
 }

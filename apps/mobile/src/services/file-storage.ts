@@ -19,4 +19,6 @@ export interface FileStorage {
   listFileNames(directoryPath: string): Promise<string[]>;
   /** Deletes a file or a directory tree, if it exists. */
   deletePath(path: string): Promise<void>;
+  /** Deletes the copies that the pickers and the share sheet made. */
+  deleteTemporaryFiles(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import type { AuthResponse } from '@fuel-fleet/domain/auth';
 import { BehaviorSubject } from 'rxjs';
 import type { FileStorage } from '../../services/file-storage.ts';
+import { StorageFullError } from '../../services/storage-full-error.ts';
 import { ApiError, hasStatusCode, type AppErrorCode } from './api-error.ts';
 import {
   buildRequestHeaders,
@@ -9,6 +10,11 @@ import {
   type QueryParameters,
   type RequestOptions,
 } from './http-client.ts';
+
+/** The part of a sign-in's response that the phone needs to open the account. */
+export interface Session extends Omit<AuthResponse, 'user'> {
+  user: Pick<AuthResponse['user'], 'id' | 'orgId' | 'role'>;
+}
 
 export type SessionStatus = 'active' | 'expired' | 'deactivated';
 
@@ -24,16 +30,16 @@ export class ApiClient {
   private readonly http: HttpClient;
   private readonly fileStorage: FileStorage;
   private readonly closeController = new AbortController();
-  private session: AuthResponse;
+  private session: Session;
   private pendingRefresh: Promise<void> | undefined;
 
-  constructor(http: HttpClient, fileStorage: FileStorage, session: AuthResponse) {
+  constructor(http: HttpClient, fileStorage: FileStorage, session: Session) {
     this.http = http;
     this.fileStorage = fileStorage;
     this.session = session;
   }
 
-  getSession(): AuthResponse {
+  getSession(): Session {
     return this.session;
   }
 
@@ -42,7 +48,7 @@ export class ApiClient {
   }
 
   /** Continues with a new session of the same user. */
-  replaceSession(session: AuthResponse): void {
+  replaceSession(session: Session): void {
     this.session = session;
     this.sessionStatus.next('active');
   }
@@ -67,6 +73,9 @@ export class ApiClient {
         path: localPath,
       };
       const statusCode = await this.fileStorage.downloadFile(request).catch((error: unknown) => {
+        if (error instanceof StorageFullError) {
+          throw error;
+        }
         throw new ApiError(0, 'NETWORK_UNAVAILABLE', `GET ${path} failed: ${String(error)}`);
       });
       // A download cannot be aborted, and a sign-out may have erased the user's files meanwhile.

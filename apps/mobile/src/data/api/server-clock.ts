@@ -33,7 +33,8 @@ export class ServerClock implements Clock {
     const offsetMs = countMillisecondsBetween(requestedAt, serverTime);
     if (roundTripMs < PRECISION_MS && Math.abs(offsetMs - this.offsetMs) > PRECISION_MS) {
       this.offsetMs = offsetMs;
-      await this.services.preferences.setValue(OFFSET_KEY, String(offsetMs));
+      // A full disk must not fail a request that the server has already applied.
+      await this.services.preferences.setValue(OFFSET_KEY, String(offsetMs)).catch(() => undefined);
     }
   }
 }

@@ -1,8 +1,7 @@
-import type { AuthResponse } from '@fuel-fleet/domain/auth';
 import { getFileId } from '@fuel-fleet/domain/files';
 import type { Role } from '@fuel-fleet/domain/users';
 import type { Services } from '../../services/services.ts';
-import { ApiClient } from '../api/api-client.ts';
+import { ApiClient, type Session } from '../api/api-client.ts';
 import type { HttpClient } from '../api/http-client.ts';
 import type { ServerClock } from '../api/server-clock.ts';
 import { openLocalDatabase } from '../database/local-database.ts';
@@ -41,7 +40,7 @@ export async function openAccount(
   services: Services,
   http: HttpClient,
   clock: ServerClock,
-  session: AuthResponse,
+  session: Session,
 ): Promise<Account> {
   const { id: userId, orgId, role } = session.user;
   const database = await openLocalDatabase(services.databaseStorage, userId);
@@ -59,10 +58,16 @@ export async function openAccount(
   };
 }
 
+/** Closes an account that fails to start, so that it can be opened again. */
 export async function startAccount(account: Account): Promise<void> {
   // A failed clean-up must not keep a driver from their loads. The next start repeats it.
   await deleteExpiredFiles(account).catch(() => undefined);
-  await account.syncEngine.start();
+  try {
+    await account.syncEngine.start();
+  } catch (error) {
+    await closeAccount(account);
+    throw error;
+  }
   account.documentPrefetcher?.start(account.syncEngine.status);
 }
 

@@ -3,14 +3,15 @@ import type { LastRestore } from '@fuel-fleet/domain/restore';
 import { Mutex } from 'async-mutex';
 import { BehaviorSubject } from 'rxjs';
 import type { Services } from '../../services/services.ts';
+import { ApiClient, type Session } from '../api/api-client.ts';
 import { HttpClient } from '../api/http-client.ts';
 import { ServerClock } from '../api/server-clock.ts';
 import { enqueueIfRestoredSince } from '../sync/lost-records.ts';
+import { findLastSyncTime } from '../sync/sync-engine.ts';
+import { deleteFileCopies } from '../uploads/file-store.ts';
 import { clearAccount, clearDeletedAccount, closeAccount, openAccount, startAccount, type Account } from './account.ts';
+import { SessionStore, type EndedSession, type SessionEnding } from './session-store.ts';
 
-const SESSION_KEY = 'session';
-/** Holds a session from the end of its use until its data is erased. */
-const ENDED_SESSION_KEY = 'endedSession';
 const SIGN_OUT_TIMEOUT_MS = 4000;
 
 export type SessionState =
@@ -18,21 +19,19 @@ export type SessionState =
   | { status: 'failed'; error: unknown; account?: undefined }
   | { status: 'signed_in'; account: Account };
 
-interface SessionEnding {
-  isAccountDeleted: boolean;
-}
-
 /** Owns the stored session and the one open account. */
 export class SessionManager {
   readonly state = new BehaviorSubject<SessionState>({ status: 'starting' });
   readonly http: HttpClient;
   private readonly services: Services;
   private readonly clock: ServerClock;
+  private readonly store: SessionStore;
   private readonly mutex = new Mutex();
 
   constructor(services: Services) {
     this.services = services;
     this.clock = new ServerClock(services);
+    this.store = new SessionStore(services);
     this.http = new HttpClient(services, this.clock);
   }
 
@@ -42,11 +41,11 @@ export class SessionManager {
       try {
         await this.clock.restoreOffset();
         await this.finishInterruptedSignOut();
-        const storedSession = await this.services.secureStorage.findValue(SESSION_KEY);
-        if (storedSession === undefined) {
+        const session = await this.store.findSession();
+        if (session === undefined) {
           this.state.next({ status: 'signed_out' });
         } else {
-          await this.openSession(JSON.parse(storedSession) as AuthResponse);
+          await this.openSession(session);
         }
       } catch (error) {
         this.state.next({ status: 'failed', error });
@@ -62,7 +61,7 @@ export class SessionManager {
       if (!isSameUser) {
         await this.clearSession();
       }
-      await this.services.secureStorage.setValue(SESSION_KEY, JSON.stringify(session));
+      await this.store.saveSession(session);
       if (isSameUser) {
         account.api.replaceSession(session);
       } else {
@@ -95,7 +94,7 @@ export class SessionManager {
     });
   }
 
-  private async openSession(session: AuthResponse): Promise<void> {
+  private async openSession(session: Session): Promise<void> {
     const account = await openAccount(this.services, this.http, this.clock, session);
     await startAccount(account);
     this.state.next({ status: 'signed_in', account });
@@ -103,41 +102,68 @@ export class SessionManager {
 
   private async clearSession(): Promise<void> {
     const { account, status } = this.state.value;
-    if (status === 'failed') {
-      // No account is open, and the stored session may be the reason.
-      await this.services.secureStorage.deleteValue(SESSION_KEY);
-      await this.services.secureStorage.deleteValue(ENDED_SESSION_KEY);
-      this.state.next({ status: 'signed_out' });
+    if (account !== undefined) {
+      const lastRestore = await this.endServerSession(account.api);
+      await enqueueIfRestoredSince(account, account.syncEngine.status.value.lastSyncedAt, lastRestore);
+      await this.eraseSession(account, { isAccountDeleted: false });
+    } else if (status === 'failed') {
+      await this.clearFailedSession();
     }
-    if (account === undefined) {
-      return;
-    }
+  }
+
+  private async endServerSession(api: ApiClient): Promise<LastRestore> {
     const lastRestoreRequest = this.http
       .sendRequest<LastRestore>('GET', '/last-restore', { timeoutMs: SIGN_OUT_TIMEOUT_MS })
       .catch((): LastRestore => ({ restoredAt: null }));
     // Offline, the server's session stays until it expires; this phone held its only token.
-    await account.api.sendRequest('POST', '/auth/sign-out', { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
-    await enqueueIfRestoredSince(account, account.syncEngine.status.value.lastSyncedAt, await lastRestoreRequest);
-    await this.eraseSession(account, { isAccountDeleted: false });
+    await api.sendRequest('POST', '/auth/sign-out', { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+    return lastRestoreRequest;
+  }
+
+  /** Whatever failed the start can fail the erasure too, and must not keep the user from signing out. */
+  private async clearFailedSession(): Promise<void> {
+    const endedSession = await this.store.findEndedSession().catch(() => undefined);
+    const session = endedSession ?? (await this.store.recoverSession());
+    if (session !== undefined) {
+      await this.eraseUnopenedAccount({ isAccountDeleted: false, ...session }).catch(() => undefined);
+      await deleteFileCopies(this.services.fileStorage, session.user.id).catch(() => undefined);
+    }
+    await this.store.deleteSession();
+    await this.store.deleteEndedSession();
+    this.state.next({ status: 'signed_out' });
+  }
+
+  /** Erases nothing from a database that cannot be read, since only it tells unsent work from the rest. */
+  private async eraseUnopenedAccount(session: EndedSession): Promise<void> {
+    const lastRestore = await this.endServerSession(new ApiClient(this.http, this.services.fileStorage, session));
+    const account = await openAccount(this.services, this.http, this.clock, session);
+    try {
+      // Without a restore the replica is not read, since it may be what is damaged.
+      if (lastRestore.restoredAt !== null) {
+        await enqueueIfRestoredSince(account, await findLastSyncTime(account), lastRestore);
+      }
+    } catch (error) {
+      await closeAccount(account);
+      throw error;
+    }
+    await (session.isAccountDeleted ? clearDeletedAccount(account) : clearAccount(account));
   }
 
   /** If the app is killed at any step, the next start repeats them all. */
   private async eraseSession(account: Account, { isAccountDeleted }: SessionEnding): Promise<void> {
-    const { secureStorage } = this.services;
-    await secureStorage.setValue(ENDED_SESSION_KEY, JSON.stringify({ ...account.api.getSession(), isAccountDeleted }));
+    await this.store.saveEndedSession({ ...account.api.getSession(), isAccountDeleted });
     try {
-      await secureStorage.deleteValue(SESSION_KEY);
+      await this.store.deleteSession();
       this.state.next({ status: 'signed_out' });
       await (isAccountDeleted ? clearDeletedAccount(account) : clearAccount(account));
     } finally {
-      await secureStorage.deleteValue(ENDED_SESSION_KEY);
+      await this.store.deleteEndedSession();
     }
   }
 
   private async finishInterruptedSignOut(): Promise<void> {
-    const endedSession = await this.services.secureStorage.findValue(ENDED_SESSION_KEY);
-    if (endedSession !== undefined) {
-      const session = JSON.parse(endedSession) as AuthResponse & SessionEnding;
+    const session = await this.store.findEndedSession();
+    if (session !== undefined) {
       await this.eraseSession(await openAccount(this.services, this.http, this.clock, session), session);
     }
   }

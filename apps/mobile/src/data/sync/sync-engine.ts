@@ -21,6 +21,10 @@ export interface SyncStatus {
   errorCode: AppErrorCode | null;
 }
 
+export async function findLastSyncTime({ cache }: SyncContext): Promise<Instant | null> {
+  return (await cache.findValue<Instant>(LAST_SYNCED_AT_KEY)) ?? null;
+}
+
 /**
  * Replicates in cycles of a push followed by a pull. The two never overlap, so the replica receives the server's
  * states in order. Uploads run beside the cycles and never delay a record.
@@ -50,9 +54,9 @@ export class SyncEngine {
   }
 
   async start(): Promise<void> {
-    const { api, cache, outbox } = this.context;
+    const { api, outbox } = this.context;
     const { appLifecycle, networkMonitor } = this.services;
-    this.updateStatus({ lastSyncedAt: (await cache.findValue<Instant>(LAST_SYNCED_AT_KEY)) ?? null });
+    this.updateStatus({ lastSyncedAt: await findLastSyncTime(this.context) });
 
     this.subscriptions.add(outbox.enqueued.subscribe(() => void this.synchronize()));
     this.subscriptions.add(

@@ -24,6 +24,16 @@ interface FileStoreDependencies {
   clock: Clock;
 }
 
+function getDownloadsDirectory(userId: string): string {
+  return `users/${userId}/downloads`;
+}
+
+/** Deletes the files that are never unsent work, which needs no database: downloads and temporary copies. */
+export async function deleteFileCopies(storage: FileStorage, userId: string): Promise<void> {
+  await storage.deletePath(getDownloadsDirectory(userId));
+  await storage.deleteTemporaryFiles();
+}
+
 /** One user's files on this phone: `originals` that they picked, and `downloads` from the server. */
 export class FileStore {
   private readonly dependencies: FileStoreDependencies;
@@ -37,7 +47,7 @@ export class FileStore {
     this.dependencies = dependencies;
     this.storage = dependencies.storage;
     this.originalsDirectory = `users/${dependencies.userId}/originals`;
-    this.downloadsDirectory = `users/${dependencies.userId}/downloads`;
+    this.downloadsDirectory = getDownloadsDirectory(dependencies.userId);
   }
 
   /** Copies a picked file out of the temporary directory, and returns the path by which a record names it. */
@@ -137,6 +147,7 @@ export class FileStore {
     for (const path of await this.listUnusedPaths(usedFileIds)) {
       await this.storage.deletePath(path);
     }
+    await this.storage.deleteTemporaryFiles();
   }
 
   private getDownloadUri(filePath: string, variant: FileVariant, fileName: string): Promise<string> {

@@ -7,6 +7,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StatusBar } from 'react-native';
 import { useFileUri } from '../../components/photos/use-file-uri.ts';
+import { getErrorCode } from '../../data/api/api-error.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -24,15 +25,15 @@ function ViewedPhoto({
   ...imageProps
 }: { filePath: string } & Omit<ComponentProps<typeof ZoomableImage>, 'uri'>): ReactNode {
   const { t } = useTranslation();
-  const { data: uri, isError, refetch } = useFileUri(filePath, 'original');
-  if (isError) {
+  const { data: uri, error, refetch } = useFileUri(filePath, 'original');
+  if (error) {
     return (
       <ScrollContent>
         <EmptyState
           icon={ImageOff}
           tone="neutral"
           title={t('photos.unavailable')}
-          message={t('photos.unavailableMessage')}
+          message={t(getErrorCode(error) === 'STORAGE_FULL' ? 'errors.STORAGE_FULL' : 'photos.unavailableMessage')}
         >
           <Button variant="secondary" label={t('common.retry')} onPress={() => void refetch()} />
         </EmptyState>

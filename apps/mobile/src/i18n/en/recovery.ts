@@ -21,5 +21,5 @@ export const recovery = {
 };
 
 export const recoveryErrors = {
-  STORAGE_FULL: 'This phone’s storage is full. Free up space to save.',
+  STORAGE_FULL: 'This phone’s storage is full. Free up space to continue.',
 };

@@ -26,5 +26,5 @@ export const recovery: typeof en.recovery = {
 };
 
 export const recoveryErrors: typeof en.recoveryErrors = {
-  STORAGE_FULL: 'Le stockage de ce téléphone est plein. Libérez de l’espace pour enregistrer.',
+  STORAGE_FULL: 'Le stockage de ce téléphone est plein. Libérez de l’espace pour continuer.',
 };

@@ -39,10 +39,15 @@ export class SqliteConnection {
 
   private async openConfiguredDriver(): Promise<SqlDriver> {
     const driver = this.openDriver();
-    await driver.executeSql('pragma journal_mode = WAL');
-    // With NORMAL, a power loss can undo a committed write.
-    await driver.executeSql('pragma synchronous = FULL');
-    await driver.executeSql('pragma secure_delete = ON');
+    try {
+      await driver.executeSql('pragma journal_mode = WAL');
+      // With NORMAL, a power loss can undo a committed write.
+      await driver.executeSql('pragma synchronous = FULL');
+      await driver.executeSql('pragma secure_delete = ON');
+    } catch (error) {
+      await driver.closeDatabase();
+      throw error;
+    }
     return driver;
   }
 }

@@ -15,7 +15,12 @@ export function createSqliteStorage(openDriver: (databaseName: string) => SqlDri
       connections.set(databaseName, connection);
 
       const instance = new SqliteStorageInstance(connection, parameters);
-      await instance.createTable();
+      try {
+        await instance.createTable();
+      } catch (error) {
+        await instance.close();
+        throw error;
+      }
       return instance;
     },
   };
