@@ -77,7 +77,6 @@ describe('the migration that adds loads.company_id', () => {
     return server.dependencies.database.runSystemTransaction(async ({ transaction }) => {
       await sql`
         drop table income_summaries;
-        drop function restrict_company_deletion cascade;
         alter table loads drop column company_id;
         create index loads_income on loads (org_id);
       `.execute(transaction);

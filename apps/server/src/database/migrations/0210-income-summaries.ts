@@ -14,23 +14,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       from stations
       where stations.org_id = loads.org_id and stations.id = loads.station_id and loads.status = 'approved';
     alter table loads enable trigger user;
+    alter table loads add foreign key (org_id, company_id) references companies;
 
     -- Covers every column that Insights aggregates, so those queries skip the table's wide rows.
     create index loads_income on loads (org_id, pay_week_start)
       include (driver_id, truck_id, terminal_id, station_id, company_id, updated_at, litres, pay_amount, billed_amount)
       where status = 'approved';
-
-    -- Replaces a foreign key on company_id, whose trigger would run for every pushed load.
-    create function restrict_company_deletion() returns trigger language plpgsql as $$
-    begin
-      if exists (select from loads where org_id = old.org_id and status = 'approved' and company_id = old.id) then
-        raise foreign_key_violation
-          using message = format('An approved load references company_id=%s', old.id), table = 'loads';
-      end if;
-      return null;
-    end $$;
-    create trigger restrict_company_deletion after delete on companies
-      for each row execute function restrict_company_deletion();
 
     -- Derived from loads: the sums of each Insights group over the pay weeks that start in one month.
     create table income_summaries (

@@ -28,7 +28,7 @@ export async function updateDecidedLoads({ transaction, orgId }: TenantScope, lo
   const loadsJson = JSON.stringify(columnNamePlugin.toSnakeCaseRows(loads));
   await sql`
     update loads set ${sql.join(assignments)}
-    from json_populate_recordset(null::loads, ${loadsJson}) as decided
+    from jsonb_populate_recordset(null::loads, ${loadsJson}) as decided
     where loads.org_id = ${orgId} and loads.id = decided.id
   `.execute(transaction);
 }

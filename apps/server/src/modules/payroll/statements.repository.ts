@@ -53,11 +53,15 @@ export function listStatementLines(
     .execute();
 }
 
-/** Counts voided statements too, so that no number is issued twice. */
+/** Counts voided statements and those that a restore lost, so that no number is issued twice. */
 export async function getLastStatementNumber({ transaction, orgId }: TenantScope): Promise<number> {
   const { lastNumber } = await transaction
     .selectFrom('payStatements')
-    .select(sql<number>`coalesce(max(number), 0)`.as('lastNumber'))
+    .select(
+      sql<number>`greatest(max(number), (select statement_number_bound from organisations where id = ${orgId}))`.as(
+        'lastNumber',
+      ),
+    )
     .where('orgId', '=', orgId)
     .executeTakeFirstOrThrow();
   return lastNumber;
