@@ -48,7 +48,7 @@ async function restoreServer(dumpPath) {
   const databaseUrl = await createOwnedDatabase();
   const database = new Database(databaseUrl, server.dependencies.logger);
   await importDump({ database, clock }, dumpPath);
-  await finishRestore({ database, clock });
+  await finishRestore({ ...server.dependencies, database });
   await database.close();
 
   const port = Number(new URL(server.url).port);
