@@ -65,6 +65,14 @@ describe('the photo picker', () => {
     expect(ImagePicker.openPicker.mock.lastCall).toMatchObject([{ multiple: false }]);
   });
 
+  test('replaces the library’s untranslated progress label', async () => {
+    ImagePicker.openPicker.mockResolvedValue([]);
+
+    await nativePhotoPicker.choosePhotos(2);
+
+    expect(ImagePicker.openPicker.mock.lastCall).toMatchObject([{ loadingLabelText: 'Loading' }]);
+  });
+
   test('deletes the library’s full-size copies of gallery photos', async () => {
     files
       .set('/cache/react-native-image-crop-picker/1.heic', 'full size')

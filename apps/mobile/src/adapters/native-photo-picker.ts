@@ -1,4 +1,5 @@
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import { i18n } from '../i18n/i18n.ts';
 import type { PhotoPicker } from '../services/photo-picker.ts';
 import { hasErrorCode } from './native-error.ts';
 import { detectFullStorage } from './storage-errors.ts';
@@ -31,7 +32,13 @@ async function collectPickedUris(picking: Promise<Image | Image[]>): Promise<str
 export const nativePhotoPicker: PhotoPicker = {
   takePhoto: () => detectFullStorage(() => collectPickedUris(ImagePicker.openCamera(PHOTO_OPTIONS))),
   choosePhotos(maxCount) {
-    const options = { ...PHOTO_OPTIONS, multiple: maxCount > 1, maxFiles: maxCount };
+    const options = {
+      ...PHOTO_OPTIONS,
+      multiple: maxCount > 1,
+      maxFiles: maxCount,
+      // iOS shows this while it converts the photos. The library's default is in English.
+      loadingLabelText: i18n.t('common.loading'),
+    };
     return detectFullStorage(() => collectPickedUris(ImagePicker.openPicker(options)));
   },
 };

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { APPLICATION_ID } from '@fuel-fleet/domain/app-version';
 import { APP_URL_PREFIX } from '@fuel-fleet/domain/auth';
 import { pushTypeSchema } from '@fuel-fleet/domain/push';
@@ -7,7 +8,10 @@ import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from '../../src/ui/tokens.ts
 import {
   listCaptures,
   listMissingPaths,
+  listNativeLibraryNames,
+  readLibraryFiles,
   readProjectFile,
+  readProjectFiles,
   readProjectXml,
   resolveProjectPath,
 } from '../support/project-files.ts';
@@ -36,6 +40,24 @@ describe('the manifest', () => {
       ['android.permission.READ_EXTERNAL_STORAGE', '29'],
       ['android.permission.WRITE_EXTERNAL_STORAGE', '29'],
     ]);
+  });
+
+  test('inherits from the libraries’ manifests only permissions that need no prompt', () => {
+    const libraryManifests = listNativeLibraryNames().map((name) =>
+      readLibraryFiles(name, 'android/src/main/AndroidManifest.xml'),
+    );
+    const libraryPermissions = new Set(
+      listCaptures(libraryManifests.join(), /<uses-permission\s+android:name="(.+?)"/g),
+    );
+    const declaredPermissions = new Set(manifest['uses-permission'].map(({ name }) => name));
+
+    expect(libraryPermissions.difference(declaredPermissions)).toEqual(
+      new Set([
+        'android.permission.ACCESS_NETWORK_STATE',
+        'android.permission.VIBRATE',
+        'android.permission.WAKE_LOCK',
+      ]),
+    );
   });
 
   test('registers the URL scheme', () => {
@@ -100,12 +122,41 @@ describe('Gradle', () => {
     );
   });
 
+  test('applies the Google services plugin only when its file exists', () => {
+    expect(buildScript).toMatch(/"google-services\.json"\)\.exists\(\)\) \{\s+apply plugin: "com\.google\.gms/);
+  });
+
+  test.each(['buildTools', 'compileSdk', 'kotlin', 'minSdk', 'ndk', 'targetSdk'])(
+    'uses React Native’s %s version',
+    (name) => {
+      const pattern = new RegExp(`^ *${name}(?:Version)? = "?([\\d.]+)`, 'm');
+      const [, expectedVersion] = readLibraryFiles('react-native', 'gradle/libs.versions.toml').match(pattern);
+
+      expect(readProjectFile('android/build.gradle').match(pattern)[1]).toBe(expectedVersion);
+    },
+  );
+
   test('packages a file for each font family', () => {
     const [assetDirectory] = listCaptures(buildScript, /assets\.srcDirs \+= file\("(.+)"\)/g);
     const fontPaths = Object.values(FONT_FAMILIES).map((family) => `${assetDirectory}/fonts/${family}.ttf`);
 
     expect(listMissingPaths('android/app', fontPaths)).toEqual([]);
   });
+});
+
+test('every resource that an XML file names is defined', () => {
+  const xml = readProjectFiles('android/app/src/main/**/*.xml');
+  const filePaths = fs.globSync('*/*', { cwd: resolveProjectPath(RESOURCE_DIRECTORY) });
+  const definedNames = new Set([
+    ...listCaptures(xml, /<(?:color|string|style) name="(\w+)"/g),
+    ...listCaptures(filePaths.join(), /(\w+)\.(?:png|xml)/g),
+  ]);
+
+  // AppCompat defines the names that start with abc_.
+  const usedNames = new Set(listCaptures(xml, /@\w+\/(?!abc_)(\w+)/g));
+
+  expect(usedNames).toContain('ic_notification');
+  expect(usedNames.difference(definedNames)).toEqual(new Set());
 });
 
 test('each push type has a notification channel', () => {

@@ -9,6 +9,8 @@ import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from '../../src/ui/tokens.ts
 import {
   listCaptures,
   listMissingPaths,
+  listNativeLibraryNames,
+  readLibraryFiles,
   readProjectFile,
   readProjectXml,
   resolveProjectPath,
@@ -16,6 +18,8 @@ import {
 
 const CATALOG_DIRECTORY = 'ios/FuelFleet/Images.xcassets';
 const FONT_FILE_NAMES = Object.values(FONT_FAMILIES).map((family) => `${family}.ttf`);
+/** Every pod links UIKit, the frameworks that UIKit imports, and the generated specifications. */
+const IMPLICIT_FRAMEWORK_PATTERN = /^(UIKit|Foundation|CoreText|QuartzCore|\w+Spec)$/;
 const USAGE_KEYS = ['NSCameraUsageDescription', 'NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'];
 
 const info = parsePlist(readProjectFile('ios/FuelFleet/Info.plist'));
@@ -74,6 +78,18 @@ describe('the Xcode project', () => {
     });
   });
 
+  test('Release writes a source map, without which the bytecode keeps its debug information', () => {
+    expect(getTargetSettings('Release').SOURCEMAP_FILE).toBe('$(SRCROOT)/build/main.jsbundle.map');
+  });
+
+  test('targets the oldest iOS that React Native supports', () => {
+    const helpers = readLibraryFiles('react-native', 'scripts/cocoapods/helpers.rb');
+
+    expect(new Set(listCaptures(projectText, /IPHONEOS_DEPLOYMENT_TARGET = (.+);/g))).toEqual(
+      new Set(listCaptures(helpers, /min_ios_version_supported\s+return '(.+)'/g)),
+    );
+  });
+
   test('only Debug starts at the development entry', () => {
     expect(getTargetSettings('Debug').ENTRY_FILE).toBe('dev/index.js');
     expect(getTargetSettings('Release').ENTRY_FILE).toBeUndefined();
@@ -122,8 +138,60 @@ test('the privacy manifest gives a reason for reading the free disk space', () =
   });
 });
 
-test('the Podfile sets up the permissions that the app requests', () => {
-  expect(readProjectFile('ios/Podfile')).toContain("setup_permissions(['Camera', 'Notifications', 'PhotoLibrary'])");
+describe('the Podfile', () => {
+  const podfile = readProjectFile('ios/Podfile');
+  const libraries = listNativeLibraryNames().map((name) => {
+    const podspec = readLibraryFiles(name, '*.podspec');
+    return { name, podspec, podName: podspec.match(/s\.name\s*= ["'](.+)["']/)[1] };
+  });
+
+  /** Clang links a framework by itself when Objective-C or Swift imports it, but not when only Objective-C++ does. */
+  function listUndeclaredFrameworks({ name, podspec }) {
+    const importedFrameworks = listCaptures(
+      readLibraryFiles(name, '{ios,apple}/**/*.mm'),
+      /^#import <([A-Z]\w+)\/\1\.h>/gm,
+    );
+    const declarations = podspec + readLibraryFiles(name, '{ios,apple,scripts}/**/*.{h,m,swift,rb}');
+    return importedFrameworks.filter(
+      (framework) => !IMPLICIT_FRAMEWORK_PATTERN.test(framework) && !declarations.includes(framework),
+    );
+  }
+
+  test('sets up the permissions that the app requests', () => {
+    expect(podfile).toContain("setup_permissions(['Camera', 'Notifications', 'PhotoLibrary'])");
+  });
+
+  test('uses the dynamic frameworks that React Native Firebase requires', () => {
+    expect(podfile).toMatch(/^use_frameworks! :linkage => :dynamic$/m);
+  });
+
+  test('keeps op-sqlite static, and each pod that does not link React Native itself', () => {
+    const unlinkedLibraries = libraries.filter(({ podspec }) => !podspec.includes('install_modules_dependencies'));
+
+    expect(listCaptures(podfile.match(/^static_pod_names = .+/m)[0], /'(.+?)'/g)).toEqual([
+      'op-sqlite',
+      ...unlinkedLibraries.map(({ podName }) => podName),
+    ]);
+  });
+
+  test('links each system framework that a podspec omits', () => {
+    const omissions = libraries.flatMap((library) =>
+      listUndeclaredFrameworks(library).map((framework) => [library.podName, framework]),
+    );
+    const additions = [...podfile.matchAll(/name == '(.+?)'.+?-framework (\w+)/gs)].map((match) => match.slice(1));
+
+    expect(additions).toEqual(omissions);
+  });
+});
+
+test('the scene gives the app delegate the window that the photo picker reads', () => {
+  expect(readProjectFile('ios/FuelFleet/SceneDelegate.swift')).toContain('as? AppDelegate)?.window = window');
+});
+
+test('Firebase is configured only when its file is in the bundle', () => {
+  expect(readProjectFile('ios/FuelFleet/AppDelegate.swift')).toMatch(
+    /"GoogleService-Info".+ != nil \{\s+FirebaseApp\.configure/,
+  );
 });
 
 test('the directory that is excluded from backups is the private directory', () => {

@@ -4,9 +4,14 @@ import os from 'node:os';
 import path from 'node:path';
 import { ESLint } from 'eslint';
 import { afterAll, describe, expect, test } from 'vitest';
-import { MOBILE_DIRECTORY, readProjectFile, resolveProjectPath } from '../support/project-files.ts';
-
-const MODULES_DIRECTORY = resolveProjectPath('../../node_modules');
+import {
+  listNativeLibraryNames,
+  MOBILE_DIRECTORY,
+  MODULES_DIRECTORY,
+  readProjectFile,
+  readProjectFiles,
+  resolveProjectPath,
+} from '../support/project-files.ts';
 
 const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'fuel-fleet-toolchain-'));
 afterAll(() => fs.rmSync(temporaryDirectory, { recursive: true }));
@@ -17,9 +22,7 @@ function runModuleScript(scriptPath, ...scriptArguments) {
 }
 
 describe('native libraries', () => {
-  const libraryNames = Object.keys(JSON.parse(readProjectFile('package.json')).dependencies).filter((name) =>
-    fs.existsSync(path.join(MODULES_DIRECTORY, name, 'android')),
-  );
+  const libraryNames = listNativeLibraryNames();
 
   test('each is autolinked on both platforms', () => {
     const { dependencies } = JSON.parse(runModuleScript('react-native/cli.js', 'config'));
@@ -42,6 +45,23 @@ describe('native libraries', () => {
     );
 
     expect(JSON.parse(fs.readFileSync(schemaPath, 'utf8')).modules).toHaveProperty('NativeOPSQLite');
+  });
+});
+
+describe.each([
+  ['Android', 'android/{*.gradle,app/*.gradle,app/src/**/*.{kt,xml}}'],
+  ['iOS', 'ios/{Podfile,FuelFleet{,.xcodeproj}/**/*.{swift,plist,storyboard,pbxproj,xcscheme}}'],
+])('the %s project', (_platform, sourcePattern) => {
+  const sources = readProjectFiles(sourcePattern);
+
+  test('starts the component that app.json names', () => {
+    const [, componentName] = sources.match(/(?:ComponentName\(\): String =|withModuleName:) "(\w+)"/);
+
+    expect(componentName).toBe(JSON.parse(readProjectFile('app.json')).name);
+  });
+
+  test('has no text of React Native’s template', () => {
+    expect(sources.match(/hello ?(world|app)|powered by react/gi)).toBeNull();
   });
 });
 

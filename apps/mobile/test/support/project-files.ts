@@ -3,6 +3,7 @@ import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 
 export const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../..');
+export const MODULES_DIRECTORY = path.join(MOBILE_DIRECTORY, '../../node_modules');
 
 const xmlParser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '', removeNSPrefix: true });
 
@@ -12,6 +13,21 @@ export function resolveProjectPath(...segments) {
 
 export function readProjectFile(filePath) {
   return fs.readFileSync(resolveProjectPath(filePath), 'utf8');
+}
+
+/** Returns the concatenated content of the files that match a glob pattern. */
+export function readProjectFiles(pattern) {
+  return fs.globSync(pattern, { cwd: MOBILE_DIRECTORY }).map(readProjectFile).join('\n');
+}
+
+export function readLibraryFiles(libraryName, pattern) {
+  return readProjectFiles(`../../node_modules/${libraryName}/${pattern}`);
+}
+
+export function listNativeLibraryNames() {
+  return Object.keys(JSON.parse(readProjectFile('package.json')).dependencies).filter((name) =>
+    fs.existsSync(path.join(MODULES_DIRECTORY, name, 'android')),
+  );
 }
 
 /** Throws for malformed XML. Attribute names lose their namespace prefix. */
