@@ -1,4 +1,7 @@
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
+import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
+import { createFleetRecord, deleteFleetRecord } from '../../../apps/server/src/modules/fleet/fleet.service.ts';
+import { createInvite, revokeInvite } from '../../../apps/server/src/modules/invites/invites.service.ts';
 import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
@@ -9,7 +12,8 @@ async function openFleetTab(phone: PreviewPhone): Promise<void> {
 }
 
 export const SCENARIOS: Scenarios = {
-  async records({ phone, captureScreen }) {
+  async records({ phone, captureScreen, demo: { dependencies, broker, trucks } }) {
+    const company = await createFleetRecord(dependencies, broker, 'company', { name: 'Acme Oil', contactEmail: null });
     await openFleetTab(phone);
     await phone.waitForText('Ali Hassan');
     await captureScreen('drivers');
@@ -18,30 +22,46 @@ export const SCENARIOS: Scenarios = {
     await phone.fillField(t('fleet.search'), 'Sarnia');
     await captureScreen('no-results');
     await phone.pressButton(t('common.showAll'));
-    await phone.pressButton(/^Stations/);
-    await captureScreen('stations');
+    await phone.pressButton(t('fleet.segment.station.title'));
     await phone.pressButton('Appleby Line');
     await captureScreen('station-form');
     await phone.pressButton(t('common.delete'));
+    await captureScreen('delete-confirmation');
     await phone.pressButton(t('fleet.record.deleteConfirm'));
-    await phone.waitForText('is in use');
+    await phone.waitForText(t('fleet.record.archiveInstead'));
     await captureScreen('station-in-use');
     await phone.pressButton(t('fleet.record.archiveInstead'));
-    await phone.pressButton(/^Trucks/);
-    await phone.pressButton('Unit 203');
+    await phone.fillField(t('fleet.search'), 'Appleby');
+    await phone.pressButton(t('fleet.archived'));
+    await captureScreen('station-archived');
+    await phone.pressButton(t('common.cancel'));
+    await phone.pressButton(t('common.clearSearch'));
+    await phone.pressButton(t('fleet.segment.company.title'));
+    await phone.pressButton('Acme Oil');
+    await captureScreen('company-form');
+    await deleteFleetRecord(dependencies, broker, 'company', company.id);
+    await phone.waitForText(t('fleet.record.missingTitle'));
+    await captureScreen('record-missing');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('fleet.segment.truck.title'));
     await phone.setSwitch('airplaneMode', true);
+    await captureScreen('trucks-offline');
+    await phone.pressButton(t('common.unit', { unitNumber: pickItem(trucks, 0).unitNumber }));
     await phone.fillField(t('fleet.record.capacity'), '58.000');
     await phone.pressButton(t('common.save'));
     await captureScreen('truck-form-offline');
   },
 
-  async members({ phone, captureScreen }) {
+  async members({ phone, captureScreen, demo: { dependencies, broker } }) {
     await openFleetTab(phone);
     await phone.pressButton('Ali Hassan');
     await phone.waitForText(t('fleet.member.deactivate.driver'));
     await captureScreen('member');
     await phone.pressButton(t('fleet.member.editTitle'));
     await captureScreen('member-form');
+    await phone.pressButton(t('fleet.member.zones'));
+    await captureScreen('zone-picker');
+    await phone.pressButton(t('common.done'), { exact: true });
     await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('fleet.tax.changeDriverSettings'));
     await captureScreen('driver-tax-form');
@@ -49,15 +69,23 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('fleet.member.deactivate.driver'));
     await captureScreen('deactivation');
     await phone.pressButton(t('fleet.member.deactivateConfirm'), { exact: true });
-    await phone.waitForText(t('fleet.member.reactivate'));
+    await phone.locateText(t('fleet.member.deactivatedNotice')).scrollIntoViewIfNeeded();
     await captureScreen('member-deactivated');
+    await phone.pressButton(t('fleet.member.reactivate'));
+    await captureScreen('reactivation');
+    await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('common.back'));
-    await phone.pressButton(t('fleet.segment.driver.add'));
-    await phone.fillField(t('fleet.invite.label'), 'Zoe Arsenault');
-    await captureScreen('invite-form');
-    await phone.pressButton(t('fleet.invite.create'));
-    await phone.waitForText(t('fleet.invite.share'));
+
+    const label = 'Marie-Christine Charbonneau';
+    const invite = await createInvite(dependencies, broker, { role: 'driver', label });
+    await phone.pressButton(label);
     await captureScreen('invite');
+    await phone.pressButton(t('fleet.invite.revoke'));
+    await captureScreen('revocation');
+    await phone.pressButton(t('common.cancel'));
+    await revokeInvite(dependencies, broker, invite.id);
+    await phone.waitForText(t('fleet.invite.endedTitle'));
+    await captureScreen('invite-ended');
   },
 
   async empty({ phone, captureScreen, server }) {
@@ -65,7 +93,11 @@ export const SCENARIOS: Scenarios = {
     await phone.openTab(t('tabs.Fleet'));
     await phone.waitForText(t('fleet.segment.driver.emptyTitle'));
     await captureScreen('empty');
+    await phone.setSwitch('stalledQueries', true);
     await phone.pressButton(t('fleet.tax.title'));
+    await captureScreen('tax-loading');
+    await phone.setSwitch('stalledQueries', false);
+    await phone.waitForText(t('fleet.tax.changeRate'));
     await captureScreen('tax');
     await phone.pressButton(t('fleet.tax.changeRate'));
     await captureScreen('tax-rate-form');
@@ -82,38 +114,5 @@ export const SCENARIOS: Scenarios = {
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
     await phone.waitForText(t('status.readOnlyBroker'));
     await captureScreen('terminal-form-read-only');
-  },
-
-  async setup({ phone, captureScreen }) {
-    await phone.launchAsNewBroker();
-    await phone.pressButton(t('dashboard.setup.truck.title'));
-    await phone.fillField(t('fleet.record.unitNumber'), '101');
-    await phone.fillField(t('fleet.record.plate'), 'PA 48213');
-    await phone.fillField(t('fleet.record.capacity'), '58 000');
-    const requestRelease = Promise.withResolvers<void>();
-    await phone.page.route('**/api/trucks', (route) => requestRelease.promise.then(() => route.continue()));
-    await phone.pressButton(t('common.save'), { exact: true });
-    await captureScreen('truck-form-submitting');
-    requestRelease.resolve();
-    await phone.pressButton(t('dashboard.setup.terminal.title'));
-    await phone.fillField(t('fleet.record.name'), 'Oakville');
-    await phone.fillField(t('fleet.record.city'), 'Oakville');
-    await phone.fillField(t('fleet.record.zone.newName'), 'GTA West');
-    await phone.pressButton(t('common.save'), { exact: true });
-    await phone.pressButton(t('dashboard.setup.station.title'));
-    await phone.fillField(t('fleet.record.name'), 'Chinguacousy Road');
-    await phone.fillField(t('fleet.record.city'), 'Brampton');
-    await phone.fillField(t('fleet.record.company.newName'), 'Lakeshore Fuels');
-    await captureScreen('first-station-form');
-    await phone.pressButton(t('common.save'), { exact: true });
-    await phone.pressButton(t('dashboard.setup.rate.title'));
-    await phone.waitForText('Brampton');
-    await captureScreen('first-route');
-    await phone.pressButton(': not set');
-    await phone.page.getByRole('textbox').first().fill('285');
-    await phone.pressButton(t('fleet.rates.rate.save'));
-    await phone.pressButton(t('common.back'));
-    await phone.waitForText('4 of 5 steps done');
-    await captureScreen('checklist-last-step');
   },
 };

@@ -20,7 +20,7 @@ async function chooseFile(phone: PreviewPhone, name: string, lines: string[]): P
 
 async function openRates(phone: PreviewPhone): Promise<void> {
   await phone.openTab(t('tabs.Fleet'));
-  await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
+  await phone.pressButton(t('fleet.rates.title'), { exact: true });
   await phone.waitForText('Appleby Line');
 }
 
@@ -34,36 +34,49 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('common.back'));
     await phone.pressButton(t('common.back'));
     await phone.openTab(t('tabs.Fleet'));
-    await phone.pressButton(/^Stations,/);
-    await captureScreen('empty-list');
+    await phone.pressButton(t('fleet.segment.station.title'));
     await phone.pressButton(t('imports.importSpreadsheet'));
     await captureScreen('choose-file');
+    const requestRelease = Promise.withResolvers<void>();
+    await phone.page.route(/\/api\/imports/, (route) => requestRelease.promise.then(() => route.continue()));
     await chooseFile(phone, 'Empty.csv', [' ']);
+    await phone.waitForText(t('imports.mapping.title'));
+    await captureScreen('mapping-loading');
+    requestRelease.resolve();
     await phone.waitForText(t('imports.mapping.refusedTitle'));
     await captureScreen('file-refused');
     await phone.pressButton(t('imports.mapping.chooseAnother'));
     await chooseFile(phone, 'Delivery sites 2027.csv', STATION_LINES);
     await phone.pressButton(t('imports.mapping.preview'));
     await captureScreen('mapping-error');
-    await phone.fillField('Zone for all rows', 'GTA West');
+    await phone.fillField(t('imports.mapping.constant', { field: t('imports.field.zone') }), 'GTA West');
+    await phone.pressButton('Tank size');
+    await captureScreen('column-picker');
+    await phone.pressButton(t('imports.mapping.ignore'));
     await phone.pressButton(t('imports.mapping.preview'));
     await phone.waitForText(t('imports.preview.ready'));
     await captureScreen('preview');
-    await phone.pressButton('Import 3 entries');
-    await phone.waitForText('Imported: 3 new');
+    await phone.pressButton(t('imports.preview.apply', { count: 3 }));
+    await phone.waitForText(t('imports.preview.applied', { createdCount: 3, updatedCount: 0 }));
     await captureScreen('done');
+    await phone.pressButton(t('fleet.segment.zone.title'));
+    await phone.pressButton(t('imports.import'), { exact: true });
+    await chooseFile(phone, 'Zones.csv', ['Name', 'GTA West']);
+    await phone.pressButton(t('imports.mapping.preview'));
+    await phone.waitForText(t('imports.preview.upToDateTitle'));
+    await captureScreen('up-to-date');
   },
 
   async grid({ phone, captureScreen, demo: { stations, terminals } }) {
     await phone.launchAs(DEMO_BROKER_NAME);
     await openRates(phone);
-    await phone.pressButton(t('imports.import'), { exact: true });
+    await phone.pressButton(t('fleet.rates.import'), { exact: true });
     await chooseFile(phone, 'Rate sheet.csv', [
       ['Station', ...terminals.slice(0, 2).map(({ name }) => name)].join(),
       ...stations.map(({ name }, index) => `${name},${250 + index * 7},${280 + index * 5}`),
     ]);
     await phone.pressButton(t('imports.mapping.unitLabel'));
-    await phone.pressButton(t('imports.bulk.value.per_load'));
+    await phone.pressButton(t('imports.mapping.unit.dollars_per_load'));
     await captureScreen('grid-mapping');
     await phone.setSwitch('airplaneMode', true);
     await phone.pressButton(t('imports.mapping.preview'));
@@ -74,14 +87,18 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('grid-preview');
   },
 
-  async bulk({ phone, captureScreen }) {
+  async bulk({ phone, captureScreen, server, demo }) {
     await phone.launchAs(DEMO_BROKER_NAME);
     await openRates(phone);
-    await phone.pressButton(t('imports.bulk.title'));
+    await phone.pressButton(t('fleet.rates.bulkChange'));
     await phone.fillField(t('imports.bulk.value.percentage'), '3.5');
     await captureScreen('bulk-form');
     await phone.pressButton(t('imports.bulk.preview'));
-    await phone.waitForText('Up 3.5%');
+    await phone.waitForText(t('imports.bulk.routes'), { exact: true });
     await captureScreen('bulk-preview');
+    const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
+    await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
+    await phone.waitForText(t('status.readOnlyBroker'));
+    await captureScreen('bulk-preview-read-only');
   },
 };

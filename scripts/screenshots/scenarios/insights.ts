@@ -4,8 +4,8 @@ import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
-function scrollToText(phone: PreviewPhone, text: string | RegExp): Promise<void> {
-  return phone.locateText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+function scrollToText(phone: PreviewPhone, text: string): Promise<void> {
+  return phone.locateText(text, { exact: true }).evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
 async function openInsights(phone: PreviewPhone): Promise<void> {
@@ -22,7 +22,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
     await phone.pressButton(t('fleet.rates.customer_price.name'));
     await captureScreen('price-matrix');
-    await phone.pressButton('Hamilton to Appleby Line');
+    await phone.pressButton(/Hamilton.+Appleby Line/);
     await captureScreen('price-form');
     await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('common.back'));
@@ -38,7 +38,7 @@ export const SCENARIOS: Scenarios = {
     await phone.page.route(/\/api\/insights/, (route) => requestFailure.promise.then(() => route.abort()));
     await phone.launchAs(DEMO_BROKER_NAME);
     await captureScreen('dashboard-loading');
-    await phone.pressButton(t('insights.title'), { exact: true });
+    await phone.pressButton(t('dashboard.tiles.Insights'), { exact: true });
     await captureScreen('insights-loading');
     await phone.pressButton(t('common.back'));
     requestFailure.resolve();
@@ -49,13 +49,15 @@ export const SCENARIOS: Scenarios = {
 
   async newFleet({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
-    await phone.waitForText('Set up your fleet');
-    await captureScreen('checklist');
-    await phone.pressButton(t('insights.title'), { exact: true });
-    await phone.waitForText('No approved loads');
+    await phone.pressButton(t('dashboard.tiles.Insights'), { exact: true });
+    await phone.waitForText(t('insights.emptyTitle'));
     await captureScreen('insights-empty');
     await phone.pressButton(t('common.back'));
-    await phone.pressButton(t('insights.expenses.title'), { exact: true });
+    await phone.setSwitch('stalledQueries', true);
+    await phone.pressButton(t('dashboard.tiles.Expenses'), { exact: true });
+    await captureScreen('expenses-loading');
+    await phone.setSwitch('stalledQueries', false);
+    await phone.waitForText(t('insights.expenses.emptyTitle'));
     await captureScreen('expenses-empty');
     await phone.pressButton(t('insights.expenses.add'));
     await phone.pressButton(t('insights.expenses.save'));
@@ -64,30 +66,49 @@ export const SCENARIOS: Scenarios = {
 
   async insights({ phone, captureScreen }) {
     await openInsights(phone);
-    await phone.page.getByRole('img', { name: 'Bar chart' }).click({ position: { x: 180, y: 120 } });
+    const [chartName] = t('insights.incomeChart').split('.');
+    await phone.page.getByRole('img', { name: chartName }).click({ position: { x: 180, y: 120 } });
     await captureScreen('income');
     await scrollToText(phone, t('insights.breakdown.drivers'));
     await captureScreen('drivers-and-expenses');
-    await scrollToText(phone, /^Trucks$/);
+    await scrollToText(phone, t('insights.breakdown.trucks'));
     await captureScreen('trucks');
     await scrollToText(phone, t('insights.breakdown.companies'));
     await captureScreen('margins');
     await phone.pressButton(t('insights.showAll.drivers'));
     await captureScreen('all-drivers');
+    await phone.fillField(t('common.search'), 'Ali');
     await phone.pressButton('Ali Hassan');
     await phone.waitForText(t('insights.margin'));
     await captureScreen('driver-loads');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.back'));
+    await phone.setSwitch('airplaneMode', true);
+    await phone.pressButton(t('insights.showAll.weeks'));
+    await captureScreen('all-weeks-offline');
   },
 
-  async expenses({ phone, captureScreen }) {
+  async expenses({ phone, captureScreen, server, demo }) {
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.pressButton(t('insights.expenses.title'), { exact: true });
-    await phone.waitForText('Cardlock statement');
+    await phone.pressButton(t('dashboard.tiles.Expenses'), { exact: true });
+    await phone.waitForText(t('common.unit', { unitNumber: '' }));
     await captureScreen('expenses');
     await phone.pressButton(t('insights.expenses.category'), { exact: true });
-    await phone.page.getByRole('dialog').getByText('Repairs').click();
+    await phone.pressButton(t('insights.expenses.categories.repairs'), { exact: true });
     await phone.pressButton('Replace both steer tires');
     await captureScreen('repair-expense');
+    await phone.pressButton(t('common.cancel'));
+    await phone.pressButton('Scheduled service');
+    await phone.pressButton(t('photos.gallery'));
+    await phone.page.getByLabel(t('photos.open', { number: 1 })).waitFor();
+    await captureScreen('expense-form');
+    await phone.pressButton(t('insights.expenses.delete'));
+    await captureScreen('delete-confirmation');
+    const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
+    await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
+    await phone.launchApp();
+    await phone.waitForText(t('status.readOnlyBroker'));
+    await captureScreen('dashboard-read-only');
   },
 
   async extreme({ phone, captureScreen, demo: { dependencies, broker } }) {
@@ -100,7 +121,9 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('insights.period.year'), { exact: true });
     await phone.waitForText(t('insights.breakdown.drivers'));
     await captureScreen('year-with-negative-weeks');
-    await scrollToText(phone, /^Trucks$/);
+    await scrollToText(phone, t('insights.breakdown.trucks'));
     await captureScreen('trucks-seven-figures');
+    await phone.pressButton(t('common.back'));
+    await captureScreen('dashboard-negative');
   },
 };

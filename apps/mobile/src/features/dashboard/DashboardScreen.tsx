@@ -8,7 +8,7 @@ import { useAccount } from '../../data/session/session-context.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { IncomeHero } from './IncomeHero.tsx';
+import { HeroSkeleton, IncomeHero } from './IncomeHero.tsx';
 import { ManageTiles } from './ManageTiles.tsx';
 import { SetupChecklist } from './SetupChecklist.tsx';
 import { TaskList } from './TaskList.tsx';
@@ -18,13 +18,21 @@ export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
   const incomeQuery = useReport<DashboardIncome>('/insights/dashboard');
-  const setupSteps = useSetupSteps() ?? [];
-  const isSetUp = setupSteps.every((step) => step.isDone);
+  const setupSteps = useSetupSteps();
+  const isSetUp = setupSteps?.every((step) => step.isDone) ?? false;
+
+  function renderHero(): ReactNode {
+    if (setupSteps === undefined) {
+      return <HeroSkeleton />;
+    }
+    return isSetUp ? <IncomeHero query={incomeQuery} /> : <SetupChecklist steps={setupSteps} />;
+  }
+
   return (
     <Screen header={<TabHeader title={t('tabs.Dashboard')} />}>
       <ScrollContent onRefresh={() => Promise.all([syncEngine.synchronize(), incomeQuery.refetch()])}>
         <StatusBanner />
-        {isSetUp ? <IncomeHero query={incomeQuery} /> : <SetupChecklist steps={setupSteps} />}
+        {renderHero()}
         <SectionHeader title={t('dashboard.needsYou')} />
         <TaskList showsZeroCounts={isSetUp} />
         <SectionHeader title={t('dashboard.manage')} />

@@ -96,6 +96,15 @@ function IncomeFigures({ report }: { report: Report<DashboardIncome> }): ReactNo
   );
 }
 
+export function HeroSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <SkeletonBlock height={SKELETON_HEIGHT} borderRadius={RADIUS.hero} />
+    </View>
+  );
+}
+
 export function IncomeHero({ query }: { query: UseQueryResult<Report<DashboardIncome>> }): ReactNode {
   const { t } = useTranslation();
   if (query.isError) {
@@ -115,11 +124,7 @@ export function IncomeHero({ query }: { query: UseQueryResult<Report<DashboardIn
     );
   }
   if (query.isPending) {
-    return (
-      <View accessible role="progressbar" aria-label={t('common.loading')}>
-        <SkeletonBlock height={SKELETON_HEIGHT} borderRadius={RADIUS.hero} />
-      </View>
-    );
+    return <HeroSkeleton />;
   }
   return <IncomeFigures report={query.data} />;
 }

@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { createStyles } from '../../ui/theme.ts';
 import { RADIUS } from '../../ui/tokens.ts';
 import type { SetupStep } from './use-setup-steps.ts';
 
-function StepRow({ name, isDone, openScreen }: SetupStep): ReactNode {
+function StepRow({ name, isDone, waitingMessage, openScreen }: SetupStep): ReactNode {
   const { t } = useTranslation();
   const title = t(`dashboard.setup.${name}.title`);
   if (isDone) {
@@ -32,9 +33,15 @@ function StepRow({ name, isDone, openScreen }: SetupStep): ReactNode {
   }
   return (
     <ListRow
-      leading={<Icon icon={Circle} color="productOther" size={24} />}
+      leading={
+        waitingMessage === undefined ? (
+          <Icon icon={Circle} color="productOther" size={24} />
+        ) : (
+          <Icon icon={Clock} color="info" size={24} />
+        )
+      }
       title={title}
-      subtitle={t(`dashboard.setup.${name}.detail`)}
+      subtitle={waitingMessage ?? t(`dashboard.setup.${name}.detail`)}
       onPress={openScreen}
     />
   );

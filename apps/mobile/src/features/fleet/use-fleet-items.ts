@@ -1,12 +1,11 @@
 import { getLocalDate } from '@fuel-fleet/domain/calendar';
 import type { FleetRecord } from '@fuel-fleet/domain/fleet';
-import { formatInviteCode, isInvitePending, type InviteRecord } from '@fuel-fleet/domain/invites';
+import { formatInviteCode, type InviteRecord } from '@fuel-fleet/domain/invites';
 import type { UserRecord } from '@fuel-fleet/domain/users';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../data/queries/current-time.ts';
-import { useRecords } from '../../data/queries/records.ts';
+import { usePendingInvites } from '../../data/queries/pending-invites.ts';
 import { useReferenceData, type ReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails, type Formatter } from '../../i18n/formatter.ts';
@@ -88,18 +87,15 @@ export function usePendingInviteItems(): FleetItem[] | undefined {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { timeZone } = useReferenceData().organisation;
-  const now = useNow();
-  const items = useRecords('invite')
-    ?.filter((invite) => isInvitePending(invite, now))
-    .map((invite): FleetItem => ({
-      record: invite,
-      segment: invite.role,
-      status: 'invited',
-      title: invite.label ?? t(`common.role.${invite.role}`),
-      subtitle: joinDetails(
-        formatInviteCode(invite.code),
-        t('fleet.invite.expires', { date: formatter.formatDate(getLocalDate(invite.expiresAt, timeZone)) }),
-      ),
-    }));
+  const items = usePendingInvites()?.map((invite): FleetItem => ({
+    record: invite,
+    segment: invite.role,
+    status: 'invited',
+    title: invite.label ?? t(`common.role.${invite.role}`),
+    subtitle: joinDetails(
+      formatInviteCode(invite.code),
+      t('fleet.invite.expires', { date: formatter.formatDate(getLocalDate(invite.expiresAt, timeZone)) }),
+    ),
+  }));
   return items && formatter.sortByName(items, (item) => item.title);
 }

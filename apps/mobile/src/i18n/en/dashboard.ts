@@ -43,5 +43,7 @@ export const dashboard = {
     station: { title: 'Add a station', detail: 'Where they deliver' },
     rate: { title: 'Set what a route pays', detail: 'Per load or per litre' },
     driver: { title: 'Bring a driver on board', detail: 'Done when they join with your code' },
+    pendingInvites_one: '{{count}} invite is waiting to be used',
+    pendingInvites_other: '{{count}} invites are waiting to be used',
   },
 };

@@ -45,5 +45,7 @@ export const dashboard: typeof en.dashboard = {
     station: { title: 'Ajouter une station', detail: 'Là où ils livrent' },
     rate: { title: 'Fixer le tarif d’un trajet', detail: 'Par chargement ou au litre' },
     driver: { title: 'Accueillir un chauffeur', detail: 'C’est fait dès qu’il utilise votre code' },
+    pendingInvites_one: '{{count}} invitation en attente',
+    pendingInvites_other: '{{count}} invitations en attente',
   },
 };
