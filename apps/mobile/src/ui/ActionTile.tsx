@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { createStyles } from './theme.ts';
+import { createStyles, useIsCompactLayout } from './theme.ts';
 import { RADIUS, SPACING, type ColorName } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -13,13 +13,19 @@ interface ActionTileProps {
   onPress: () => void;
 }
 
-/** An icon above a label. Put two or three in `EqualColumns`. */
+/** An icon above a label, or beside it in the compact layout. Put two or three in `EqualColumns`. */
 export function ActionTile({ icon, label, labelColor, isDisabled, onPress }: ActionTileProps): ReactNode {
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.tile}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.tile, isCompactLayout && styles.horizontalTile]}
+    >
       <Icon icon={icon} color="primary" size={22} />
-      <Text variant="secondary" weight="semibold" align="center" color={labelColor}>
+      <Text variant="secondary" weight="semibold" align="center" color={labelColor} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -37,4 +43,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surface,
   },
+  horizontalTile: { flexDirection: 'row', gap: SPACING.sm },
+  label: { flexShrink: 1 },
 }));

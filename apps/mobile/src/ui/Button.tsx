@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { useColors, useIsCompactLayout } from './theme.ts';
 import {
+  MAX_CONTROL_FONT_SCALE,
   PRIMARY_ACTION_HEIGHT,
   RADIUS,
   SPACING,
@@ -67,6 +68,7 @@ export function Button({
         weight="semibold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -105,6 +107,7 @@ export function TextButton({
         weight="semibold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
-import { RADIUS, SPACING } from './tokens.ts';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface ChipProps {
@@ -26,7 +26,13 @@ export function Chip({ label, isSelected = false, icon, trailingIcon, onPress }:
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text variant="secondary" weight="semibold" color={color} style={styles.label}>
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}

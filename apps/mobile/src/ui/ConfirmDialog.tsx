@@ -54,8 +54,12 @@ function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive
       style={[StyleSheet.absoluteFill, styles.scrim, isCompactLayout && styles.compactScrim]}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={[styles.content, isCompactLayout && styles.compactSection]} bounces={false}>
-          {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />}
+        <ScrollView
+          contentContainerStyle={[styles.content, isCompactLayout && styles.compactSection]}
+          bounces={false}
+          persistentScrollbar
+        >
+          {icon && !isCompactLayout && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />}
           <Column gap="sm">
             <Text variant="figure" role="heading">
               {title}

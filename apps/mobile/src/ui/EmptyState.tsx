@@ -6,6 +6,7 @@ import { Button } from './Button.tsx';
 import { IconTile, type IconComponent } from './Icon.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
+import { useIsCompactLayout } from './theme.ts';
 import { SPACING, type Tone } from './tokens.ts';
 
 interface EmptyStateProps {
@@ -18,10 +19,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
+  const isCompactLayout = useIsCompactLayout();
   return (
-    <Column gap="xl" justify="center" style={styles.container}>
+    <Column gap="xl" justify="center" style={[styles.container, !isCompactLayout && styles.inset]}>
       <Column gap="lg" align="center">
-        <IconTile icon={icon} tone={tone} size={88} />
+        <IconTile icon={icon} tone={tone} size={isCompactLayout ? 56 : 88} />
         <Column gap="sm">
           <Text variant="figure" align="center" role="heading">
             {title}
@@ -49,5 +51,6 @@ export function NoResults({ onClear }: { onClear: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
+  container: { flexGrow: 1, paddingVertical: SPACING.xl },
+  inset: { paddingHorizontal: SPACING.lg },
 });

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
@@ -25,6 +26,8 @@ export interface ListRowProps {
   /** Adds a chevron unless `hasChevron` is false. */
   onPress?: () => void;
   hasChevron?: boolean;
+  /** Adds a check mark, which stays beside the title in every layout. */
+  isChecked?: boolean;
   accessibilityLabel?: string;
   accessibilityHint?: string;
 }
@@ -35,7 +38,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const isStacked = isCompactLayout || props.isStacked === true;
   const showsChevron = onPress !== undefined && hasChevron;
   const accessory = (value !== undefined || Boolean(trailing)) && (
-    <Row style={!isStacked && styles.accessory}>
+    <Row style={isStacked ? styles.stackedAccessory : styles.accessory}>
       {value !== undefined && (
         <Text weight="semibold" align={isStacked ? undefined : 'right'} style={styles.value}>
           {value}
@@ -62,6 +65,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         <FieldError message={error} fieldLabel={title} />
       </Column>
       {!isStacked && accessory}
+      {props.isChecked && <Icon icon={Check} color="primary" size={24} />}
       {showsChevron && <Icon icon={ChevronRight} />}
     </Row>
   );
@@ -108,5 +112,6 @@ const styles = StyleSheet.create({
   row: { minHeight: PRIMARY_ACTION_HEIGHT - SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   compactRow: { paddingRight: SPACING.sm },
   accessory: { maxWidth: '55%' },
+  stackedAccessory: { marginTop: SPACING.xs },
   value: { flexShrink: 1 },
 });

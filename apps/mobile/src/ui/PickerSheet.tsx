@@ -1,5 +1,4 @@
 import { filterBySearch } from '@fuel-fleet/domain/text-search';
-import Check from 'lucide-react-native/icons/check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard } from './Card.tsx';
 import { EmptyState, NoResults } from './EmptyState.tsx';
 import { GroupedList } from './GroupedList.tsx';
-import { Icon } from './Icon.tsx';
 import { ListRow } from './ListRow.tsx';
 import { SearchField } from './SearchField.tsx';
 import { Sheet } from './Sheet.tsx';
@@ -48,7 +46,7 @@ export function PickerSheet<Value extends string>(props: PickerSheetProps<Value>
     const isSelected = selectedValues.includes(value);
     return (
       <Touchable key={value} aria-selected={isSelected} onPress={() => onSelect(value)}>
-        <ListRow title={label} subtitle={detail} trailing={isSelected && <Icon icon={Check} color="primary" />} />
+        <ListRow title={label} subtitle={detail} isChecked={isSelected} />
       </Touchable>
     );
   }

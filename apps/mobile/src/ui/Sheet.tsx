@@ -75,6 +75,8 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: SPACING.xl,
     borderTopRightRadius: SPACING.xl,
+    // In the dark theme, the scrim alone does not separate the sheet from the screen.
+    boxShadow: `0 -1px 0 ${colors.border}`,
     backgroundColor: colors.background,
   },
   fullHeight: { flex: 1 },

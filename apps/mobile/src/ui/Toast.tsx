@@ -8,7 +8,7 @@ import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
-import { FLOATING_SHADOW, RADIUS, SPACING } from './tokens.ts';
+import { FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from './tokens.ts';
 import { announceMessage } from './use-announcement.ts';
 
 type ToastKind = 'success' | 'error';
@@ -51,7 +51,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
           ) : (
             <Icon icon={CircleAlert} color="onHeroDanger" />
           )}
-          <Text weight="semibold" color="onHero" isFlexible>
+          <Text weight="semibold" color="onHero" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} isFlexible>
             {toast.message}
           </Text>
         </Row>

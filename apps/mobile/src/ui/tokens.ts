@@ -91,6 +91,8 @@ export const TOUCH_TARGET_SIZE = 48;
 export const PRIMARY_ACTION_HEIGHT = 56;
 /** The footer stays above the keyboard, so larger text would leave no room for the form. */
 export const MAX_FOOTER_FONT_SCALE = 1.3;
+/** Buttons, chips and toasts stay on screen while the content scrolls, so their labels scale less than body text. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 export const FLOATING_SHADOW = '0 6px 18px rgba(4, 12, 16, 0.28)';
 
 /** Each weight is its own font file. The file name equals the PostScript name, so one value serves both platforms. */

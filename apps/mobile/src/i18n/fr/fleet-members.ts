@@ -5,8 +5,8 @@ export const invite: typeof en.invite = {
   role: 'Rôle',
   access: 'Ce que la personne peut faire',
   roleDescription: {
-    driver: 'Inscrire des chargements et voir seulement sa paie, ses documents et ses quarts.',
-    mechanic: 'Discuter des réparations avec vous, sans voir les chargements ni la paie.',
+    driver: 'Inscrire des voyages et voir seulement sa paie, ses documents et ses quarts.',
+    mechanic: 'Discuter des réparations avec vous, sans voir les voyages ni la paie.',
     broker: 'Tout voir et modifier comme vous, y compris la paie et la facturation.',
   },
   label: 'Pour qui? (facultatif)',
@@ -62,7 +62,7 @@ export const member: typeof en.member = {
   deactivateTitle: 'Désactiver {{name}}?',
   deactivateMessage: {
     driver:
-      'La personne est aussitôt déconnectée. Ses quarts à venir sont retirés, comme ses primes et retenues après cette semaine. L’historique de paie reste, et elle peut partager ses chargements non envoyés depuis son téléphone.',
+      'La personne est aussitôt déconnectée. Ses quarts à venir sont retirés, comme ses primes et retenues après cette semaine. L’historique de paie reste, et elle peut partager ses voyages non envoyés depuis son téléphone.',
     mechanic: 'La personne est aussitôt déconnectée. Votre conversation et ses demandes de réparation restent.',
     broker:
       'La personne est aussitôt déconnectée et perd tout accès. Les invitations de courtier inutilisées sont révoquées. Révoquez les autres invitations dont elle connaît le code.',

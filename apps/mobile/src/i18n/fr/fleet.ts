@@ -29,7 +29,7 @@ export const fleet: typeof en.fleet = {
       title: 'Camions',
       add: 'Ajouter un camion',
       emptyTitle: 'Aucun camion',
-      emptyMessage: 'Ajoutez chaque unité avec sa capacité pour que les chauffeurs y inscrivent leurs chargements.',
+      emptyMessage: 'Ajoutez chaque unité avec sa capacité pour que les chauffeurs y inscrivent leurs voyages.',
     },
     terminal: {
       title: 'Terminaux',
@@ -78,7 +78,7 @@ export const fleet: typeof en.fleet = {
     unitNumber: 'Numéro d’unité',
     plate: 'Plaque',
     capacity: 'Capacité en litres',
-    capacityHint: 'Un chargement ne peut pas dépasser cette quantité.',
+    capacityHint: 'Un voyage ne peut pas dépasser cette quantité.',
     truckDocuments: 'Inspection, essai de citerne, assurance et immatriculation',
     zone: {
       label: 'Zone',
