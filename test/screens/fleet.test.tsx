@@ -48,6 +48,25 @@ test('a new zone with the name of an existing one is not created twice', async (
   expect(await broker.pullRecords('zone')).toEqual([zone]);
 });
 
+test('"Save and add another" keeps a station’s company', async () => {
+  const { broker } = await createFleet(server);
+  await broker.fetchBody('POST', '/companies', { name: 'Northway Gas' });
+  await openSegment(broker, 'Stations');
+  await pressButton('Add station');
+  await fillField('Name', 'Guelph Line');
+  await fillField('City', 'Burlington');
+  await pressButton(/^Company/);
+  await pressText('Northway Gas');
+
+  await pressButton('Save and add another');
+  await screen.findByText('Guelph Line saved');
+  await fillField('Name', 'Mapleview');
+  await fillField('City', 'Barrie');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Barrie · Northway Gas')).toBeOnTheScreen();
+});
+
 test('"Save and add another" opens a form for a second record', async () => {
   const broker = await signUpBroker(server);
   await openSegment(broker, 'Zones');

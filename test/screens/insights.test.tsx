@@ -35,6 +35,23 @@ describe('Dashboard', () => {
     expect(await screen.findByText('1 of 5 steps done')).toBeOnTheScreen();
   });
 
+  test('the checklist opens the rate form of a fleet’s only route', async () => {
+    const fleet = await createFleet(server);
+
+    await openTile(fleet.broker, /^Set what a route pays/);
+
+    expect(await screen.findByLabelText('Dollars per load')).toBeOnTheScreen();
+  });
+
+  test('the checklist leads to an unused driver invite', async () => {
+    const broker = await signUpBroker(server);
+    await broker.fetchBody('POST', '/invites', { role: 'driver', label: 'Zoe Arsenault' });
+
+    await openTile(broker, /1 invite is waiting to be used/);
+
+    expect(await screen.findByText('Zoe Arsenault')).toBeOnTheScreen();
+  });
+
   test('income says how many loads count at their pay', async () => {
     const fleet = await createRatedFleet(server);
     await approveLoadOn(fleet, '2027-01-05');

@@ -39,7 +39,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('fleet.segment.company.title'));
     await phone.pressButton('Acme Oil');
     await captureScreen('company-form');
-    await deleteFleetRecord(dependencies, broker, 'company', company.id);
+    await deleteFleetRecord(dependencies, broker, company);
     await phone.waitForText(t('fleet.record.missingTitle'));
     await captureScreen('record-missing');
     await phone.pressButton(t('common.back'));

@@ -27,6 +27,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('common.back'));
     await phone.setSwitch('airplaneMode', true);
+    await scrollToText(phone, t('status.offline'));
     await captureScreen('dashboard-offline');
     await phone.pressButton(t('dashboard.income'));
     await phone.waitForText(t('common.retry'));

@@ -1,6 +1,6 @@
 import { getWeekStart } from '@fuel-fleet/domain/calendar';
 import { calculateGrowth, type DashboardIncome } from '@fuel-fleet/domain/insights';
-import { isNegativeAmount, ZERO_MONEY } from '@fuel-fleet/domain/money';
+import { isNegativeAmount, isZeroAmount, ZERO_MONEY } from '@fuel-fleet/domain/money';
 import type { UseQueryResult } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -19,6 +19,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 import { RADIUS } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { Sparkline } from './Sparkline.tsx';
@@ -52,10 +53,23 @@ function HeroNote({ text }: { text: string }): ReactNode {
   );
 }
 
+function InsightsLabel(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xxs">
+      <Text variant="secondary" weight="semibold" color="onHero">
+        {t('insights.title')}
+      </Text>
+      <Icon icon={ChevronRight} color="onHero" size={16} />
+    </Row>
+  );
+}
+
 function IncomeFigures({ report }: { report: Report<DashboardIncome> }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const { isOffline } = useSyncStatus();
   const currentWeekStart = getWeekStart(useToday());
   const { totals, trend } = report.result;
@@ -65,6 +79,7 @@ function IncomeFigures({ report }: { report: Report<DashboardIncome> }): ReactNo
     weekStart === currentWeekStart
       ? t('dashboard.income')
       : t('dashboard.weekIncome', { week: formatter.formatWeek(weekStart) });
+  const hasTrend = trend.some((week) => !isZeroAmount(week.income));
   const amounts = formatter.formatList(trend.map((week) => formatter.formatWholeDollars(week.income)));
   return (
     <Touchable accessibilityHint={t('dashboard.trend', { amounts })} onPress={() => navigation.navigate('Insights')}>
@@ -76,21 +91,17 @@ function IncomeFigures({ report }: { report: Report<DashboardIncome> }): ReactNo
             value={formatter.formatWholeDollars(totals.income)}
             isNegative={isNegativeAmount(totals.income)}
           />
-          <Row gap="xxs">
-            <Text variant="secondary" weight="semibold" color="onHero">
-              {t('insights.title')}
-            </Text>
-            <Icon icon={ChevronRight} color="onHero" size={16} />
-          </Row>
+          {!isNarrowLayout && <InsightsLabel />}
         </Row>
         {totals.loadCount === 0 ? <HeroNote text={t('dashboard.noIncome')} /> : <GrowthLine {...report.result} />}
-        <Sparkline values={trend.map((week) => Number(week.income))} />
+        {hasTrend && <Sparkline values={trend.map((week) => Number(week.income))} />}
         {totals.unpricedLoadCount > 0 && (
           <HeroNote text={t('dashboard.unpriced', { count: totals.unpricedLoadCount })} />
         )}
         {(isOffline || report.isCached) && (
           <HeroNote text={t('status.offlineReport', { time: formatter.formatDateTime(report.fetchedAt) })} />
         )}
+        {isNarrowLayout && <InsightsLabel />}
       </HeroCard>
     </Touchable>
   );

@@ -12,9 +12,11 @@ import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { ListCard } from '../../ui/Card.tsx';
 import { IconTile, type IconComponent } from '../../ui/Icon.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import type { Tone } from '../../ui/tokens.ts';
 
 interface TaskRowProps {
@@ -29,12 +31,19 @@ interface TaskRowProps {
 
 function TaskRow({ icon, tone, title, subtitle, count, showsZeroCounts, onPress }: TaskRowProps): ReactNode {
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
+  const figure = (count > 0 || showsZeroCounts) && <Text variant="figure">{count}</Text>;
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={tone} />}
+      leading={
+        <Row gap="md">
+          <IconTile icon={icon} tone={tone} />
+          {isCompactLayout && figure}
+        </Row>
+      }
       title={title}
       subtitle={subtitle}
-      trailing={(count > 0 || showsZeroCounts) && <Text variant="figure">{count}</Text>}
+      trailing={!isCompactLayout && figure}
       accessibilityLabel={t('dashboard.countLabel', { title, count })}
       accessibilityHint={subtitle}
       onPress={onPress}

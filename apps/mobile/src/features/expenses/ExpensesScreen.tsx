@@ -143,6 +143,7 @@ export function ExpensesScreen({ route: { params } }: RouteProps<'Expenses'>): R
           <WeekPicker
             weekStart={period.lastWeekStart}
             weekCount={weekCount}
+            lastWeekStart={currentWeekStart}
             onChange={(lastWeekStart) => setPeriod(buildPeriod(lastWeekStart, weekCount))}
           />
         </>

@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import { FleetItemRow } from './FleetItemRow.tsx';
 import { EmptySegment, FloatingAddButton, SpreadsheetActions } from './SegmentActions.tsx';
 import { SegmentGrid } from './SegmentGrid.tsx';
@@ -84,6 +85,8 @@ export function FleetScreen(): ReactNode {
   const isSearching = query.trim() !== '';
   const groups = isSearching ? [...statusGroups, ...otherSegmentGroups] : statusGroups;
   const hasItems = inviteItems !== undefined && groups.some((group) => group.items.length > 0);
+  // In the compact layout, the grid would push the matches of a search behind the keyboard.
+  const showsSegments = !(useIsCompactLayout() && isSearching);
   const importKind = SEGMENT_IMPORT_KINDS[selectedSegment];
 
   /** A search counts every match. Otherwise invites and inactive records are left out. */
@@ -114,11 +117,13 @@ export function FleetScreen(): ReactNode {
         header={
           <>
             <StatusBanner />
-            <SegmentGrid
-              selectedSegment={selectedSegment}
-              getCount={countItems}
-              onSelect={(segment) => tabNavigation.setParams({ segment })}
-            />
+            {showsSegments && (
+              <SegmentGrid
+                selectedSegment={selectedSegment}
+                getCount={countItems}
+                onSelect={(segment) => tabNavigation.setParams({ segment })}
+              />
+            )}
             {hasItems && !isSearching && importKind && <SpreadsheetActions kind={importKind} />}
           </>
         }

@@ -75,7 +75,7 @@ function PreviewList({ result }: { result: ImportResult }): ReactNode {
       header={
         <>
           <StatusBanner offlineMessage={t('imports.offline')} />
-          <PreviewSummary result={result} />
+          {previewRows.length + errors.length > 0 && <PreviewSummary result={result} />}
         </>
       }
       footer={
@@ -111,8 +111,11 @@ export function ImportPreviewScreen({ navigation, route: { params } }: RouteProp
     });
   }
 
-  function renderFooter({ createdCount, updatedCount }: ImportResult): ReactNode {
+  function renderFooter({ createdCount, updatedCount, unchangedCount, refusedCount }: ImportResult): ReactNode {
     const count = createdCount + updatedCount;
+    if (count === 0 && refusedCount === 0 && unchangedCount > 0) {
+      return <Button label={t('common.done')} onPress={() => navigation.pop(IMPORT_STEP_COUNT)} />;
+    }
     if (count === 0) {
       return <Button variant="secondary" label={t('imports.preview.backToColumns')} onPress={navigation.goBack} />;
     }

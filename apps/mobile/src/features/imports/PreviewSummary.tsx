@@ -4,10 +4,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { HeroCard, HeroFigure } from '../../ui/HeroCard.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
+import { SPACING } from '../../ui/tokens.ts';
 
 const MAX_LISTED_NAMES = 6;
 const NEW_RECORD_ICONS = { newZones: MapPin, newCompanies: Building };
@@ -34,6 +37,13 @@ export function PreviewSummary({ result }: { result: ImportResult }): ReactNode 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { createdCount, updatedCount, unchangedCount, refusedCount } = result;
+  const isNarrowLayout = useIsNarrowLayout();
+  const outcomes = [
+    { name: 'create', count: createdCount },
+    { name: 'update', count: updatedCount },
+    { name: 'unchanged', count: unchangedCount },
+    { name: 'refused', count: refusedCount },
+  ] as const;
   return (
     <>
       <HeroCard>
@@ -42,15 +52,16 @@ export function PreviewSummary({ result }: { result: ImportResult }): ReactNode 
           label={t('imports.preview.ready')}
           value={formatter.formatNumber(createdCount + updatedCount)}
         />
-        <Row gap="lg" justify="space-between" canWrap>
-          <HeroFigure label={t('imports.preview.create')} value={formatter.formatNumber(createdCount)} />
-          <HeroFigure label={t('imports.preview.update')} value={formatter.formatNumber(updatedCount)} />
-          <HeroFigure label={t('imports.preview.unchanged')} value={formatter.formatNumber(unchangedCount)} />
-          <HeroFigure
-            label={t('imports.preview.refused')}
-            value={formatter.formatNumber(refusedCount)}
-            isNegative={refusedCount > 0}
-          />
+        <Row justify="space-between" canWrap style={styles.outcomes}>
+          {outcomes.map(({ name, count }) => (
+            <View key={name} style={isNarrowLayout && styles.halfWidth}>
+              <HeroFigure
+                label={t(`imports.preview.${name}`)}
+                value={formatter.formatNumber(count)}
+                isNegative={name === 'refused' && count > 0}
+              />
+            </View>
+          ))}
         </Row>
       </HeroCard>
       <NewRecordsBanner type="newCompanies" names={result.newCompanyNames} />
@@ -66,3 +77,8 @@ export function PreviewSummary({ result }: { result: ImportResult }): ReactNode 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  outcomes: { columnGap: 0, rowGap: SPACING.md },
+  halfWidth: { width: '50%' },
+});

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   content: { padding: SPACING.sm, columnGap: 0 },
   legend: { flexGrow: 1, flexBasis: LEGEND_MIN_WIDTH, paddingHorizontal: SPACING.sm },
   fullWidth: { flexBasis: '100%' },
-  legendRow: { minHeight: TOUCH_TARGET_SIZE },
+  legendRow: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.sm },
   legendText: { rowGap: 0 },
   name: { flexShrink: 1 },
   marker: { width: 10, height: 10, borderRadius: RADIUS.pill },

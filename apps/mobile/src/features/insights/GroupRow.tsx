@@ -78,11 +78,18 @@ function DriverRow({ name, group, onOpenLoads }: RowProps): ReactNode {
   );
 }
 
-function TruckFigure({ label, amount, onPress }: { label: string; amount: Money; onPress: () => void }): ReactNode {
+interface TruckFigureProps {
+  truckName: string;
+  label: string;
+  amount: Money;
+  onPress: () => void;
+}
+
+function TruckFigure({ truckName, label, amount, onPress }: TruckFigureProps): ReactNode {
   const formatter = useFormatter();
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.figure}>
+    <Touchable accessibilityHint={truckName} onPress={onPress} style={styles.figure}>
       <Text variant="badge" weight="regular" color="textSecondary">
         {label}
       </Text>
@@ -103,9 +110,10 @@ function TruckRow({ name, group, period, onOpenLoads }: RowProps): ReactNode {
         <NameAndVolume name={name} group={group} />
       </Touchable>
       <Row gap="xs" align="stretch" canWrap>
-        <TruckFigure label={t('insights.income')} amount={group.income} onPress={onOpenLoads} />
-        <TruckFigure label={t('insights.driverPay')} amount={group.driverPay} onPress={onOpenLoads} />
+        <TruckFigure truckName={name} label={t('insights.income')} amount={group.income} onPress={onOpenLoads} />
+        <TruckFigure truckName={name} label={t('insights.driverPay')} amount={group.driverPay} onPress={onOpenLoads} />
         <TruckFigure
+          truckName={name}
           label={t('insights.expenses.title')}
           amount={group.expenseTotal ?? ZERO_MONEY}
           onPress={() => navigation.navigate('Expenses', { period, truckId: group.key })}

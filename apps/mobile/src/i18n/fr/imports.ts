@@ -78,9 +78,9 @@ const bulk: typeof en.imports.bulk = {
   title: 'Modifier en lot',
   typeLabel: 'Quoi modifier',
   routes: 'Trajets',
-  terminal: 'Du terminal',
+  terminal: 'Terminal de départ',
   allTerminals: 'Tous les terminaux',
-  zone: 'Vers les stations de',
+  zone: 'Zone des stations',
   allZones: 'Toutes les zones',
   change: 'Changement',
   directionLabel: 'Hausse ou baisse',
@@ -114,7 +114,7 @@ export const imports: typeof en.imports = {
   field,
   bulk,
   title: 'Importer et exporter',
-  importSpreadsheet: 'Importer un tableur',
+  importSpreadsheet: 'Importer un fichier',
   import: 'Importer',
   export: 'Exporter',
   inOrder: 'Vous débutez? Suivez cet ordre',
@@ -171,9 +171,9 @@ export const imports: typeof en.imports = {
   preview: {
     title: 'Aperçu',
     ready: 'Prêt à importer',
-    create: 'Ajouts',
+    create: 'Nouveaux',
     update: 'Modifiés',
-    unchanged: 'Pareils',
+    unchanged: 'Inchangés',
     refused: 'Refusés',
     cell: '{{column}}\u00a0: «\u00a0{{value}}\u00a0»',
     conflict: 'La ligne {{number}} donne d’autres valeurs pour la même entrée. Gardez-en une ou distinguez-les.',
@@ -195,7 +195,8 @@ export const imports: typeof en.imports = {
     backToColumns: 'Retour aux colonnes',
     apply_one: 'Importer {{count, number}} entrée',
     apply_other: 'Importer {{count, number}} entrées',
-    applied: 'Importation faite. Ajouts\u00a0: {{createdCount, number}}, mises à jour\u00a0: {{updatedCount, number}}',
+    applied:
+      'Importation faite. Nouveaux\u00a0:\u00a0{{createdCount, number}}, modifiés\u00a0:\u00a0{{updatedCount, number}}',
   },
 };
 

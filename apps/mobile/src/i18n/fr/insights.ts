@@ -3,7 +3,7 @@ import { expenses } from './expenses.ts';
 
 export const insights: typeof en.insights = {
   title: 'Analyses',
-  period: { week: 'Sem.', eightWeeks: '8 sem.', quarter: 'Trim.', year: 'Année' },
+  period: { week: 'Semaine', eightWeeks: '8 sem.', quarter: 'Trimestre', year: 'Année' },
   export: 'Exporter en CSV',
   exportName: '{{title}} {{firstDate}} au {{lastDate}}',
   emptyTitle: 'Aucun voyage approuvé pour cette période',
@@ -15,13 +15,13 @@ export const insights: typeof en.insights = {
   driverPay: 'Paie',
   margin: 'Marge',
   netIncome: 'Reste après paie et dépenses',
-  loadCount_one: '{{count, number}} voyage',
-  loadCount_other: '{{count, number}} voyages',
+  loadCount_one: '{{count, number}}\u00a0voyage',
+  loadCount_other: '{{count, number}}\u00a0voyages',
   unpriced_one: '{{count, number}} voyage sans prix client',
   unpriced_other: '{{count, number}} voyages sans prix client',
   unpricedMessage_one: 'Son revenu est compté selon la paie du chauffeur.',
   unpricedMessage_other: 'Leurs revenus sont comptés selon la paie du chauffeur.',
-  unpricedCount: '{{count, number}} sans prix',
+  unpricedCount: '{{count, number}}\u00a0sans prix',
   noPrice: 'Aucun prix client',
   growth: {
     up: '{{percentage}} de plus que la période précédente',
@@ -42,7 +42,7 @@ export const insights: typeof en.insights = {
     companies: 'Tous les clients',
     routes: 'Tous les trajets',
   },
-  ranking: { litres: 'Par litres', loadCount: 'Par nombre', margin: 'Meilleures', lowestMargin: 'Plus faibles' },
+  ranking: { litres: 'Par litres', loadCount: 'Par voyages', margin: 'Meilleures', lowestMargin: 'Plus faibles' },
   changeRanking: '{{ranking}}. Changer l’ordre',
   incomeChart:
     'Diagramme à barres des revenus par semaine. Maximum, du {{highestWeek}}\u00a0: {{highestAmount}}. Minimum, du {{lowestWeek}}\u00a0: {{lowestAmount}}.',

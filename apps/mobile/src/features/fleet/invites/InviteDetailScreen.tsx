@@ -19,7 +19,6 @@ import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { useAppNavigation, type RouteProps } from '../../../routes/routes.ts';
 import { useServices } from '../../../services/services-context.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { ButtonPair } from '../../../ui/ButtonPair.tsx';
 import { ListCard } from '../../../ui/Card.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { HeroCard } from '../../../ui/HeroCard.tsx';
@@ -31,14 +30,10 @@ import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { SEGMENT_ICONS } from '../segments.ts';
 
-function InviteActions({ invite }: { invite: InviteRecord }): ReactNode {
+function RevokeButton({ invite }: { invite: InviteRecord }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const showErrorToast = useErrorToast();
-  const { apiUrl, shareSheet } = useServices();
-  const { organisation } = useReferenceData();
-  const revokeButton = useCommandButton({
+  const buttonProps = useCommandButton({
     confirmation: {
       title: t('fleet.invite.revokeTitle', { code: formatInviteCode(invite.code) }),
       message: t('fleet.invite.revokeMessage'),
@@ -49,6 +44,15 @@ function InviteActions({ invite }: { invite: InviteRecord }): ReactNode {
     successMessage: t('fleet.invite.revoked'),
     onSuccess: () => navigation.goBack(),
   });
+  return <Button isCompact variant="danger" icon={TicketX} label={t('fleet.invite.revoke')} {...buttonProps} />;
+}
+
+function ShareButton({ invite }: { invite: InviteRecord }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const showErrorToast = useErrorToast();
+  const { apiUrl, shareSheet } = useServices();
+  const { organisation } = useReferenceData();
 
   function shareInvite(): void {
     const text = t('fleet.invite.shareText', {
@@ -60,12 +64,7 @@ function InviteActions({ invite }: { invite: InviteRecord }): ReactNode {
     shareSheet.shareText(text).catch(showErrorToast);
   }
 
-  return (
-    <ButtonPair
-      secondary={<Button variant="danger" label={t('fleet.invite.revoke')} {...revokeButton} />}
-      primary={<Button icon={Share} label={t('fleet.invite.share')} onPress={shareInvite} />}
-    />
-  );
+  return <Button icon={Share} label={t('fleet.invite.share')} onPress={shareInvite} />;
 }
 
 function PendingInvite({ invite }: { invite: InviteRecord }): ReactNode {
@@ -82,6 +81,7 @@ function PendingInvite({ invite }: { invite: InviteRecord }): ReactNode {
           color="onHero"
           align="center"
           selectable
+          allowFontScaling={false}
           aria-label={[...invite.code].join(' ')}
           style={styles.code}
         >
@@ -105,6 +105,7 @@ function PendingInvite({ invite }: { invite: InviteRecord }): ReactNode {
           subtitle={t('fleet.invite.instructions')}
         />
       </ListCard>
+      <RevokeButton invite={invite} />
     </>
   );
 }
@@ -152,7 +153,7 @@ export function InviteDetailScreen({ route }: RouteProps<'InviteDetail'>): React
   return (
     <Screen
       header={<ScreenHeader title={t('fleet.invite.title')} />}
-      footer={isPending && <InviteActions invite={invite} />}
+      footer={isPending && <ShareButton invite={invite} />}
     >
       <ScrollContent>
         <StatusBanner />
@@ -163,6 +164,6 @@ export function InviteDetailScreen({ route }: RouteProps<'InviteDetail'>): React
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingVertical: SPACING.xxl },
+  hero: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxl },
   code: { letterSpacing: 2 },
 });

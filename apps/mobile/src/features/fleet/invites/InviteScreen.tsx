@@ -1,8 +1,9 @@
 import { inviteInputSchema, type InviteInput, type InviteRecord } from '@fuel-fleet/domain/invites';
 import type { Role } from '@fuel-fleet/domain/users';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 import { FormTextField } from '../../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../../components/forms/FormScreen.tsx';
 import { useSubmittableForm } from '../../../components/forms/use-submittable-form.ts';
@@ -41,7 +42,10 @@ function PendingInvites({ role }: { role: Role }): ReactNode {
 export function InviteScreen({ route, navigation }: RouteProps<'Invite'>): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
-  const command = useCommand((api, body: InviteInput) => api.sendRequest<InviteRecord>('POST', '/invites', { body }));
+  const [newId] = useState(() => generateUuid());
+  const command = useCommand((api, input: InviteInput) =>
+    api.sendRequest<InviteRecord>('POST', '/invites', { body: { ...input, newId } }),
+  );
   const { form, submission } = useSubmittableForm({
     schema: inviteInputSchema,
     defaultValues: { role: route.params?.role ?? 'driver', label: '' },

@@ -4,6 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommandButton } from '../../../components/use-command-button.ts';
+import { formatEmailAddress } from '../../../i18n/format-email-address.ts';
 import { Button } from '../../../ui/Button.tsx';
 
 export function DeactivateButton({ member, lastSyncText }: { member: UserRecord; lastSyncText: string }): ReactNode {
@@ -40,7 +41,7 @@ export function ReactivateButton({ member }: { member: UserRecord }): ReactNode 
     confirmation: {
       icon: UserCheck,
       title: t('fleet.member.reactivateTitle', { name: member.fullName }),
-      message: t('fleet.member.reactivateMessage', { email: member.email }),
+      message: t('fleet.member.reactivateMessage', { email: formatEmailAddress(member.email) }),
       confirmLabel: t('fleet.member.reactivateConfirm'),
     },
     sendCommand: (api) => api.sendRequest('POST', `/users/${member.id}/reactivate`),

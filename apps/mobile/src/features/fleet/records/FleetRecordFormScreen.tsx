@@ -10,13 +10,16 @@ import { TruckForm } from './TruckForm.tsx';
 import { ZoneForm } from './ZoneForm.tsx';
 
 export function FleetRecordFormScreen({ route }: RouteProps<'FleetRecordForm'>): ReactNode {
-  const { type, recordId } = route.params;
+  const { type, recordId, previousRecordId } = route.params;
   const { t } = useTranslation();
   const { zones, companies, trucks, terminals, stations } = useReferenceData();
 
-  function renderForm<Item>(Form: (props: { record?: Item }) => ReactNode, records: Map<string, Item>): ReactNode {
+  function renderForm<Item>(
+    Form: (props: { record?: Item; previousRecord?: Item }) => ReactNode,
+    records: Map<string, Item>,
+  ): ReactNode {
     if (recordId === undefined) {
-      return <Form />;
+      return <Form previousRecord={records.get(previousRecordId ?? '')} />;
     }
     const record = records.get(recordId);
     return record ? <Form record={record} /> : <MissingRecordScreen title={t(`fleet.record.editTitle.${type}`)} />;

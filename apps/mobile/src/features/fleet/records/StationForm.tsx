@@ -11,10 +11,17 @@ const stationFormSchema = stationInputSchema
   .omit({ zoneId: true, companyId: true })
   .extend({ zone: referenceChoiceSchema, company: referenceChoiceSchema });
 
-export function StationForm({ record }: { record?: StationRecord }): ReactNode {
+interface StationFormProps {
+  record?: StationRecord;
+  /** The station that "Save and add another" saved before this form opened. */
+  previousRecord?: StationRecord;
+}
+
+export function StationForm({ record, previousRecord }: StationFormProps): ReactNode {
   const { t } = useTranslation();
-  const companyChoice = useReferenceChoice('company', record?.companyId);
-  const zoneChoice = useReferenceChoice('zone', record?.zoneId);
+  const { companyId, zoneId } = record ?? previousRecord ?? {};
+  const companyChoice = useReferenceChoice('company', companyId);
+  const zoneChoice = useReferenceChoice('zone', zoneId);
   const { form, editor } = useRecordForm({
     type: 'station',
     record,

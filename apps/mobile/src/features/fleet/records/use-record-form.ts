@@ -53,7 +53,7 @@ export function useRecordForm<Values extends FieldValues, Output extends FieldVa
     onSuccess(savedRecord) {
       showToast(t('fleet.record.saved', { name: getRecordName(t, savedRecord) }));
       if (addsAnotherRef.current) {
-        navigation.replace('FleetRecordForm', { type });
+        navigation.replace('FleetRecordForm', { type, previousRecordId: savedRecord.id });
       } else {
         navigation.goBack();
       }

@@ -19,6 +19,9 @@ import { MissingRecordScreen } from '../MissingRecordScreen.tsx';
 import { EffectiveWeekField } from './EffectiveWeekField.tsx';
 import { useTaxHistory } from './use-tax-history.ts';
 
+/** At this scale, the 15 characters of a tax number fit a width of 320 dp. */
+const MAX_NUMBER_FONT_SCALE = 1.5;
+
 function DriverTaxForm({ driver, history }: { driver: UserRecord; history: TaxHistory }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -69,6 +72,7 @@ function DriverTaxForm({ driver, history }: { driver: UserRecord; history: TaxHi
           hint={t('fleet.tax.numberHint')}
           autoCapitalize="characters"
           autoCorrect={false}
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
           enterKeyHint="done"
         />
       )}
