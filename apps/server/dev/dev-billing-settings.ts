@@ -7,7 +7,7 @@ export function createDevBillingSettings(): BillingSettings {
         id: 'fleet',
         name: 'Fleet',
         description: 'Unlimited drivers, trucks and loads',
-        frenchDescription: 'Chauffeurs, camions et chargements illimités',
+        frenchDescription: 'Chauffeurs, camions et voyages illimités',
         monthlyPrice: '149.00',
       },
       {

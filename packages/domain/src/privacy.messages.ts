@@ -45,15 +45,15 @@ export const PRIVACY_NOTICE = defineMessages({
     sections: {
       collection: {
         title: 'Ce que nous recueillons',
-        body: 'Votre nom, votre adresse courriel, votre langue et le modèle de chaque téléphone sur lequel vous vous connectez. Puis ce que vous ou votre courtier ajoutez\u00a0: votre numéro de téléphone, vos chargements et photos de connaissement, vos renseignements de paie et de taxes, vos quarts, vos messages, et des documents comme votre permis, vos cartes de formation et votre examen médical.',
+        body: 'Votre nom, votre adresse courriel, votre langue et le modèle de chaque téléphone sur lequel vous vous connectez. Puis ce que vous ou votre courtier ajoutez\u00a0: votre numéro de téléphone, vos voyages et photos de connaissement, vos renseignements de paie et de taxes, vos quarts, vos messages, et des documents comme votre permis, vos cartes de formation et votre examen médical.',
       },
       purpose: {
         title: 'Pourquoi nous en avons besoin',
-        body: 'Pour vous connecter, inscrire les chargements, calculer la paie, planifier les quarts, vous prévenir avant l’expiration d’un document et vous permettre de communiquer avec votre courtier. L’adresse de facturation d’une flotte sert à ses factures.',
+        body: 'Pour vous connecter, inscrire les voyages, calculer la paie, planifier les quarts, vous prévenir avant l’expiration d’un document et vous permettre de communiquer avec votre courtier. L’adresse de facturation d’une flotte sert à ses factures.',
       },
       access: {
         title: 'Qui y a accès',
-        body: 'Les courtiers de votre flotte voient votre profil, vos chargements, votre paie, vos documents, votre horaire et la dernière synchronisation de votre téléphone. Les autres chauffeurs ne voient que votre nom et les échanges que vous leur proposez. Une conversation n’est montrée qu’aux deux personnes qui y participent. L’entreprise qui exploite ce service conserve le tout pour votre flotte et ne le communique que si la loi l’exige.',
+        body: 'Les courtiers de votre flotte voient votre profil, vos voyages, votre paie, vos documents, votre horaire et la dernière synchronisation de votre téléphone. Les autres chauffeurs ne voient que votre nom et les échanges que vous leur proposez. Une conversation n’est montrée qu’aux deux personnes qui y participent. L’entreprise qui exploite ce service conserve le tout pour votre flotte et ne le communique que si la loi l’exige.',
       },
       location: {
         title: 'Ce qui sort du Canada',
@@ -116,7 +116,7 @@ export const DELETION_EFFECTS = defineMessages({
       },
       retainedTitle: 'Votre flotte conserve',
       retained: {
-        pay: 'Les chargements, les photos de connaissement et les dossiers de paie et de taxes',
+        pay: 'Les voyages, les photos de connaissement et les dossiers de paie et de taxes',
         training: 'Les cartes de formation TMD, SIMDUT et CFA',
         name: 'Votre nom sur ces dossiers et sur le travail fait pour la flotte',
       },
@@ -125,7 +125,7 @@ export const DELETION_EFFECTS = defineMessages({
       erasedTitle: 'Effacé pour de bon',
       erased: {
         accounts: 'Le compte de chaque membre, y compris le vôtre',
-        pay: 'Tous les chargements, tarifs, paies et relevés',
+        pay: 'Tous les voyages, tarifs, paies et relevés',
         files: 'Tous les documents, photos et conversations',
         subscription: 'Votre abonnement',
       },

@@ -1,15 +1,19 @@
 import { RECORD_PAYMENT_COMMAND } from '../../../apps/server/src/cli/commands/record-payment.ts';
 import { createBillingLink } from '../../../apps/server/src/modules/billing/billing-links.service.ts';
+import { sendBillingLink, sendOverdueNotice } from '../../../apps/server/src/modules/billing/billing-mail.service.ts';
 import { billOrganisation } from '../../../apps/server/src/modules/billing/billing.jobs.ts';
+import { BILLING_MESSAGES } from '../../../apps/server/src/modules/billing/billing.messages.ts';
 import { confirmSubscription, setRenewal } from '../../../apps/server/src/modules/billing/subscriptions.service.ts';
+import { upsertMemberSync } from '../../../apps/server/src/modules/users/member-syncs.repository.ts';
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
-import { t } from '../language.ts';
+import { captureLastEmail } from '../email-capture.ts';
+import { getLanguage, t } from '../language.ts';
 import type { ScenarioContext, Scenarios } from '../scenario.ts';
 
 async function openBilling({ phone }: ScenarioContext): Promise<void> {
   await phone.launchAs(DEMO_BROKER_NAME);
   await phone.pressButton(t('common.settings'));
-  await phone.pressButton(/^Billing/);
+  await phone.pressButton(t('billing.title'));
 }
 
 async function setStatus(
@@ -56,10 +60,10 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('trial');
     await setStatus(context, 'trial', 4.5);
     await phone.pressButton(t('common.back'));
-    await phone.waitForText('5 days left');
+    await phone.locateText(t('billing.trialSummary', { count: 5 })).scrollIntoViewIfNeeded();
     await captureScreen('settings');
     await phone.pressButton(t('common.back'));
-    await phone.waitForText('ends in 5 days');
+    await phone.waitForText(t('billing.banner.trialEnding', { count: 5 }));
     await captureScreen('trial-warning');
     await setStatus(context, 'trial', -1);
     await phone.waitForText(t('billing.banner.trialEnded'));
@@ -96,7 +100,7 @@ export const SCENARIOS: Scenarios = {
     await phone.waitForText(t('billing.invoices.title'));
     await captureScreen('active');
     await setRenewal(demo.dependencies, demo.broker.orgId, false);
-    await phone.waitForText('becomes read-only');
+    await phone.waitForText(t('billing.ending'), { exact: true });
     await captureScreen('ending');
     await runBillingJob(context, '2027-03-12');
     await openBilling(context);
@@ -105,32 +109,51 @@ export const SCENARIOS: Scenarios = {
   },
 
   async pages(context) {
-    const { phone, captureScreen, server } = context;
+    const { phone, captureScreen } = context;
+    const { overview, plan, invoice, linkRequest, fieldErrors, backToOverview } = BILLING_MESSAGES[getLanguage()];
     const followLink = (name: string): Promise<void> => phone.page.getByRole('link', { name }).click();
     await openOverviewPage(context);
     await captureScreen('page-trial');
-    await followLink('Choose a plan');
+    await followLink(overview.subscribe);
     await captureScreen('page-subscribe');
-    await phone.fillField('Postal code', '90210');
-    await phone.pressButton('Confirm subscription');
-    await phone.locateText('The rest of your trial').scrollIntoViewIfNeeded();
+    await phone.fillField(plan.fields.postalCode, '90210');
+    await phone.pressButton(plan.subscribe);
+    await phone.locateText(fieldErrors.POSTAL_CODE_INVALID).scrollIntoViewIfNeeded();
     await captureScreen('page-subscribe-errors');
     await subscribeForTwoMonths(context);
     await openOverviewPage(context);
     await captureScreen('page-active');
-    await followLink('Invoice 1002');
+    await followLink(invoice.formatTitle(1002));
     await captureScreen('page-invoice');
-    await followLink('Back to subscription');
-    await followLink('Cancel subscription');
+    await followLink(backToOverview);
+    await followLink(overview.cancel);
     await captureScreen('page-cancel');
-    await phone.pressButton('Cancel subscription');
+    await phone.pressButton(overview.cancel);
     await captureScreen('page-ending');
     await runBillingJob(context, '2027-03-12');
     await phone.page.reload();
     await captureScreen('page-expired');
+    await phone.fillField(linkRequest.email, 'accounts@demo.example');
+    await phone.pressButton(linkRequest.submit);
+    await phone.waitForText(linkRequest.sentTitle);
+    await captureScreen('page-link-sent');
     await openOverviewPage(context);
     await captureScreen('page-past-due');
-    await phone.page.setContent(server.mailer.sentEmails.at(-1)?.html ?? '');
-    await captureScreen('invoice-email');
+  },
+
+  async emails(context) {
+    const { dependencies, broker } = context.demo;
+    const { orgId, userId } = broker;
+    // An invoice is in the language of the broker's last sync.
+    await dependencies.database.runTenantTransaction(orgId, (scope) =>
+      upsertMemberSync(scope, userId, context.clock.getNow(), getLanguage()),
+    );
+    await subscribeForTwoMonths(context);
+    await captureLastEmail(context, 'invoice-email');
+    await runBillingJob(context, '2027-03-12');
+    await sendOverdueNotice(dependencies, orgId);
+    await captureLastEmail(context, 'overdue-email');
+    await sendBillingLink(dependencies, { orgId, userId }, getLanguage());
+    await captureLastEmail(context, 'link-email');
   },
 };

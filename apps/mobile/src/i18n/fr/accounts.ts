@@ -3,7 +3,7 @@ import type * as en from '../en/accounts.ts';
 export const accounts: typeof en.accounts = {
   welcome: {
     title: 'Chaque voyage inscrit.\nChaque dollar compté.',
-    message: 'Chargements, paie, documents et horaires pour les flottes de carburant. Même sans réseau.',
+    message: 'Voyages, paie, documents et horaires pour les flottes de carburant. Même sans réseau.',
     runFleet: 'Je gère une flotte',
     haveInvite: 'J’ai un code d’invitation',
     terms: 'Essai gratuit · Sans carte · Sans contrat',

@@ -8,7 +8,7 @@ const DEFAULT_PLANS: BillingPlan[] = [
     id: 'fleet',
     name: 'Fleet',
     description: 'Unlimited drivers, trucks and loads',
-    frenchDescription: 'Chauffeurs, camions et chargements illimités',
+    frenchDescription: 'Chauffeurs, camions et voyages illimités',
     monthlyPrice: '149.00',
   },
 ];

@@ -174,7 +174,7 @@ export const BILLING_MESSAGES = defineMessages({
       formatExplanation: (fleetName, date) =>
         `L’abonnement de la flotte ${fleetName} prendra fin le ${fr.formatDate(date)}, et vous ne recevrez plus de factures. Les factures déjà envoyées restent à payer.`,
       afterwards:
-        'Vous pourrez encore tout consulter et tout exporter. Les chargements que les chauffeurs enregistrent resteront sur leur téléphone jusqu’à votre réabonnement.',
+        'Vous pourrez encore tout consulter et tout exporter. Les voyages que les chauffeurs enregistrent resteront sur leur téléphone jusqu’à votre réabonnement.',
     },
     invoice: {
       formatTitle: (invoiceNumber) => `Facture ${invoiceNumber}`,
@@ -211,7 +211,7 @@ export const BILLING_MESSAGES = defineMessages({
       overdue: {
         formatSubject: (invoiceNumber) => `La facture Fuel Fleet ${invoiceNumber} est en retard`,
         formatIntroduction: (total, dueOn) =>
-          `La somme de ${fr.formatMoney(total)} était due le ${fr.formatDate(dueOn)}. Votre flotte est donc en lecture seule jusqu’à l’enregistrement de votre paiement. Rien n’est perdu\u00a0: les chargements que les chauffeurs enregistrent seront envoyés à ce moment-là.`,
+          `La somme de ${fr.formatMoney(total)} était due le ${fr.formatDate(dueOn)}. Votre flotte est donc en lecture seule jusqu’à l’enregistrement de votre paiement. Rien n’est perdu\u00a0: les voyages que les chauffeurs enregistrent seront envoyés à ce moment-là.`,
       },
       linkSubject: 'Votre lien de facturation Fuel Fleet',
       linkIntroduction: `Ce lien expire après ${LINK_VALIDITY_MINUTES} minutes. Si vous ne l’avez pas demandé, vous pouvez ignorer ce courriel.`,

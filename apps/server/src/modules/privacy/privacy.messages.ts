@@ -69,7 +69,7 @@ export const PRIVACY_MESSAGES = defineMessages({
       introduction:
         'C’est possible même si vous avez quitté votre flotte. Dans l’application, allez à Réglages, puis à Confidentialité.',
       unsentWarning:
-        'Les chargements que votre téléphone n’a pas envoyés ne parviendront pas à votre courtier. Ouvrez d’abord l’application avec une connexion.',
+        'Les voyages que votre téléphone n’a pas envoyés ne parviendront pas à votre courtier. Ouvrez d’abord l’application avec une connexion.',
       email: 'Courriel',
       emailInvalid: 'Entrez l’adresse courriel avec laquelle vous vous connectez.',
       emailNotSent: 'Le courriel n’a pas pu être envoyé. Vérifiez l’adresse et réessayez.',
