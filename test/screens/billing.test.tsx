@@ -32,6 +32,14 @@ async function openFakeBilling(billingService) {
   return openBilling(await signUpBroker(server), createDevice({ createBillingService: () => billingService }));
 }
 
+async function openReadOnlySettingsRow(rowTitle) {
+  const fleet = await createFleet(server);
+  await setSubscription(fleet, 'canceled');
+  await renderApp(fleet.driver);
+  await pressButton('Settings');
+  await pressText(rowTitle);
+}
+
 /** Presses the button, and returns the address that the in-app browser then opens. */
 async function openBrowser({ services: { inAppBrowser } }, buttonName) {
   const previousCount = inAppBrowser.openedUrls.length;
@@ -53,6 +61,12 @@ describe('the Billing screen', () => {
     expect(await screen.findByRole('button', { name: expectedAction })).toBeOnTheScreen();
   });
 
+  test('says where the payment instructions are when an amount is due', async () => {
+    await openFakeBilling(new FakeBillingService('past_due'));
+
+    expect(await screen.findByText('The instructions are on the invoice that we e-mailed.')).toBeOnTheScreen();
+  });
+
   test('leaves the read-only state when the broker subscribes in the browser', async () => {
     const broker = await signUpLapsedBroker(server);
     const device = await renderApp(broker);
@@ -61,6 +75,8 @@ describe('the Billing screen', () => {
     await postForm(await openBrowser(device, 'Subscribe'), buildSubscriptionForm(broker));
 
     expect(await screen.findByText('Next invoice on Feb 8')).toBeOnTheScreen();
+    await pressButton('Back');
+    await screen.findByRole('heading', { name: 'Dashboard' });
     await waitFor(() => expect(screen.queryByText('Your free trial has ended')).toBeNull());
   });
 
@@ -174,5 +190,18 @@ describe('a read-only organisation', () => {
 
     await screen.findByLabelText('BOL number');
     expect(screen.getByText('What you save stays on this phone and sends after renewal.')).toBeOnTheScreen();
+  });
+
+  test('tells a driver in Profile, which has no queue, that changes cannot be saved', async () => {
+    await openReadOnlySettingsRow('Profile');
+
+    expect(await screen.findByText('Until then, changes here can’t be saved.')).toBeOnTheScreen();
+  });
+
+  test('shows no warning in Change password, which still works', async () => {
+    await openReadOnlySettingsRow('Change password');
+
+    await screen.findByLabelText('New password');
+    expect(screen.queryByText('Ask your broker to renew')).toBeNull();
   });
 });

@@ -197,3 +197,13 @@ test('the last broker deletes the fleet instead of their account', async () => {
   await screen.findByText('Your fleet is deleted');
   expect(await isSessionValid(driver)).toBe(false);
 });
+
+test('the fleet name to type stays visible beside the error for a wrong one', async () => {
+  await openSettingsRows((await createFleet(server)).broker, 'Privacy and data', 'Delete fleet');
+  await fillField('Fleet name', 'Sandhu');
+
+  await pressButton('Delete this fleet');
+
+  await screen.findByText('That isn’t this fleet’s name.');
+  expect(screen.getByText('Type “Sandhu Petroleum”')).toBeOnTheScreen();
+});

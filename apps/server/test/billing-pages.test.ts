@@ -69,6 +69,15 @@ test('cancelling asks first, then names the end date', async () => {
   expect(await page.getByRole('status').innerText()).toContain('Your subscription ends on Feb 8, 2027.');
 });
 
+test('a cancelled subscription is marked "Ending" until its period ends', async () => {
+  const broker = await signUpSubscriber(server);
+  await cancelSubscription(broker);
+
+  const page = await browser.openPage(await createBillingUrl(broker));
+
+  expect(await page.getByText(/^(Active|Ending)$/).innerText()).toBe('Ending');
+});
+
 test('a cancellation can be withdrawn', async () => {
   const broker = await signUpSubscriber(server);
   await cancelSubscription(broker);

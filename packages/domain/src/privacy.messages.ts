@@ -39,7 +39,7 @@ export const PRIVACY_NOTICE = defineMessages({
   },
   fr: {
     title: 'Avis de confidentialité',
-    headline: 'Conservés au Canada. Jamais vendus.',
+    headline: 'Données conservées au Canada, jamais vendues.',
     summary:
       'Fuel Fleet n’utilise vos renseignements que pour gérer votre flotte. L’application n’a pas de publicité et ne suit pas votre position.',
     sections: {

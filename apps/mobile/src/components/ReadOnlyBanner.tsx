@@ -1,10 +1,8 @@
 import type { SubscriptionStatus } from '@fuel-fleet/domain/organisation';
-import { useRoute } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsReadOnly } from '../data/queries/current-time.ts';
 import { useReferenceData } from '../data/queries/reference-data.ts';
 import { useAppNavigation } from '../routes/routes.ts';
 import { Banner } from '../ui/Banner.tsx';
@@ -20,27 +18,27 @@ function getBrokerTexts(t: TFunction, subscriptionStatus: SubscriptionStatus): {
   }
 }
 
-/** Says why changes are paused, and leads a broker to Billing. Renders nothing while the organisation can write. */
-export function ReadOnlyBanner(): ReactNode {
+interface ReadOnlyBannerProps {
+  /** True on a screen that saves to the outbox, which sends after renewal. */
+  queuesChanges: boolean;
+}
+
+/** Says why changes are paused, and leads a broker to Billing. */
+export function ReadOnlyBanner({ queuesChanges }: ReadOnlyBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnBillingScreen = useRoute().name === 'Billing';
   const { organisation, currentUser } = useReferenceData();
-  if (!useIsReadOnly()) {
-    return null;
-  }
   if (currentUser.role !== 'broker') {
-    return (
-      <Banner
-        tone="warning"
-        icon={Lock}
-        title={t('status.readOnlyMember')}
-        message={t('status.readOnlyMemberMessage')}
-      />
-    );
+    const message = t(queuesChanges ? 'status.readOnlyMemberMessage' : 'billing.banner.memberPausedMessage');
+    return <Banner tone="warning" icon={Lock} title={t('status.readOnlyMember')} message={message} />;
   }
-  const link = isOnBillingScreen
-    ? {}
-    : { actionLabel: t('billing.title'), onPress: () => navigation.navigate('Billing') };
-  return <Banner tone="warning" icon={Lock} {...getBrokerTexts(t, organisation.subscriptionStatus)} {...link} />;
+  return (
+    <Banner
+      tone="warning"
+      icon={Lock}
+      {...getBrokerTexts(t, organisation.subscriptionStatus)}
+      actionLabel={t('billing.title')}
+      onPress={() => navigation.navigate('Billing')}
+    />
+  );
 }

@@ -14,10 +14,12 @@ import { useWaitingMessage } from './use-waiting-message.ts';
 interface StatusBannerProps {
   /** Replaces the list of waiting work on a screen whose action needs a connection. */
   offlineMessage?: string;
+  /** Hides the read-only banner on a screen whose actions need no subscription. */
+  worksReadOnly?: boolean;
 }
 
 /** The most urgent of: session expired, read-only, refused work, offline, trial ending. Every screen shows it. */
-export function StatusBanner({ offlineMessage }: StatusBannerProps): ReactNode {
+export function StatusBanner({ offlineMessage, worksReadOnly }: StatusBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOffline } = useSyncStatus();
@@ -39,8 +41,8 @@ export function StatusBanner({ offlineMessage }: StatusBannerProps): ReactNode {
       />
     );
   }
-  if (isReadOnly) {
-    return <ReadOnlyBanner />;
+  if (isReadOnly && !worksReadOnly) {
+    return <ReadOnlyBanner queuesChanges={offlineMessage === undefined} />;
   }
   if (isOffline && offlineMessage !== undefined) {
     return <Banner isAnnounced icon={CloudOff} title={t('status.offline')} message={offlineMessage} />;

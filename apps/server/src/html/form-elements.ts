@@ -50,11 +50,18 @@ export function buildSelectField(field: SelectField): Html {
     ({ value, label }) =>
       buildHtml`<option value="${value}" ${value === field.value ? 'selected' : ''}>${label}</option>`,
   );
-  return buildFieldFrame(field, buildHtml`<select ${buildControlAttributes(field)}>${options}</select>`);
+  return buildFieldFrame(
+    field,
+    buildHtml`<div class="select"><select ${buildControlAttributes(field)}>${options}</select></div>`,
+  );
 }
 
 export function buildHiddenField(name: string, value: string): Html {
   return buildHtml`<input type="hidden" name="${name}" value="${value}">`;
+}
+
+export function buildLink(path: string, label: string): Html {
+  return buildHtml`<a class="link" href="${path}">${label}</a>`;
 }
 
 export function buildNotice(tone: 'danger' | 'warning' | 'success', text: string): Html {

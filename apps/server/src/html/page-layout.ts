@@ -4,7 +4,7 @@ import { buildHtml, type Html } from './html.ts';
 
 export const HTML_CONTENT_TYPE = 'text/html; charset=utf-8';
 
-/** The values of the app's `ui/tokens.ts`. Content can use the classes `button`, `code` and `note`. */
+/** The values of the app's `ui/tokens.ts`. Content can use the classes `button`, `code`, `link` and `note`. */
 const STYLE_SHEET = buildHtml`<style>
   :root {
     color-scheme: light dark;
@@ -35,12 +35,19 @@ const STYLE_SHEET = buildHtml`<style>
     background: #FFB020; color: #231500; font: inherit; font-size: 17px; font-weight: 600; text-decoration: none;
     text-align: center;
   }
-  .button:active { opacity: 0.65; }
+  .link { display: grid; place-items: center; min-height: 48px; font-weight: 600; text-align: center; text-decoration: none; }
+  .button:active, .link:active { opacity: 0.65; }
   .code {
     padding: 16px 8px; border-radius: 14px; background: var(--primary-soft); color: var(--primary);
     font-size: 28px; font-weight: 700; letter-spacing: 3px; text-align: center; user-select: all;
   }
   .note { padding-top: 16px; border-top: 1px solid var(--border); font-size: 14px; }
+  @media (max-width: 360px) {
+    body { padding-inline: 12px; }
+    header { padding-block: 24px 20px; }
+    main { padding-inline: 16px; }
+    h1 { font-size: 26px; }
+  }
 </style>`;
 
 const LOGO = buildHtml`<svg width="44" height="44" viewBox="0 0 64 64" aria-hidden="true">

@@ -15,6 +15,8 @@ interface FormScreenProps {
   submission: Submission;
   /** True for a form that saves to the outbox. Otherwise the offline banner says that saving needs a connection. */
   worksOffline?: boolean;
+  /** True for a form that needs no subscription. */
+  worksReadOnly?: boolean;
   headerAction?: ReactNode;
   children: ReactNode;
 }
@@ -26,6 +28,7 @@ export function FormScreen({
   submitVariant,
   submission,
   worksOffline,
+  worksReadOnly,
   headerAction,
   children,
 }: FormScreenProps): ReactNode {
@@ -46,7 +49,10 @@ export function FormScreen({
       }
     >
       <FormContent submitCount={submission.submitCount}>
-        <StatusBanner offlineMessage={worksOffline ? undefined : t('status.offlineCommand')} />
+        <StatusBanner
+          offlineMessage={worksOffline ? undefined : t('status.offlineCommand')}
+          worksReadOnly={worksReadOnly}
+        />
         {children}
       </FormContent>
     </Screen>

@@ -16,6 +16,8 @@ export function useEmailFieldProps(): TextFieldProps {
     textContentType: 'username',
     autoCapitalize: 'none',
     autoCorrect: false,
+    // An input does not wrap, so larger text would hide most of the address.
+    maxFontSizeMultiplier: 1.4,
   };
 }
 

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
-import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
 import { EmailCodeField } from './EmailCodeField.tsx';
@@ -26,10 +25,8 @@ export function EmailCodeScreen({ route }: RouteProps<'EmailCode'>): ReactNode {
   return (
     <AuthFormScreen
       title={t('accounts.emailCode.title')}
-      message={t('accounts.emailCode.message', {
-        email: formatEmailAddress(email),
-        minuteCount: EMAIL_CODE_VALIDITY_MINUTES,
-      })}
+      message={t('accounts.emailCode.message', { minuteCount: EMAIL_CODE_VALIDITY_MINUTES })}
+      email={email}
       submitLabel={t(signUpDetails ? 'accounts.emailCode.createAccount' : 'accounts.signIn.submit')}
       submission={submission}
     >

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
-import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { AuthFormScreen } from './AuthFormScreen.tsx';
@@ -27,10 +26,8 @@ export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>): Rea
   return (
     <AuthFormScreen
       title={t('accounts.emailCode.title')}
-      message={t('accounts.emailCode.message', {
-        email: formatEmailAddress(email),
-        minuteCount: EMAIL_CODE_VALIDITY_MINUTES,
-      })}
+      message={t('accounts.emailCode.message', { minuteCount: EMAIL_CODE_VALIDITY_MINUTES })}
+      email={email}
       submitLabel={t('accounts.newPassword.submit')}
       submission={submission}
     >

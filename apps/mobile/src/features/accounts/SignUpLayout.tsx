@@ -24,6 +24,9 @@ export function SignUpLayout({ title, message, submitLabel, signUpForm, children
   const emailProps = useEmailFieldProps();
   const passwordProps = usePasswordFieldProps('new-password', submission.submitForm);
   const hasPassword = method === 'password';
+  const emailReturnKeyProps = hasPassword
+    ? ({ nextName: 'password' } as const)
+    : ({ enterKeyHint: 'send', onSubmitEditing: submission.submitForm } as const);
   return (
     <AuthFormScreen
       title={title}
@@ -42,7 +45,7 @@ export function SignUpLayout({ title, message, submitLabel, signUpForm, children
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormTextField form={form} name="email" nextName={hasPassword ? 'password' : undefined} {...emailProps} />
+      <FormTextField form={form} name="email" {...emailProps} {...emailReturnKeyProps} />
       <SegmentedControl
         label={t('accounts.signUp.method')}
         options={[

@@ -14,6 +14,8 @@ import { TankerIllustration } from './TankerIllustration.tsx';
 
 /** The narrowest screen on which each sentence of the title fits on one line at the display size. */
 const MIN_DISPLAY_TITLE_WIDTH = 375;
+/** Keeps the message smaller than the title, and the first buttons on a small screen. */
+const MAX_MESSAGE_FONT_SCALE = 1.4;
 
 function WelcomeContent(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +35,12 @@ function WelcomeContent(): ReactNode {
             <Text variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'} color="onHero" role="heading">
               {t('accounts.welcome.title')}
             </Text>
-            <Text variant="section" weight="regular" color="onHeroSecondary">
+            <Text
+              variant="section"
+              weight="regular"
+              color="onHeroSecondary"
+              maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+            >
               {t('accounts.welcome.message')}
             </Text>
           </Column>

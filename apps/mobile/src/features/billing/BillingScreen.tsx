@@ -1,10 +1,13 @@
 import { isSubscribed, type BillingStatus } from '@fuel-fleet/domain/billing';
+import { isZeroAmount } from '@fuel-fleet/domain/money';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useRemoteConfig } from '../../data/api/use-remote-config.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -26,10 +29,14 @@ function BillingDetails({
   status: BillingStatus;
   isPurchaseLinkHidden: boolean;
 }): ReactNode {
+  const { t } = useTranslation();
   const hasInvoices = status.recentInvoices.length > 0;
   return (
     <>
       <BillingHero status={status} />
+      {!isZeroAmount(status.amountDue) && (
+        <Banner tone="primary" icon={Mail} title={t('billing.howToPay')} message={t('billing.howToPayMessage')} />
+      )}
       <PlanCard status={status} />
       {hasInvoices && <RecentInvoices invoices={status.recentInvoices} />}
       {!hasInvoices && !isPurchaseLinkHidden && <BillingTerms />}
@@ -55,7 +62,7 @@ export function BillingScreen(): ReactNode {
       }
     >
       <ScrollContent onRefresh={() => query.refetch()}>
-        <StatusBanner offlineMessage={t('billing.offline')} />
+        <StatusBanner offlineMessage={t('billing.offline')} worksReadOnly />
         {query.isPending && <ListSkeleton heroHeight={150} rowCount={3} />}
         {query.isSuccess && <BillingDetails status={query.data} isPurchaseLinkHidden={isPurchaseLinkHidden} />}
         {query.isError && (

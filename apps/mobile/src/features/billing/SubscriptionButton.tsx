@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { MAX_FOOTER_FONT_SCALE } from '../../ui/tokens.ts';
 import { useBillingService } from './use-billing.ts';
 
 interface SubscriptionButtonProps {
@@ -22,14 +23,21 @@ export function SubscriptionButton({ isSubscribed, isHidden }: SubscriptionButto
   });
   if (isHidden) {
     return (
-      <Text variant="secondary" color="textSecondary" align="center">
+      <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
         {t('billing.purchaseLinkHidden')}
       </Text>
     );
   }
   return (
     <>
-      {opening.isError && <Banner tone="danger" icon={CircleAlert} title={t('billing.unavailable')} />}
+      {opening.isError && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          title={t('billing.unavailable')}
+          maxFontScale={MAX_FOOTER_FONT_SCALE}
+        />
+      )}
       <Button
         icon={ExternalLink}
         label={t(isSubscribed ? 'billing.manage' : 'billing.subscribe')}

@@ -26,6 +26,7 @@ export function ChangePasswordScreen(): ReactNode {
       title={t(identityCheck.hasPassword ? 'privacy.password.changeTitle' : 'privacy.password.setTitle')}
       submitLabel={t('privacy.password.submit')}
       submission={submission}
+      worksReadOnly
     >
       <FormTextField
         form={form}
@@ -33,6 +34,7 @@ export function ChangePasswordScreen(): ReactNode {
         {...passwordProps}
         label={t('accounts.fields.newPassword')}
         enterKeyHint="next"
+        submitBehavior="submit"
       />
       <IdentityFields form={form} identityCheck={identityCheck} submitForm={submission.submitForm} />
       <Banner

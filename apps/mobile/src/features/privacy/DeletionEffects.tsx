@@ -3,11 +3,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card, Divider } from '../../ui/Card.tsx';
 import { Icon, type IconComponent } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import type { ColorName } from '../../ui/tokens.ts';
+import { TYPOGRAPHY, type ColorName } from '../../ui/tokens.ts';
 
 interface EffectListProps {
   title: string;
@@ -17,6 +18,7 @@ interface EffectListProps {
 }
 
 function EffectList({ title, items, icon, color }: EffectListProps): ReactNode {
+  const lineHeight = TYPOGRAPHY.secondary.lineHeight * useWindowDimensions().fontScale;
   return (
     <Column gap="sm">
       <Text weight="semibold" role="heading">
@@ -24,7 +26,9 @@ function EffectList({ title, items, icon, color }: EffectListProps): ReactNode {
       </Text>
       {Object.values(items).map((item) => (
         <Row key={item} align="flex-start">
-          <Icon icon={icon} color={color} size={18} />
+          <Column justify="center" style={{ height: lineHeight }}>
+            <Icon icon={icon} color={color} size={18} />
+          </Column>
           <Text variant="secondary" color="textSecondary" isFlexible>
             {item}
           </Text>

@@ -23,6 +23,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { DeletionEffects } from './DeletionEffects.tsx';
 import { OrganisationExportCard, PersonalExportRow } from './ExportCards.tsx';
 import { IdentityFields } from './IdentityFields.tsx';
@@ -52,18 +53,21 @@ function DeletionForm({ kind, children }: { kind: DeletionKind; children: ReactN
       submitLabel={t(`privacy.deletion.${kind}.submit`)}
       submitVariant="danger"
       submission={submission}
+      worksReadOnly
     >
       {children}
       {kind === 'organisation' && (
-        <FormTextField
-          form={form}
-          name="organisationName"
-          nextName={identityCheck.method}
-          label={t('accounts.fields.organisationName')}
-          hint={t('privacy.deletion.organisationNameHint', { name })}
-          autoComplete="off"
-          autoCorrect={false}
-        />
+        <>
+          <SectionHeader title={t('privacy.deletion.organisationNamePrompt', { name })} />
+          <FormTextField
+            form={form}
+            name="organisationName"
+            nextName={identityCheck.method}
+            label={t('accounts.fields.organisationName')}
+            autoComplete="off"
+            autoCorrect={false}
+          />
+        </>
       )}
       <IdentityFields form={form} identityCheck={identityCheck} submitForm={submission.submitForm} />
     </FormScreen>

@@ -122,7 +122,7 @@ export function DevicesScreen(): ReactNode {
         skeleton={<ListSkeleton rowCount={2} />}
         renderReport={({ result }) => (
           <ScrollContent onRefresh={query.refetch}>
-            <StatusBanner offlineMessage={t('privacy.devices.offline')} />
+            <StatusBanner offlineMessage={t('privacy.devices.offline')} worksReadOnly />
             <DeviceList sessions={result.sessions} />
           </ScrollContent>
         )}

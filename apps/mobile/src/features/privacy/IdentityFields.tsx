@@ -47,7 +47,7 @@ function CodeFields<Values extends IdentityValues>({ form }: FormProps<Values>):
         label={t('accounts.fields.emailCode')}
         hint={
           isSent
-            ? t('accounts.emailCode.message', { email: emailText, minuteCount: EMAIL_CODE_VALIDITY_MINUTES })
+            ? t('privacy.identity.codeSent', { email: emailText, minuteCount: EMAIL_CODE_VALIDITY_MINUTES })
             : t('privacy.identity.codeUnsent', { email: emailText })
         }
         isFigure

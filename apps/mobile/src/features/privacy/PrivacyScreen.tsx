@@ -42,7 +42,7 @@ export function PrivacyScreen({ navigation }: RouteProps<'Privacy'>): ReactNode 
   return (
     <Screen header={<ScreenHeader title={t('privacy.title')} />}>
       <ScrollContent>
-        <StatusBanner offlineMessage={t('privacy.offline')} />
+        <StatusBanner offlineMessage={t('privacy.offline')} worksReadOnly />
         <PrivacyHero />
         <ListCard>
           <NoticeRow />

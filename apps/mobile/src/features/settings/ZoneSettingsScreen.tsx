@@ -6,6 +6,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
@@ -17,11 +18,12 @@ import { ListCard } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { FieldError } from '../../ui/FieldFrame.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 const formSchema = memberInputSchema.pick({ zoneIds: true });
@@ -43,7 +45,17 @@ function ZoneRow({ title, subtitle, isChecked, onPress }: ZoneRowProps): ReactNo
       aria-checked={isChecked}
       onPress={onPress}
     >
-      <ListRow leading={mark} title={title} subtitle={subtitle} />
+      <Row gap="md" style={styles.row}>
+        {mark}
+        <Column isFlexible>
+          <Text weight="semibold">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+      </Row>
     </Touchable>
   );
 }
@@ -122,3 +134,7 @@ export function ZoneSettingsScreen({ navigation }: RouteProps<'ZoneSettings'>): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { padding: SPACING.lg },
+});

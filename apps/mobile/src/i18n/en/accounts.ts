@@ -4,7 +4,7 @@ export const accounts = {
     message: 'Loads, pay, documents and schedules for fuel fleets. Works with no signal.',
     runFleet: 'I run a fleet',
     haveInvite: 'I have an invite code',
-    terms: 'Free trial · No card · No contract',
+    terms: 'Free trial · No\u00a0card · No\u00a0contract',
   },
   fields: {
     fullName: 'Full name',
@@ -58,7 +58,7 @@ export const accounts = {
   },
   emailCode: {
     title: 'Check your e-mail',
-    message: 'We sent a code to {{email}}. It works for {{minuteCount}} minutes.',
+    message: 'We sent a code, good for {{minuteCount}}\u00a0minutes,\u00a0to',
     createAccount: 'Create account',
     resendHint: 'Nothing yet? Check your junk folder.',
     resend: 'Send a new code',

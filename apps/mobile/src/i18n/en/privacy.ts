@@ -27,6 +27,7 @@ export const privacy = {
     withCode: 'With e-mail code',
     currentPassword: 'Current password',
     sendCode: 'E-mail me a code',
+    codeSent: 'We sent a code to {{email}}. It works for {{minuteCount}} minutes.',
     codeUnsent: 'We’ll send it to {{email}}.',
   },
   password: {
@@ -92,7 +93,7 @@ export const privacy = {
     deleteBoth: 'Delete fleet and account',
     retentionTitle: 'Export your records first',
     retentionMessage: 'You must keep pay and training records by law, and we can’t bring them back.',
-    organisationNameHint: 'Type “{{name}}” to confirm.',
+    organisationNamePrompt: 'Type “{{name}}”',
     erasedMemberTitle: 'They deleted their account',
     erasedMemberMessage: 'Their pay and training records are kept. To come back, they need a new invite.',
   },

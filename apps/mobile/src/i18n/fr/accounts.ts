@@ -2,11 +2,11 @@ import type * as en from '../en/accounts.ts';
 
 export const accounts: typeof en.accounts = {
   welcome: {
-    title: 'Chaque voyage inscrit.\nChaque dollar compté.',
+    title: 'Tout est inscrit.\nLa paie est claire.',
     message: 'Voyages, paie, documents et horaires pour les flottes de carburant. Même sans réseau.',
     runFleet: 'Je gère une flotte',
     haveInvite: 'J’ai un code d’invitation',
-    terms: 'Essai gratuit · Sans carte · Sans contrat',
+    terms: 'Essai gratuit · Sans\u00a0carte · Sans\u00a0contrat',
   },
   fields: {
     fullName: 'Nom complet',
@@ -14,13 +14,13 @@ export const accounts: typeof en.accounts = {
     phone: 'Téléphone (facultatif)',
     password: 'Mot de passe',
     newPassword: 'Nouveau mot de passe',
-    passwordHint: 'Au moins {{length}} caractères.',
+    passwordHint: 'Au moins {{length}}\u00a0caractères.',
     showPassword: 'Afficher le mot de passe',
     hidePassword: 'Masquer le mot de passe',
     organisationName: 'Nom de la flotte',
     province: 'Province ou territoire',
     provinceHint:
-      'Règle la {{tax}} à {{rate, number(style: percent; maximumFractionDigits: 3)}} et votre fuseau horaire. Vous pourrez les modifier.',
+      'Détermine votre fuseau horaire et la {{tax}} de {{rate, number(style: percent; maximumFractionDigits: 3)}}. Vous pourrez les modifier.',
     inviteCode: 'Code d’invitation',
     emailCode: 'Code reçu par courriel',
   },
@@ -33,8 +33,8 @@ export const accounts: typeof en.accounts = {
     inviteSubmit: 'Rejoindre la flotte',
     consent: 'En continuant, vous acceptez l’<notice>avis de confidentialité</notice>.',
     method: 'Mode de connexion',
-    withPassword: 'Mot de passe',
-    withoutPassword: 'Par courriel',
+    withPassword: 'Avec mot de passe',
+    withoutPassword: 'Sans mot de passe',
     withoutPasswordTitle: 'Rien à retenir',
     withoutPasswordMessage: 'Vous recevrez un code par courriel maintenant, puis à chaque connexion.',
   },
@@ -48,8 +48,7 @@ export const accounts: typeof en.accounts = {
   },
   reauthenticate: {
     title: 'Reconnectez-vous',
-    message:
-      'Votre session est terminée. Tout ce que vous avez enregistré reste sur ce téléphone et s’enverra après la connexion.',
+    message: 'Votre session est terminée. Votre travail reste sur ce téléphone et sera envoyé après la connexion.',
   },
   requestCode: {
     sign_in: {
@@ -64,7 +63,7 @@ export const accounts: typeof en.accounts = {
   },
   emailCode: {
     title: 'Vérifiez vos courriels',
-    message: 'Nous avons envoyé un code à {{email}}. Il est valide {{minuteCount}}\u00a0minutes.',
+    message: 'Un code valide {{minuteCount}}\u00a0minutes a été envoyé\u00a0à',
     createAccount: 'Créer le compte',
     resendHint: 'Rien reçu? Vérifiez vos courriels indésirables.',
     resend: 'Envoyer un nouveau code',
@@ -74,7 +73,7 @@ export const accounts: typeof en.accounts = {
   },
   newPassword: {
     title: 'Nouveau mot de passe',
-    message: 'Un nouveau mot de passe déconnecte vos autres téléphones.',
+    message: 'Vos autres téléphones seront déconnectés.',
     submit: 'Enregistrer et se connecter',
   },
   magicLink: {
@@ -86,7 +85,7 @@ export const accounts: typeof en.accounts = {
     title: 'Vous êtes déjà dans une flotte',
     message:
       'Ce téléphone est connecté à {{organisationName}}. Pour rejoindre une autre flotte, déconnectez-vous dans Réglages et rouvrez l’invitation.',
-    openSettings: 'Ouvrir Réglages',
+    openSettings: 'Ouvrir les réglages',
   },
   settings: {
     account: 'Compte',
@@ -130,9 +129,9 @@ export const accounts: typeof en.accounts = {
     unsentTitle_one: '{{count}} élément n’a pas été envoyé',
     unsentTitle_other: '{{count}} éléments n’ont pas été envoyés',
     unsentMessage_one:
-      'Personne d’autre ne l’a. Il reste sur ce téléphone et s’enverra quand vous vous y connecterez avec {{email}}.',
+      'Personne d’autre ne l’a. Il reste sur ce téléphone et sera envoyé quand vous vous y connecterez avec {{email}}.',
     unsentMessage_other:
-      'Personne d’autre ne les a. Ils restent sur ce téléphone et s’enverront quand vous vous y connecterez avec {{email}}.',
+      'Personne d’autre ne les a. Ils restent sur ce téléphone et seront envoyés quand vous vous y connecterez avec {{email}}.',
     confirmUnsent: 'Se déconnecter quand même',
     cancel: 'Garder ma session',
   },
@@ -152,7 +151,7 @@ export const accountsErrors: typeof en.accountsErrors = {
   INVALID_CREDENTIALS: 'Ce courriel et ce mot de passe ne correspondent pas.',
   ACCOUNT_NOT_FOUND:
     'Aucun compte n’utilise ce courriel. Revenez en arrière pour en essayer un autre ou vous inscrire.',
-  MAGIC_LINK_INVALID: 'Ce lien est expiré ou a déjà servi.',
+  MAGIC_LINK_INVALID: 'Ce lien a expiré ou a déjà servi.',
   MAGIC_LINK_WRONG_ACCOUNT: 'Ce lien est celui d’un autre compte. Déconnectez-vous pour l’utiliser.',
   MAGIC_LINK_NOT_SENT: 'Le courriel n’a pas pu être envoyé. Vérifiez l’adresse et réessayez.',
 };

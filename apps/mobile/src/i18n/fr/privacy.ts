@@ -13,12 +13,12 @@ export const privacy: typeof en.privacy = {
   },
   exports: {
     personal: 'Télécharger mes données',
-    personalSummary: 'Vos données, messages et fichiers en un ZIP',
+    personalSummary: 'Données, messages et fichiers dans un ZIP',
     personalFileName: 'Fuel Fleet mes données',
     fleetFileName: 'Fuel Fleet données de la flotte',
     fleetSection: 'Données de votre flotte',
     fleetRecords: 'Exporter toutes les données',
-    fleetRecordsSummary: 'Tout en tableurs, sauf les conversations',
+    fleetRecordsSummary: 'Tout sauf les conversations, en feuilles de calcul',
     fleetFiles: 'Exporter données et fichiers',
     fleetFilesSummary: 'Ajoute les photos et documents. Utilisez le Wi-Fi',
   },
@@ -28,6 +28,7 @@ export const privacy: typeof en.privacy = {
     withCode: 'Par courriel',
     currentPassword: 'Mot de passe actuel',
     sendCode: 'Recevoir un code',
+    codeSent: 'Nous avons envoyé un code à {{email}}. Il est valide {{minuteCount}}\u00a0minutes.',
     codeUnsent: 'Nous l’enverrons à {{email}}.',
   },
   password: {
@@ -45,7 +46,7 @@ export const privacy: typeof en.privacy = {
     current: 'Ce téléphone',
     others: 'Autres appareils',
     signedInAt: 'Connexion\u00a0: {{time}}',
-    lastUsedAt: 'Dernier usage\u00a0: {{time}}',
+    lastUsedAt: 'Dernière activité\u00a0: {{time}}',
     noOthersTitle: 'Aucun autre appareil',
     noOthersMessage: 'Seul ce téléphone est connecté à votre compte.',
     signOut: 'Déconnecter',
@@ -62,7 +63,7 @@ export const privacy: typeof en.privacy = {
     othersSignedOut: 'Autres appareils déconnectés',
   },
   deletion: {
-    section: 'Départ',
+    section: 'Quitter Fuel Fleet',
     effects: DELETION_EFFECTS.fr,
     account: {
       title: 'Supprimer le compte',
@@ -96,7 +97,7 @@ export const privacy: typeof en.privacy = {
     retentionTitle: 'Exportez d’abord vos données',
     retentionMessage:
       'La loi vous oblige à conserver les dossiers de paie et de formation, et nous ne pourrons pas les récupérer.',
-    organisationNameHint: 'Écrivez «\u00a0{{name}}\u00a0» pour confirmer.',
+    organisationNamePrompt: 'Écrivez «\u00a0{{name}}\u00a0»',
     erasedMemberTitle: 'Cette personne a supprimé son compte',
     erasedMemberMessage:
       'Ses dossiers de paie et de formation sont conservés. Pour revenir, il lui faut une nouvelle invitation.',

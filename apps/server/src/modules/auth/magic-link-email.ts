@@ -1,6 +1,6 @@
 import type { MagicLinkQuery, MagicLinkRequest } from '@fuel-fleet/domain/auth';
 import type { Language } from '@fuel-fleet/domain/language';
-import { renderEmailHtml } from '../../html/email-layout.ts';
+import { buildEmailButton, renderEmailHtml } from '../../html/email-layout.ts';
 import { buildHtml } from '../../html/html.ts';
 import { COMMON_MESSAGES } from '../../i18n/common.messages.ts';
 import type { Email } from '../../services/mailer.ts';
@@ -8,8 +8,6 @@ import { AUTH_MESSAGES } from './auth.messages.ts';
 
 const CODE_STYLE =
   'margin:0 0 16px;padding:16px;border-radius:14px;background:#DFF0F2;color:#0B5563;font-size:32px;font-weight:700;letter-spacing:6px;text-align:center';
-const BUTTON_STYLE =
-  'display:block;margin:0 0 16px;padding:16px;border-radius:16px;background:#FFB020;color:#0E1B24;font-weight:600;text-align:center;text-decoration:none';
 
 interface EmailContent {
   title: string;
@@ -28,8 +26,8 @@ function buildCodeEmail(
   const paragraphs = [introduction, code, link && formatLabelledValue(link.label, link.url), messages.validity];
   const content = buildHtml`
     <p style="margin:0 0 16px">${introduction}</p>
-    <p style="${CODE_STYLE}">${code}</p>
-    ${link ? buildHtml`<a href="${link.url}" style="${BUTTON_STYLE}">${link.label}</a>` : ''}
+    <p class="code" style="${CODE_STYLE}">${code}</p>
+    ${link ? buildEmailButton(link.label, link.url) : ''}
     <p style="margin:0;color:#51616E;font-size:14px">${messages.validity}</p>`;
   return {
     to,

@@ -1,6 +1,6 @@
 import type { Language } from '@fuel-fleet/domain/language';
 import type { Settings } from '../../dependencies.ts';
-import { renderEmailHtml } from '../../html/email-layout.ts';
+import { buildEmailButton, renderEmailHtml } from '../../html/email-layout.ts';
 import { buildHtml, type Html } from '../../html/html.ts';
 import { COMMON_MESSAGES } from '../../i18n/common.messages.ts';
 import type { Email } from '../../services/mailer.ts';
@@ -9,19 +9,17 @@ import { BILLING_MESSAGES } from './billing.messages.ts';
 import { buildInvoiceContent, type InvoiceRow, type TextSection } from './invoice-content.ts';
 import type { Invoice } from './invoices.repository.ts';
 
-const CELL_STYLE = 'padding:10px 0;border-top:1px solid #DFE5EA';
+const CELL_STYLE = 'padding:10px 0;border-top:1px solid #DFE5EA;vertical-align:top';
 
 function buildRow({ label, value }: InvoiceRow): Html {
-  return buildHtml`<tr><td style="${CELL_STYLE}">${label}</td><td style="${CELL_STYLE}" align="right">${value}</td></tr>`;
+  return buildHtml`<tr>
+    <td style="${CELL_STYLE}" width="45%">${label}</td>
+    <td style="${CELL_STYLE}" align="right">${value}</td>
+  </tr>`;
 }
 
 function buildSection({ heading, lines }: TextSection): Html {
   return buildHtml`<p style="margin:16px 0"><b>${heading}</b>${lines.map((line) => buildHtml`<br>${line}`)}</p>`;
-}
-
-function buildSubscriptionLink(language: Language, url: string): Html {
-  const messages = BILLING_MESSAGES[language].email;
-  return buildHtml`<a href="${url}" style="color:#0B5563;font-weight:600">${messages.openSubscription}</a>`;
 }
 
 /** Holds no token, because the recipient need not be a broker and invoices get forwarded. */
@@ -51,15 +49,16 @@ export function buildInvoiceEmail(
       <tfoot style="font-weight:700">${buildRow(totalRow)}</tfoot>
     </table>
     ${sections.map(buildSection)}
-    ${buildSubscriptionLink(language, url)}`;
+    ${buildEmailButton(messages.openSubscription, url)}`;
   const subject = messages[reason].formatSubject(invoice.number);
-  return { to, subject, text: paragraphs.join('\n\n'), html: renderEmailHtml(language, title, content) };
+  const heading = reason === 'overdue' ? subject : title;
+  return { to, subject, text: paragraphs.join('\n\n'), html: renderEmailHtml(language, heading, content) };
 }
 
 export function buildLinkEmail(language: Language, to: string, url: string): Email {
   const messages = BILLING_MESSAGES[language].email;
   const { formatLabelledValue } = COMMON_MESSAGES[language];
-  const content = buildHtml`<p style="margin:0 0 16px">${messages.linkIntroduction}</p>${buildSubscriptionLink(language, url)}`;
+  const content = buildHtml`<p style="margin:0 0 16px">${messages.linkIntroduction}</p>${buildEmailButton(messages.openSubscription, url)}`;
   return {
     to,
     subject: messages.linkSubject,

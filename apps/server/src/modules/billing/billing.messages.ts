@@ -26,6 +26,7 @@ export const BILLING_MESSAGES = defineMessages({
         string
       >,
       formatTrialDays: (dayCount: number) => (dayCount === 1 ? '1 day left' : `${dayCount} days left`),
+      ending: 'Ending',
       readOnly: 'Read-only',
       noPlan: 'No plan',
       formatPrice: (price: Money) => `${en.formatMoney(price)} a month, plus tax`,
@@ -95,6 +96,7 @@ export const BILLING_MESSAGES = defineMessages({
       expiredIntroduction: 'Open Billing in the app again, or get a new link by e-mail.',
       email: 'E-mail',
       submit: 'E-mail me a link',
+      restart: 'Try another address',
       sentTitle: 'Check your e-mail',
       formatSent: (email: string) =>
         `If ${email} belongs to a broker, a link is on its way. It works for ${LINK_VALIDITY_MINUTES} minutes.`,
@@ -127,7 +129,8 @@ export const BILLING_MESSAGES = defineMessages({
     overview: {
       title: 'Abonnement',
       statuses: { trial: 'Essai gratuit', active: 'Actif', past_due: 'En retard', canceled: 'Annulé' },
-      formatTrialDays: (dayCount) => (dayCount < 2 ? `${dayCount} jour restant` : `${dayCount} jours restants`),
+      formatTrialDays: (dayCount) => `Encore ${dayCount}\u00a0${dayCount < 2 ? 'jour' : 'jours'}`,
+      ending: 'Prend fin',
       readOnly: 'Lecture seule',
       noPlan: 'Aucun forfait',
       formatPrice: (price) => `${fr.formatMoney(price)} par mois, plus taxes`,
@@ -198,6 +201,7 @@ export const BILLING_MESSAGES = defineMessages({
       expiredIntroduction: 'Rouvrez Facturation dans l’application, ou recevez un nouveau lien par courriel.',
       email: 'Courriel',
       submit: 'Recevoir un lien',
+      restart: 'Essayer une autre adresse',
       sentTitle: 'Vérifiez vos courriels',
       formatSent: (email) =>
         `Si ${email} est l’adresse d’un courtier, un lien est en route. Il expire après ${LINK_VALIDITY_MINUTES} minutes.`,

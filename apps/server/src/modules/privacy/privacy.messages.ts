@@ -78,7 +78,7 @@ export const PRIVACY_MESSAGES = defineMessages({
       formatCodeIntroduction: (email) =>
         `Nous avons envoyé un code à ${email}. Il expire après ${EMAIL_CODE_VALIDITY_MINUTES} minutes.`,
       code: 'Code reçu par courriel',
-      codeInvalid: 'Ce code est erroné ou a expiré.',
+      codeInvalid: 'Ce code est incorrect ou expiré.',
       accountNotFound: 'Aucun compte n’utilise cette adresse courriel.',
       submitCode: 'Continuer',
       restart: 'Recommencer',

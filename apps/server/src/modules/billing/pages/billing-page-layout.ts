@@ -1,5 +1,6 @@
 import type { InvoiceStatus } from '@fuel-fleet/domain/billing';
 import type { Language } from '@fuel-fleet/domain/language';
+import { buildLink } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
 import { renderPageHtml } from '../../../html/page-layout.ts';
 import type { BillingAccount } from '../billing-account.ts';
@@ -23,14 +24,14 @@ const STYLE_SHEET = buildHtml`<style>
   h2, legend { padding: 0; font-size: 17px; font-weight: 600; }
   section { display: grid; gap: 4px; }
   small { display: block; color: var(--text-secondary); font-size: 14px; font-weight: 400; }
-  main > .badge { justify-self: start; }
+  main > .badge, .hero .badge { justify-self: start; }
   .badge { padding: 4px 8px; border-radius: 8px; font-size: 12.5px; font-weight: 600; }
   .hero { display: grid; gap: 4px; padding: 16px 20px; border-radius: 20px; background: var(--hero); color: #FFFFFF; }
-  .hero strong { font-size: 30px; letter-spacing: -0.7px; }
+  .hero strong { font-size: 30px; line-height: 1.2; letter-spacing: -0.7px; }
   .hero p { color: #A9C6CD; }
-  .link { display: grid; place-items: center; min-height: 48px; font-weight: 600; text-decoration: none; }
+  .hero .secondary { background: #19434E; color: #FFFFFF; }
   .item { display: flex; align-items: center; gap: 12px; color: inherit; font-weight: 600; text-decoration: none; }
-  .link:active, .item:active { opacity: 0.65; }
+  .item:active { opacity: 0.65; }
   .item-title { flex: 1; }
   .item-value { display: grid; justify-items: end; gap: 2px; white-space: nowrap; font-variant-numeric: tabular-nums; }
   a.item { padding: 10px 0; }
@@ -39,7 +40,8 @@ const STYLE_SHEET = buildHtml`<style>
   fieldset { display: grid; gap: 8px; min-width: 0; padding: 0; border: 0; }
   legend { margin-bottom: 8px; }
   label.item { padding: 14px; border: 1.5px solid var(--border); border-radius: 16px; cursor: pointer; }
-  label.item:lang(fr) { flex-wrap: wrap; justify-content: end; overflow-wrap: break-word; }
+  .plan-heading { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 12px; }
+  .plan-heading small { display: inline; }
   label.item:has(:checked) { border-color: var(--primary); background: var(--primary-soft); }
   label.item input { flex: none; width: 20px; height: 20px; accent-color: var(--primary); }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
@@ -49,6 +51,9 @@ const STYLE_SHEET = buildHtml`<style>
   tfoot th, tfoot td { color: var(--text); font-size: 20px; font-weight: 700; }
   tr { display: flex; }
   tr > * { flex: auto; }
+  @media (max-width: 420px) {
+    .plan-heading { display: grid; }
+  }
   @media print {
     body { background: none; }
     header, .link { display: none; }
@@ -69,6 +74,5 @@ export function buildInvoiceBadge(language: Language, status: InvoiceStatus): Ht
 }
 
 export function buildOverviewLink(language: Language, token: string): Html {
-  const messages = BILLING_MESSAGES[language];
-  return buildHtml`<a class="link" href="${buildPagePath('overview', token)}">${messages.backToOverview}</a>`;
+  return buildLink(buildPagePath('overview', token), BILLING_MESSAGES[language].backToOverview);
 }

@@ -1,5 +1,5 @@
 import type { Language } from '@fuel-fleet/domain/language';
-import { buildForm, buildTextField } from '../../../html/form-elements.ts';
+import { buildForm, buildLink, buildTextField } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
 import { renderPageHtml } from '../../../html/page-layout.ts';
 import { LINK_REQUEST_PATH } from '../billing-urls.ts';
@@ -34,5 +34,6 @@ export function renderExpiredLinkPage(language: Language): string {
 
 export function renderLinkSentPage(language: Language, email: string): string {
   const messages = BILLING_MESSAGES[language].linkRequest;
-  return renderPageHtml(language, messages.sentTitle, buildHtml`<p>${messages.formatSent(email)}</p>`);
+  const content = buildHtml`<p>${messages.formatSent(email)}</p>${buildLink(LINK_REQUEST_PATH, messages.restart)}`;
+  return renderPageHtml(language, messages.sentTitle, content);
 }

@@ -2,7 +2,7 @@ import type { BillingStatus, InvoiceSummary } from '@fuel-fleet/domain/billing';
 import type { Language } from '@fuel-fleet/domain/language';
 import { isZeroAmount } from '@fuel-fleet/domain/money';
 import type { SubscriptionStatus } from '@fuel-fleet/domain/organisation';
-import { buildForm, buildNotice } from '../../../html/form-elements.ts';
+import { buildForm, buildLink, buildNotice } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
 import { FORMATTERS } from '../../../i18n/formatter.ts';
 import { buildBillingStatus, findCurrentSubscription, summarizeInvoice } from '../billing-account.ts';
@@ -30,14 +30,20 @@ function getHeadline(language: Language, { plan, subscriptionStatus, trialDaysLe
   return subscriptionStatus === 'active' ? messages.noPlan : messages.readOnly;
 }
 
+function buildStatusBadge(language: Language, { subscriptionStatus, cancelsOn }: BillingStatus): Html {
+  const messages = BILLING_MESSAGES[language].overview;
+  if (subscriptionStatus === 'active' && cancelsOn !== null) {
+    return buildHtml`<span class="badge warning">${messages.ending}</span>`;
+  }
+  return buildHtml`<span class="badge ${STATUS_TONES[subscriptionStatus]}">${messages.statuses[subscriptionStatus]}</span>`;
+}
+
 function buildHero(language: Language, fleetName: string, status: BillingStatus): Html {
   const messages = BILLING_MESSAGES[language].overview;
-  const { subscriptionStatus, plan, nextInvoiceOn } = status;
+  const { plan, nextInvoiceOn } = status;
   return buildHtml`<div class="hero">
-    <div class="item">
-      <p class="item-title">${fleetName}</p>
-      <span class="badge ${STATUS_TONES[subscriptionStatus]}">${messages.statuses[subscriptionStatus]}</span>
-    </div>
+    ${buildStatusBadge(language, status)}
+    <p>${fleetName}</p>
     <strong>${getHeadline(language, status)}</strong>
     ${plan ? buildHtml`<p>${messages.formatPrice(plan.monthlyPrice)}</p>` : ''}
     ${nextInvoiceOn ? buildHtml`<p>${messages.formatNextInvoice(nextInvoiceOn)}</p>` : ''}
@@ -96,7 +102,7 @@ function buildSubscriptionDetails(
   return buildHtml`
     ${buildTextSection({ heading: messages.billingAddress, lines })}
     <a class="button secondary" href="${buildPagePath('plan', token)}">${messages.change}</a>
-    ${isRenewing ? buildHtml`<a class="link" href="${buildPagePath('cancel', token)}">${messages.cancel}</a>` : ''}`;
+    ${isRenewing ? buildLink(buildPagePath('cancel', token), messages.cancel) : ''}`;
 }
 
 export function renderOverviewPage(context: PageContext, isAfterConfirmation: boolean): string {

@@ -29,8 +29,10 @@ function buildPlanChoices(language: Language, plans: BillingPlan[], { values, er
   const choices = plans.map(
     ({ id, name, description = '', frenchDescription = description, monthlyPrice }) => buildHtml`<label class="item">
       <input type="radio" name="planId" value="${id}" ${id === values.planId ? 'checked' : ''}>
-      <span class="item-title">${name}<small>${language === 'fr' ? frenchDescription : description}</small></span>
-      <span class="item-value">${formatMoney(monthlyPrice)}<small>${messages.perMonth}</small></span>
+      <span class="item-title">
+        <span class="plan-heading">${name} <span>${formatMoney(monthlyPrice)} <small>${messages.perMonth}</small></span></span>
+        <small>${language === 'fr' ? frenchDescription : description}</small>
+      </span>
     </label>`,
   );
   return buildHtml`<fieldset>

@@ -1,7 +1,7 @@
 import type { Language } from '@fuel-fleet/domain/language';
 import { DELETION_PAGE_PATH } from '@fuel-fleet/domain/privacy';
 import { DELETION_EFFECTS, PRIVACY_NOTICE, type DeletionKind } from '@fuel-fleet/domain/privacy.messages';
-import { buildForm, buildHiddenField, buildNotice, buildTextField } from '../../../html/form-elements.ts';
+import { buildForm, buildHiddenField, buildLink, buildNotice, buildTextField } from '../../../html/form-elements.ts';
 import { buildHtml, type Html } from '../../../html/html.ts';
 import { renderPageHtml } from '../../../html/page-layout.ts';
 import { PRIVACY_MESSAGES } from '../privacy.messages.ts';
@@ -22,11 +22,7 @@ const STYLE_SHEET = buildHtml`<style>
 </style>`;
 
 function renderPage(language: Language, title: string, blocks: Html[]): string {
-  return renderPageHtml(language, title, buildHtml`${STYLE_SHEET}${blocks}`);
-}
-
-function buildFooterLink(path: string, label: string): Html {
-  return buildHtml`<p class="note"><a href="${path}">${label}</a></p>`;
+  return renderPageHtml(language, title, buildHtml`${blocks}`, STYLE_SHEET);
 }
 
 function buildListPanel(title: string, items: Record<string, string>): Html {
@@ -45,7 +41,7 @@ export function renderNoticePage(language: Language): string {
   return renderPage(language, title, [
     buildHtml`<section class="panel"><h2>${headline}</h2><p>${summary}</p></section>`,
     ...Object.values(sections).map(({ title, body }) => buildHtml`<section><h2>${title}</h2><p>${body}</p></section>`),
-    buildFooterLink(PAGE_PATHS.deletion, messages.title),
+    buildLink(PAGE_PATHS.deletion, messages.title),
   ]);
 }
 
@@ -57,7 +53,7 @@ export function renderEmailPage(language: Language, value = '', error?: string):
       buildTextField({ name: 'email', label: messages.email, type: 'email', autocomplete: 'email', value, error }),
     ]),
     buildDeletionEffects(language, 'account'),
-    buildFooterLink(PAGE_PATHS.notice, PRIVACY_NOTICE[language].title),
+    buildLink(PAGE_PATHS.notice, PRIVACY_NOTICE[language].title),
   ]);
 }
 
@@ -70,7 +66,7 @@ export function renderCodePage(language: Language, email: string, value = '', er
       buildHiddenField('email', email),
       buildTextField({ ...codeField, inputMode: 'numeric' }),
     ]),
-    buildFooterLink(PAGE_PATHS.deletion, messages.restart),
+    buildLink(PAGE_PATHS.deletion, messages.restart),
   ]);
 }
 
