@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsReadOnly } from '../data/queries/current-time.ts';
 import { useReferenceData } from '../data/queries/reference-data.ts';
 import { useAppNavigation } from '../routes/routes.ts';
 import { Banner } from '../ui/Banner.tsx';
@@ -19,15 +20,18 @@ function getBrokerTexts(t: TFunction, subscriptionStatus: SubscriptionStatus): {
 }
 
 interface ReadOnlyBannerProps {
-  /** True on a screen that saves to the outbox, which sends after renewal. */
-  queuesChanges: boolean;
+  /** False on a screen that saves to the server instead of the outbox, so that nothing sends after renewal. */
+  queuesChanges?: boolean;
 }
 
-/** Says why changes are paused, and leads a broker to Billing. */
-export function ReadOnlyBanner({ queuesChanges }: ReadOnlyBannerProps): ReactNode {
+/** Says why changes are paused, and leads a broker to Billing. Renders nothing while the organisation can write. */
+export function ReadOnlyBanner({ queuesChanges = true }: ReadOnlyBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { organisation, currentUser } = useReferenceData();
+  if (!useIsReadOnly()) {
+    return null;
+  }
   if (currentUser.role !== 'broker') {
     const message = t(queuesChanges ? 'status.readOnlyMemberMessage' : 'billing.banner.memberPausedMessage');
     return <Banner tone="warning" icon={Lock} title={t('status.readOnlyMember')} message={message} />;
