@@ -21,6 +21,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { useToast } from '../../ui/Toast.tsx';
+import { MAX_FOOTER_FONT_SCALE } from '../../ui/tokens.ts';
 import { RecipientRow } from './builder/RecipientRow.tsx';
 import { useActiveDrivers } from './builder/use-active-drivers.ts';
 import { useScheduleEmail } from './builder/use-schedule-email.ts';
@@ -80,7 +81,12 @@ function EmailForm({ weekStart, shifts }: { weekStart: LocalDate; shifts: Shift[
             <ErrorBanner error={error} />
           ) : (
             failedCount > 0 && (
-              <Banner tone="danger" icon={MailX} title={t('schedule.email.failed', { count: failedCount })} />
+              <Banner
+                tone="danger"
+                icon={MailX}
+                title={t('schedule.email.failed', { count: failedCount })}
+                maxFontScale={MAX_FOOTER_FONT_SCALE}
+              />
             )
           )}
           {isDone && !isSending ? (

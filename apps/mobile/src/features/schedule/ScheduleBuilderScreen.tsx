@@ -28,6 +28,7 @@ import { useActiveDrivers } from './builder/use-active-drivers.ts';
 import { useShiftTemplates } from './builder/use-shift-templates.ts';
 import { useWeekBuilder } from './builder/use-week-builder.ts';
 import { WeekWarnings } from './builder/Warnings.tsx';
+import { ShiftEditQueueProvider } from './ShiftEditQueueProvider.tsx';
 
 function BuilderHeader({
   isSearching,
@@ -79,7 +80,7 @@ function NoDriversScreen(): ReactNode {
   );
 }
 
-export function ScheduleBuilderScreen(): ReactNode {
+function Builder(): ReactNode {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
   const firstWeekStart = useFirstScheduleWeekStart();
@@ -104,7 +105,7 @@ export function ScheduleBuilderScreen(): ReactNode {
         <Banner
           tone="danger"
           icon={CloudAlert}
-          title={t('schedule.builder.unsaved', { count: failedEditCount })}
+          title={t('schedule.builder.unsent', { count: failedEditCount })}
           actionLabel={t('common.retry')}
           onPress={() => void builder.saveEdits()}
         />
@@ -150,7 +151,7 @@ export function ScheduleBuilderScreen(): ReactNode {
           drivers={matchingDrivers}
           header={
             <>
-              <StatusBanner offlineMessage={t('status.offlineCommand')} />
+              <StatusBanner offlineMessage={t('schedule.builder.offline')} />
               {isCompactLayout && notices}
             </>
           }
@@ -163,5 +164,13 @@ export function ScheduleBuilderScreen(): ReactNode {
         </ScrollContent>
       )}
     </Screen>
+  );
+}
+
+export function ScheduleBuilderScreen(): ReactNode {
+  return (
+    <ShiftEditQueueProvider>
+      <Builder />
+    </ShiftEditQueueProvider>
   );
 }

@@ -21,6 +21,7 @@ import { useCommandForm } from '../../components/forms/use-command-form.ts';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
+import { capitalizeFirstLetter } from '../../i18n/formatter.ts';
 import type { RouteProps, Routes } from '../../routes/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Banner } from '../../ui/Banner.tsx';
@@ -99,7 +100,7 @@ function ShiftForm({ params, context, defaultHours }: ShiftFormProps): ReactNode
         <ListRow
           leading={<Avatar fullName={driverName} />}
           title={driverName}
-          subtitle={formatter.formatWeekdayAndDate(day.date)}
+          subtitle={capitalizeFirstLetter(formatter.formatWeekdayAndDate(day.date))}
         />
       </ListCard>
       {changeRequest && (

@@ -1,34 +1,39 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { createStyles } from '../../../ui/theme.ts';
-import { SPACING, TOUCH_TARGET_SIZE, type ColorName } from '../../../ui/tokens.ts';
-
-/** Below this window width, seven touch targets do not fit inside the screen's margins, so the grid drops them. */
-const MIN_WIDTH_WITH_MARGINS = 7 * TOUCH_TARGET_SIZE + 2 * (SPACING.lg + SPACING.sm);
+import { createStyles, useIsCompactLayout } from '../../../ui/theme.ts';
+import { SPACING, type ColorName } from '../../../ui/tokens.ts';
+import { useWeekLayout } from '../shifts/use-week-layout.ts';
 
 interface GridRowProps {
   label?: string;
   labelColor?: ColorName;
   dates: LocalDate[];
   renderDay: (date: LocalDate) => ReactNode;
+  /** How far the columns extend over the label, in dp. */
+  labelOverlap?: number;
   style?: ViewProps['style'];
 }
 
 /** A label above seven equal columns. */
-export function GridRow({ label, labelColor, dates, renderDay, style }: GridRowProps): ReactNode {
+export function GridRow({ label, labelColor, dates, renderDay, labelOverlap = 0, style }: GridRowProps): ReactNode {
   const styles = useStyles();
-  const hasMargins = useWindowDimensions().width >= MIN_WIDTH_WITH_MARGINS;
+  const isCompactLayout = useIsCompactLayout();
+  const { fitsWindow, hasMargins, paddingHorizontal } = useWeekLayout();
   return (
-    <View style={[styles.row, hasMargins && styles.margins, style]}>
+    <View style={[styles.row, { paddingHorizontal }, hasMargins && styles.margins, style]}>
       {label !== undefined && (
-        <Text variant="secondary" weight="semibold" color={labelColor} style={styles.label}>
+        <Text
+          variant="badge"
+          color={labelColor}
+          style={[styles.label, isCompactLayout && styles.largeLabel, !fitsWindow && styles.scrollingLabel]}
+        >
           {label}
         </Text>
       )}
-      <Row gap="none" align="stretch">
+      <Row gap="none" align="stretch" style={{ marginTop: -labelOverlap }}>
         {dates.map((date) => (
           <Column key={date} isFlexible>
             {renderDay(date)}
@@ -40,7 +45,10 @@ export function GridRow({ label, labelColor, dates, renderDay, style }: GridRowP
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs, backgroundColor: colors.surface },
-  margins: { marginHorizontal: SPACING.lg, paddingHorizontal: SPACING.sm },
-  label: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
+  row: { paddingBottom: SPACING.xs, backgroundColor: colors.surface },
+  margins: { marginHorizontal: SPACING.lg },
+  label: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xxs },
+  largeLabel: { paddingTop: SPACING.sm },
+  // Keeps the label whole at both ends of the grid's horizontal scroll range.
+  scrollingLabel: { paddingHorizontal: SPACING.lg + SPACING.xxs },
 }));

@@ -3,6 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmailAddress } from '../../../i18n/format-email-address.ts';
 import { joinDetails } from '../../../i18n/formatter.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
@@ -30,7 +31,10 @@ export function RecipientRow({ driver, shiftCount, status, isSelected, onToggle 
           <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'primary' : 'placeholder'} size={24} />
         }
         title={driver.fullName}
-        subtitle={joinDetails(status === undefined && t('schedule.shiftCount', { count: shiftCount }), driver.email)}
+        subtitle={joinDetails(
+          status === undefined && t('schedule.shiftCount', { count: shiftCount }),
+          formatEmailAddress(driver.email),
+        )}
         trailing={status && <Badge tone={STATUS_TONES[status]} label={t(`schedule.email.status.${status}`)} />}
       />
     </Touchable>

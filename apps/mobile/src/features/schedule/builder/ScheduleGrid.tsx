@@ -5,7 +5,7 @@ import type { UserRecord } from '@fuel-fleet/domain/users';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../../data/queries/current-time.ts';
 import { useAccount } from '../../../data/session/session-context.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
@@ -15,10 +15,10 @@ import { createStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { useRefreshControl } from '../../../ui/use-refresh-control.tsx';
 import { useStableHandler } from '../../../ui/use-stable-handler.ts';
-import { DayHeading } from '../shifts/DayHeading.tsx';
-import { GRID_MAX_FONT_SCALE } from '../shifts/ShiftTile.tsx';
+import { DayHeading, GRID_MAX_FONT_SCALE } from '../shifts/DayHeading.tsx';
+import { MIN_WEEK_WIDTH, useWeekLayout } from '../shifts/use-week-layout.ts';
 import { GridRow } from './GridRow.tsx';
-import { ShiftCell, type CellHandlers } from './ShiftCell.tsx';
+import { CELL_TOP_PADDING, ShiftCell, type CellHandlers } from './ShiftCell.tsx';
 import type { WeekSchedule } from './use-week-builder.ts';
 
 const STICKY_ROW_INDICES = [0];
@@ -30,12 +30,14 @@ interface ScheduleGridProps extends CellHandlers {
   header: ReactNode;
 }
 
-/** The virtualized week × driver grid. The row of dates stays in view. */
+/** The virtualized week × driver grid. The row of dates stays in view. In a narrow window it also scrolls sideways. */
 export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers }: ScheduleGridProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
   const today = useToday();
+  const { width: windowWidth } = useWindowDimensions();
+  const { fitsWindow } = useWeekLayout();
   const { syncEngine } = useAccount();
   const refreshControl = useRefreshControl(() => syncEngine.synchronize());
   const onPressDay = useStableHandler(handlers.onPressDay);
@@ -86,49 +88,64 @@ export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers
         </View>
       );
     }
-    return <GridRow label={row.fullName} dates={dates} renderDay={(date) => renderCell(row, date)} />;
+    return (
+      <GridRow
+        label={row.fullName}
+        labelOverlap={CELL_TOP_PADDING}
+        dates={dates}
+        renderDay={(date) => renderCell(row, date)}
+      />
+    );
   }
 
   return (
-    <FlashList
-      data={['dates' as const, ...drivers]}
-      keyExtractor={(row) => (row === 'dates' ? row : row.id)}
-      getItemType={(row) => (row === 'dates' ? row : 'driver')}
-      renderItem={({ item }) => renderRow(item)}
-      stickyHeaderIndices={STICKY_ROW_INDICES}
-      ListHeaderComponent={
-        // The empty view turns the column's gap into a bottom margin, which an empty header does not get.
-        <Column gap="md" style={styles.header}>
-          {header}
-          <View />
-        </Column>
-      }
-      ListFooterComponent={
-        <>
-          <GridRow
-            label={t('schedule.builder.onShift')}
-            labelColor="textSecondary"
-            dates={dates}
-            renderDay={renderDriverCount}
-            style={styles.lastRow}
-          />
-          <Text variant="secondary" color="textSecondary" style={styles.help}>
-            {t('schedule.builder.help')}
-          </Text>
-        </>
-      }
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
+    <ScrollView
+      horizontal
+      scrollEnabled={!fitsWindow}
+      bounces={false}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+      contentContainerStyle={{ width: Math.max(windowWidth, MIN_WEEK_WIDTH) }}
+    >
+      <FlashList
+        data={['dates' as const, ...drivers]}
+        keyExtractor={(row) => (row === 'dates' ? row : row.id)}
+        getItemType={(row) => (row === 'dates' ? row : 'driver')}
+        renderItem={({ item }) => renderRow(item)}
+        stickyHeaderIndices={STICKY_ROW_INDICES}
+        ListHeaderComponent={
+          // The empty view turns the column's gap into a bottom margin, which an empty header does not get.
+          <Column gap="md" style={[styles.header, { width: windowWidth }]}>
+            {header}
+            <View />
+          </Column>
+        }
+        ListFooterComponent={
+          <>
+            <GridRow
+              label={t('schedule.builder.onShift')}
+              labelColor="textSecondary"
+              dates={dates}
+              renderDay={renderDriverCount}
+              style={styles.lastRow}
+            />
+            <Text variant="secondary" color="textSecondary" style={styles.help}>
+              {t('schedule.builder.help')}
+            </Text>
+          </>
+        }
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   header: { paddingHorizontal: SPACING.lg },
   stickyBackground: { backgroundColor: colors.background },
-  firstRow: { paddingTop: SPACING.sm, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  firstRow: { paddingTop: SPACING.xs, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastRow: {
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,

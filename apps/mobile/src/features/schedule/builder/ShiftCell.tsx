@@ -12,6 +12,9 @@ import { Touchable } from '../../../ui/Touchable.tsx';
 import { ShiftTile, TileText, TILE_RADIUS } from '../shifts/ShiftTile.tsx';
 import { useShiftFormat } from '../shifts/use-shift-format.ts';
 
+/** The transparent top of a cell's touch target. The driver's name shows through it, so a row needs no extra height. */
+export const CELL_TOP_PADDING = 18;
+
 export interface CellHandlers {
   onPressDay: (day: DriverDay) => void;
   onEditDay: (day: DriverDay) => void;
@@ -65,7 +68,7 @@ function Cell(props: ShiftCellProps): ReactNode {
 export const ShiftCell = memo(Cell, deepEqual);
 
 const useStyles = createStyles((colors) => ({
-  cell: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.xxs },
+  cell: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, paddingTop: CELL_TOP_PADDING, paddingHorizontal: SPACING.xxs },
   emptyTile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: TILE_RADIUS },
   dayOff: { backgroundColor: colors.surfaceMuted },
   unassigned: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.placeholder, opacity: 0.45 },

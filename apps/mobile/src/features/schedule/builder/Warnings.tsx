@@ -1,6 +1,7 @@
 import { listUniqueValues } from '@fuel-fleet/domain/collections';
 import type { ScheduleWarning } from '@fuel-fleet/domain/schedule-warnings';
 import type { DriverDay } from '@fuel-fleet/domain/shifts';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +10,15 @@ import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { capitalizeFirstLetter, joinDetails } from '../../../i18n/formatter.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { GroupedList } from '../../../ui/GroupedList.tsx';
-import { IconTile } from '../../../ui/Icon.tsx';
+import { Icon, IconTile } from '../../../ui/Icon.tsx';
+import { Row } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { createStyles } from '../../../ui/theme.ts';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
+import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { getShiftIcon } from '../shifts/shift-icon.ts';
 import { useShiftFormat } from '../shifts/use-shift-format.ts';
 
@@ -36,6 +43,34 @@ export function WarningBanners({ warnings }: { warnings: ScheduleWarning[] }): R
   ));
 }
 
+/** One running text, because a `Banner` with a title and a message would cover a row of the grid. */
+function WarningSummary({
+  title,
+  message,
+  onPress,
+}: {
+  title: string;
+  message: string;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  useAnnouncement([title, message]);
+  return (
+    <Touchable onPress={() => onPress()}>
+      <Row style={styles.summary}>
+        <Icon icon={TriangleAlert} color="warning" />
+        <Text variant="secondary" color="warning" isFlexible maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          <Text variant="secondary" color="warning" weight="semibold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {title}
+          </Text>
+          {` · ${message}`}
+        </Text>
+        <Icon icon={ChevronRight} color="warning" />
+      </Row>
+    </Touchable>
+  );
+}
+
 interface WeekWarningsProps {
   warnings: ScheduleWarning[];
   onEditDay: (day: DriverDay) => void;
@@ -55,16 +90,14 @@ export function WeekWarnings({ warnings, onEditDay }: WeekWarningsProps): ReactN
   }
 
   const dates = listUniqueValues(firstWarning.shifts.map((shift) => shift.date));
-  const weekdays = dates.map((date) => formatter.formatPattern(date, dates.length === 1 ? 'cccc' : 'ccc'));
+  const weekdays = dates.map((date) => formatter.formatPattern(date, 'cccc'));
   const otherCount = warnings.length - 1;
   return (
     <>
-      <Banner
-        tone="warning"
-        icon={TriangleAlert}
+      <WarningSummary
         title={formatTitle(firstWarning)}
         message={joinDetails(
-          formatter.formatList(weekdays),
+          weekdays.length === 1 ? weekdays[0] : t('schedule.shiftCount', { count: firstWarning.shifts.length }),
           otherCount > 0 && t('schedule.warnings.more', { count: otherCount }),
         )}
         onPress={() => setIsOpen(true)}
@@ -82,7 +115,7 @@ export function WeekWarnings({ warnings, onEditDay }: WeekWarningsProps): ReactN
               <ListRow
                 leading={<IconTile icon={getShiftIcon(shift)} tone="warning" />}
                 title={capitalizeFirstLetter(formatter.formatWeekdayAndDate(shift.date))}
-                subtitle={joinDetails(users.get(shift.driverId)?.fullName, formatHours(shift, 'short'))}
+                subtitle={joinDetails(formatHours(shift, 'short'), users.get(shift.driverId)?.fullName)}
                 onPress={() => {
                   setIsOpen(false);
                   onEditDay(shift);
@@ -95,3 +128,13 @@ export function WeekWarnings({ warnings, onEditDay }: WeekWarningsProps): ReactN
     </>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  summary: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.warningSoft,
+  },
+}));

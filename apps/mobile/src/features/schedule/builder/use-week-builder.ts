@@ -12,14 +12,18 @@ import {
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
+import { getErrorCode } from '../../../data/api/api-error.ts';
 import { useIsReadOnly, useToday } from '../../../data/queries/current-time.ts';
 import { useReferenceData } from '../../../data/queries/reference-data.ts';
+import { useSyncStatus } from '../../../data/queries/sync-status.ts';
+import { useSubjectValue } from '../../../data/queries/use-observable.ts';
 import { getErrorMessage } from '../../../i18n/error-messages.ts';
 import { useAppNavigation } from '../../../routes/routes.ts';
+import { useConfirm } from '../../../ui/ConfirmDialog.tsx';
 import { useToast } from '../../../ui/Toast.tsx';
+import { useShiftEditQueue } from '../ShiftEditQueueProvider.tsx';
 import { findTemplateEdit } from './template-edit.ts';
 import { useScheduleContext } from './use-schedule-context.ts';
-import { useShiftEditQueue } from './use-shift-edit-queue.ts';
 
 /** `shifts` also covers the previous week. Both lists include the unsaved edits. */
 export interface WeekSchedule extends WarningContext {
@@ -31,13 +35,14 @@ export interface WeekBuilder {
   weekStart: LocalDate;
   /** Undefined while reading. */
   schedule: WeekSchedule | undefined;
+  /** Zero while offline, when edits wait instead. */
   failedEditCount: number;
   canUndo: boolean;
   selectWeek: (weekStart: LocalDate) => void;
   applyTemplate: (day: DriverDay, template: ShiftHours) => void;
   copyLastWeek: () => void;
   undoEdit: () => void;
-  /** Resolves to whether the edits are saved, and shows the error if they are not. */
+  /** Resolves to whether the edits are saved, and shows the error if they are not. Refused edits can then be discarded. */
   saveEdits: () => Promise<boolean>;
   openEditor: (day: DriverDay) => Promise<void>;
 }
@@ -53,11 +58,14 @@ export function useWeekBuilder(): WeekBuilder {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const requestConfirmation = useConfirm();
+  const { isOffline } = useSyncStatus();
   const isReadOnly = useIsReadOnly();
   const { users, trucks } = useReferenceData();
   const [weekStart, setWeekStart] = useState(getWeekStart(useToday()));
   const [undoStack, setUndoStack] = useState<ShiftEdit[][]>([]);
-  const { queue, edits, error } = useShiftEditQueue();
+  const queue = useShiftEditQueue();
+  const { edits, error } = useSubjectValue(queue.state);
   const context = useScheduleContext(addWeeks(weekStart, -1), addDays(weekStart, 6));
   const schedule = useMemo(() => context && buildWeekSchedule(weekStart, context, edits), [weekStart, context, edits]);
 
@@ -77,10 +85,29 @@ export function useWeekBuilder(): WeekBuilder {
     return true;
   }
 
+  async function showSaveError(saveError: unknown): Promise<void> {
+    const message = getErrorMessage(t, saveError);
+    if (getErrorCode(saveError) === 'NETWORK_UNAVAILABLE') {
+      showToast(message, 'error');
+      return;
+    }
+    const shouldDiscard = await requestConfirmation({
+      title: t('schedule.builder.discardTitle', { count: queue.state.value.edits.length }),
+      message,
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+    if (shouldDiscard) {
+      setUndoStack([]);
+      await queue.removeEdits(() => true);
+    }
+  }
+
   async function saveEdits(): Promise<boolean> {
     const isSaved = await queue.flushEdits();
     if (!isSaved) {
-      showToast(getErrorMessage(t, queue.state.value.error), 'error');
+      await showSaveError(queue.state.value.error);
     }
     return isSaved;
   }
@@ -96,7 +123,7 @@ export function useWeekBuilder(): WeekBuilder {
   return {
     weekStart,
     schedule,
-    failedEditCount: error === null ? 0 : edits.length,
+    failedEditCount: error === null || isOffline ? 0 : edits.length,
     canUndo: undoStack.length > 0,
     saveEdits,
     openEditor,

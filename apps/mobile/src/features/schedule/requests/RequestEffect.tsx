@@ -8,7 +8,7 @@ import { Icon } from '../../../ui/Icon.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { SkeletonBlock } from '../../../ui/Skeleton.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { createStyles } from '../../../ui/theme.ts';
+import { createStyles, useIsCompactLayout } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { useScheduleContext } from '../builder/use-schedule-context.ts';
 import { WarningBanners } from '../builder/Warnings.tsx';
@@ -22,6 +22,7 @@ const EFFECT_KEYS = { day_off: 'shiftRemoved', change: 'shiftEdited', swap: 'shi
 export function RequestEffect({ request }: { request: ScheduleRequestRecord }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   const { getDriverName } = useRequestFormat();
   const { formatHours, formatTruck } = useShiftFormat();
   const context = useScheduleContext(request.date, request.date);
@@ -44,7 +45,7 @@ export function RequestEffect({ request }: { request: ScheduleRequestRecord }): 
         </Text>
         {affectedShifts.map((shift) => (
           <Row key={shift.id} gap="md" accessible>
-            <Icon icon={getShiftIcon(shift)} color="primary" />
+            {!isCompactLayout && <Icon icon={getShiftIcon(shift)} color="primary" />}
             <Column isFlexible>
               <Text variant="secondary" weight="semibold">
                 {t(`schedule.inbox.${EFFECT_KEYS[request.kind]}`, { name: getDriverName(shift.driverId) })}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../data/session/session-context.ts';
 import { useFormatter } from '../../../i18n/formatter-context.ts';
-import { joinDetails } from '../../../i18n/formatter.ts';
+import { capitalizeFirstLetter, joinDetails } from '../../../i18n/formatter.ts';
 import { useAppNavigation } from '../../../routes/routes.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
@@ -17,7 +17,7 @@ export function RequestRow({ request }: { request: RequestView }): ReactNode {
   const { role, userId } = useAccount();
   const { getDriverName, formatSummary } = useRequestFormat();
   const summary = formatSummary(request);
-  const date = formatter.formatWeekdayAndDate(request.date);
+  const date = capitalizeFirstLetter(formatter.formatWeekdayAndDate(request.date));
   const needsAnswer = request.status === 'pending' && request.swapWithId === userId && request.swapAnswer === null;
   return (
     <ListRow

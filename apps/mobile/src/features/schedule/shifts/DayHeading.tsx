@@ -5,9 +5,18 @@ import { Column } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { createStyles } from '../../../ui/theme.ts';
 import { SPACING } from '../../../ui/tokens.ts';
-import { GRID_MAX_FONT_SCALE, TILE_RADIUS } from './ShiftTile.tsx';
+import { TILE_RADIUS } from './ShiftTile.tsx';
 
-export function DayHeading({ date, isToday }: { date: LocalDate; isToday: boolean }): ReactNode {
+/** Seven columns leave no room for larger text. */
+export const GRID_MAX_FONT_SCALE = 1.15;
+
+interface DayHeadingProps {
+  date: LocalDate;
+  isToday: boolean;
+  maxFontScale?: number;
+}
+
+export function DayHeading({ date, isToday, maxFontScale = GRID_MAX_FONT_SCALE }: DayHeadingProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
   return (
@@ -16,11 +25,11 @@ export function DayHeading({ date, isToday }: { date: LocalDate; isToday: boolea
         variant="badge"
         weight="medium"
         color={isToday ? 'onPrimary' : 'textSecondary'}
-        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {formatter.formatPattern(date, 'ccc')}
       </Text>
-      <Text weight="semibold" color={isToday ? 'onPrimary' : 'text'} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+      <Text weight="semibold" color={isToday ? 'onPrimary' : 'text'} maxFontSizeMultiplier={maxFontScale}>
         {formatter.formatPattern(date, 'd')}
       </Text>
     </Column>

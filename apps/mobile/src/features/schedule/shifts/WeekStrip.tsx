@@ -8,13 +8,25 @@ import { useFormatter } from '../../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../../routes/routes.ts';
 import { Card } from '../../../ui/Card.tsx';
 import { Column } from '../../../ui/layout.tsx';
+import { useIsCompactLayout } from '../../../ui/theme.ts';
 import { SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { DayHeading } from './DayHeading.tsx';
 import { ShiftTile, TileText } from './ShiftTile.tsx';
 import { useShiftFormat } from './use-shift-format.ts';
+import { useWeekLayout } from './use-week-layout.ts';
 
-function DayColumn({ date, today, shifts }: { date: LocalDate; today: LocalDate; shifts: Shift[] }): ReactNode {
+/** The largest text that fits one of four columns. */
+const WRAPPED_MAX_FONT_SCALE = 1.5;
+
+interface DayColumnProps {
+  date: LocalDate;
+  today: LocalDate;
+  shifts: Shift[];
+  isWrapped: boolean;
+}
+
+function DayColumn({ date, today, shifts, isWrapped }: DayColumnProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
@@ -23,19 +35,22 @@ function DayColumn({ date, today, shifts }: { date: LocalDate; today: LocalDate;
     date: formatter.formatWeekdayAndDate(date),
     shifts: formatDayShifts(shifts),
   });
+  const maxFontScale = isWrapped ? WRAPPED_MAX_FONT_SCALE : undefined;
+  const style = [styles.day, isWrapped ? styles.oneOfFourColumns : styles.oneOfSevenColumns];
   const content = (
     <>
-      <DayHeading date={date} isToday={date === today} />
+      <DayHeading date={date} isToday={date === today} maxFontScale={maxFontScale} />
       {shifts.map((shift) => (
         <ShiftTile
           key={shift.id}
           hours={shift}
+          maxFontScale={maxFontScale}
           lines={[formatTime(shift.start, 'short'), formatTime(shift.end, 'short')]}
         />
       ))}
       {shifts.length === 0 && (
         <Column align="center" justify="center" style={styles.dayOff}>
-          <TileText lines={[t('schedule.off')]} color="textSecondary" />
+          <TileText lines={[t('schedule.off')]} color="textSecondary" maxFontScale={maxFontScale} />
         </Column>
       )}
     </>
@@ -43,7 +58,7 @@ function DayColumn({ date, today, shifts }: { date: LocalDate; today: LocalDate;
 
   if (date < today) {
     return (
-      <Column accessible aria-label={label} style={styles.day}>
+      <Column accessible aria-label={label} style={style}>
         {content}
       </Column>
     );
@@ -53,20 +68,29 @@ function DayColumn({ date, today, shifts }: { date: LocalDate; today: LocalDate;
       aria-label={label}
       accessibilityHint={t('schedule.driver.dayHint')}
       onPress={() => navigation.navigate('NewScheduleRequest', { date })}
-      style={styles.day}
+      style={style}
     >
       {content}
     </Touchable>
   );
 }
 
-/** One driver's week. A day that has not passed starts a request. */
+/** One driver's week, in two rows on a narrow phone or at a large font scale. A day that has not passed starts a request. */
 export function WeekStrip({ weekStart, shifts }: { weekStart: LocalDate; shifts: Shift[] }): ReactNode {
   const today = useToday();
+  const { fitsWindow, hasMargins, paddingHorizontal } = useWeekLayout();
+  const isWrapped = useIsCompactLayout() || !fitsWindow;
+  const singleRowStyle = [{ paddingHorizontal }, !hasMargins && styles.fullWidth];
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none" style={[styles.card, isWrapped ? styles.wrapped : singleRowStyle]}>
       {listWeekDates(weekStart).map((date) => (
-        <DayColumn key={date} date={date} today={today} shifts={shifts.filter((shift) => shift.date === date)} />
+        <DayColumn
+          key={date}
+          date={date}
+          today={today}
+          isWrapped={isWrapped}
+          shifts={shifts.filter((shift) => shift.date === date)}
+        />
       ))}
     </Card>
   );
@@ -74,6 +98,10 @@ export function WeekStrip({ weekStart, shifts }: { weekStart: LocalDate; shifts:
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: SPACING.sm },
-  day: { flex: 1, gap: SPACING.xs, paddingHorizontal: 1.5 },
-  dayOff: { minHeight: 64 },
+  fullWidth: { marginHorizontal: -SPACING.lg },
+  wrapped: { flexWrap: 'wrap', rowGap: SPACING.sm },
+  day: { gap: SPACING.xs, paddingHorizontal: 1.5 },
+  oneOfSevenColumns: { flex: 1 },
+  oneOfFourColumns: { width: '25%' },
+  dayOff: { flexGrow: 1, minHeight: 64 },
 });
