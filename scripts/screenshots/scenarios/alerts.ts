@@ -3,7 +3,8 @@ import { addMilliseconds, DAY_MS } from '@fuel-fleet/domain/calendar';
 import type { PushControlMessage } from '../../../apps/mobile/dev/preview/push-controls.ts';
 import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { publishAlert } from '../../../apps/server/src/modules/alerts/alerts.service.ts';
-import { t } from '../language.ts';
+import { PUSH_MESSAGES } from '../../../apps/server/src/modules/push/push.messages.ts';
+import { getLanguage, t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -12,8 +13,7 @@ const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
 /** Posts a push about an alert that the server does not have. */
 function postUnknownPush(phone: PreviewPhone, action: PushControlMessage['action']): Promise<void> {
   const push = {
-    title: 'Rack down',
-    body: 'A terminal rack is down. Check before you load.',
+    ...PUSH_MESSAGES[getLanguage()].rack_down_reported,
     payload: { type: 'alert', id: randomUUID() },
   };
   return phone.page.evaluate((message) => window.postMessage(message), { action, push });
@@ -22,7 +22,7 @@ function postUnknownPush(phone: PreviewPhone, action: PushControlMessage['action
 export const SCENARIOS: Scenarios = {
   async driver({ phone, captureScreen, clock }) {
     await phone.launchAs(DRIVER_NAME);
-    await phone.waitForText('more alert');
+    await phone.waitForText(t('alerts.moreAlerts', { count: 2 }));
     await captureScreen('banner');
     await phone.pressButton(t('alerts.bell'));
     await phone.waitForText('Use racks 1 and 3');
@@ -36,7 +36,7 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('detail-unsynced');
     await phone.setSwitch('airplaneMode', false);
     clock.advanceTime(4 * DAY_MS);
-    await phone.waitForText('isn’t available');
+    await phone.waitForText(t('alerts.detail.missingTitle'));
     await captureScreen('detail-missing');
     await phone.launchApp();
     await phone.pressButton(t('alerts.bell'));
@@ -50,7 +50,7 @@ export const SCENARIOS: Scenarios = {
 
   async broker({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.openTab(t('alerts.title'));
+    await phone.openTab(t('tabs.Alerts'));
     await phone.waitForText('Use racks 1 and 3');
     await captureScreen('active');
     await phone.pressButton('Use racks 1 and 3');
@@ -77,13 +77,13 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('alerts.editor.publish'));
     await captureScreen('new-error');
     await phone.page.route('**/api/alerts', () => undefined);
-    await phone.pressButton(/^(Publish alert|Retry)$/);
+    await phone.pressButton(t('alerts.editor.publish'));
     await captureScreen('new-submitting');
   },
 
   async empty({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
-    await phone.openTab(t('alerts.title'));
+    await phone.openTab(t('tabs.Alerts'));
     await captureScreen('active-empty');
     await phone.setSwitch('airplaneMode', true);
     await phone.pressButton(t('alerts.newAlert'));

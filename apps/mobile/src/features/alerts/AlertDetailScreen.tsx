@@ -12,9 +12,8 @@ import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
-import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
+import type { RouteProps } from '../../routes/routes.ts';
 import { Badge } from '../../ui/Badge.tsx';
-import { Button } from '../../ui/Button.tsx';
 import { Card, Divider, ListCard } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -23,6 +22,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { ActiveAlertsButton } from './ActiveAlertsButton.tsx';
 import { AlertActions } from './AlertActions.tsx';
 import { AlertFooter } from './AlertFooter.tsx';
 import { AlertGate } from './AlertGate.tsx';
@@ -74,7 +74,6 @@ function AlertFacts({ alert }: { alert: AlertRecord }): ReactNode {
 
 function AlertDetail({ alert }: { alert: AlertRecord }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { role, syncEngine } = useAccount();
   const { isActive } = useAlertTiming(alert);
   const isBroker = role === 'broker';
@@ -90,13 +89,7 @@ function AlertDetail({ alert }: { alert: AlertRecord }): ReactNode {
         <AlertContentCard alert={alert} />
         {isBroker && isActive && <AlertReach zoneIds={alert.zoneIds} />}
         <AlertFacts alert={alert} />
-        {!isBroker && !isActive && (
-          <Button
-            variant="secondary"
-            label={t('alerts.detail.showActive')}
-            onPress={() => navigation.popTo('AlertFeed')}
-          />
-        )}
+        {!isBroker && !isActive && <ActiveAlertsButton />}
       </ScrollContent>
     </Screen>
   );

@@ -6,7 +6,8 @@ import { DateField } from '../../components/forms/DateField.tsx';
 import { useNow } from '../../data/queries/current-time.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { getValidationMessage } from '../../i18n/error-messages.ts';
-import { Chip, ChipRow } from '../../ui/Chip.tsx';
+import { Chip } from '../../ui/Chip.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import type { AlertFormHandle } from './alert-form.ts';
 
@@ -38,7 +39,7 @@ export function AlertExpiryField({ form, initialPresetHours }: AlertExpiryFieldP
   return (
     <>
       <SectionHeader title={t('alerts.editor.duration')} />
-      <ChipRow>
+      <Row canWrap>
         {PRESET_HOURS.map((hours) => (
           <Chip
             key={hours}
@@ -49,7 +50,7 @@ export function AlertExpiryField({ form, initialPresetHours }: AlertExpiryFieldP
             onPress={() => selectPreset(hours)}
           />
         ))}
-      </ChipRow>
+      </Row>
       <DateField
         label={t('alerts.editor.expiresAt')}
         mode="datetime"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen.tsx';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
 import { useRecord } from '../../data/queries/records.ts';
+import { ActiveAlertsButton } from './ActiveAlertsButton.tsx';
 
 interface AlertGateProps {
   alertId: string;
@@ -31,6 +32,8 @@ export function AlertGate({ alertId, title, renderScreen }: AlertGateProps): Rea
         title: t('alerts.detail.missingTitle'),
         message: t('alerts.detail.missingMessage'),
       }}
-    />
+    >
+      <ActiveAlertsButton />
+    </AbsentRecordScreen>
   );
 }

@@ -27,10 +27,12 @@ function AlertCard({ alert, isUnread }: { alert: AlertRecord; isUnread: boolean 
   const isCompactLayout = useIsCompactLayout();
   const { isActive, ageText, expiryText } = useAlertTiming(alert);
   const { icon, tone } = ALERT_APPEARANCES[alert.alertType];
+  const typeIcon = <IconTile icon={icon} tone={isActive ? tone : 'neutral'} />;
   return (
     <Touchable onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })} style={styles.card}>
+      {isCompactLayout && typeIcon}
       <Row gap="md" align="flex-start">
-        {!isCompactLayout && <IconTile icon={icon} tone={isActive ? tone : 'neutral'} />}
+        {!isCompactLayout && typeIcon}
         <Column isFlexible>
           <Text weight="semibold">{alert.title}</Text>
           <Row gap="xs" justify="space-between" canWrap>

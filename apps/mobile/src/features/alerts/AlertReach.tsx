@@ -15,9 +15,8 @@ export function AlertReach({ zoneIds }: { zoneIds: string[] }): ReactNode {
   const { currentUser, users } = useReferenceData();
   const recipients = listAlertRecipients([...users.values()], zoneIds, currentUser.id);
   if (recipients.length === 0) {
-    return (
-      <Banner tone="warning" icon={Users} title={t('alerts.reach.nobody')} message={t('alerts.reach.nobodyMessage')} />
-    );
+    const message = t(zoneIds.length === 0 ? 'alerts.reach.emptyFleetMessage' : 'alerts.reach.nobodyMessage');
+    return <Banner tone="warning" icon={Users} title={t('alerts.reach.nobody')} message={message} />;
   }
 
   const roles = formatter.formatList(

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles, useColors } from '../../ui/theme.ts';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/tokens.ts';
+import { FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { PUSH_ICONS } from './push-icons.ts';
 
@@ -37,10 +37,10 @@ export function ForegroundPushBanner({ push, onPress, onDismiss }: ForegroundPus
       <Touchable onPress={onPress} style={styles.content}>
         <Icon icon={PUSH_ICONS[push.payload.type]} color="onHero" size={24} />
         <Column isFlexible>
-          <Text weight="semibold" color="onHero">
+          <Text weight="semibold" color="onHero" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {push.title}
           </Text>
-          <Text variant="secondary" color="onHeroSecondary">
+          <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {push.body}
           </Text>
         </Column>

@@ -85,6 +85,7 @@ export const alerts = {
     title_one: 'Reaches {{count}} person',
     title_other: 'Reaches {{count}} people',
     nobody: 'Reaches nobody yet',
+    emptyFleetMessage: 'Invite drivers from Fleet.',
     nobodyMessage: 'Choose other zones, or invite drivers from Fleet.',
     withoutZones_one: '{{roles}}, including {{count}} who has no zones',
     withoutZones_other: '{{roles}}, including {{count}} who have no zones',

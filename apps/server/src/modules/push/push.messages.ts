@@ -47,7 +47,7 @@ export const PUSH_MESSAGES = defineMessages<Record<PushEvent, { title: string; b
     request_decided: { title: 'Demande traitée', body: 'Votre courtier a répondu à une demande d’horaire.' },
     swap_requested: { title: 'Demande d’échange de quart', body: 'Un collègue vous propose un échange de quart.' },
     message_received: { title: 'Nouveau message', body: 'Touchez pour le lire.' },
-    load_rejected: { title: 'Chargement refusé', body: 'Un chargement est à corriger. Touchez pour savoir pourquoi.' },
+    load_rejected: { title: 'Voyage refusé', body: 'Un voyage est à corriger. Touchez pour savoir pourquoi.' },
     statement_issued: { title: 'Relevé prêt', body: 'Votre relevé de paie de la semaine est prêt.' },
     schedule_changed: { title: 'Horaire modifié', body: 'Touchez pour voir vos quarts de la semaine.' },
   },
