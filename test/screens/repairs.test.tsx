@@ -1,5 +1,5 @@
 import { dropRequest, interceptRequests } from '../support/device-loads.ts';
-import { pullMessageTexts } from '../support/test-chat.ts';
+import { pullMessageTexts, sendMessage } from '../support/test-chat.ts';
 import { createFleet, TEST_NOW } from '../support/test-fleet.ts';
 import { createRepairFleet } from '../support/test-repairs.ts';
 import {
@@ -82,6 +82,26 @@ describe('a mechanic', () => {
     await launchApp(device);
 
     expect(await screen.findByText('Air leak at the trailer')).toBeOnTheScreen();
+  });
+
+  test('opens the latest message from Coming soon', async () => {
+    const { broker, mechanic } = await createRepairFleet(server);
+    await sendMessage(broker, mechanic, { text: 'Can you look at 214 today?' });
+    await renderApp(mechanic);
+
+    await pressText('Can you look at 214 today?');
+
+    expect(await screen.findByLabelText('Priya Sandhu: Can you look at 214 today?')).toBeOnTheScreen();
+  });
+
+  test('reports a finished repair without typing', async () => {
+    await renderMechanicApp(buildEnabledConfig);
+    await pressText('Air leak at the trailer');
+
+    await pressText('The repair is done.');
+    await pressButton('Send');
+
+    expect(await screen.findByText('About unit 214: The repair is done.')).toBeOnTheScreen();
   });
 
   describe('who writes to the broker from a request', () => {

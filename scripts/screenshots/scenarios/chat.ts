@@ -18,22 +18,25 @@ export const SCENARIOS: Scenarios = {
     await phone.openTab(t('tabs.Chat'));
     await phone.waitForText(DEMO_BROKER_NAME);
     await captureScreen('driver-list');
+    await phone.setSwitch('stalledQueries', true);
     await phone.pressButton(DEMO_BROKER_NAME);
-    await phone.waitForText('· Read');
+    await captureScreen('thread-loading');
+    await phone.setSwitch('stalledQueries', false);
+    await phone.waitForText(`· ${t('chat.status.read')}`);
     await captureScreen('thread');
     await phone.setSwitch('airplaneMode', true);
-    await phone.fillField('Message', 'Loaded and rolling.');
+    await phone.fillField(t('chat.composer.placeholder'), 'Loaded and rolling.');
     await phone.pressButton(t('chat.composer.send'), { exact: true });
     await phone.waitForText(t('chat.status.pending'), { exact: true });
     await captureScreen('thread-offline');
     await phone.setSwitch('airplaneMode', false);
     await phone.pressButton(t('common.back'));
-    await phone.openTab('Loads');
-    await phone.pressButton('Approved');
+    await phone.openTab(t('tabs.Loads'));
+    await phone.pressButton(t('loads.status.approved'));
     await phone.pressButton(t('chat.messageBroker'));
     await phone.pressButton(t('chat.composer.takePhoto'));
     await phone.page.getByLabel(t('chat.composer.removePhoto')).waitFor();
-    await phone.fillField('Message', 'I waited 90 minutes at the rack for this one.');
+    await phone.fillField(t('chat.composer.placeholder'), 'I waited 90 minutes at the rack for this one.');
     await captureScreen('composer-attachments');
     await phone.pressButton(t('chat.composer.send'), { exact: true });
     await phone.waitForText(t('chat.thread.viewLoad'));
@@ -46,7 +49,10 @@ export const SCENARIOS: Scenarios = {
 
   async broker({ phone, captureScreen, demo }) {
     await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.setSwitch('stalledQueries', true);
     await phone.openTab(t('tabs.Chat'));
+    await captureScreen('list-loading');
+    await phone.setSwitch('stalledQueries', false);
     await phone.waitForText(SECOND_DRIVER_NAME);
     await captureScreen('broker-list');
     await phone.fillField(t('common.search'), 'Zed');
@@ -57,12 +63,14 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('new-conversation');
     await phone.pressButton(SECOND_DRIVER_NAME);
     await phone.setSwitch('airplaneMode', true);
-    await phone.fillField('Message', 'Yes, take the rest to Bovaird Drive.');
+    await phone.fillField(t('chat.composer.placeholder'), 'Yes, take the rest to Bovaird Drive.');
     await phone.pressButton(t('chat.composer.send'), { exact: true });
     await deactivateMember(demo.dependencies, demo.broker, pickItem(demo.drivers, 1).userId);
     await phone.setSwitch('airplaneMode', false);
     await phone.waitForText(t('chat.thread.contactLeftMessage'));
     await captureScreen('thread-failed');
+    await phone.pressButton(t('common.delete'), { exact: true });
+    await captureScreen('message-delete-confirmation');
   },
 
   async history({ phone, captureScreen, demo }) {
@@ -72,7 +80,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('chat.newMessage'));
     await phone.fillField(t('common.search'), 'marie');
     await phone.pressButton(LONG_NAME);
-    await phone.waitForText('Only you and');
+    await phone.waitForText(t('chat.thread.emptyMessage', { name: LONG_NAME }));
     await captureScreen('thread-empty');
 
     const contents = [
@@ -97,12 +105,19 @@ export const SCENARIOS: Scenarios = {
 
   async repairs({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.pressButton(t('tabs.Repairs'));
+    await phone.waitForText(t('dashboard.tiles.RepairRequests'));
+    await phone.setSwitch('stalledQueries', true);
+    await phone.pressButton(t('dashboard.tiles.RepairRequests'));
+    await captureScreen('repair-list-loading');
+    await phone.setSwitch('stalledQueries', false);
     await phone.waitForText('ABS light');
     await captureScreen('repair-list');
     await phone.pressButton('ABS light');
     await phone.waitForText(t('chat.repairs.detail.sendInChat'));
     await captureScreen('repair-open');
+    await phone.pressButton(t('chat.repairs.detail.delete'));
+    await captureScreen('repair-delete-confirmation');
+    await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('chat.repairs.detail.markDone'));
     await phone.fillField(t('chat.repairs.invoiceAmount'), '1,240.50');
     await captureScreen('repair-completion');
@@ -119,6 +134,7 @@ export const SCENARIOS: Scenarios = {
 
   async mechanic({ phone, captureScreen, server }) {
     await phone.launchAs(DEMO_MECHANIC_NAME);
+    await phone.waitForText(t('chat.repairs.home.latestMessages'));
     await captureScreen('mechanic-coming-soon');
     server.dependencies.settings.mechanicsEnabled = true;
     await phone.launchApp();
@@ -127,7 +143,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('ABS light');
     await phone.waitForText(t('chat.messageBroker'));
     await captureScreen('mechanic-request');
-    await phone.pressButton(t('chat.messageBroker'));
+    await phone.pressButton(t('chat.repairs.detail.reply.accept'));
     await phone.page.getByLabel(t('chat.composer.takePhoto')).waitFor();
     await captureScreen('mechanic-thread');
     await phone.setSwitch('airplaneMode', true);
@@ -141,6 +157,14 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('mechanic-settings');
   },
 
+  async newMechanic({ phone, captureScreen, demo, server }) {
+    await seedInvitedMember(demo.dependencies, demo.broker, 'mechanic', LONG_NAME);
+    server.dependencies.settings.mechanicsEnabled = true;
+    await phone.launchAs(LONG_NAME);
+    await phone.waitForText(t('chat.repairs.home.emptyTitle'));
+    await captureScreen('mechanic-empty');
+  },
+
   async empty({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
     await phone.openTab(t('tabs.Chat'));
@@ -151,7 +175,7 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('new-conversation-empty');
     await phone.pressButton(t('common.cancel'));
     await phone.openTab(t('tabs.Dashboard'));
-    await phone.pressButton(t('tabs.Repairs'));
+    await phone.pressButton(t('dashboard.tiles.RepairRequests'));
     await phone.waitForText(t('chat.repairs.emptyTitle'));
     await captureScreen('repair-list-empty');
     await phone.pressButton(t('chat.repairs.newRequest'));

@@ -14,7 +14,7 @@ import type { MessagePrefill } from '../../routes/chat.ts';
 import { FieldError } from '../../ui/FieldFrame.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { createStyles, useColors } from '../../ui/theme.ts';
+import { createStyles, useColors, useIsCompactLayout } from '../../ui/theme.ts';
 import { useToast } from '../../ui/Toast.tsx';
 import { FONT_FAMILIES, SPACING, TYPOGRAPHY } from '../../ui/tokens.ts';
 import { DraftAttachments } from './DraftAttachments.tsx';
@@ -35,6 +35,7 @@ export function Composer({ contactId, prefill }: { contactId: string; prefill?: 
   const [draft, updateDraft] = useMessageDraft(contactId, prefill);
   useUnsavedChangesGuard(draft.photoPath !== null);
   const hasTypedText = draft.text.trim() !== '' && draft.text !== prefill?.text;
+  const hasGalleryButton = useIsCompactLayout() ? draft.text === '' : !hasTypedText;
   const { data: input, error: inputError } = messageInputSchema.safeParse({ ...draft, recipientId: contactId });
 
   async function attachPhoto(source: PhotoSource): Promise<void> {
@@ -72,6 +73,7 @@ export function Composer({ contactId, prefill }: { contactId: string; prefill?: 
         <Row gap="none" isFlexible style={styles.field}>
           <TextInput
             multiline
+            autoFocus={prefill !== undefined}
             aria-label={t('chat.composer.placeholder')}
             placeholder={t('chat.composer.placeholder')}
             placeholderTextColor={colors.textSecondary}
@@ -81,7 +83,7 @@ export function Composer({ contactId, prefill }: { contactId: string; prefill?: 
             onChangeText={(text) => updateDraft({ text })}
             style={[styles.input, draft.text === '' && styles.emptyInput]}
           />
-          {!hasTypedText && (
+          {hasGalleryButton && (
             <IconButton
               icon={ImageIcon}
               label={t('chat.composer.choosePhoto')}

@@ -3,6 +3,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getContactName } from '../../components/contact-name.ts';
+import { ConversationRow } from '../../components/ConversationRow.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { TabHeader } from '../../components/TabHeader.tsx';
 import { useStartConversation } from '../../components/use-start-conversation.ts';
@@ -15,8 +17,6 @@ import { GroupedList } from '../../ui/GroupedList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
-import { getContactName } from './contact-name.ts';
-import { ConversationRow } from './ConversationRow.tsx';
 
 const MAX_ROWS_WITHOUT_SEARCH = 5;
 

@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen.tsx';
+import { getContactName } from '../../components/contact-name.ts';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useConversations, type ConversationView } from '../../data/queries/chat.ts';
 import { useContacts, type Contact } from '../../data/queries/contacts.ts';
@@ -18,9 +19,8 @@ import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { SPACING } from '../../ui/tokens.ts';
+import { MAX_FOOTER_FONT_SCALE, SPACING } from '../../ui/tokens.ts';
 import { Composer } from './Composer.tsx';
-import { getContactName } from './contact-name.ts';
 import { MessageList } from './MessageList.tsx';
 import { ThreadSkeleton } from './ThreadSkeleton.tsx';
 
@@ -52,7 +52,12 @@ function Thread({ contactId, contact, conversation, prefill }: ThreadProps): Rea
           {contact?.active ? (
             <Composer contactId={contactId} prefill={prefill} />
           ) : (
-            <Banner icon={UserX} title={t('chat.thread.contactLeft')} message={t('chat.thread.contactLeftMessage')} />
+            <Banner
+              icon={UserX}
+              title={t('chat.thread.contactLeft')}
+              message={t('chat.thread.contactLeftMessage')}
+              maxFontScale={MAX_FOOTER_FONT_SCALE}
+            />
           )}
         </View>
       </Screen>

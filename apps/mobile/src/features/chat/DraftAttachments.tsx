@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompactLayout } from '../../ui/theme.ts';
+import { MAX_FOOTER_FONT_SCALE } from '../../ui/tokens.ts';
 import type { MessageDraft } from './use-message-draft.ts';
 
 interface AttachmentRowProps {
@@ -25,7 +26,7 @@ function AttachmentRow({ thumbnail, title, removeLabel, onRemove }: AttachmentRo
     <Row gap="md">
       {thumbnail}
       <Column isFlexible>
-        <Text weight="semibold" maxFontSizeMultiplier={1.4}>
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
           {title}
         </Text>
         {!isCompactLayout && (

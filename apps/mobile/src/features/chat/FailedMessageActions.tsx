@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMessagePreview } from '../../components/message-preview.ts';
+import { UnsentLabel } from '../../components/UnsentLabel.tsx';
 import type { MessageView } from '../../data/queries/chat.ts';
 import { useSyncStatus } from '../../data/queries/sync-status.ts';
 import { useAccount } from '../../data/session/session-context.ts';
@@ -13,7 +14,6 @@ import { useConfirm } from '../../ui/ConfirmDialog.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/Toast.tsx';
-import { UnsentLabel } from './UnsentLabel.tsx';
 
 /** Only a refused message can be deleted: after any other failure the server may have stored it. */
 export function FailedMessageActions({ message }: { message: MessageView }): ReactNode {

@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UnsentLabel } from '../../components/UnsentLabel.tsx';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { createStyles, useIsCompactLayout } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { FailedMessageActions } from './FailedMessageActions.tsx';
 import { MessageLoadLink, MessagePhoto } from './MessageAttachments.tsx';
 import type { ThreadItem } from './thread-items.ts';
-import { UnsentLabel } from './UnsentLabel.tsx';
 
 const BUBBLE_TAIL_RADIUS = 6;
 /** The free space beside a bubble, which tells the two sides apart. */
 const BUBBLE_INDENT = '18%';
+const COMPACT_BUBBLE_INDENT = SPACING.lg;
 
 function MessageFooter({ item: { message, status } }: { item: ThreadItem }): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function MessageRow({ item, contactName }: { item: ThreadItem; contactNam
   const styles = useStyles();
   const { text, photoPath, loadLink, missingFileIds, syncState } = item.message;
   const isOwn = item.status !== 'received';
+  const indent = useIsCompactLayout() ? COMPACT_BUBBLE_INDENT : BUBBLE_INDENT;
   return (
     <View>
       {item.isFirstOfDay && (
@@ -47,7 +49,12 @@ export function MessageRow({ item, contactName }: { item: ThreadItem; contactNam
       )}
       <Column
         gap="xs"
-        style={[isOwn ? styles.ownMessage : styles.contactMessage, item.isLastOfGroup && styles.groupEnd]}
+        align={isOwn ? 'flex-end' : 'flex-start'}
+        style={[
+          styles.message,
+          isOwn ? { marginLeft: indent } : { marginRight: indent },
+          item.isLastOfGroup && styles.groupEnd,
+        ]}
       >
         {loadLink !== null && <MessageLoadLink loadLink={loadLink} />}
         {photoPath !== null && (
@@ -81,8 +88,7 @@ export function MessageRow({ item, contactName }: { item: ThreadItem; contactNam
 
 const useStyles = createStyles((colors) => ({
   day: { paddingVertical: SPACING.sm },
-  ownMessage: { alignItems: 'flex-end', marginLeft: BUBBLE_INDENT, paddingTop: SPACING.xs },
-  contactMessage: { alignItems: 'flex-start', marginRight: BUBBLE_INDENT, paddingTop: SPACING.xs },
+  message: { paddingTop: SPACING.xs },
   groupEnd: { paddingBottom: SPACING.sm },
   bubble: { maxWidth: '100%', paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.hero },
   ownBubble: { borderBottomRightRadius: BUBBLE_TAIL_RADIUS, backgroundColor: colors.primary },

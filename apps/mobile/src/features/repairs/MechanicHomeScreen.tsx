@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { TabHeader } from '../../components/TabHeader.tsx';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
+import { useAccount } from '../../data/session/session-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
@@ -20,6 +21,7 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { LatestMessages } from './LatestMessages.tsx';
 import { RepairRequestList } from './RepairRequestList.tsx';
 import { useMechanicsFlag } from './use-mechanics-flag.ts';
 
@@ -44,8 +46,9 @@ function OpenChatButton(): ReactNode {
 function ComingSoon(): ReactNode {
   const { t } = useTranslation();
   const { organisation } = useReferenceData();
+  const { syncEngine } = useAccount();
   return (
-    <ScrollContent>
+    <ScrollContent onRefresh={() => syncEngine.synchronize()}>
       <StatusBanner />
       <HeroCard>
         <Icon icon={Wrench} color="onHeroSecondary" size={32} />
@@ -57,6 +60,7 @@ function ComingSoon(): ReactNode {
         </Text>
         <OpenChatButton />
       </HeroCard>
+      <LatestMessages />
       <SectionHeader title={t('chat.repairs.home.upcoming')} />
       <ListCard>
         {UPCOMING_FEATURES.map(({ name, icon }) => (

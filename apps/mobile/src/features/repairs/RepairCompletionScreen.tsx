@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation, type RouteProps } from '../../routes/routes.ts';
 import { useToast } from '../../ui/Toast.tsx';
 import { RepairRequestGate } from './RepairRequestGate.tsx';
@@ -18,13 +19,14 @@ const completionFormSchema = z.object({ invoiceAmount: allowBlank(moneyInputSche
 /** Marks a request done, or corrects the invoice amount of one that is. */
 function RepairCompletionForm({ request }: { request: RepairRequestRecord }): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const command = useRepairStatusCommand(request.id);
   const isDone = request.status === 'done';
   const { form, submission } = useSubmittableForm({
     schema: completionFormSchema,
-    defaultValues: { invoiceAmount: request.invoiceAmount ?? '' },
+    defaultValues: { invoiceAmount: formatter.formatNumberInput(request.invoiceAmount) },
     submitValues: ({ invoiceAmount }) => command.mutateAsync({ status: 'done', invoiceAmount }),
     onSuccess() {
       showToast(t(isDone ? 'chat.repairs.completion.invoiceSaved' : 'chat.repairs.detail.statusChanged.done'));
@@ -38,7 +40,6 @@ function RepairCompletionForm({ request }: { request: RepairRequestRecord }): Re
       submitLabel={t(isDone ? 'common.save' : 'chat.repairs.detail.markDone')}
       submission={submission}
     >
-      <RepairSummaryCard request={request} />
       <FormTextField
         form={form}
         name="invoiceAmount"
@@ -47,6 +48,7 @@ function RepairCompletionForm({ request }: { request: RepairRequestRecord }): Re
         inputMode="decimal"
         isFigure
       />
+      <RepairSummaryCard request={request} />
     </FormScreen>
   );
 }

@@ -4,8 +4,9 @@ import {
   type RepairRequestRecord,
 } from '@fuel-fleet/domain/repairs';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 import { FormSelectField, FormTextField } from '../../components/forms/FormFields.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
@@ -39,9 +40,10 @@ function RepairRequestForm({ request }: { request?: RepairRequestRecord }): Reac
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { trucks, mechanics } = useRepairOptions(request);
+  const [newId] = useState(() => generateUuid());
   const command = useCommand((api, body: RepairRequestInput) =>
     request === undefined
-      ? api.sendRequest<RepairRequestRecord>('POST', '/repair-requests', { body })
+      ? api.sendRequest<RepairRequestRecord>('POST', '/repair-requests', { body: { ...body, newId } })
       : api.sendRequest<RepairRequestRecord>('PUT', `/repair-requests/${request.id}`, { body }),
   );
   const { form, submission } = useSubmittableForm({
@@ -68,7 +70,6 @@ function RepairRequestForm({ request }: { request?: RepairRequestRecord }): Reac
       submitLabel={t('chat.repairs.form.submit')}
       submission={submission}
     >
-      <MechanicAppBanner />
       <FormSelectField
         form={form}
         name="truckId"
@@ -96,6 +97,7 @@ function RepairRequestForm({ request }: { request?: RepairRequestRecord }): Reac
           onPress={() => navigation.navigate('Invite', { role: 'mechanic' })}
         />
       )}
+      <MechanicAppBanner />
     </FormScreen>
   );
 }

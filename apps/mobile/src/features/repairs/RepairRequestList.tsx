@@ -46,7 +46,7 @@ function RepairRequestRow({ request }: { request: RepairRequestRecord }): ReactN
               </Text>
             )}
           </Row>
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={isCompactLayout ? 4 : 2}>
             {request.description}
           </Text>
           <Text variant="secondary" color="textSecondary">
@@ -66,7 +66,7 @@ export function RepairRequestList({ notice, empty }: { notice?: ReactNode; empty
   const requests = useRepairRequests(limit);
   const groups = repairStatusSchema.options.map((status) => ({
     key: status,
-    title: t(`chat.repairs.status.${status}`),
+    title: t(`chat.repairs.statusGroup.${status}`),
     items: requests?.filter((request) => request.status === status) ?? [],
   }));
   return (

@@ -20,6 +20,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { QuickReplies } from './QuickReplies.tsx';
 import { DeleteRequestButton, SendInChatButton } from './RepairRequestButtons.tsx';
 import { RepairRequestGate } from './RepairRequestGate.tsx';
 import { RepairStatusActions } from './RepairStatusActions.tsx';
@@ -69,6 +70,7 @@ function RepairFacts({
 function BrokerRequestDetail({ request }: { request: RepairRequestRecord }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { syncEngine } = useAccount();
   const params = { requestId: request.id };
   const editButton = (
     <IconButton
@@ -82,7 +84,7 @@ function BrokerRequestDetail({ request }: { request: RepairRequestRecord }): Rea
       header={<ScreenHeader title={t('chat.repairs.detail.title')} action={editButton} />}
       footer={<RepairStatusActions request={request} />}
     >
-      <ScrollContent>
+      <ScrollContent onRefresh={() => syncEngine.synchronize()}>
         <StatusBanner offlineMessage={t('chat.repairs.detail.offline')} />
         <RepairSummaryCard request={request} />
         <RepairFacts request={request} onEditInvoice={() => navigation.navigate('RepairCompletion', params)} />
@@ -96,6 +98,7 @@ function BrokerRequestDetail({ request }: { request: RepairRequestRecord }): Rea
 function MechanicRequestDetail({ request }: { request: RepairRequestRecord }): ReactNode {
   const { t } = useTranslation();
   const startConversation = useStartConversation();
+  const { syncEngine } = useAccount();
   const text = t('chat.repairs.detail.replyPrefix', { unitNumber: request.unitNumber });
   return (
     <Screen
@@ -104,10 +107,11 @@ function MechanicRequestDetail({ request }: { request: RepairRequestRecord }): R
         <Button icon={MessageCircle} label={t('chat.messageBroker')} onPress={() => void startConversation({ text })} />
       }
     >
-      <ScrollContent>
+      <ScrollContent onRefresh={() => syncEngine.synchronize()}>
         <StatusBanner />
         <RepairSummaryCard request={request} />
         <RepairFacts request={request} />
+        <QuickReplies status={request.status} onSelect={(reply) => void startConversation({ text: text + reply })} />
       </ScrollContent>
     </Screen>
   );

@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../ui/Icon.tsx';
-import { Row } from '../../ui/layout.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { Icon } from '../ui/Icon.tsx';
+import { Row } from '../ui/layout.tsx';
+import { Text } from '../ui/Text.tsx';
 
 const APPEARANCES = {
   pending: { icon: Clock, color: 'textSecondary', weight: 'regular' },
