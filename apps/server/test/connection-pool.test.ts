@@ -1,5 +1,7 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createFleet, submitLoad } from '../../../test/support/test-fleet.ts';
+import { buildBaseApp } from '../src/app.ts';
+import { OrganisationQueue } from '../src/database/organisation-queue.ts';
 import { POOL_SIZE } from '../src/database/pool.ts';
 import { createTestServer } from './support/test-server.ts';
 
@@ -54,4 +56,18 @@ test('failed writes leave the queue of their organisation', async () => {
   await Promise.allSettled(Array.from({ length: POOL_SIZE }, failWrite));
 
   expect(await submitLoad(fleet)).toMatchObject({ status: 'submitted' });
+});
+
+test('a request that waits 15 seconds in its queue gets 503', async () => {
+  const queue = new OrganisationQueue(1);
+  void queue.runOperation('busy', () => new Promise(() => undefined));
+  const app = await buildBaseApp(server.dependencies);
+  app.get('/queued', { config: { access: 'public' }, logLevel: 'silent' }, () => {
+    vi.useFakeTimers();
+    const result = queue.runOperation('busy', async () => 'finished');
+    vi.advanceTimersByTime(15_000).useRealTimers();
+    return result;
+  });
+
+  expect((await app.inject('/queued')).statusCode).toBe(503);
 });

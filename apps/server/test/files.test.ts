@@ -104,6 +104,16 @@ test('a load reports the photos that have not arrived', async () => {
   expect(load).toMatchObject({ missingFileIds: [fileId], reviewFlags: ['photos_uploading'] });
 });
 
+test('a load that is edited after its deletion does not wait for a photo that arrived meanwhile', async () => {
+  const fleet = await createFleet(server);
+  const path = `files/${randomUUID()}`;
+  const load = await submitLoad(fleet, { photoPaths: [path] });
+  await fleet.driver.pushRecord({ ...load, deleted: true });
+  await fleet.driver.fetchBody('PUT', `/${path}`, await buildJpeg());
+
+  expect((await fleet.driver.pushRecord({ ...load, version: 2 })).record.missingFileIds).toEqual([]);
+});
+
 test('an upload after approval reaches the broker without changing the version', async () => {
   const fleet = await createFleet(server);
   await setRate(fleet);

@@ -15,13 +15,18 @@ test('a pull returns only the changes after its cursor', async () => {
   expect((await fleet.broker.pullChanges(cursor)).records).toEqual([load]);
 });
 
-test('pages of any size add up to the full pull', async () => {
+test.each([1, 2, 5])('pages of %i add up to the full pull', async (limit) => {
   const fleet = await createFleet(server);
+  for (const name of ['Niagara', 'Durham', 'Simcoe']) {
+    await submitLoad(fleet);
+    await submitLoad(fleet);
+    await fleet.broker.fetchBody('POST', '/zones', { name });
+  }
   const pagedRecords = [];
 
   let page = { cursor: '', hasMore: true };
   while (page.hasMore) {
-    page = await fleet.broker.fetchBody('GET', `/sync/changes?limit=3&since=${page.cursor}`);
+    page = await fleet.broker.fetchBody('GET', `/sync/changes?limit=${limit}&since=${page.cursor}`);
     pagedRecords.push(...page.records);
   }
 

@@ -68,6 +68,7 @@ function buildApprovedLoads(context: SeedContext, trips: Trip[]): StoredLoad[] {
       payWeekStart: getWeekStart(localDate),
       notes: null,
       photoPaths: [],
+      missingFileIds: [],
       accessorials: [],
       accessorialAmounts: [],
       status: 'approved',

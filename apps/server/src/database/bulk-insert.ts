@@ -16,6 +16,6 @@ export function buildBulkInsert<Table extends keyof Tables>(
   const rowsJson = JSON.stringify(columnNamePlugin.toSnakeCaseRows(rows));
   return transaction.insertInto(table).columns(fields).expression(sql`
     select ${sql.join(fields.map(sql.ref))}
-    from json_populate_recordset(null::${sql.table(table)}, ${rowsJson})
+    from jsonb_populate_recordset(null::${sql.table(table)}, ${rowsJson})
   `);
 }

@@ -1,9 +1,13 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
+import { parse as parseArray } from 'postgres-array';
 
 export const POOL_SIZE = 10;
 export const CONNECTION_TIMEOUT_MS = 15_000;
+
+const TEXT_ARRAY_TYPE_ID = 1009;
+const UUID_ARRAY_TYPE_ID = 2951;
 
 /** Rearranges a UTC value such as "2027-01-08 11:42:00.5+00" as text, which is much faster than `Date`. */
 function parseTimestamp(text: string): Instant {
@@ -19,6 +23,9 @@ function createTypeParsers(): pg.TypeOverrides {
   const typeParsers = new pg.TypeOverrides();
   typeParsers.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
   typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+  // pg bundles an older version of this parser, which is several times slower.
+  typeParsers.setTypeParser(TEXT_ARRAY_TYPE_ID, parseArray);
+  typeParsers.setTypeParser(UUID_ARRAY_TYPE_ID, parseArray);
   return typeParsers;
 }
 

@@ -1,3 +1,4 @@
+import { E_TIMEOUT } from 'async-mutex';
 import type { FastifyError } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isForeignKeyViolation } from '../database/database-errors.ts';
@@ -16,6 +17,9 @@ function toHttpError(error: FastifyError): HttpError {
   }
   if (isForeignKeyViolation(error)) {
     return new UnprocessableError('REFERENCE_NOT_FOUND', `A referenced record does not exist (${error.constraint})`);
+  }
+  if (error === E_TIMEOUT) {
+    return new HttpError(503, 'INTERNAL_ERROR', "The request timed out behind the organisation's other requests");
   }
   const { statusCode = 500, message } = error;
   if (statusCode < 500) {

@@ -24,6 +24,8 @@ export interface LoadTables {
     payWeekStart: LocalDate;
     notes: string | null;
     photoPaths: string[];
+    /** The ids of the photos whose bytes have not arrived. */
+    missingFileIds: string[];
     accessorials: JSONColumnType<Accessorial[]>;
     accessorialAmounts: JSONColumnType<AccessorialAmounts>;
     status: LoadStatus;
@@ -42,6 +44,8 @@ export interface LoadTables {
     editedAt: Instant;
     updatedAt: Instant;
     isDeleted: boolean;
+    /** Advances on every write. */
+    syncSequence: GeneratedAlways<string>;
   };
   accessorialPrices: AccessorialPrices & { orgId: string };
   auditEntries: {

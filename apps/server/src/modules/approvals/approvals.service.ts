@@ -18,7 +18,7 @@ import { ConflictError } from '../../http/errors.ts';
 import { insertAuditEntries } from '../audit/audit.repository.ts';
 import { listFleetRows } from '../fleet/fleet.repository.ts';
 import { deleteIncomeSummaries } from '../insights/income-summaries.repository.ts';
-import { buildLoadRecord, buildLoadRecords } from '../loads/load-records.ts';
+import { toLoadRecord } from '../loads/load-records.ts';
 import { listStoredLoads } from '../loads/loads.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
@@ -75,7 +75,7 @@ function applyDecision(
     if (decision.action === 'rejected') {
       await enqueuePush(scope, { event: 'load_rejected', id: loadId, userIds: [decision.load.driverId] });
     }
-    return buildLoadRecord(scope, decision.load);
+    return toLoadRecord(decision.load);
   });
 }
 
@@ -127,7 +127,7 @@ export function approveLoads(
     const pendingLoads = [...context.loadsById.values()].filter(
       (load) => load.status === 'submitted' && !load.isDeleted,
     );
-    const pendingRecords = indexById(await buildLoadRecords(scope, pendingLoads));
+    const pendingRecords = indexById(pendingLoads.map(toLoadRecord));
 
     const decisions: LoadDecision[] = [];
     const results: BulkApprovalResult[] = [];

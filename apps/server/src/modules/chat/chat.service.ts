@@ -60,7 +60,7 @@ export async function applyMessageEdits(context: PushContext, edits: PushedEdit[
   const messageIds = messages.map((message) => message.id);
   const knownMessages = indexById<NewMessage>(await listMessages(scope, messageIds));
   const recipients = indexById(await listUsers(scope, listRecipientIds(messages)));
-  const ownedFilePaths = await claimFiles(scope, caller.userId, messages.flatMap(listMessageFilePaths), now);
+  const fileClaims = await claimFiles(scope, caller.userId, messages.flatMap(listMessageFilePaths), now);
 
   const newMessages: NewMessage[] = [];
   for (const [edit, message] of messagesByEdit) {
@@ -68,7 +68,7 @@ export async function applyMessageEdits(context: PushContext, edits: PushedEdit[
       const knownMessage = knownMessages.get(message.id);
       if (knownMessage === undefined) {
         assertRecipientAllowed(caller, recipients.get(message.recipientId));
-        assertFilesOwned(listMessageFilePaths(message), ownedFilePaths);
+        assertFilesOwned(listMessageFilePaths(message), fileClaims);
         knownMessages.set(message.id, message);
         newMessages.push(message);
       } else if (knownMessage.senderId !== caller.userId) {

@@ -10,27 +10,30 @@ import {
   insertFileReferences,
   listFiles,
   listMissingFileIds,
+  renewFileClaims,
 } from './files.repository.ts';
 
-/** A file id belongs to the first user who names it. Returns those of `filePaths` that `userId` owns. */
+/** Files by path. Omits those of other organisations. */
+export type FileClaims = Map<string, { isOwned: boolean; isUploaded: boolean }>;
+
+/** A file id belongs to the first user who names it. `isOwned` is true when that is `userId`. */
 export async function claimFiles(
   scope: TenantScope,
   userId: string,
   filePaths: string[],
   now: Instant,
-): Promise<Set<string>> {
-  if (filePaths.length === 0) {
-    return new Set();
+): Promise<FileClaims> {
+  const newIds = await insertFileClaims(scope, userId, filePaths.map(getFileId), now);
+  const fileClaims: FileClaims = new Map(newIds.map((id) => [buildFilePath(id), { isOwned: true, isUploaded: false }]));
+  const knownPaths = filePaths.filter((filePath) => !fileClaims.has(filePath));
+  for (const file of await renewFileClaims(scope, knownPaths.map(getFileId))) {
+    fileClaims.set(buildFilePath(file.id), { isOwned: file.ownerId === userId, isUploaded: file.uploadedAt !== null });
   }
-  const fileIds = filePaths.map(getFileId);
-  const newIds = new Set(await insertFileClaims(scope, userId, fileIds, now));
-  const knownIds = fileIds.filter((id) => !newIds.has(id));
-  const ownedFiles = (await listFiles(scope, knownIds)).filter((file) => file.ownerId === userId);
-  return new Set([...newIds, ...ownedFiles.map((file) => file.id)].map(buildFilePath));
+  return fileClaims;
 }
 
-export function assertFilesOwned(filePaths: string[], ownedFilePaths: Set<string>): void {
-  const foreignPath = filePaths.find((filePath) => !ownedFilePaths.has(filePath));
+export function assertFilesOwned(filePaths: string[], fileClaims: FileClaims): void {
+  const foreignPath = filePaths.find((filePath) => !fileClaims.get(filePath)?.isOwned);
   if (foreignPath !== undefined) {
     throw new ForbiddenError(`path=${foreignPath} belongs to another user`);
   }

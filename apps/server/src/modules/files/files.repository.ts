@@ -29,27 +29,36 @@ export async function listMissingFileIds({ transaction, orgId }: TenantScope, id
   return rows.map((row) => row.id);
 }
 
-/**
- * Returns the ids that had no owner. An id that has one, in any organisation, keeps it. Naming a file restarts its
- * retention period.
- */
+/** Returns the ids that had no owner. An id that has one, in any organisation, keeps it. */
 export async function insertFileClaims(
   { transaction, orgId }: TenantScope,
   ownerId: string,
   ids: string[],
   now: Instant,
 ): Promise<string[]> {
+  if (ids.length === 0) {
+    return [];
+  }
   const { rows } = await sql<{ id: string }>`
-    with named_files as (
-      update files set unreferenced_at = null
-      where org_id = ${orgId} and id = any(${ids}::uuid[]) and unreferenced_at is not null
-    )
     insert into files (id, org_id, owner_id, claimed_at)
     select unnest(${ids}::uuid[]), ${orgId}, ${ownerId}, ${now}
-    on conflict do nothing
+    on conflict (id) do nothing
     returning id
   `.execute(transaction);
   return rows.map((row) => row.id);
+}
+
+/** Restarts the retention period of each file, and returns the files. */
+export async function renewFileClaims({ transaction, orgId }: TenantScope, ids: string[]): Promise<StoredFile[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const isNamed = sql`org_id = ${orgId} and ${matchAny('id', ids)}`;
+  const { rows } = await sql<StoredFile>`
+    with renewed_files as (update files set unreferenced_at = null where ${isNamed} and unreferenced_at is not null)
+    select * from files where ${isNamed}
+  `.execute(transaction);
+  return rows;
 }
 
 export async function markFileUploaded(

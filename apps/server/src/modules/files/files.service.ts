@@ -4,6 +4,7 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError, HttpError, NotFoundError } from '../../http/errors.ts';
+import { markLoadPhotoUploaded } from '../loads/loads.repository.ts';
 import { readVisibleRecords } from '../sync/record-readers.ts';
 import { markRecordChanged } from '../sync/sync.repository.ts';
 import { normalizeFileContent } from './file-content.ts';
@@ -58,7 +59,7 @@ export async function uploadFile(
     }
     await markFileUploaded(scope, fileId, { uploadedAt: clock.getNow(), contentHash, contentType });
     for (const record of await listFileReferences(scope, fileId)) {
-      await markRecordChanged(scope, record);
+      await (record.type === 'load' ? markLoadPhotoUploaded(scope, record.id, fileId) : markRecordChanged(scope, record));
     }
   });
   return { path };

@@ -63,7 +63,7 @@ export async function listSummarizedMonths(
     .selectFrom('incomeSummaries')
     .select('monthStart')
     .where('orgId', '=', orgId)
-    .where(matchAny('monthStart', monthStarts))
+    .where(matchAny('monthStart', monthStarts, 'date'))
     .where('breakdown', '=', 'totals')
     .execute();
   return rows.map((row) => row.monthStart);
@@ -101,6 +101,6 @@ export async function deleteIncomeSummaries(
   await transaction
     .deleteFrom('incomeSummaries')
     .where('orgId', '=', orgId)
-    .where(matchAny('monthStart', weekStarts.map(getMonthStart)))
+    .where(matchAny('monthStart', weekStarts.map(getMonthStart), 'date'))
     .execute();
 }

@@ -30,7 +30,7 @@ import type { Page } from '@fuel-fleet/domain/paging';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
-import { buildLoadRecords } from '../loads/load-records.ts';
+import { toLoadRecord } from '../loads/load-records.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { listIncomeGroups, type IncomeGroupRow } from './income-summaries.repository.ts';
 import {
@@ -149,7 +149,7 @@ export function listIncomeLoads(
   return database.runTenantQuery(caller.orgId, async (scope) => {
     const { items, nextCursor } = await getIncomeLoadPage(scope, query);
     const storedLoads = indexById(items);
-    const incomeLoads = (await buildLoadRecords(scope, items)).map((record) => ({
+    const incomeLoads = (items.map(toLoadRecord)).map((record) => ({
       ...record,
       payAmount: record.payAmount ?? ZERO_MONEY,
       billedAmount: storedLoads.get(record.id)?.billedAmount ?? null,

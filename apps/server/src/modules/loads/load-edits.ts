@@ -1,5 +1,6 @@
 import { addMilliseconds, getLocalDate, getWeekStart, MINUTE_MS, type Instant } from '@fuel-fleet/domain/calendar';
 import { listUniqueValues } from '@fuel-fleet/domain/collections';
+import { getFileId } from '@fuel-fleet/domain/files';
 import {
   areLoadInputsEqual,
   isTooFarInFuture,
@@ -8,7 +9,7 @@ import {
   type ReviewFlag,
 } from '@fuel-fleet/domain/loads';
 import { ConflictError, ForbiddenError, UnprocessableError } from '../../http/errors.ts';
-import { assertFilesOwned } from '../files/file-references.service.ts';
+import { assertFilesOwned, type FileClaims } from '../files/file-references.service.ts';
 import { isEditNewer, isEditReplayed, type EditStamp } from '../sync/edit-order.ts';
 import type { PushContext, PushedEdit } from '../sync/record-writer.ts';
 import { checkLoadReferences, hasAllReferences, type LoadReferences } from './load-references.ts';
@@ -27,7 +28,7 @@ export type EditOrigin = EditMetadata & { driverId: string };
 export interface LoadEditContext extends Omit<PushContext, 'scope'> {
   timeZone: string;
   references: LoadReferences;
-  ownedFilePaths: Set<string>;
+  fileClaims: FileClaims;
 }
 
 export interface LoadEdit {
@@ -86,7 +87,7 @@ function isLoadUnchanged({ edit, input }: LoadEdit, stored: StoredLoad): boolean
 }
 
 function buildStoredLoad(
-  { caller, now, timeZone }: LoadEditContext,
+  { caller, now, timeZone, fileClaims }: LoadEditContext,
   edit: EditOrigin,
   input: LoadInput,
   stored: StoredLoad | undefined,
@@ -100,6 +101,7 @@ function buildStoredLoad(
     driverId: edit.driverId,
     localDate,
     payWeekStart: getWeekStart(localDate),
+    missingFileIds: input.photoPaths.filter((path) => !fileClaims.get(path)?.isUploaded).map(getFileId),
     status: 'submitted',
     rejectReason: null,
     payAmount: null,
@@ -121,7 +123,7 @@ export function buildSubmittedLoad(
   stored: StoredLoad | undefined,
 ): StoredLoad {
   const addedPhotoPaths = input.photoPaths.filter((path) => !stored?.photoPaths.includes(path));
-  assertFilesOwned(addedPhotoPaths, context.ownedFilePaths);
+  assertFilesOwned(addedPhotoPaths, context.fileClaims);
   const referenceFlags = checkLoadReferences(input, context.references, edit.editedAt);
   const loadedAt = resolveLoadedAt(input, edit, context.now);
   const load = buildStoredLoad(context, edit, { ...input, loadedAt }, stored);
@@ -141,7 +143,7 @@ function buildDeletedLoad(
     return undefined;
   }
   const load = buildStoredLoad(context, { ...edit, driverId: context.caller.userId }, input, undefined);
-  return { ...load, notes: null, photoPaths: [], isDeleted: true };
+  return { ...load, notes: null, photoPaths: [], missingFileIds: [], isDeleted: true };
 }
 
 /** Returns the load as the edit leaves it, or undefined when the edit changes nothing. Throws to refuse the edit. */

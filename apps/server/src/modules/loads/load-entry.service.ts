@@ -8,7 +8,7 @@ import { ConflictError, UnprocessableError } from '../../http/errors.ts';
 import { listUsers } from '../users/users.repository.ts';
 import { buildSubmittedLoad, type EditOrigin } from './load-edits.ts';
 import { fetchEditContext, saveLoadChanges } from './load-push.service.ts';
-import { buildLoadRecord } from './load-records.ts';
+import { toLoadRecord } from './load-records.ts';
 import { listStoredLoads } from './loads.repository.ts';
 
 /** A deactivated driver qualifies, because loads can be left unsent on their phone. */
@@ -34,7 +34,7 @@ export function enterLoad({ database, clock }: Dependencies, caller: Caller, ent
       if (stored.isDeleted || stored.driverId !== driverId || !areLoadInputsEqual(stored, input)) {
         throw new ConflictError('LOAD_ALREADY_ENTERED', `Load id=${id} exists with other values`);
       }
-      return buildLoadRecord(scope, stored);
+      return toLoadRecord(stored);
     }
 
     await assertDriverExists(scope, driverId);
@@ -45,6 +45,6 @@ export function enterLoad({ database, clock }: Dependencies, caller: Caller, ent
 
     // Saving sets the duplicate flag in the database.
     const [savedLoad = load] = await listStoredLoads(scope, [id]);
-    return buildLoadRecord(scope, savedLoad);
+    return toLoadRecord(savedLoad);
   });
 }

@@ -1,6 +1,7 @@
 import type { LoadAction } from '@fuel-fleet/domain/audit';
 import { indexById } from '@fuel-fleet/domain/collections';
 import { loadInputSchema, pickLoadInput, type LoadInput } from '@fuel-fleet/domain/loads';
+import { z } from 'zod';
 import type { Caller } from '../../http/caller.ts';
 import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
 import { insertAuditEntries, type NewAuditEntry } from '../audit/audit.repository.ts';
@@ -8,7 +9,7 @@ import { addFileReferences, claimFiles, replaceFileReferences } from '../files/f
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { toRefusal, type PushContext, type PushedEdit, type WriteOutcome } from '../sync/record-writer.ts';
 import { isRejectionUnseen, resolveLoadEdit, type LoadEdit, type LoadEditContext } from './load-edits.ts';
-import { buildVisibleLoadRecords } from './load-records.ts';
+import { listVisibleLoadRecords } from './load-records.ts';
 import { fetchLoadReferences } from './load-references.ts';
 import {
   insertLoads,
@@ -17,6 +18,8 @@ import {
   upsertLoads,
   type StoredLoad,
 } from './loads.repository.ts';
+
+const compiledInputSchema = z.compile(loadInputSchema, { strict: true });
 
 interface LoadChange {
   previous: StoredLoad | undefined;
@@ -30,9 +33,9 @@ function parseLoadEdit(edit: PushedEdit, caller: Caller): LoadEdit {
     throw new ForbiddenError('A driver may not set status, payAmount or driverId');
   }
   if (edit.deleted) {
-    return { edit, input: loadInputSchema.safeParse(edit.fields).data ?? null };
+    return { edit, input: compiledInputSchema.safeParse(edit.fields).data ?? null };
   }
-  return { edit, input: parseInput(loadInputSchema, edit.fields) };
+  return { edit, input: parseInput(compiledInputSchema, edit.fields) };
 }
 
 export async function fetchEditContext(
@@ -45,7 +48,7 @@ export async function fetchEditContext(
     now,
     timeZone: (await getOrganisation(scope)).timeZone,
     references: await fetchLoadReferences(scope, inputs),
-    ownedFilePaths: await claimFiles(scope, caller.userId, photoPaths, now),
+    fileClaims: await claimFiles(scope, caller.userId, photoPaths, now),
   };
 }
 
@@ -136,5 +139,5 @@ export async function applyLoadEdits(context: PushContext, edits: PushedEdit[]):
   const savedLoads = [...loadsById.values()].map((load) =>
     invertedIds.has(load.id) ? { ...load, isDuplicateBol: !load.isDuplicateBol } : load,
   );
-  return { refusals, records: await buildVisibleLoadRecords(context.scope, savedLoads, context.caller) };
+  return { refusals, records: listVisibleLoadRecords(savedLoads, context.caller) };
 }

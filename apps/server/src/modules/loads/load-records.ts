@@ -1,19 +1,15 @@
-import { getFileId } from '@fuel-fleet/domain/files';
-import { pickLoadInput, type LoadRecord } from '@fuel-fleet/domain/loads';
-import type { TenantScope } from '../../database/database.ts';
+import type { LoadRecord } from '@fuel-fleet/domain/loads';
 import type { Caller } from '../../http/caller.ts';
-import { findMissingFileIds } from '../files/file-references.service.ts';
 import { isBrokerOrOwner } from '../sync/record-reader.ts';
-import type { StoredLoad } from './loads.repository.ts';
+import type { SyncedLoad } from './loads.repository.ts';
 
 /** Lists each field, so that a new column never reaches a driver by accident. */
-function toLoadRecord(load: StoredLoad, allMissingFileIds: Set<string>): LoadRecord {
-  const missingFileIds = load.photoPaths.map(getFileId).filter((fileId) => allMissingFileIds.has(fileId));
+export function toLoadRecord(load: SyncedLoad): LoadRecord {
   const reviewFlags = [...load.entryFlags];
   if (load.isDuplicateBol) {
     reviewFlags.unshift('duplicate_bol');
   }
-  if (missingFileIds.length > 0) {
+  if (load.missingFileIds.length > 0) {
     reviewFlags.push('photos_uploading');
   }
   if (load.status === 'submitted' && load.accessorials.length > 0) {
@@ -24,7 +20,17 @@ function toLoadRecord(load: StoredLoad, allMissingFileIds: Set<string>): LoadRec
     id: load.id,
     orgId: load.orgId,
     driverId: load.driverId,
-    ...pickLoadInput(load),
+    truckId: load.truckId,
+    terminalId: load.terminalId,
+    stationId: load.stationId,
+    bolNumber: load.bolNumber,
+    product: load.product,
+    litres: load.litres,
+    productLines: load.productLines,
+    loadedAt: load.loadedAt,
+    notes: load.notes,
+    photoPaths: load.photoPaths,
+    accessorials: load.accessorials,
     localDate: load.localDate,
     payWeekStart: load.payWeekStart,
     status: load.status,
@@ -33,29 +39,16 @@ function toLoadRecord(load: StoredLoad, allMissingFileIds: Set<string>): LoadRec
     payBreakdown: load.payBreakdown,
     accessorialAmounts: load.accessorialAmounts,
     reviewFlags,
-    missingFileIds,
+    missingFileIds: load.missingFileIds,
     version: load.version,
     updatedAt: load.updatedAt,
   };
 }
 
-export async function buildLoadRecords(scope: TenantScope, loads: StoredLoad[]): Promise<LoadRecord[]> {
-  const missingFileIds = await findMissingFileIds(
-    scope,
-    loads.flatMap((load) => load.photoPaths),
-  );
-  return loads.map((load) => toLoadRecord(load, missingFileIds));
+export function isLoadVisible(load: SyncedLoad, caller: Caller): boolean {
+  return !load.isDeleted && isBrokerOrOwner(caller, load.driverId);
 }
 
-export function buildVisibleLoadRecords(
-  scope: TenantScope,
-  loads: StoredLoad[],
-  caller: Caller,
-): Promise<LoadRecord[]> {
-  const visibleLoads = loads.filter((load) => !load.isDeleted && isBrokerOrOwner(caller, load.driverId));
-  return buildLoadRecords(scope, visibleLoads);
-}
-
-export async function buildLoadRecord(scope: TenantScope, load: StoredLoad): Promise<LoadRecord> {
-  return toLoadRecord(load, await findMissingFileIds(scope, load.photoPaths));
+export function listVisibleLoadRecords(loads: SyncedLoad[], caller: Caller): LoadRecord[] {
+  return loads.filter((load) => isLoadVisible(load, caller)).map(toLoadRecord);
 }

@@ -1,33 +1,26 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
-import { indexById, listUniqueValues } from '@fuel-fleet/domain/collections';
 import type { LoadInput, ReviewFlag } from '@fuel-fleet/domain/loads';
 import type { TenantScope } from '../../database/database.ts';
 import { UnprocessableError } from '../../http/errors.ts';
-import { listFleetRows, type FleetRow } from '../fleet/fleet.repository.ts';
+import { listLoadReferences, type LoadReference, type ReferenceField } from './load-references.repository.ts';
 
-type ReferenceField = 'truckId' | 'terminalId' | 'stationId';
-
-export interface LoadReferences {
-  trucks: Map<string, FleetRow<'truck'>>;
-  terminals: Map<string, FleetRow<'terminal'>>;
-  stations: Map<string, FleetRow<'station'>>;
-}
+/** The rows that each field names, by id. */
+export type LoadReferences = Record<ReferenceField, Map<string, LoadReference>>;
 
 export async function fetchLoadReferences(scope: TenantScope, inputs: LoadInput[]): Promise<LoadReferences> {
-  const listIds = (field: ReferenceField): string[] => listUniqueValues(inputs.map((input) => input[field]));
-  return {
-    trucks: indexById(await listFleetRows(scope, 'truck', listIds('truckId'))),
-    terminals: indexById(await listFleetRows(scope, 'terminal', listIds('terminalId'))),
-    stations: indexById(await listFleetRows(scope, 'station', listIds('stationId'))),
-  };
+  const references: LoadReferences = { truckId: new Map(), terminalId: new Map(), stationId: new Map() };
+  for (const reference of await listLoadReferences(scope, inputs)) {
+    references[reference.field].set(reference.id, reference);
+  }
+  return references;
 }
 
-export function hasAllReferences(input: LoadInput, { trucks, terminals, stations }: LoadReferences): boolean {
-  return trucks.has(input.truckId) && terminals.has(input.terminalId) && stations.has(input.stationId);
+export function hasAllReferences(input: LoadInput, { truckId, terminalId, stationId }: LoadReferences): boolean {
+  return truckId.has(input.truckId) && terminalId.has(input.terminalId) && stationId.has(input.stationId);
 }
 
-function getReference<Row>(rows: Map<string, Row>, input: LoadInput, field: ReferenceField): Row {
-  const row = rows.get(input[field]);
+function getReference(references: LoadReferences, input: LoadInput, field: ReferenceField): LoadReference {
+  const row = references[field].get(input[field]);
   if (row === undefined) {
     throw new UnprocessableError('REFERENCE_NOT_FOUND', `${field}=${input[field]} does not exist`, {
       [field]: 'REFERENCE_NOT_FOUND',
@@ -41,11 +34,11 @@ function getReference<Row>(rows: Map<string, Row>, input: LoadInput, field: Refe
  * changed is accepted, with flags for the broker.
  */
 export function checkLoadReferences(input: LoadInput, references: LoadReferences, editedAt: Instant): ReviewFlag[] {
-  const truck = getReference(references.trucks, input, 'truckId');
+  const truck = getReference(references, input, 'truckId');
   const rows = [
     truck,
-    getReference(references.terminals, input, 'terminalId'),
-    getReference(references.stations, input, 'stationId'),
+    getReference(references, input, 'terminalId'),
+    getReference(references, input, 'stationId'),
   ];
 
   const exceedsCapacity = input.litres > Number(truck.capacityLitres);

@@ -7,12 +7,16 @@ import type { Tables } from '../../database/tables.ts';
 
 type LoadRow = Selectable<Tables['loads']>;
 
-export type StoredLoad = Omit<LoadRow, 'litres' | 'normalizedBolNumber' | 'reversedBolNumber' | 'companyId'> & {
+export type StoredLoad = Omit<LoadRow, 'litres' | 'normalizedBolNumber' | 'reversedBolNumber' | 'companyId' | 'syncSequence'> & {
   litres: number;
 };
 
-/** Selects a `StoredLoad`, so that no row has to be copied. */
-export const STORED_LOAD_COLUMNS = [
+const UNSYNCED_LOAD_COLUMNS = ['billedAmount', 'editSeriesId', 'editNumber', 'editedAt'] as const;
+
+/** The part of a stored load from which its sync record is built. */
+export type SyncedLoad = Omit<StoredLoad, (typeof UNSYNCED_LOAD_COLUMNS)[number]>;
+
+export const SYNCED_LOAD_COLUMNS = [
   'orgId',
   'id',
   'driverId',
@@ -28,22 +32,21 @@ export const STORED_LOAD_COLUMNS = [
   'payWeekStart',
   'notes',
   'photoPaths',
+  'missingFileIds',
   'accessorials',
   'accessorialAmounts',
   'status',
   'rejectReason',
   'payAmount',
   'payBreakdown',
-  'billedAmount',
   'entryFlags',
   'isDuplicateBol',
   'version',
-  'editSeriesId',
-  'editNumber',
-  'editedAt',
   'updatedAt',
   'isDeleted',
 ] as const;
+
+export const STORED_LOAD_COLUMNS = [...SYNCED_LOAD_COLUMNS, ...UNSYNCED_LOAD_COLUMNS] as const;
 
 /** Includes deleted loads. */
 export function listStoredLoads({ transaction, orgId }: TenantScope, ids: string[]): Promise<StoredLoad[]> {
@@ -75,16 +78,30 @@ export async function upsertLoads(scope: TenantScope, loads: StoredLoad[]): Prom
     .execute();
 }
 
+export async function markLoadPhotoUploaded(
+  { transaction, orgId }: TenantScope,
+  loadId: string,
+  fileId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('loads')
+    .set({ missingFileIds: sql`array_remove(missing_file_ids, ${fileId})` })
+    .where('orgId', '=', orgId)
+    .where('id', '=', loadId)
+    .execute();
+}
+
 /** Recomputes `is_duplicate_bol` on every load that has one of `bolNumbers`. Returns the ids whose flag it inverted. */
 export async function refreshDuplicateFlags(
   { transaction, orgId }: TenantScope,
   bolNumbers: string[],
 ): Promise<Set<string>> {
+  const hasBolNumber = matchAny('normalizedBolNumber', bolNumbers.map(normalizeBolNumber), 'text');
   const { rows } = await sql<{ id: string }>`
     select id from (
       select id, is_duplicate_bol, count(*) over (partition by normalized_bol_number) > 1 as is_duplicate
       from loads
-      where org_id = ${orgId} and normalized_bol_number = any(${bolNumbers.map(normalizeBolNumber)}) and not is_deleted
+      where org_id = ${orgId} and ${hasBolNumber} and not is_deleted
     ) as matches
     where is_duplicate_bol <> is_duplicate
   `.execute(transaction);

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { isBrokerOrOwner } from '../sync/record-reader.ts';
-import { buildLoadRecord, buildLoadRecords } from './load-records.ts';
+import { toLoadRecord } from './load-records.ts';
 import { listStoredDuplicates, searchStoredLoads } from './load-search.repository.ts';
 import { hasLoadWithBolNumber, listStoredLoads, type StoredLoad } from './loads.repository.ts';
 
@@ -26,7 +26,7 @@ export async function getVisibleLoad(
 
 export function getLoad({ database }: Dependencies, caller: Caller, loadId: string): Promise<LoadRecord> {
   return database.runTenantQuery(caller.orgId, async (scope) =>
-    buildLoadRecord(scope, await getVisibleLoad(scope, caller, loadId)),
+    toLoadRecord(await getVisibleLoad(scope, caller, loadId)),
   );
 }
 
@@ -37,7 +37,7 @@ export function searchLoads(
 ): Promise<Page<LoadRecord>> {
   return database.runTenantQuery(caller.orgId, async (scope) => {
     const { items, nextCursor } = await searchStoredLoads(scope, query);
-    return { items: await buildLoadRecords(scope, items), nextCursor };
+    return { items: items.map(toLoadRecord), nextCursor };
   });
 }
 
@@ -48,7 +48,7 @@ export function listDuplicateLoads(
 ): Promise<{ loads: LoadRecord[] }> {
   return database.runTenantQuery(caller.orgId, async (scope) => {
     const duplicates = await listStoredDuplicates(scope, await getVisibleLoad(scope, caller, loadId));
-    return { loads: await buildLoadRecords(scope, duplicates) };
+    return { loads: duplicates.map(toLoadRecord) };
   });
 }
 

@@ -12,3 +12,8 @@ export function listCallerChannels({ role, orgId, userId }: Caller): string[] {
       return [...memberChannels, `mechanics::${orgId}`];
   }
 }
+
+/** The channels whose old history a first pull skips. A broker keeps every rate, and a driver their own records. */
+export function listHistoryLimitedChannels({ role, orgId }: Caller): string[] {
+  return [`broadcast::${orgId}`, role === 'broker' ? `org::${orgId}` : `reference::${orgId}`];
+}

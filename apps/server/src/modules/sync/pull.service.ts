@@ -9,25 +9,27 @@ import { ConflictError } from '../../http/errors.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import { recordMemberSync } from '../users/member-syncs.service.ts';
 import { findMemberSync } from '../users/member-syncs.repository.ts';
-import { listCallerChannels } from './channels.ts';
+import { listCallerChannels, listHistoryLimitedChannels } from './channels.ts';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
 import { readVisibleRecords } from './record-readers.ts';
 import { getLatestSequence, getSyncEpoch, listChanges, type ChangeFeed } from './sync.repository.ts';
+import { getLatestLoadSequence } from '../loads/load-feed.repository.ts';
+import { readLoadChanges } from '../loads/loads.sync.ts';
+import type { RecordChange } from './record-reader.ts';
 
-const BROKER_HISTORY_WEEKS = 13;
+const HISTORY_WEEKS = 13;
 
-async function createInitialCursor(
-  scope: TenantScope,
-  caller: Caller,
-  feed: ChangeFeed,
-  now: Instant,
-): Promise<Cursor> {
+async function getHistorySequence(scope: TenantScope, feed: ChangeFeed): Promise<string> {
+  return String(Math.max(Number(await getLatestSequence(scope, feed)), await getLatestLoadSequence(scope)));
+}
+
+async function createInitialCursor(scope: TenantScope, feed: ChangeFeed, now: Instant): Promise<Cursor> {
   const { timeZone } = await getOrganisation(scope);
   return {
     epoch: await getSyncEpoch(scope),
     sequence: '0',
-    historySequence: caller.role === 'broker' ? await getLatestSequence(scope, feed) : '0',
-    historyStart: addWeeks(getLocalDate(now, timeZone), -BROKER_HISTORY_WEEKS),
+    historySequence: await getHistorySequence(scope, feed),
+    historyStart: addWeeks(getLocalDate(now, timeZone), -HISTORY_WEEKS),
   };
 }
 
@@ -39,6 +41,22 @@ async function resumeCursor(scope: TenantScope, encodedCursor: string): Promise<
   return cursor;
 }
 
+/** Covers every record type except loads. */
+async function readChannelChanges(
+  scope: TenantScope,
+  caller: Caller,
+  feed: ChangeFeed,
+  cursor: Cursor,
+  limit: number,
+): Promise<RecordChange[]> {
+  const changes = await listChanges(scope, feed, cursor, limit);
+  const visibleRecords = await readVisibleRecords(scope, caller, changes);
+  return changes.map(({ sequence, ...reference }) => ({
+    sequence: Number(sequence),
+    record: visibleRecords.get(buildRecordKey(reference)) ?? { ...reference, deleted: true },
+  }));
+}
+
 async function readChangePage(
   scope: TenantScope,
   caller: Caller,
@@ -47,19 +65,23 @@ async function readChangePage(
 ): Promise<PullResponse> {
   const feed = {
     channels: listCallerChannels(caller),
+    historyLimitedChannels: listHistoryLimitedChannels(caller),
     collections: query.collection === undefined ? collectionSchema.options : [query.collection],
   };
-  const cursor = query.since
-    ? await resumeCursor(scope, query.since)
-    : await createInitialCursor(scope, caller, feed, now);
-  const changes = await listChanges(scope, feed, cursor, query.limit);
-  const visibleRecords = await readVisibleRecords(scope, caller, changes);
+  const cursor = query.since ? await resumeCursor(scope, query.since) : await createInitialCursor(scope, feed, now);
+  const channelChanges = await readChannelChanges(scope, caller, feed, cursor, query.limit);
+  const loadChanges = feed.collections.includes('loads')
+    ? await readLoadChanges(scope, caller, cursor, query.limit)
+    : [];
+  const changes = [...channelChanges, ...loadChanges]
+    .sort((first, second) => first.sequence - second.sequence)
+    .slice(0, query.limit);
 
   // A record that moved between two of the caller's channels has a change in each.
-  const changesByKey = new Map(changes.map((change) => [buildRecordKey(change), change]));
+  const recordsByKey = new Map(changes.map(({ record }) => [buildRecordKey(record), record]));
   return {
-    records: [...changesByKey].map(([key, { type, id }]) => visibleRecords.get(key) ?? { type, id, deleted: true }),
-    cursor: encodeCursor({ ...cursor, sequence: changes.at(-1)?.sequence ?? cursor.sequence }),
+    records: [...recordsByKey.values()],
+    cursor: encodeCursor({ ...cursor, sequence: String(changes.at(-1)?.sequence ?? cursor.sequence) }),
     hasMore: changes.length === query.limit,
   };
 }

@@ -2,12 +2,16 @@ import { addMilliseconds, countMillisecondsBetween, HOUR_MS, type Instant } from
 import { groupItems, indexById } from '@fuel-fleet/domain/collections';
 import type { RecordType } from '@fuel-fleet/domain/records';
 import { pushEnvelopeSchema, type PushRequest, type PushResponse, type PushResult } from '@fuel-fleet/domain/sync';
+import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
+import { measureDeviceOffsetMs } from './edit-order.ts';
 import { listVisibleRecords } from './record-readers.ts';
 import { toRefusal, type PushContext, type PushedEdit } from './record-writer.ts';
 import { RECORD_WRITERS } from './record-writers.ts';
+
+const compiledEnvelopeSchema = z.compile(pushEnvelopeSchema, { strict: true });
 
 interface BatchEdit extends PushedEdit {
   type: RecordType;
@@ -24,7 +28,7 @@ function parseWritableType(type: unknown, caller: Caller): RecordType {
 
 /** `deviceOffsetMs` is the server's clock less the phone's uncorrected clock. */
 function parseEdit(fields: Record<string, unknown>, deviceOffsetMs: number, now: Instant): PushedEdit {
-  const { updatedAt, clockOffsetMs, ...envelope } = parseInput(pushEnvelopeSchema, fields);
+  const { updatedAt, clockOffsetMs, ...envelope } = parseInput(compiledEnvelopeSchema, fields);
   const correctedAt = addMilliseconds(updatedAt, deviceOffsetMs);
   // A time far in the future would win against every later edit.
   const editedAt = countMillisecondsBetween(now, correctedAt) > HOUR_MS ? now : correctedAt;
@@ -63,7 +67,7 @@ export async function pushRecords(
   request: PushRequest,
 ): Promise<PushResponse> {
   const now = clock.getNow();
-  const deviceOffsetMs = countMillisecondsBetween(request.sentAt ?? now, now);
+  const deviceOffsetMs = measureDeviceOffsetMs(request, now);
   const results: PushResult[] = [];
 
   const edits: BatchEdit[] = [];

@@ -1,4 +1,4 @@
-import type { RecordOfType, RecordType } from '@fuel-fleet/domain/records';
+import type { RecordOfType, RecordType, SyncRecord, Tombstone } from '@fuel-fleet/domain/records';
 import type { Role } from '@fuel-fleet/domain/users';
 import type { TenantScope } from '../../database/database.ts';
 import type { Caller } from '../../http/caller.ts';
@@ -14,4 +14,10 @@ export type RecordReaders<Types extends RecordType> = { [Type in Types]: RecordR
 
 export function isBrokerOrOwner(caller: Caller, ownerId: string): boolean {
   return caller.role === 'broker' || caller.userId === ownerId;
+}
+
+/** The current state of a changed record, as one caller may see it. */
+export interface RecordChange {
+  sequence: number;
+  record: SyncRecord | Tombstone;
 }

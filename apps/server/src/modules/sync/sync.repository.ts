@@ -10,6 +10,7 @@ export interface Change extends RecordReference {
 
 export interface ChangeFeed {
   channels: string[];
+  historyLimitedChannels: string[];
   collections: CollectionName[];
 }
 
@@ -47,7 +48,10 @@ export async function listChanges(
       select record_type as type, record_id as id, sequence from sync_changes
       where org_id = ${orgId} and channel = feed_channel and collection = feed_collection
         and sequence > ${cursor.sequence}
-        and (sequence > ${cursor.historySequence} or history_date is null or history_date >= ${cursor.historyStart})
+        and (
+          sequence > ${cursor.historySequence} or history_date is null or history_date >= ${cursor.historyStart}
+          or feed_channel <> all(${feed.historyLimitedChannels}::text[])
+        )
       order by sequence limit ${limit}
     ) as changes
     order by sequence limit ${limit}

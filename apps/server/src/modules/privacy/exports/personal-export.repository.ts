@@ -1,4 +1,5 @@
-import type { RecordReference } from '@fuel-fleet/domain/records';
+import type { RecordReference, RecordType } from '@fuel-fleet/domain/records';
+import { sql } from 'kysely';
 import type { TenantScope } from '../../../database/database.ts';
 import { matchAny } from '../../../database/expressions.ts';
 
@@ -12,6 +13,13 @@ export function listPersonalRecordReferences(
     .select(['recordType as type', 'recordId as id'])
     .where('orgId', '=', orgId)
     .where('channel', 'in', [`user::${userId}`, `driver::${userId}`])
+    .unionAll(
+      transaction
+        .selectFrom('loads')
+        .select([sql.lit<RecordType>('load').as('type'), 'id'])
+        .where('orgId', '=', orgId)
+        .where('driverId', '=', userId),
+    )
     .execute();
 }
 
