@@ -7,6 +7,7 @@ export interface Operation {
   resultTypes?: string[];
   /** True when the request body is a file's bytes. */
   hasRawBody?: boolean;
+  isWebSocket?: boolean;
 }
 
 /** By method and route pattern, such as "GET /loads/:id". */

@@ -1,8 +1,8 @@
 import { FLEET_RESOURCE_PATHS } from '@fuel-fleet/domain/fleet';
 import { describeDownload, describePage, type Operation, type Operations } from './operation.ts';
 
-const SESSION = '`{ accessToken, refreshToken, user }`';
-const BULK_PREVIEW = '`{ changedCount, laterVersionCount, changes, previewHash }`';
+const SESSION = 'The tokens and the user';
+const BULK_PREVIEW = 'The changes, and the hash that confirms them';
 
 function describeSubscriptionPage(summary: string): Operation {
   return describePage(`${summary} (needs the token of a billing link)`);
@@ -23,13 +23,13 @@ function describeFleetResources(): Operations {
 
 export const OPERATIONS_BY_TAG: Record<string, Operations> = {
   Status: {
-    'GET /health': { summary: 'Check that the process is live', result: '`{ status }`' },
-    'GET /ready': { summary: 'Check that the process can use its database', result: '`{ status }`' },
+    'GET /health': { summary: 'Check that the process is live', result: 'The status' },
+    'GET /ready': { summary: 'Check that the process can use its database', result: 'The status' },
     'GET /config': {
       summary: "Get the app's remote configuration",
       result: 'The settings, such as `mechanics_enabled`',
     },
-    'GET /last-restore': { summary: 'Get the time of the last restore from a backup', result: '`{ restoredAt }`' },
+    'GET /last-restore': { summary: 'Get the time of the last restore from a backup', result: 'The time' },
   },
   Accounts: {
     'POST /auth/sign-up': { summary: 'Create an organisation, or join one with an invite code', result: SESSION },
@@ -61,8 +61,8 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
     'POST /delete-account/confirm': describePage('Confirm the deletion'),
   },
   Billing: {
-    'GET /billing/status': { summary: 'Get the subscription', result: '`{ subscriptionStatus, trialDaysLeft, plan }`' },
-    'POST /billing/links': { summary: 'Create a short-lived link to a subscription page', result: '`{ url }`' },
+    'GET /billing/status': { summary: 'Get the subscription', result: 'The subscription' },
+    'POST /billing/links': { summary: 'Create a short-lived link to a subscription page', result: 'The link' },
     'GET /billing': describePage('Show the form that requests a link'),
     'POST /billing': describePage('E-mail a link to a broker'),
     'GET /billing/overview': describeSubscriptionPage('Show the subscription and its invoices'),
@@ -76,11 +76,15 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
   Sync: {
     'GET /sync/changes': {
       summary: 'Pull the records changed since a cursor',
-      result: '`{ records, cursor, hasMore }`',
+      result: 'A page of changes',
     },
-    'POST /sync/push': { summary: 'Push offline edits', result: '`{ results: [{ id, statusCode, code?, record? }] }`' },
-    'GET /chat': { summary: 'Open the WebSocket, which its first message authenticates', result: 'An upgrade (101)' },
-    'PUT /files/:id': { summary: 'Upload a JPEG, PNG, WebP or PDF', result: '`{ path }`', hasRawBody: true },
+    'POST /sync/push': { summary: 'Push offline edits', result: 'A result for each record' },
+    'GET /chat': {
+      summary: 'Open the WebSocket, which its first message authenticates',
+      result: 'An upgrade (101)',
+      isWebSocket: true,
+    },
+    'PUT /files/:id': { summary: 'Upload a JPEG, PNG, WebP or PDF', result: "The file's path", hasRawBody: true },
     'GET /files/:id': describeDownload('Download a file or its thumbnail', 'image/jpeg', 'application/pdf'),
   },
   Fleet: describeFleetResources(),
@@ -89,7 +93,7 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
     'DELETE /invites/:id': { summary: 'Revoke an unused invite' },
     'GET /invite/:code': describePage('Open an invite in the app'),
     'PATCH /users/:id': { summary: 'Edit a member', result: 'The user' },
-    'GET /users/:id/sync-status': { summary: "Get the time of a member's last pull", result: '`{ lastSyncedAt }`' },
+    'GET /users/:id/sync-status': { summary: "Get the time of a member's last pull", result: 'The time' },
     'POST /users/:id/deactivate': { summary: 'Deactivate a member and end their sessions', result: 'The user' },
     'POST /users/:id/reactivate': { summary: 'Reactivate a member', result: 'The user' },
     'PATCH /organisation': {
@@ -110,38 +114,41 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
   'Bulk changes': {
     'POST /imports/:kind': {
       summary: 'Import a CSV or XLSX file, or preview the import',
-      result: '`{ createdCount, updatedCount, previewRows, errors }`',
+      result: 'The counts, a preview and the errors',
       hasRawBody: true,
     },
     'GET /exports/:kind': describeDownload('Export a list in the format that the import takes', 'text/csv'),
     'POST /rates/bulk-change/preview': { summary: 'Preview a change to many driver rates', result: BULK_PREVIEW },
-    'POST /rates/bulk-change': { summary: 'Change many driver rates', result: '`{ changedCount }`' },
+    'POST /rates/bulk-change': { summary: 'Change many driver rates', result: 'The number changed' },
     'POST /customer-prices/bulk-change/preview': { summary: 'Preview a change to many prices', result: BULK_PREVIEW },
-    'POST /customer-prices/bulk-change': { summary: 'Change many customer prices', result: '`{ changedCount }`' },
+    'POST /customer-prices/bulk-change': { summary: 'Change many customer prices', result: 'The number changed' },
   },
   Loads: {
     'GET /loads': { summary: 'Search loads', result: 'A page of loads, newest first' },
     'POST /loads': { summary: 'Enter a load for a driver', result: 'The load' },
-    'GET /loads/duplicate-bol': { summary: 'Check whether a BOL number is in use', result: '`{ isDuplicate }`' },
+    'GET /loads/duplicate-bol': { summary: 'Check whether a BOL number is in use', result: 'The answer' },
     'GET /loads/:id': { summary: 'Get a load', result: 'The load' },
-    'GET /loads/:id/duplicates': { summary: 'List the loads with the same BOL number', result: '`{ loads }`' },
-    'GET /loads/:id/history': { summary: "List a load's audit entries", result: '`{ entries }`, oldest first' },
+    'GET /loads/:id/duplicates': { summary: 'List the loads with the same BOL number', result: 'The loads' },
+    'GET /loads/:id/history': { summary: "List a load's audit entries", result: 'The entries, oldest first' },
     'POST /loads/:id/approve': { summary: 'Approve a load', result: 'The load, with `payAmount` and `payWeekStart`' },
     'POST /loads/:id/reject': { summary: 'Reject a load', result: 'The load' },
     'POST /loads/:id/reopen': { summary: 'Return a decided load to review', result: 'The load' },
-    'POST /loads/approve': { summary: 'Approve several loads', result: '`{ results: [{ id, statusCode, code? }] }`' },
+    'POST /loads/approve': { summary: 'Approve several loads', result: 'A result for each load' },
     'GET /audit-entries': { summary: "List the organisation's audit log", result: 'A page of entries, newest first' },
   },
   Payroll: {
-    'GET /payroll': { summary: "Get a week's totals", result: '`{ drivers: [{ driverId, subtotal, hst, total }] }`' },
+    'GET /payroll': { summary: "Get a week's totals", result: 'The totals of each driver and of the fleet' },
     'GET /payroll/drivers/:id': { summary: "Get one driver's week", result: 'The totals and lines' },
     'GET /payroll/yearly-totals': { summary: "Get a year's paid totals", result: 'The totals, and the unpaid weeks' },
     'POST /pay-adjustments': { summary: 'Add a pay adjustment', result: "The adjustment's first week" },
     'PUT /pay-adjustments/:id': { summary: 'Edit a pay adjustment', result: "The adjustment's first changed week" },
-    'DELETE /pay-adjustments/:id': { summary: 'Delete a pay adjustment', result: '`{ deletedCount }`' },
-    'POST /payroll/weeks/:weekStart/close': { summary: 'Close a week', result: '`{ statements }`' },
-    'POST /payroll/weeks/:weekStart/reopen': { summary: 'Reopen the last closed week', result: '`{ voidedNumbers }`' },
-    'POST /payroll/weeks/:weekStart/mark-paid': { summary: "Set a week's payment date", result: '`{ statements }`' },
+    'DELETE /pay-adjustments/:id': { summary: 'Delete a pay adjustment', result: 'The number of weeks deleted' },
+    'POST /payroll/weeks/:weekStart/close': { summary: 'Close a week', result: 'The statements' },
+    'POST /payroll/weeks/:weekStart/reopen': {
+      summary: 'Reopen the last closed week',
+      result: 'The numbers of the voided statements',
+    },
+    'POST /payroll/weeks/:weekStart/mark-paid': { summary: "Set a week's payment date", result: 'The statements' },
     'GET /payroll/export': describeDownload('Export a week', 'application/pdf', 'text/csv'),
     'GET /payroll/export/range': describeDownload('Export a range of dates', 'text/csv'),
     'GET /payroll/export/yearly-totals': describeDownload("Export a year's paid totals", 'text/csv'),
@@ -158,7 +165,7 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
     'DELETE /expenses/:id': { summary: 'Delete an expense' },
   },
   Documents: {
-    'POST /document-requests': { summary: 'Remind drivers of their documents', result: '`{ remindedCount }`' },
+    'POST /document-requests': { summary: 'Remind drivers of their documents', result: 'The number of reminders' },
     'GET /documents/export': describeDownload('Export documents for an audit', 'application/zip'),
   },
   Alerts: {
@@ -171,8 +178,8 @@ export const OPERATIONS_BY_TAG: Record<string, Operations> = {
   Schedule: {
     'POST /shifts': { summary: 'Create a shift', result: 'The shift' },
     'POST /shifts/batch': { summary: 'Create, edit and delete shifts, all or none' },
-    'PUT /shift-templates': { summary: 'Replace the shift templates', result: '`{ templates }`' },
-    'POST /schedule/email': { summary: "E-mail a week's schedule", result: '`{ results: [{ driverId, isSent }] }`' },
+    'PUT /shift-templates': { summary: 'Replace the shift templates', result: 'The templates' },
+    'POST /schedule/email': { summary: "E-mail a week's schedule", result: 'A result for each driver' },
     'POST /schedule-requests/:id/approve': { summary: 'Approve a schedule request', result: 'The request' },
     'POST /schedule-requests/:id/deny': { summary: 'Deny a schedule request', result: 'The request' },
     'POST /schedule-requests/:id/answer': { summary: "Accept or decline a colleague's swap", result: 'The request' },
