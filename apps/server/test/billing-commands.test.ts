@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { cancelSubscription, fetchBillingStatus, signUpSubscriber } from '../../../test/support/test-billing.ts';
 import { signUpBroker, TEST_PASSWORD } from '../../../test/support/test-fleet.ts';
@@ -13,6 +14,7 @@ import {
   runBillingJobs,
   runOperatorCommand,
 } from './support/billing-jobs.ts';
+import { listQueryValues } from './support/database-contents.ts';
 import { createTestServer } from './support/test-server.ts';
 
 const server = await createTestServer();
@@ -57,6 +59,26 @@ test('list-invoices shows a paid invoice only with "all"', async () => {
 });
 
 describe('record-payment', () => {
+  async function waitForBlockedTransactions(expectedCount) {
+    const query = sql`select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await expect.poll(() => listQueryValues(server, query)).toHaveLength(expectedCount);
+  }
+
+  test('does not deadlock with the deletion of the organisation', async () => {
+    const broker = await signUpSubscriber(server);
+    const confirmation = { password: TEST_PASSWORD, organisationName: 'Sandhu Petroleum' };
+    const operations = [];
+
+    await server.dependencies.database.runTenantTransaction(broker.user.orgId, async () => {
+      operations.push(broker.sendRequest('DELETE', '/organisation', confirmation));
+      await waitForBlockedTransactions(1);
+      operations.push(payLatestInvoice(broker));
+      await waitForBlockedTransactions(2);
+    });
+
+    expect(await Promise.all(operations)).toMatchObject([{ statusCode: 204 }, expect.stringContaining('is paid')]);
+  });
+
   test('makes a past-due organisation active', async () => {
     const broker = await signUpSubscriber(server);
     await runBillingJobs(server, '2027-02-10T15:00:00.000Z');

@@ -1,8 +1,7 @@
 import { createTextSchema, moneySchema } from '@fuel-fleet/domain/fields';
 import { z } from 'zod';
-import { lockOrganisation } from '../../database/database.ts';
 import { refreshSubscriptionStatus } from '../../modules/billing/billing-cycle.service.ts';
-import { lockInvoice, updateInvoice } from '../../modules/billing/invoices.repository.ts';
+import { lockInvoiceAndOrganisation, updateInvoice } from '../../modules/billing/invoices.repository.ts';
 import { OperatorError, parseArguments, type OperatorCommand } from '../operator-command.ts';
 
 const argumentsSchema = z.object({
@@ -19,7 +18,7 @@ export const RECORD_PAYMENT_COMMAND: OperatorCommand = {
     const { invoiceNumber, amount, reference } = parseArguments(argumentsSchema, commandArguments);
     const now = clock.getNow();
     return database.runSystemTransaction(async (systemScope) => {
-      const invoice = await lockInvoice(systemScope, invoiceNumber);
+      const invoice = await lockInvoiceAndOrganisation(systemScope, invoiceNumber);
       if (invoice === undefined) {
         throw new OperatorError(`No invoice has invoiceNumber=${invoiceNumber}`);
       }
@@ -37,7 +36,6 @@ export const RECORD_PAYMENT_COMMAND: OperatorCommand = {
         return `Invoice ${invoiceNumber} is paid. Its organisation has been deleted.`;
       }
       const scope = { ...systemScope, orgId: invoice.customerId };
-      await lockOrganisation(scope);
       const { organisation } = await refreshSubscriptionStatus(scope, now);
       return `Invoice ${invoiceNumber} is paid. Organisation ${organisation.id} is ${organisation.subscriptionStatus}.`;
     });

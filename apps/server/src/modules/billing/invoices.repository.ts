@@ -1,6 +1,6 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
-import type { SystemScope, TenantScope } from '../../database/database.ts';
+import { lockOrganisation, type SystemScope, type TenantScope } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 
 export type Invoice = Selectable<Tables['invoices']>;
@@ -50,13 +50,17 @@ export async function updateInvoice(
   await transaction.updateTable('invoices').set(values).where('number', '=', invoiceNumber).execute();
 }
 
-export function lockInvoice({ transaction }: SystemScope, invoiceNumber: number): Promise<Invoice | undefined> {
-  return transaction
-    .selectFrom('invoices')
-    .selectAll()
-    .where('number', '=', invoiceNumber)
-    .forUpdate()
-    .executeTakeFirst();
+/** Locks the organisation first, as its deletion does. The other order would deadlock with that deletion. */
+export async function lockInvoiceAndOrganisation(
+  { transaction }: SystemScope,
+  invoiceNumber: number,
+): Promise<Invoice | undefined> {
+  const invoiceQuery = transaction.selectFrom('invoices').selectAll().where('number', '=', invoiceNumber);
+  const orgId = (await invoiceQuery.executeTakeFirst())?.customerId;
+  if (orgId) {
+    await lockOrganisation({ transaction, orgId });
+  }
+  return invoiceQuery.forUpdate().executeTakeFirst();
 }
 
 export function listAllInvoices({ transaction }: SystemScope, filter: 'unpaid' | 'all'): Promise<Invoice[]> {
