@@ -2,10 +2,11 @@ import fs from 'node:fs/promises';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addDocument } from '../../../test/support/test-documents.ts';
-import { createFleet, submitLoad, TEST_PASSWORD } from '../../../test/support/test-fleet.ts';
+import { createFleet, submitLoad, TEST_NOW, TEST_PASSWORD } from '../../../test/support/test-fleet.ts';
 import { isSessionValid } from '../../../test/support/test-sessions.ts';
 import { DEMO_BROKER_NAME, DEMO_ORGANISATION_NAME, DEMO_PASSWORD } from '../dev/seed/demo-data.ts';
 import { seedDemoFleet } from '../dev/seed/seed-demo-fleet.ts';
+import { JOB_DEFINITIONS } from '../src/jobs/job-definitions.ts';
 import { runQueuedJobs } from '../src/jobs/worker.ts';
 import { listQueryValues, listTableNames, listTablesContaining } from './support/database-contents.ts';
 import { signInDemoMember } from './support/demo-clients.ts';
@@ -56,6 +57,25 @@ test('another organisation keeps its records and files', async () => {
 
   expect(await otherFleet.broker.pullChanges()).toEqual(expectedPage);
   expect((await otherFleet.broker.sendRequest('GET', `/${filePath}`)).statusCode).toBe(200);
+});
+
+test.each(JOB_DEFINITIONS)('the job $name succeeds after its organisation is deleted', async (job) => {
+  const { orgId, broker } = await createFleet(server);
+  const { id } = broker.user;
+  const ids = {
+    orgId,
+    id,
+    userId: id,
+    driverId: id,
+    actorId: id,
+    sessionId: id,
+    fileIds: [id],
+    directoryKeys: [orgId],
+  };
+  const payload = { ...ids, event: 'schedule_changed', weekStart: '2027-01-04', language: 'en', changedAt: TEST_NOW };
+  await deleteOrganisation(broker);
+
+  await expect(job.runJob(server.dependencies, payload)).resolves.toBeUndefined();
 });
 
 test('the phone of a driver learns that the account is gone', async () => {

@@ -13,7 +13,7 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { findOrganisation, getOrganisation } from '../organisations/organisations.repository.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { listUsers } from '../users/users.repository.ts';
 import { insertNewReminders, upsertDocumentRequests, type Reminder } from './document-reminders.repository.ts';
@@ -51,7 +51,12 @@ function listDueReminders(documents: StoredDocument[], today: LocalDate): Remind
 /** A reminder and its push job commit together, so concurrent or repeated runs enqueue each push once. */
 export function sendExpiryReminders({ database, clock }: Dependencies, orgId: string): Promise<void> {
   return database.runTenantTransaction(orgId, async (scope) => {
-    const { timeZone } = await getOrganisation(scope);
+    // The organisation can have been deleted since the job was enqueued.
+    const organisation = await findOrganisation(scope);
+    if (organisation === undefined) {
+      return;
+    }
+    const { timeZone } = organisation;
     const dueAt = findDueTime(clock.getNow(), timeZone);
     if (dueAt === undefined) {
       return;

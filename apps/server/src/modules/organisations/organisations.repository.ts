@@ -2,6 +2,7 @@ import type { OrganisationRecord, OrganisationUpdate } from '@fuel-fleet/domain/
 import type { Insertable } from 'kysely';
 import type { SystemScope, TenantScope } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
+import { NotFoundError } from '../../http/errors.ts';
 
 export async function insertOrganisation(
   { transaction }: SystemScope,
@@ -11,7 +12,7 @@ export async function insertOrganisation(
   return id;
 }
 
-export async function getOrganisation({ transaction, orgId }: TenantScope): Promise<OrganisationRecord> {
+export async function findOrganisation({ transaction, orgId }: TenantScope): Promise<OrganisationRecord | undefined> {
   const row = await transaction
     .selectFrom('organisations')
     .innerJoin('taxRates', 'taxRates.orgId', 'organisations.id')
@@ -20,8 +21,16 @@ export async function getOrganisation({ transaction, orgId }: TenantScope): Prom
     .where('organisations.id', '=', orgId)
     .orderBy('taxRates.effectiveFrom', (order) => order.desc().nullsLast())
     .limit(1)
-    .executeTakeFirstOrThrow();
-  return { type: 'organisation', ...row };
+    .executeTakeFirst();
+  return row && { type: 'organisation', ...row };
+}
+
+export async function getOrganisation(scope: TenantScope): Promise<OrganisationRecord> {
+  const organisation = await findOrganisation(scope);
+  if (organisation === undefined) {
+    throw new NotFoundError(`No organisation with id=${scope.orgId}`);
+  }
+  return organisation;
 }
 
 export async function listOrganisationIds({ transaction }: SystemScope): Promise<string[]> {
