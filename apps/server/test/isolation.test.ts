@@ -162,6 +162,16 @@ test('a mechanic receives no fleet data', async () => {
   expect(await listPulledTypes(mechanic)).toEqual(['broker_contact', 'organisation', 'user']);
 });
 
+test('a mechanic receives neither the tax rate nor the state of payroll', async () => {
+  const fleet = await createFleet(server);
+  await fleet.broker.fetchBody('POST', '/payroll/weeks/2026-12-28/close');
+
+  const mechanic = await inviteMember(fleet.broker, 'mechanic');
+
+  const [{ hstRate, firstOpenWeekStart }] = await mechanic.pullRecords('organisation');
+  expect({ hstRate, firstOpenWeekStart }).toEqual({ hstRate: undefined, firstOpenWeekStart: null });
+});
+
 describe('row-level security', () => {
   test('hides other organisations from a query without a filter', async () => {
     await createFleet(server);

@@ -23,9 +23,9 @@ export interface OrganisationRecord {
   name: string;
   province: Province;
   timeZone: string;
-  /** The newest rate. Pay uses the `tax_rate` record that is effective in its week. */
-  hstRate: Decimal;
-  /** Every earlier pay week is closed. Null until a week has been closed. */
+  /** The newest rate. Pay uses the `tax_rate` record that is effective in its week. Absent for a mechanic. */
+  hstRate?: Decimal;
+  /** Every earlier pay week is closed. Null until a week has been closed, and for a mechanic. */
   firstOpenWeekStart: LocalDate | null;
   subscriptionStatus: SubscriptionStatus;
   trialEndsAt: Instant;

@@ -1,3 +1,4 @@
+import type { OrganisationRecord } from '@fuel-fleet/domain/organisation';
 import type { Role } from '@fuel-fleet/domain/users';
 import type { TenantScope } from '../../database/database.ts';
 import { listInvites } from '../invites/invites.repository.ts';
@@ -14,10 +15,19 @@ async function listActiveNames(
   return users.filter((user) => user.active && user.role === role).map(({ id, fullName }) => ({ id, fullName }));
 }
 
+/** Lists each field, so that no pay or tax setting reaches a mechanic by accident. */
+function toMechanicOrganisation(organisation: OrganisationRecord): OrganisationRecord {
+  const { type, id, name, province, timeZone, subscriptionStatus, trialEndsAt, createdAt } = organisation;
+  return { type, id, name, province, timeZone, subscriptionStatus, trialEndsAt, createdAt, firstOpenWeekStart: null };
+}
+
 export const USER_READERS: RecordReaders<'organisation' | 'user' | 'colleague' | 'broker_contact' | 'invite'> = {
   organisation: {
     roles: ['broker', 'driver', 'mechanic'],
-    listVisibleRecords: async (scope) => [await getOrganisation(scope)],
+    async listVisibleRecords(scope, _ids, caller) {
+      const organisation = await getOrganisation(scope);
+      return [caller.role === 'mechanic' ? toMechanicOrganisation(organisation) : organisation];
+    },
   },
   user: {
     roles: ['broker', 'driver', 'mechanic'],
