@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createFleet, inviteMember, signUpBroker, signUpUser } from '../../../test/support/test-fleet.ts';
 import { createTestServer } from './support/test-server.ts';
 
 const server = await createTestServer();
 
-function createInvite(broker) {
-  return broker.fetchBody('POST', '/invites', { role: 'driver', label: 'Ali' });
+function createInvite(broker, fields = {}) {
+  return broker.fetchBody('POST', '/invites', { role: 'driver', label: 'Ali', ...fields });
 }
 
 test('an invite has an unambiguous code and lasts 14 days', async () => {
@@ -14,6 +15,33 @@ test('an invite has an unambiguous code and lasts 14 days', async () => {
     label: 'Ali',
     expiresAt: '2027-01-22T15:00:00.000Z',
   });
+});
+
+test('a request that is repeated with its newId returns the same invite', async () => {
+  const broker = await signUpBroker(server);
+  const newId = randomUUID();
+  const invite = await createInvite(broker, { newId });
+
+  expect(await createInvite(broker, { newId })).toEqual(invite);
+});
+
+test('a request that is repeated with another role replaces the invite and its code', async () => {
+  const broker = await signUpBroker(server);
+  const newId = randomUUID();
+  const { code } = await createInvite(broker, { newId });
+
+  await createInvite(broker, { newId, role: 'broker' });
+
+  expect(await broker.pullRecords('invite')).toMatchObject([{ role: 'broker', code: expect.not.stringMatching(code) }]);
+});
+
+test('the id of an invite of another organisation, sent as newId, leaves that invite unchanged', async () => {
+  const broker = await signUpBroker(server);
+  const invite = await createInvite(broker);
+
+  await createInvite(await signUpBroker(server), { newId: invite.id, role: 'broker' });
+
+  expect(await broker.pullRecords('invite')).toEqual([invite]);
 });
 
 test('a revoked invite cannot be used', async () => {

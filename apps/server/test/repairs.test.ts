@@ -24,6 +24,16 @@ test('a request with only a truck and a description is open and unassigned', asy
   ]);
 });
 
+test('a creation that is repeated with its newId leaves one request, with the last values', async () => {
+  const { broker, truck } = await createFleet(server);
+  const body = { newId: crypto.randomUUID(), truckId: truck.id, description: 'Cracked mirror' };
+  await broker.fetchBody('POST', '/repair-requests', body);
+
+  await broker.fetchBody('POST', '/repair-requests', { ...body, description: 'Cracked left mirror' });
+
+  expect(await broker.pullRecords('repair_request')).toMatchObject([{ description: 'Cracked left mirror' }]);
+});
+
 test('the assigned mechanic receives the request with the unit number and plate', async () => {
   const { mechanic } = await createRepairFleet(server);
 

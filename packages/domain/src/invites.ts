@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Instant } from './calendar.ts';
-import { allowBlank, nameSchema } from './fields.ts';
+import { allowBlank, creationSchema, nameSchema } from './fields.ts';
 import { roleSchema, type Role } from './users.ts';
 
 /** Omits 0, O, 1 and I, which are easily confused. */
@@ -15,6 +15,9 @@ export const inviteCodeSchema = z
 
 export const inviteInputSchema = z.object({ role: roleSchema, label: allowBlank(nameSchema) });
 export type InviteInput = z.infer<typeof inviteInputSchema>;
+
+export const newInviteSchema = creationSchema.extend(inviteInputSchema.shape);
+export type NewInvite = z.infer<typeof newInviteSchema>;
 
 export interface InviteRecord {
   type: 'invite';

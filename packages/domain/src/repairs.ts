@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Instant } from './calendar.ts';
-import { allowBlank, createTextSchema, idSchema, moneySchema } from './fields.ts';
+import { allowBlank, createTextSchema, creationSchema, idSchema, moneySchema } from './fields.ts';
 import type { Money } from './money.ts';
 
 export const repairStatusSchema = z.enum(['open', 'accepted', 'done']);
@@ -12,6 +12,9 @@ export const repairRequestInputSchema = z.object({
   mechanicId: allowBlank(idSchema),
 });
 export type RepairRequestInput = z.infer<typeof repairRequestInputSchema>;
+
+export const newRepairRequestSchema = creationSchema.extend(repairRequestInputSchema.shape);
+export type NewRepairRequest = z.infer<typeof newRepairRequestSchema>;
 
 export const repairStatusChangeSchema = z
   .object({ status: repairStatusSchema, invoiceAmount: allowBlank(moneySchema) })

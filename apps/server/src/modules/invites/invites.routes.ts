@@ -1,12 +1,12 @@
 import { idParamsSchema } from '@fuel-fleet/domain/fields';
-import { inviteInputSchema } from '@fuel-fleet/domain/invites';
+import { newInviteSchema } from '@fuel-fleet/domain/invites';
 import type { Dependencies } from '../../dependencies.ts';
 import { BROKERS } from '../../http/access-rules.ts';
 import type { App } from '../../http/app-type.ts';
 import { createInvite, revokeInvite } from './invites.service.ts';
 
 export function registerInviteRoutes(app: App, dependencies: Dependencies): void {
-  app.post('/invites', { config: { access: BROKERS }, schema: { body: inviteInputSchema } }, (request) =>
+  app.post('/invites', { config: { access: BROKERS }, schema: { body: newInviteSchema } }, (request) =>
     createInvite(dependencies, request.caller, request.body),
   );
 

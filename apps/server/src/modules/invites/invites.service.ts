@@ -4,8 +4,8 @@ import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_VALIDITY_DAYS,
-  type InviteInput,
   type InviteRecord,
+  type NewInvite,
 } from '@fuel-fleet/domain/invites';
 import type { TenantScope } from '../../database/database.ts';
 import { splitIntoInsertBatches } from '../../database/insert-batches.ts';
@@ -21,12 +21,18 @@ function generateInviteCode(): string {
   ).join('');
 }
 
-/** An invite whose random code is taken is issued again with another. */
-export async function issueInvites(scope: TenantScope, inputs: InviteInput[], now: Instant): Promise<InviteRecord[]> {
+/** An invite whose code or id is taken is issued again with a random code and id. */
+export async function issueInvites(scope: TenantScope, inputs: NewInvite[], now: Instant): Promise<InviteRecord[]> {
   const expiresAt = addMilliseconds(now, INVITE_VALIDITY_DAYS * DAY_MS);
   const invites: InviteRecord[] = [];
   for (const batch of splitIntoInsertBatches(inputs)) {
-    const candidates = batch.map((input) => ({ ...input, id: randomUUID(), code: generateInviteCode(), expiresAt }));
+    const candidates = batch.map(({ newId = randomUUID(), role, label }) => ({
+      id: newId,
+      role,
+      label,
+      code: generateInviteCode(),
+      expiresAt,
+    }));
     const insertedInvites = await insertInvites(scope, candidates);
     const insertedIds = new Set(insertedInvites.map((invite) => invite.id));
     const collisions = candidates.filter((candidate) => !insertedIds.has(candidate.id));
@@ -35,17 +41,34 @@ export async function issueInvites(scope: TenantScope, inputs: InviteInput[], no
   return invites;
 }
 
-export async function issueInvite(scope: TenantScope, input: InviteInput, now: Instant): Promise<InviteRecord> {
+export async function issueInvite(scope: TenantScope, input: NewInvite, now: Instant): Promise<InviteRecord> {
   const [invite] = await issueInvites(scope, [input], now);
   return invite as InviteRecord;
 }
 
+async function deleteUnusedInvite(scope: TenantScope, { id, usedBy }: InviteRecord): Promise<void> {
+  if (usedBy !== null) {
+    throw new ConflictError('INVITE_USED', `Invite id=${id} was used by userId=${usedBy}`);
+  }
+  await deleteInvite(scope, id);
+}
+
+/** A retry with other values gets a new code, so that a code that was already shared cannot gain another role. */
 export function createInvite(
   { database, clock }: Dependencies,
   caller: Caller,
-  input: InviteInput,
+  input: NewInvite,
 ): Promise<InviteRecord> {
-  return database.runTenantTransaction(caller.orgId, (scope) => issueInvite(scope, input, clock.getNow()));
+  return database.runTenantTransaction(caller.orgId, async (scope) => {
+    const [earlierInvite] = input.newId === undefined ? [] : await listInvites(scope, [input.newId]);
+    if (earlierInvite !== undefined) {
+      if (earlierInvite.role === input.role && earlierInvite.label === input.label) {
+        return earlierInvite;
+      }
+      await deleteUnusedInvite(scope, earlierInvite);
+    }
+    return issueInvite(scope, input, clock.getNow());
+  });
 }
 
 export function revokeInvite({ database }: Dependencies, caller: Caller, inviteId: string): Promise<void> {
@@ -54,9 +77,6 @@ export function revokeInvite({ database }: Dependencies, caller: Caller, inviteI
     if (invite === undefined) {
       throw new NotFoundError(`No invite with id=${inviteId}`);
     }
-    if (invite.usedBy !== null) {
-      throw new ConflictError('INVITE_USED', `Invite id=${inviteId} was used by userId=${invite.usedBy}`);
-    }
-    await deleteInvite(scope, inviteId);
+    await deleteUnusedInvite(scope, invite);
   });
 }

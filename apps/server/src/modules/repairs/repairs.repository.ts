@@ -31,7 +31,7 @@ export async function getRepairRequest(scope: TenantScope, id: string): Promise<
 
 export async function insertRepairRequest(
   { transaction, orgId }: TenantScope,
-  input: RepairRequestInput,
+  input: RepairRequestInput & { id?: string },
   createdAt: Instant,
 ): Promise<string> {
   const { id } = await transaction

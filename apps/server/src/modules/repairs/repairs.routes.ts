@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@fuel-fleet/domain/fields';
-import { repairRequestInputSchema, repairStatusChangeSchema } from '@fuel-fleet/domain/repairs';
+import { newRepairRequestSchema, repairRequestInputSchema, repairStatusChangeSchema } from '@fuel-fleet/domain/repairs';
 import type { Dependencies } from '../../dependencies.ts';
 import { BROKERS } from '../../http/access-rules.ts';
 import type { App } from '../../http/app-type.ts';
@@ -8,7 +8,7 @@ import { changeRepairStatus, createRepairRequest, editRepairRequest, removeRepai
 export function registerRepairRoutes(app: App, dependencies: Dependencies): void {
   const config = { access: BROKERS };
 
-  app.post('/repair-requests', { config, schema: { body: repairRequestInputSchema } }, (request) =>
+  app.post('/repair-requests', { config, schema: { body: newRepairRequestSchema } }, (request) =>
     createRepairRequest(dependencies, request.caller, request.body),
   );
 

@@ -1,4 +1,10 @@
-import type { RepairRequestInput, RepairRequestRecord, RepairStatusChange } from '@fuel-fleet/domain/repairs';
+import { randomUUID } from 'node:crypto';
+import type {
+  NewRepairRequest,
+  RepairRequestInput,
+  RepairRequestRecord,
+  RepairStatusChange,
+} from '@fuel-fleet/domain/repairs';
 import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
@@ -10,6 +16,7 @@ import {
   deleteRepairRequest,
   getRepairRequest,
   insertRepairRequest,
+  listRepairRequests,
   updateRepairRequest,
 } from './repairs.repository.ts';
 
@@ -48,11 +55,15 @@ export async function applyRepairChanges(
 export function createRepairRequest(
   { database, clock }: Dependencies,
   caller: Caller,
-  input: RepairRequestInput,
+  { newId: id = randomUUID(), ...input }: NewRepairRequest,
 ): Promise<RepairRequestRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
-    await assertReferencesUsable(scope, input);
-    return getRepairRequest(scope, await insertRepairRequest(scope, input, clock.getNow()));
+    const [earlierRequest] = await listRepairRequests(scope, [id]);
+    await assertReferencesUsable(scope, input, earlierRequest);
+    if (earlierRequest !== undefined) {
+      return applyRepairChanges(scope, id, input);
+    }
+    return getRepairRequest(scope, await insertRepairRequest(scope, { ...input, id }, clock.getNow()));
   });
 }
 

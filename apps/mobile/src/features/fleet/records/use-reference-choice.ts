@@ -1,6 +1,8 @@
 import { nameSchema } from '@fuel-fleet/domain/fields';
 import { FLEET_RESOURCE_PATHS, type CompanyRecord, type ZoneRecord } from '@fuel-fleet/domain/fleet';
 import { normalizeSearchText } from '@fuel-fleet/domain/text-search';
+import { useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { useCommand } from '../../../data/api/use-command.ts';
 import { useReferenceData } from '../../../data/queries/reference-data.ts';
@@ -38,8 +40,9 @@ export function useReferenceChoice(type: ReferencedRecord['type'], currentId: st
   const options = formatter
     .sortByName(records.values(), (record) => record.name)
     .filter((record) => record.active || record.id === currentId);
+  const [newId] = useState(() => generateUuid());
   const createCommand = useCommand((api, name: string) =>
-    api.sendRequest<ReferencedRecord>('POST', FLEET_RESOURCE_PATHS[type], { body: { name } }),
+    api.sendRequest<ReferencedRecord>('POST', FLEET_RESOURCE_PATHS[type], { body: { name, newId } }),
   );
 
   return {
