@@ -65,6 +65,8 @@ export interface DocumentRecord extends DocumentInput {
   id: string;
   orgId: string;
   uploadedBy: string;
+  /** The server has a newer document of the same series. */
+  isReplaced: boolean;
   missingFileIds: string[];
   version: number;
   updatedAt: Instant;

@@ -1,4 +1,5 @@
 import type { MessageRecord } from '@fuel-fleet/domain/chat';
+import { getDocumentOwner } from '@fuel-fleet/domain/documents';
 import { normalizeBolNumber, type LoadRecord, type LoadStatus } from '@fuel-fleet/domain/loads';
 import { buildRouteKey } from '@fuel-fleet/domain/rates';
 import { buildRecordKey, type RecordType, type SyncRecord } from '@fuel-fleet/domain/records';
@@ -27,7 +28,8 @@ export interface MessageDocument {
 
 export interface RecordDocument {
   key: string;
-  type: RecordType;
+  /** The record's type, or its entry in `REPLACED_RECORD_TYPES`. */
+  type: string;
   /** The value by which a type with many records is queried or sorted, such as a route or a date. Otherwise empty. */
   lookupKey: string;
   record: SyncRecord;
@@ -37,13 +39,28 @@ const SEQUENCE_KEY_LENGTH = 16;
 const DEDICATED_COLLECTIONS: Partial<Record<RecordType, CollectionName>> = { load: 'loads', message: 'messages' };
 const REPAIR_STATUS_PRIORITIES: Record<RepairStatus, number> = { open: 2, accepted: 1, done: 0 };
 
+/** A record that a later one has replaced is indexed under its own type, so that a query can skip that history. */
+export const REPLACED_RECORD_TYPES: Partial<Record<RecordType, string>> = {
+  compliance_doc: 'replaced_compliance_doc',
+  customer_price: 'replaced_customer_price',
+  rate: 'replaced_rate',
+};
+
 export function getCollectionName(type: RecordType): CollectionName {
   return DEDICATED_COLLECTIONS[type] ?? 'records';
+}
+
+function getIndexedType(record: SyncRecord): string {
+  const { isReplaced, replacedOn } = record as { isReplaced?: boolean; replacedOn?: string | null };
+  return isReplaced || replacedOn ? (REPLACED_RECORD_TYPES[record.type] ?? record.type) : record.type;
 }
 
 function getLookupKey(record: SyncRecord): string {
   if (record.type === 'rate' || record.type === 'customer_price') {
     return buildRouteKey(record);
+  }
+  if (record.type === 'compliance_doc') {
+    return getDocumentOwner(record).id;
   }
   if (record.type === 'repair_request') {
     return `${REPAIR_STATUS_PRIORITIES[record.status]}:${record.completedAt ?? record.createdAt}`;
@@ -76,5 +93,5 @@ export function toDocument(record: SyncRecord): LoadDocument | MessageDocument |
   if (record.type === 'message') {
     return toMessageDocument(record);
   }
-  return { key: buildRecordKey(record), type: record.type, lookupKey: getLookupKey(record), record };
+  return { key: buildRecordKey(record), type: getIndexedType(record), lookupKey: getLookupKey(record), record };
 }

@@ -5,7 +5,7 @@ import { useAccount } from '../session/session-context.ts';
 import { observeRecords } from './records.ts';
 import { useObservable } from './use-observable.ts';
 
-/** Observes the records whose `date` is in an inclusive range, earliest first. Returns undefined while reading. */
+/** Observes the records whose date or expiry is in an inclusive range, earliest first. Undefined while reading. */
 export function useDatedRecords<Type extends RecordType>(
   type: Type,
   firstDate: LocalDate,

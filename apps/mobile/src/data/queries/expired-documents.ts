@@ -1,18 +1,18 @@
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
-import { getDocumentState, groupByOwnerId, listCurrentDocuments } from '@fuel-fleet/domain/compliance';
-import { useCallback, useMemo } from 'react';
-import { useDocuments, type DocumentView } from './documents.ts';
+import { getDocumentState } from '@fuel-fleet/domain/compliance';
+import { useCallback } from 'react';
+import { useDocumentsByOwnerId, type DocumentView } from './documents.ts';
 
 /** Returns a function that lists the current documents of the driver or truck `ownerId` that are expired on `date`. */
 export function useExpiredDocumentLookup(): (ownerId: string, date: LocalDate) => DocumentView[] {
-  const documents = useDocuments();
-  return useMemo(() => {
-    const documentsByOwnerId = groupByOwnerId(listCurrentDocuments(documents ?? []));
-    return (ownerId, date) =>
-      (documentsByOwnerId.get(ownerId) ?? []).filter(
+  const documentsByOwnerId = useDocumentsByOwnerId();
+  return useCallback(
+    (ownerId, date) =>
+      (documentsByOwnerId?.get(ownerId) ?? []).filter(
         ({ expiresOn }) => getDocumentState(expiresOn, date) === 'expired',
-      );
-  }, [documents]);
+      ),
+    [documentsByOwnerId],
+  );
 }
 
 /** Returns a predicate: does the driver or truck `ownerId` have a current document that is expired on `date`? */

@@ -1,14 +1,14 @@
 import { listComplianceItems, type ComplianceItem } from '@fuel-fleet/domain/compliance';
 import type { DocumentOwner } from '@fuel-fleet/domain/documents';
 import { useToday } from '../../data/queries/current-time.ts';
-import { useDocumentsByOwnerId, type DocumentView } from '../../data/queries/documents.ts';
+import { useOwnerDocuments, type DocumentView } from '../../data/queries/documents.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 
 /** Returns undefined while reading. */
 export function useComplianceItems(owner: DocumentOwner): ComplianceItem<DocumentView>[] | undefined {
-  const documentsByOwnerId = useDocumentsByOwnerId();
+  const documents = useOwnerDocuments(owner.id);
   const today = useToday();
-  return documentsByOwnerId && listComplianceItems(owner.kind, documentsByOwnerId.get(owner.id) ?? [], today);
+  return documents && listComplianceItems(owner.kind, documents, today);
 }
 
 /** Returns a function that opens an item's document, or the form that adds it when it is missing. */

@@ -6,7 +6,7 @@ import { buildRouteKey, type RateTerms } from '@fuel-fleet/domain/rates';
 import { useMemo } from 'react';
 import { useToday } from '../../data/queries/current-time.ts';
 import { useLoads } from '../../data/queries/loads.ts';
-import { useRecords } from '../../data/queries/records.ts';
+import { useUnreplacedRecords } from '../../data/queries/records.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 
@@ -36,7 +36,7 @@ export function useRateMatrix(type: RateType): Matrix | undefined {
   const today = useToday();
   const { terminals, stations } = useReferenceData();
   // Both types stay observed, so that switching between them shows no loading state.
-  const versions = { rate: useRecords('rate'), customer_price: useRecords('customer_price') };
+  const versions = { rate: useUnreplacedRecords('rate'), customer_price: useUnreplacedRecords('customer_price') };
   const rates: RateVersion[] | undefined = versions[type];
   const submittedLoads = useLoads({ status: 'submitted' });
 

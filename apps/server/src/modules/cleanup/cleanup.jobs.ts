@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { JobDefinition } from '../../jobs/job-definition.ts';
 import { enqueueOrganisationJobs, organisationPayloadSchema } from '../../jobs/organisation-jobs.ts';
 import { DELETE_FILE_CONTENT_JOB, deleteFileContent, deleteUnreferencedFiles } from '../files/file-cleanup.service.ts';
+import { markRateHistory } from '../rates/rates.service.ts';
 import { deleteExpiredInvites, deleteExpiredSessions } from './cleanup.repository.ts';
 
 export const SCHEDULE_CLEANUP_JOB = 'schedule_cleanup';
@@ -16,6 +17,7 @@ async function deleteExpiredData(dependencies: Dependencies, orgId: string): Pro
   await dependencies.database.runTenantTransaction(orgId, async (scope) => {
     await deleteExpiredSessions(scope, now);
     await deleteExpiredInvites(scope, now);
+    await markRateHistory(scope, now);
   });
   await deleteUnreferencedFiles(dependencies, orgId);
 }

@@ -20,6 +20,7 @@ function toDocumentRecord(document: StoredDocument, file: UploadedFile | undefin
     ...pickDocumentInput(document),
     fileFormat: file?.format ?? document.fileFormat,
     uploadedBy: document.uploadedBy,
+    isReplaced: !document.isCurrent,
     missingFileIds: file === undefined ? [getFileId(document.filePath)] : [],
     version: document.version,
     updatedAt: document.updatedAt,

@@ -65,6 +65,7 @@ export async function upsertRates(
         basis: ref('excluded.basis'),
         amount: ref('excluded.amount'),
         adjustments: sql`excluded.adjustments`,
+        replacedOn: null,
       })),
     )
     .returningAll()
@@ -97,13 +98,34 @@ export async function deleteRates(
   return rows.map((row) => ({ type, ...row }));
 }
 
-export async function clearRateStartDate({ transaction, orgId }: TenantScope, rate: RateVersion): Promise<void> {
+export async function clearRateDate(
+  { transaction, orgId }: TenantScope,
+  rate: RateVersion,
+  column: 'effectiveFrom' | 'replacedOn',
+): Promise<void> {
   await transaction
     .updateTable(getRateTable(rate.type))
-    .set({ effectiveFrom: null })
+    .set(column, null)
     .where('orgId', '=', orgId)
     .where('id', '=', rate.id)
     .execute();
+}
+
+/** Sets `replacedOn` on each version whose successor took effect before `date`. */
+export async function markReplacedRates(
+  { transaction, orgId }: TenantScope,
+  type: RateType,
+  date: LocalDate,
+): Promise<void> {
+  const table = sql.table(getRateTable(type));
+  await sql`
+    update ${table} as version set replaced_on = successor_start
+    from (
+      select id, lead(effective_from) over (partition by station_id, terminal_id order by effective_from nulls first)
+      from ${table} where org_id = ${orgId} and replaced_on is null
+    ) as unmarked (id, successor_start)
+    where version.org_id = ${orgId} and version.id = unmarked.id and successor_start < ${date}
+  `.execute(transaction);
 }
 
 export async function findEarliestSubmittedDate(

@@ -1,5 +1,6 @@
 import { getLocalDate, type Instant, type LocalDate } from '@fuel-fleet/domain/calendar';
 import { RATE_TYPES, type RateType, type RateVersion } from '@fuel-fleet/domain/customer-prices';
+import { findEffectiveVersion } from '@fuel-fleet/domain/effective-dates';
 import type { RateInput, Route } from '@fuel-fleet/domain/rates';
 import { findNextVersion } from '@fuel-fleet/domain/version-history';
 import type { TenantScope } from '../../database/database.ts';
@@ -10,10 +11,11 @@ import { NotFoundError } from '../../http/errors.ts';
 import { insertAuditEntries } from '../audit/audit.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
 import {
-  clearRateStartDate,
+  clearRateDate,
   deleteRates,
   findEarliestSubmittedDate,
   listRouteRates,
+  markReplacedRates,
   upsertRate,
   upsertRates,
   type NewRateVersion,
@@ -114,12 +116,24 @@ export function deleteRateVersion(
     }
     await auditRates(context, 'deleted', [rate]);
 
-    const nextRate = findNextVersion(await listRouteRates(scope, type, [rate]), rate.effectiveFrom);
+    const remainingRates = await listRouteRates(scope, type, [rate]);
+    const previousRate = rate.effectiveFrom && findEffectiveVersion(remainingRates, rate.effectiveFrom);
+    if (previousRate) {
+      await clearRateDate(scope, previousRate, 'replacedOn');
+    }
+    const nextRate = findNextVersion(remainingRates, rate.effectiveFrom);
     if (rate.effectiveFrom === null && nextRate !== undefined) {
-      await clearRateStartDate(scope, nextRate);
+      await clearRateDate(scope, nextRate, 'effectiveFrom');
       await auditRates(context, 'set', [{ ...nextRate, effectiveFrom: null }]);
     }
   });
+}
+
+/** A version that took effect before today in UTC has done so in every time zone. */
+export async function markRateHistory(scope: TenantScope, now: Instant): Promise<void> {
+  for (const type of RATE_TYPES) {
+    await markReplacedRates(scope, type, getLocalDate(now, 'UTC'));
+  }
 }
 
 /** The foreign keys would delete these rates and prices with their terminal or station, but without audit entries. */
