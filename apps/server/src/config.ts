@@ -67,16 +67,33 @@ const environmentSchema = z.object({
 
 export type Config = z.infer<typeof environmentSchema> & { fileStorage: FileStorageConfig };
 
+function omitBlankVariables(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+}
+
+function createConfigError(issues: z.core.$ZodIssue[]): Error {
+  return new Error(issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`).join('\n'));
+}
+
 /** Throws one error with a line for each invalid variable. A blank variable counts as unset. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+  const variables = omitBlankVariables(environment);
   const settings = environmentSchema.safeParse(variables, {
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
   const fileStorage = selectFileStorageSchema(variables).safeParse(variables);
   if (!settings.success || !fileStorage.success) {
-    const issues = [settings, fileStorage].flatMap((result) => result.error?.issues ?? []);
-    throw new Error(issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`).join('\n'));
+    throw createConfigError([settings, fileStorage].flatMap((result) => result.error?.issues ?? []));
   }
   return { ...settings.data, fileStorage: fileStorage.data };
+}
+
+/** Like `parseConfig`, for the variables of the file storage only. */
+export function parseFileStorageConfig(environment: NodeJS.ProcessEnv): FileStorageConfig {
+  const variables = omitBlankVariables(environment);
+  const result = selectFileStorageSchema(variables).safeParse(variables);
+  if (!result.success) {
+    throw createConfigError(result.error.issues);
+  }
+  return result.data;
 }

@@ -1,9 +1,8 @@
 import fs from 'node:fs/promises';
+import { createFileStorage } from './adapters/create-file-storage.ts';
 import { disabledPushService } from './adapters/disabled-push-service.ts';
-import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
 import { createFcmPushService, FCM_API_URL } from './adapters/fcm-push-service.ts';
 import { parseServiceAccount } from './adapters/google-access-token-cache.ts';
-import { createS3FileStorage } from './adapters/s3-file-storage.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { buildApp } from './app.ts';
@@ -11,14 +10,12 @@ import { parseConfig } from './config.ts';
 import { Database } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import type { Dependencies } from './dependencies.ts';
-import type { FileStorageConfig } from './file-storage-config.ts';
 import { startWorker } from './jobs/worker.ts';
 import { createLogger } from './logging/create-logger.ts';
 import { buildBillingSettings } from './modules/billing/billing-settings.ts';
 import { buildMetricsApp } from './modules/status/metrics-app.ts';
 import { checkDatabase, checkFileStorage } from './modules/status/status.service.ts';
 import { registerShutdownHandler, runStartupStep } from './process-lifecycle.ts';
-import type { FileStorage } from './services/file-storage.ts';
 import type { PushService } from './services/push-service.ts';
 
 const config = await runStartupStep('the configuration is invalid', () => parseConfig(process.env));
@@ -31,10 +28,6 @@ async function createPushService(credentialsPath: string | undefined): Promise<P
   }
   const serviceAccount = parseServiceAccount(await fs.readFile(credentialsPath, 'utf8'));
   return createFcmPushService({ serviceAccount, apiUrl: FCM_API_URL, clock: systemClock });
-}
-
-function createFileStorage(storage: FileStorageConfig): FileStorage {
-  return storage.kind === 's3' ? createS3FileStorage(storage) : createDiskFileStorage(storage.directory);
 }
 
 const pushService = await runStartupStep("FCM_CREDENTIALS_FILE is not a service account's key file", () =>

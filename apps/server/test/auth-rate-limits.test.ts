@@ -26,14 +26,14 @@ function postInviteCode(inviteCode, ipAddress, email = buildEmail()) {
   return postAuth(server, 'sign-up', { email, fullName: 'Ali Hassan', password: TEST_PASSWORD, inviteCode }, ipAddress);
 }
 
-function postFleetSignUp(ipAddress) {
-  const body = { email: buildEmail(), fullName: 'Rita Novak', password: TEST_PASSWORD, organisationName: 'Novak' };
+function postFleetSignUp(ipAddress, email = buildEmail()) {
+  const body = { email, fullName: 'Rita Novak', password: TEST_PASSWORD, organisationName: 'Novak' };
   return postAuth(server, 'sign-up', body, ipAddress);
 }
 
 /** Sets the counter directly, because each real sign-up computes an Argon2 hash. */
-async function setFleetSignUpCount(ipAddress, attemptCount) {
-  const [{ key }] = await countAttempt(server.dependencies, { fleetSignUpsByIp: { ipAddress } });
+async function setAttemptCount(limitName, ipAddress, attemptCount) {
+  const [{ key }] = await countAttempt(server.dependencies, { [limitName]: { ipAddress } });
   await server.dependencies.database.runSystemTransaction(({ transaction }) =>
     transaction.updateTable('rateLimitCounters').set({ attemptCount }).where('key', '=', key).execute(),
   );
@@ -143,15 +143,22 @@ test('wrong invite codes from one IP address stop at 200', async () => {
   expect(await countStatusCodes(205, () => postInviteCode('WRONG000', '127.0.3.1'))).toEqual({ 422: 200, 429: 5 });
 });
 
+test('sign-ups with an address in use stop at 200 from one IP address', async () => {
+  const email = await createUserEmail();
+  await setAttemptCount('signUpFailuresByIp', '127.0.8.3', 198);
+
+  expect(await countStatusCodes(3, () => postFleetSignUp('127.0.8.3', email))).toEqual({ 409: 2, 429: 1 });
+});
+
 test('new fleets from one IP address stop at 1,000', async () => {
-  await setFleetSignUpCount('127.0.8.1', 998);
+  await setAttemptCount('fleetSignUpsByIp', '127.0.8.1', 998);
 
   expect(await countStatusCodes(3, () => postFleetSignUp('127.0.8.1'))).toEqual({ 200: 2, 429: 1 });
 });
 
 test('the limit on new fleets does not block an invited driver', async () => {
   const { code } = await (await signUpBroker(server)).fetchBody('POST', '/invites', { role: 'driver' });
-  await setFleetSignUpCount('127.0.8.2', 1000);
+  await setAttemptCount('fleetSignUpsByIp', '127.0.8.2', 1000);
 
   expect((await postInviteCode(code, '127.0.8.2')).statusCode).toBe(200);
 });

@@ -52,6 +52,17 @@ function defineContractTests(createStorage) {
     await expect(storage.readFile(`${orgId}/missing`)).rejects.toThrow();
   });
 
+  test('lists the keys directly under a directory', async () => {
+    await storage.writeFile(`${orgId}/file`, CONTENT);
+    await storage.writeFile(`${orgId}/nested/file`, CONTENT);
+
+    expect(await storage.listKeys(orgId)).toEqual([`${orgId}/file`]);
+  });
+
+  test('a missing directory has no keys', async () => {
+    expect(await storage.listKeys(orgId)).toEqual([]);
+  });
+
   test('deleting a directory deletes nested files, beyond one page of a listing', async () => {
     const keys = Array.from({ length: 60 }, (_, index) => `${orgId}/${index}/original`);
     await Promise.all(keys.map((key) => storage.writeFile(key, CONTENT)));

@@ -17,7 +17,7 @@ const { EMPTY_CLUSTER_TEST_URL } = process.env;
 const server = await createTestServer();
 
 function runOperatorCommand(databaseUrl, ...commandArguments) {
-  const env = { PATH: process.env.PATH, DATABASE_URL: databaseUrl };
+  const env = { PATH: process.env.PATH, DATABASE_URL: databaseUrl, FILE_STORAGE_DIRECTORY: server.fileDirectory };
   return promisify(execFile)(process.execPath, ['apps/server/src/cli/main.ts', ...commandArguments], { env });
 }
 
@@ -76,6 +76,14 @@ test('invoice numbers after a restore depend on its time, so two restores of one
   await finishRestore(server.dependencies);
 
   expect(await issueInvoiceNumber(server)).toBe(757_382_401);
+});
+
+test('restore refuses to start without the variables of the file storage', async () => {
+  const command = promisify(execFile)(process.execPath, ['apps/server/src/cli/main.ts', 'restore', 'fuel-fleet.dump'], {
+    env: { DATABASE_URL: server.databaseUrl },
+  });
+
+  await expect(command).rejects.toThrow('FILE_STORAGE_DIRECTORY: is required');
 });
 
 test('restore refuses a database that has tables', async () => {

@@ -46,6 +46,15 @@ export function createS3FileStorage(options: S3Options): FileStorage {
       return Buffer.from(await body.transformToByteArray());
     },
 
+    async listKeys(directoryKey) {
+      const listing = { Bucket: bucket, Prefix: `${directoryKey}/`, Delimiter: '/' };
+      const keys: string[] = [];
+      for await (const page of paginateListObjectsV2({ client }, listing)) {
+        keys.push(...(page.Contents ?? []).flatMap((object) => object.Key ?? []));
+      }
+      return keys;
+    },
+
     // DeleteObjects is avoided: it reports failures inside a 200 response.
     async deleteDirectory(directoryKey) {
       const listing = { Bucket: bucket, Prefix: `${directoryKey}/` };

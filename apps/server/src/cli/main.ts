@@ -1,8 +1,19 @@
+import { createFileStorage } from '../adapters/create-file-storage.ts';
 import { systemClock } from '../adapters/system-clock.ts';
+import { parseFileStorageConfig } from '../config.ts';
 import { Database } from '../database/database.ts';
 import { createLogger } from '../logging/create-logger.ts';
+import type { FileStorage } from '../services/file-storage.ts';
 import { OperatorError } from './operator-command.ts';
 import { getOperatorCommand } from './operator-commands.ts';
+
+function openFileStorage(): FileStorage {
+  try {
+    return createFileStorage(parseFileStorageConfig(process.env));
+  } catch (error) {
+    throw new OperatorError(`This command needs the servers' file storage:\n${(error as Error).message}`);
+  }
+}
 
 async function runOperatorCommand([name, ...commandArguments]: string[]): Promise<void> {
   const command = getOperatorCommand(name);
@@ -12,7 +23,7 @@ async function runOperatorCommand([name, ...commandArguments]: string[]): Promis
   }
   const database = new Database(databaseUrl, createLogger('info', process.stderr));
   try {
-    console.log(await command.runCommand({ database, clock: systemClock }, commandArguments));
+    console.log(await command.runCommand({ database, clock: systemClock, openFileStorage }, commandArguments));
   } finally {
     await database.close();
   }

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
+import type { FileStorage } from '../services/file-storage.ts';
 
-export type OperatorDependencies = Pick<Dependencies, 'database' | 'clock'>;
+export interface OperatorDependencies extends Pick<Dependencies, 'database' | 'clock'> {
+  /** A function, so that a command without files needs no storage variables. */
+  openFileStorage: () => FileStorage;
+}
 
 export interface OperatorCommand {
   name: string;

@@ -1,4 +1,5 @@
 import type { JobDefinition } from '../../jobs/job-definition.ts';
+import { WRITE_ACCESS_JOURNAL_JOB } from '../restore/access-journal.ts';
 import { deleteExpiredMagicLinks } from './magic-links.repository.ts';
 import { deleteExpiredCounters } from './rate-limits.repository.ts';
 import { deleteExpiredSessionTombstones } from './session-tombstones.repository.ts';
@@ -13,4 +14,4 @@ export const AUTH_CLEANUP_JOB: JobDefinition = {
   },
 };
 
-export const AUTH_JOBS: JobDefinition[] = [AUTH_CLEANUP_JOB];
+export const AUTH_JOBS: JobDefinition[] = [AUTH_CLEANUP_JOB, WRITE_ACCESS_JOURNAL_JOB];

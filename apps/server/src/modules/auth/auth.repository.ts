@@ -7,12 +7,18 @@ export interface Credentials {
   id: string;
   orgId: string;
   passwordHash: string | null;
+  isEmailVerified: boolean;
+}
+
+export interface CredentialChanges {
+  passwordHash: string | null;
+  isEmailVerified?: true;
 }
 
 export function findActiveCredentials({ transaction }: SystemScope, email: string): Promise<Credentials | undefined> {
   return transaction
     .selectFrom('users')
-    .select(['id', 'orgId', 'passwordHash'])
+    .select(['id', 'orgId', 'passwordHash', 'isEmailVerified'])
     .where('email', '=', email)
     .where((builder) => builder.ref('active'))
     .executeTakeFirst();
@@ -42,15 +48,10 @@ export async function insertUser(
   return row?.id;
 }
 
-export async function updatePasswordHash(
+export async function updateCredentials(
   { transaction, orgId }: TenantScope,
   userId: string,
-  passwordHash: string,
+  changes: CredentialChanges,
 ): Promise<void> {
-  await transaction
-    .updateTable('users')
-    .set({ passwordHash })
-    .where('orgId', '=', orgId)
-    .where('id', '=', userId)
-    .execute();
+  await transaction.updateTable('users').set(changes).where('orgId', '=', orgId).where('id', '=', userId).execute();
 }

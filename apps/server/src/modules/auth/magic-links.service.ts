@@ -55,10 +55,11 @@ export async function sendMagicLink(
     return findActiveCredentials(scope, email);
   });
 
+  const request = { email, purpose, isEmailVerified: credentials?.isEmailVerified ?? false };
   // A deactivated member has no credentials, and can still confirm the deletion of their account.
   const message =
     credentials !== undefined || purpose === 'confirmation'
-      ? buildMagicLinkEmail(language, { email, purpose }, code, token, settings.publicUrl)
+      ? buildMagicLinkEmail(language, request, code, token, settings.publicUrl)
       : buildSignUpEmail(language, email, code);
   await deliverEmail(dependencies, message);
 }

@@ -5,7 +5,7 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { updatePasswordHash } from './auth.repository.ts';
+import { replaceCredentials } from './credentials.service.ts';
 import { listCallerSessions, revokeSessions } from './devices.repository.ts';
 import { confirmIdentity } from './identity.service.ts';
 import { getUnrevokedSession } from './sessions.service.ts';
@@ -49,9 +49,10 @@ export async function changePassword(
   const { database, clock } = dependencies;
   await confirmIdentity(dependencies, caller, proof, ipAddress);
   const passwordHash = await hashPassword(newPassword);
+  const isEmailVerified = proof.emailCode === undefined ? undefined : true;
   await database.runTenantTransaction(caller.orgId, async (scope) => {
     await revokeOtherSessions(scope, caller, clock.getNow());
-    await updatePasswordHash(scope, caller.userId, passwordHash);
+    await replaceCredentials(scope, caller.userId, { passwordHash, isEmailVerified }, clock.getNow());
   });
   await database.events.publishEvent({ kind: 'sessions_ended', userId: caller.userId });
 }

@@ -9,7 +9,8 @@ import { hash as hashPassword } from '@node-rs/argon2';
 import { lockOrganisation, type SystemScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { UnauthorizedError, UnprocessableError } from '../../http/errors.ts';
-import { findActiveCredentials, updatePasswordHash, type Credentials } from './auth.repository.ts';
+import { findActiveCredentials, type Credentials } from './auth.repository.ts';
+import { replaceCredentials } from './credentials.service.ts';
 import { verifyPassword } from './identity.service.ts';
 import type { MagicLink } from './magic-links.repository.ts';
 import { consumeMagicLink, verifyEmailCode, verifyLinkToken } from './magic-links.service.ts';
@@ -30,15 +31,29 @@ async function redeemMagicLink(scope: SystemScope, magicLink: MagicLink): Promis
   return credentials;
 }
 
-function signInWithMagicLink(
+/**
+ * A `newPasswordHash` replaces the password and ends every earlier session. The first proof of an address removes both
+ * without one, because anyone can have signed up with that address.
+ */
+async function signInWithMagicLink(
   dependencies: Dependencies,
   magicLink: MagicLink,
   deviceName: string | undefined,
+  newPasswordHash: string | null = null,
 ): Promise<AuthResponse> {
-  return dependencies.database.runSystemTransaction(async (scope) => {
-    const { id, orgId } = await redeemMagicLink(scope, magicLink);
-    return startSession(dependencies, { ...scope, orgId }, id, deviceName);
+  const { database, clock } = dependencies;
+  const session = await database.runSystemTransaction(async (systemScope) => {
+    const { id, orgId, isEmailVerified } = await redeemMagicLink(systemScope, magicLink);
+    const scope = { ...systemScope, orgId };
+    if (newPasswordHash !== null || !isEmailVerified) {
+      await lockOrganisation(scope);
+      await replaceCredentials(scope, id, { passwordHash: newPasswordHash, isEmailVerified: true }, clock.getNow());
+      await revokeUserSessions(scope, id, clock.getNow());
+    }
+    return startSession(dependencies, scope, id, deviceName);
   });
+  await database.events.publishEvent({ kind: 'sessions_ended', userId: session.user.id });
+  return session;
 }
 
 async function signInWithPassword(
@@ -75,21 +90,9 @@ export async function resetPassword(
   dependencies: Dependencies,
   input: PasswordResetInput | LinkPasswordResetInput,
 ): Promise<AuthResponse> {
-  const { database, clock } = dependencies;
   const magicLink =
     'linkToken' in input
       ? await verifyLinkToken(dependencies, input)
       : await verifyEmailCode(dependencies, input.email, input.emailCode);
-  const passwordHash = await hashPassword(input.newPassword);
-
-  const session = await database.runSystemTransaction(async (systemScope) => {
-    const { id, orgId } = await redeemMagicLink(systemScope, magicLink);
-    const scope = { ...systemScope, orgId };
-    await lockOrganisation(scope);
-    await updatePasswordHash(scope, id, passwordHash);
-    await revokeUserSessions(scope, id, clock.getNow());
-    return startSession(dependencies, scope, id, input.deviceName);
-  });
-  await database.events.publishEvent({ kind: 'sessions_ended', userId: session.user.id });
-  return session;
+  return signInWithMagicLink(dependencies, magicLink, input.deviceName, await hashPassword(input.newPassword));
 }

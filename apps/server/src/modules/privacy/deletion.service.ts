@@ -12,9 +12,10 @@ import { insertSessionTombstones } from '../auth/session-tombstones.repository.t
 import { getUnrevokedSession } from '../auth/sessions.service.ts';
 import { deleteFileReferences } from '../files/files.repository.ts';
 import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { enqueueJournalEntry } from '../restore/access-journal.ts';
 import { getBrokerLanguage } from '../users/member-syncs.repository.ts';
 import { getUser, listUsers } from '../users/users.repository.ts';
-import { applyDeactivation } from '../users/users.service.ts';
+import { applyDeactivation, assertNotLastBroker } from '../users/users.service.ts';
 import {
   deletePersonalDocuments,
   deletePersonalRows,
@@ -36,7 +37,9 @@ function listFileIds(records: ErasedRecord[]): string[] {
   return records.flatMap((record) => record.filePath ?? []).map(getFileId);
 }
 
-async function erasePersonalData(scope: TenantScope, user: UserRecord, now: Instant): Promise<void> {
+/** Needs a system transaction, and a `user` who has been deactivated. */
+export async function applyAccountErasure(scope: TenantScope, user: UserRecord, now: Instant): Promise<void> {
+  await insertSessionTombstones(scope, [user.id]);
   await deletePersonalRows(scope, user.id);
   const messages = await deleteUserMessages(scope, user.id);
   const documents = await deletePersonalDocuments(scope, user.id);
@@ -50,6 +53,17 @@ async function erasePersonalData(scope: TenantScope, user: UserRecord, now: Inst
   const isNameRetained = await hasRetainedRecords(scope, user.id);
   const { erasedName } = PRIVACY_MESSAGES[await getBrokerLanguage(scope)];
   await eraseProfile(scope, user.id, isNameRetained ? user.fullName : erasedName, now);
+  await enqueueJournalEntry(scope, { userId: user.id }, now);
+}
+
+/** Needs a system transaction. Returns the ids of the former members. */
+export async function applyOrganisationErasure(scope: TenantScope, brokerId: string, now: Instant): Promise<string[]> {
+  const memberIds = listIds(await listUsers(scope));
+  await insertSessionTombstones(scope, memberIds);
+  await deleteOrganisationRows(scope);
+  await enqueueFileErasure(scope, [scope.orgId]);
+  await enqueueJournalEntry(scope, { userId: brokerId }, now);
+  return memberIds;
 }
 
 /** A system transaction under the organisation's lock, for a caller whose session is still valid. */
@@ -71,10 +85,10 @@ export async function eraseAccount(dependencies: Dependencies, caller: Caller): 
   await runErasureTransaction(dependencies, caller, async (scope) => {
     const user = await getUser(scope, caller.userId);
     if (user.active) {
+      await assertNotLastBroker(scope, user);
       await applyDeactivation(scope, caller, user, now);
     }
-    await insertSessionTombstones(scope, [user.id]);
-    await erasePersonalData(scope, user, now);
+    await applyAccountErasure(scope, user, now);
   });
   await dependencies.database.events.publishEvent({ kind: 'sessions_ended', userId: caller.userId });
 }
@@ -90,11 +104,7 @@ export async function eraseOrganisation(dependencies: Dependencies, caller: Call
         },
       );
     }
-    const memberIds = listIds(await listUsers(scope));
-    await insertSessionTombstones(scope, memberIds);
-    await deleteOrganisationRows(scope);
-    await enqueueFileErasure(scope, [scope.orgId]);
-    return memberIds;
+    return applyOrganisationErasure(scope, caller.userId, dependencies.clock.getNow());
   });
   for (const userId of userIds) {
     await dependencies.database.events.publishEvent({ kind: 'sessions_ended', userId });

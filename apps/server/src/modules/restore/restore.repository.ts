@@ -1,6 +1,6 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
 import { sql } from 'kysely';
-import type { SystemScope } from '../../database/database.ts';
+import type { SystemScope, TenantScope } from '../../database/database.ts';
 
 export async function hasTables({ transaction }: SystemScope): Promise<boolean> {
   const { rows } = await sql`select 1 from pg_stat_user_tables limit 1`.execute(transaction);
@@ -43,6 +43,34 @@ export async function flagPendingLoads({ transaction }: SystemScope): Promise<nu
     where status = 'submitted' and not is_deleted and 'restored' <> all(entry_flags)
   `.execute(transaction);
   return Number(numAffectedRows);
+}
+
+/** Makes every later statement number greater than `lowerBound`. The bound never moves backwards. */
+export async function advanceStatementNumbers({ transaction }: SystemScope, lowerBound: number): Promise<void> {
+  await transaction
+    .updateTable('organisations')
+    .set({ statementNumberBound: lowerBound })
+    .where('statementNumberBound', '<', lowerBound)
+    .execute();
+}
+
+export function findMemberAccess(
+  { transaction, orgId }: TenantScope,
+  userId: string,
+): Promise<{ active: boolean; erasedAt: Instant | null; passwordHash: string | null } | undefined> {
+  return transaction
+    .selectFrom('users')
+    .select(['active', 'erasedAt', 'passwordHash'])
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .executeTakeFirst();
+}
+
+export async function listOrganisationIdsWithoutBroker({ transaction }: SystemScope): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from organisations except select org_id from users where role = 'broker' and active
+  `.execute(transaction);
+  return rows.map((row) => row.id);
 }
 
 export async function insertRestore({ transaction }: SystemScope, restoredAt: Instant): Promise<void> {

@@ -10,6 +10,7 @@ import { revokeUserSessions } from '../auth/sessions.repository.ts';
 import { listFleetRows } from '../fleet/fleet.repository.ts';
 import { deleteUnusedInvites } from '../invites/invites.repository.ts';
 import { deleteLaterAdjustments } from '../payroll/driver-deactivation.ts';
+import { enqueueJournalEntry } from '../restore/access-journal.ts';
 import { deleteFutureSchedule } from '../schedule/driver-deactivation.ts';
 import { getUser, listUsers, updateUser } from './users.repository.ts';
 
@@ -42,6 +43,12 @@ export function editMember(
   });
 }
 
+export async function assertNotLastBroker(scope: TenantScope, member: UserRecord): Promise<void> {
+  if (isLastBroker(member, await listUsers(scope))) {
+    throw new ConflictError('LAST_BROKER', `userId=${member.id} is the only active broker`);
+  }
+}
+
 /** After the commit, publish a `sessions_ended` event so that the member's sockets close. */
 export async function applyDeactivation(
   scope: TenantScope,
@@ -49,10 +56,8 @@ export async function applyDeactivation(
   member: UserRecord,
   now: Instant,
 ): Promise<void> {
-  if (isLastBroker(member, await listUsers(scope))) {
-    throw new ConflictError('LAST_BROKER', `userId=${member.id} is the only active broker`);
-  }
   await updateUser(scope, member.id, { active: false });
+  await enqueueJournalEntry(scope, { userId: member.id, actorId: caller.userId }, now);
   await revokeUserSessions(scope, member.id, now);
   if (member.role === 'broker') {
     // Every broker receives the unused codes, and could sign up again with one.
@@ -72,6 +77,7 @@ export async function deactivateMember(
   const deactivatedMember = await database.runTenantTransaction(caller.orgId, async (scope) => {
     const member = await getUser(scope, userId);
     if (member.active) {
+      await assertNotLastBroker(scope, member);
       await applyDeactivation(scope, caller, member, clock.getNow());
     }
     return getUser(scope, userId);
@@ -81,7 +87,11 @@ export async function deactivateMember(
 }
 
 /** Revoked sessions stay revoked, so the member signs in again. */
-export function reactivateMember({ database }: Dependencies, caller: Caller, userId: string): Promise<UserRecord> {
+export function reactivateMember(
+  { database, clock }: Dependencies,
+  caller: Caller,
+  userId: string,
+): Promise<UserRecord> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
     await assertAccountNotErased(scope, userId);
     try {
@@ -92,6 +102,7 @@ export function reactivateMember({ database }: Dependencies, caller: Caller, use
       }
       throw error;
     }
+    await enqueueJournalEntry(scope, { userId, actorId: caller.userId }, clock.getNow());
     return getUser(scope, userId);
   });
 }
