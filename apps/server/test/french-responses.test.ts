@@ -143,7 +143,7 @@ describe('pages', () => {
 
   test.each([
     ['overview', '149,00 $ par mois, plus taxes'],
-    ['plan', 'Chauffeurs, camions et chargements illimités'],
+    ['plan', 'Chauffeurs, camions et voyages illimités'],
     ['cancel', 'Annuler votre abonnement?'],
     ['invoice', '8 janv. 2027 – 7 févr. 2027'],
   ])('the billing page %j is French', async (pageName, expected) => {
