@@ -1,3 +1,4 @@
+import { addMilliseconds, HOUR_MS } from '@fuel-fleet/domain/calendar';
 import { pickDocumentInput } from '@fuel-fleet/domain/documents';
 import { pickLoadInput } from '@fuel-fleet/domain/loads';
 import { afterEach, expect, test } from 'vitest';
@@ -102,4 +103,48 @@ test('a delayed correction of a document does not apply after the driver has res
   await fleet.driver.fetchBody('POST', '/sync/push', delayedPush);
 
   expect(await fleet.broker.pullRecords('compliance_doc')).toMatchObject([{ expiresOn: '2027-01-28' }]);
+});
+
+test('an edit that is delayed by 10 minutes does not undo a later edit from another phone', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  const load = await submitLoad(fleet);
+  await device.account.syncEngine.synchronize();
+  const [delayedPush] = await Promise.all([
+    captureNextPush(device),
+    saveLoad(device, fleet, { id: load.id, notes: 'Earlier' }),
+  ]);
+  server.clock.setNow('2027-01-08T15:05:00.000Z');
+  await fleet.driver.pushRecord({ ...load, notes: 'Later', updatedAt: '2027-01-08T15:05:00.000Z' });
+
+  server.clock.setNow('2027-01-08T15:10:00.000Z');
+  await fleet.driver.sendRequest('POST', '/sync/push', delayedPush);
+
+  expect(await fleet.broker.pullRecords('load')).toMatchObject([{ notes: 'Later' }]);
+});
+
+test('a push that is delayed by 12 minutes does not flag its load for a wrong clock', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  const [delayedPush] = await Promise.all([captureNextPush(device), saveLoad(device, fleet)]);
+  server.clock.setNow('2027-01-08T15:12:00.000Z');
+  device.services.clock.now = '2027-01-08T15:12:00.000Z';
+
+  await fleet.driver.sendRequest('POST', '/sync/push', delayedPush);
+  await resumePushes(device);
+
+  expect(await fleet.broker.pullRecords('load')).toMatchObject([{ reviewFlags: [] }]);
+});
+
+test('a load arrives when the clock is wrong and every response is too slow to correct it', async () => {
+  const { fleet, device } = await createDriverDevice(server);
+  const { clock } = device.services;
+  interceptRequests(device, '/', (request) => {
+    clock.now = addMilliseconds(clock.now, 20_000);
+    return request.forwardRequest();
+  });
+  clock.now = addMilliseconds(clock.now, -HOUR_MS);
+
+  const id = await saveLoad(device, fleet);
+  await device.account.syncEngine.synchronize();
+
+  expect(await fleet.broker.pullRecords('load')).toMatchObject([{ id }]);
 });

@@ -52,8 +52,10 @@ test('an edit after a lost acknowledgement applies although the clock of the pho
   device.services.clock.now = '2027-01-08T14:55:00.000Z';
 
   await saveLoad(device, fleet, { id, litres: 2000 });
+  stopIntercepting(device);
+  await device.account.syncEngine.synchronize();
 
-  await expect.poll(() => fleet.broker.pullRecords('load')).toMatchObject([{ litres: 2000 }]);
+  expect(await fleet.broker.pullRecords('load')).toMatchObject([{ litres: 2000 }]);
 });
 
 test('an approval made while a push is in flight shows on the phone', async () => {

@@ -75,3 +75,12 @@ test('a correction that is backdated onto a replaced version makes it current ag
 
   expect(await listUnreplacedAmounts(device)).toEqual(['350.00', '400.00']);
 });
+
+test.each([
+  ['driver', ['200.00', '300.00', '400.00']],
+  ['broker', ['100.00', '200.00', '300.00', '400.00']],
+])('with a rate that was replaced over 13 weeks ago, the first pull of a %s has %j', async (role, expectedAmounts) => {
+  const { fleet } = await createRateHistory();
+
+  expect(listAmounts(await fleet[role].pullRecords('rate'))).toEqual(expectedAmounts);
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@fuel-fleet/domain/calendar';
 import { describe, expect, test } from 'vitest';
+import { signInAgain } from '../../../test/support/device-loads.ts';
 import { buildAlertInput, createZone, inviteDriverToZones, publishAlert } from '../../../test/support/test-alerts.ts';
 import { createFleet, inviteMember, setSubscription, TEST_NOW } from '../../../test/support/test-fleet.ts';
 import { deliverPushes, registerPushToken } from '../../../test/support/test-pushes.ts';
@@ -235,4 +236,13 @@ describe('isolation', () => {
 
     expect(response).toMatchObject({ statusCode: 422, body: { code: 'REFERENCE_NOT_FOUND' } });
   });
+});
+
+test('the first pull of a driver skips an alert that expired over 13 weeks ago', async () => {
+  const fleet = await createFleet(server);
+  await publishAlert(fleet);
+
+  server.clock.setNow('2027-04-16T15:00:00.000Z');
+
+  expect(await (await signInAgain(fleet.driver)).pullRecords('alert')).toEqual([]);
 });

@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { signInAgain } from '../../../test/support/device-loads.ts';
 import { signUpSubscriber } from '../../../test/support/test-billing.ts';
 import { approveLoad, createFleet, setRate, signUpUser, submitLoad } from '../../../test/support/test-fleet.ts';
+import { addAdjustment, closeWeek } from '../../../test/support/test-payroll.ts';
 import { runAdminQuery } from '../dev/databases.ts';
 import { startDevServer } from '../dev/dev-server.ts';
 import { finishRestore } from '../src/modules/restore/restore.service.ts';
@@ -76,6 +77,15 @@ test('invoice numbers after a restore depend on its time, so two restores of one
   await finishRestore(server.dependencies);
 
   expect(await issueInvoiceNumber(server)).toBe(757_382_401);
+});
+
+test('statement numbers after a restore exceed any that the backup can lack', async () => {
+  const fleet = await createFleet(server);
+  await addAdjustment(fleet);
+
+  await finishRestore(server.dependencies);
+
+  expect(await closeWeek({ broker: await signInAgain(fleet.broker) })).toMatchObject([{ number: 32_194_801 }]);
 });
 
 test('restore refuses to start without the variables of the file storage', async () => {

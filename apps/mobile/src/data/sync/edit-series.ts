@@ -8,7 +8,7 @@ type EditPosition = Pick<RecordEntry, 'editSeriesId' | 'editNumber'>;
 
 /**
  * All of a user's edits on this phone form one series. The server cannot order them by time: it corrects `updatedAt`
- * by the request's arrival, so a delayed request looks newer than the edits that overtook it. Calls must not overlap.
+ * by the request's arrival, so a delayed request can look newer than the edits that overtook it. Calls must not overlap.
  */
 export async function allocateEditNumber(localValues: LocalValues): Promise<EditPosition> {
   const lastEdit = await localValues.findValue<EditPosition>(LAST_EDIT_KEY);
