@@ -8,6 +8,7 @@ import {
   screen,
   server,
 } from '../../apps/mobile/test/support/render-app.tsx';
+import { dropResponse, interceptRequests, stopIntercepting } from '../support/device-loads.ts';
 import { createFleet, signUpBroker } from '../support/test-fleet.ts';
 
 async function openFleet(broker) {
@@ -38,6 +39,22 @@ test('the invite of a mechanic is shared with its link', async () => {
   expect(device.services.shareSheet.sharedTexts).toEqual([
     expect.stringContaining(`${server.url}/invite/${invite.code}`),
   ]);
+});
+
+test('creating again after a lost response makes one invite', async () => {
+  const broker = await signUpBroker(server);
+  const device = await openFleet(broker);
+  await pressButton('Invite driver');
+  interceptRequests(device, '/invites', dropResponse);
+  await pressButton('Create invite');
+  await screen.findByText(/Can’t reach the server/);
+  await screen.findByRole('button', { name: 'Create invite', busy: false });
+
+  stopIntercepting(device);
+  await pressButton('Create invite');
+
+  await screen.findByText('Invite created');
+  expect(await broker.pullRecords('invite')).toHaveLength(1);
 });
 
 test('a revoked invite leaves the list', async () => {

@@ -64,6 +64,18 @@ test('a grid without a unit is previewed in the unit that the broker chose', asy
   expect(await screen.findByText('0.55¢/L')).toBeOnTheScreen();
 });
 
+test('a file that changes nothing ends with Done', async () => {
+  const { broker } = await createFleet(server);
+  const device = await openFleet(broker, /^Zones,/);
+  await pressButton('Import');
+  await chooseFile(device, ['Name', 'GTA West']);
+  await pressButton('Preview import');
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: 'Add zone' })).toBeOnTheScreen();
+});
+
 test('a file over 10 MB is refused on the phone', async () => {
   const device = await openFleet(await signUpBroker(server), 'Import a spreadsheet');
 

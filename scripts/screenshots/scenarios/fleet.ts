@@ -57,7 +57,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('Ali Hassan');
     await phone.waitForText(t('fleet.member.deactivate.driver'));
     await captureScreen('member');
-    await phone.pressButton(t('fleet.member.editTitle'));
+    await phone.pressButton(t('fleet.member.edit'), { exact: true });
     await captureScreen('member-form');
     await phone.pressButton(t('fleet.member.zones'));
     await captureScreen('zone-picker');

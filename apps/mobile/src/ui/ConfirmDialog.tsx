@@ -55,7 +55,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive
     >
       <View style={styles.dialog}>
         <ScrollView
-          contentContainerStyle={[styles.content, isCompactLayout && styles.compactSection]}
+          contentContainerStyle={[styles.content, isCompactLayout && styles.compactContent]}
           bounces={false}
           persistentScrollbar
         >
@@ -67,7 +67,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, icon, isDestructive
             <Text color="textSecondary">{message}</Text>
           </Column>
         </ScrollView>
-        <Column gap="sm" style={[styles.actions, isCompactLayout && styles.compactSection]}>
+        <Column gap="sm" style={[styles.actions, isCompactLayout && styles.compactActions]}>
           <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
           <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={() => onAnswer(false)} />
         </Column>
@@ -114,6 +114,8 @@ const useStyles = createStyles((colors) => ({
   },
   content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: 0 },
   compactScrim: { paddingHorizontal: SPACING.sm },
-  compactSection: { paddingHorizontal: SPACING.md },
+  compactContent: { padding: SPACING.md, paddingBottom: SPACING.md },
   actions: { padding: SPACING.xl, paddingTop: SPACING.lg },
+  // The border shows that a long message continues behind the buttons.
+  compactActions: { padding: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));

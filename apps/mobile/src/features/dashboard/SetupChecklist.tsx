@@ -51,7 +51,9 @@ export function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const doneCount = steps.filter((step) => step.isDone).length;
+  const openSteps = steps.filter((step) => !step.isDone);
+  const doneSteps = steps.filter((step) => step.isDone);
+  const doneCount = doneSteps.length;
   return (
     <>
       <HeroCard>
@@ -73,7 +75,7 @@ export function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactNode {
         />
       </HeroCard>
       <ListCard>
-        {steps.map((step) => (
+        {[...openSteps, ...doneSteps].map((step) => (
           <StepRow key={step.name} {...step} />
         ))}
       </ListCard>

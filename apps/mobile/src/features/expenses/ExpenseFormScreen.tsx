@@ -111,7 +111,14 @@ function ExpenseForm({ expense }: { expense?: ExpenseRecord }): ReactNode {
         />
       ) : (
         <>
-          <FormTextField form={form} name="amount" label={t('insights.expenses.amount')} inputMode="decimal" isFigure />
+          <FormTextField
+            form={form}
+            name="amount"
+            label={t('insights.expenses.amount')}
+            inputMode="decimal"
+            autoFocus={!expense}
+            isFigure
+          />
           <FormSelectField
             form={form}
             name="truckId"
@@ -131,13 +138,16 @@ function ExpenseForm({ expense }: { expense?: ExpenseRecord }): ReactNode {
 
 function StoredExpenseForm({ expenseId }: { expenseId: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const expense = useRecord('expense', expenseId);
   const title = t('insights.expenses.editTitle');
   if (expense === null) {
     return (
       <Screen header={<ScreenHeader title={title} />}>
         <ScrollContent>
-          <EmptyState icon={Receipt} tone="neutral" title={t('insights.expenses.missingTitle')} />
+          <EmptyState icon={Receipt} tone="neutral" title={t('insights.expenses.missingTitle')}>
+            <Button variant="secondary" label={t('common.close')} onPress={navigation.goBack} />
+          </EmptyState>
         </ScrollContent>
       </Screen>
     );

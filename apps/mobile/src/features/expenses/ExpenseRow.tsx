@@ -16,6 +16,7 @@ import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { IconTile, type IconComponent } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 
 const CATEGORY_ICONS: Record<StandardExpenseCategory, IconComponent> = {
   fuel: Fuel,
@@ -31,6 +32,7 @@ export function ExpenseRow({ expense }: { expense: ExpenseRecord }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const truck = useReferenceData().trucks.get(expense.truckId ?? '');
   const details = joinDetails(
     formatter.formatPattern(expense.date, t('format.datePattern')),
@@ -39,7 +41,7 @@ export function ExpenseRow({ expense }: { expense: ExpenseRecord }): ReactNode {
   );
   return (
     <ListRow
-      leading={<IconTile icon={CATEGORY_ICONS[findStandardCategory(expense.category) ?? 'other']} />}
+      leading={!isNarrowLayout && <IconTile icon={CATEGORY_ICONS[findStandardCategory(expense.category) ?? 'other']} />}
       title={getCategoryName(t, expense.category)}
       subtitle={expense.notes === null ? details : `${details}\n${expense.notes}`}
       trailing={<AmountText amount={expense.amount} />}

@@ -108,7 +108,7 @@ export function FleetScreen(): ReactNode {
     <Screen
       header={<TabHeader title={t('tabs.Fleet')} action={<HeaderActions />} />}
       toolbar={<SearchField placeholder={t('fleet.search')} value={query} onChangeText={setQuery} />}
-      floatingButton={(hasItems || isSearching) && <FloatingAddButton segment={selectedSegment} />}
+      floatingButton={hasItems && <FloatingAddButton segment={selectedSegment} />}
     >
       <GroupedList
         groups={inviteItems === undefined ? [] : groups}

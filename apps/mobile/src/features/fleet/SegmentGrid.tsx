@@ -49,6 +49,7 @@ export function SegmentGrid({ selectedSegment, getCount, onSelect }: SegmentGrid
           color={isSelected ? 'onPrimary' : 'textSecondary'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.title}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
@@ -76,6 +77,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card - SPACING.xs,
   },
+  title: { letterSpacing: -0.3 },
   wideSegment: { width: '50%' },
   selected: { backgroundColor: colors.primary },
 }));

@@ -17,6 +17,7 @@ import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { PickerSheet, type PickerOption } from '../../ui/PickerSheet.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 
 const IGNORED = 'ignored';
 
@@ -46,6 +47,7 @@ function useTargetOptions(kind: ImportKind): PickerOption[] {
 export function ColumnList({ kind, columns, targets, onChange }: ColumnListProps): ReactNode {
   const { t } = useTranslation();
   const options = useTargetOptions(kind);
+  const isNarrowLayout = useIsNarrowLayout();
   const [editedIndex, setEditedIndex] = useState<number>();
 
   function selectTarget(value: string): void {
@@ -62,6 +64,7 @@ export function ColumnList({ kind, columns, targets, onChange }: ColumnListProps
         key={index}
         title={name}
         subtitle={joinDetails(...sampleValues.slice(0, 2)) || t('imports.mapping.emptyColumn')}
+        isStacked={isNarrowLayout}
         trailing={
           label === undefined ? (
             <Badge label={t('imports.mapping.ignored')} />

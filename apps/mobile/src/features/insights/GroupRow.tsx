@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../routes/routes.ts';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { createStyles, useIsNarrowLayout } from '../../ui/theme.ts';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import type { RankedGroup } from './rankings.ts';
@@ -33,9 +33,10 @@ function NameAndVolume({ name, group }: { name: string; group: IncomeGroup }): R
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row justify="space-between" canWrap style={styles.heading}>
-      <Text weight="semibold" style={styles.shrinkable}>
+      <Text weight="semibold" style={isNarrowLayout ? styles.fullWidth : styles.shrinkable}>
         {name}
       </Text>
       <Text variant="secondary" color="textSecondary" style={styles.shrinkable}>
@@ -189,6 +190,7 @@ const useStyles = createStyles((colors) => ({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   heading: { rowGap: 0 },
   shrinkable: { flexShrink: 1 },
+  fullWidth: { width: '100%' },
   track: { borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
   // Three fill a line. One that is too wide for its third wraps the line, so that no amount breaks.

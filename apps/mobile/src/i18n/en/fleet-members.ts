@@ -38,6 +38,7 @@ export const member = {
   title: 'Profile',
   you: 'You',
   message: 'Message',
+  edit: 'Edit profile',
   editTitle: 'Edit profile',
   fullName: 'Full name',
   phone: 'Phone',

@@ -41,6 +41,7 @@ export const member: typeof en.member = {
   title: 'Profil',
   you: 'Vous',
   message: 'Écrire',
+  edit: 'Modifier',
   editTitle: 'Modifier le profil',
   fullName: 'Nom complet',
   phone: 'Téléphone',
@@ -62,12 +63,12 @@ export const member: typeof en.member = {
   deactivateTitle: 'Désactiver {{name}}?',
   deactivateMessage: {
     driver:
-      'La personne est aussitôt déconnectée. Ses quarts à venir sont retirés, comme ses primes et retenues après cette semaine. L’historique de paie reste, et elle peut partager ses voyages non envoyés depuis son téléphone.',
+      'Son accès prend fin. Ses quarts à venir sont retirés, comme ses primes et retenues après cette semaine. Sa paie passée reste. Son téléphone peut encore partager ses voyages non envoyés.',
     mechanic: 'La personne est aussitôt déconnectée. Votre conversation et ses demandes de réparation restent.',
     broker:
       'La personne est aussitôt déconnectée et perd tout accès. Les invitations de courtier inutilisées sont révoquées. Révoquez les autres invitations dont elle connaît le code.',
   },
-  lastSyncedAt: 'Dernière synchro de son téléphone\u00a0: {{time}}',
+  lastSyncedAt: 'Dernière synchro\u00a0: {{time}}',
   deactivateConfirm: 'Désactiver',
   deactivated: 'Compte désactivé\u00a0: {{name}}',
   deactivatedNotice: 'Cette personne ne peut plus se connecter. Son historique est conservé.',

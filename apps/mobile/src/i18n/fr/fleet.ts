@@ -111,7 +111,7 @@ export const fleet: typeof en.fleet = {
       station: 'Ses tarifs seront aussi supprimés. C’est irréversible.',
       zone: 'Elle sera retirée à tous ceux qui l’ont. C’est irréversible.',
     },
-    deleteConfirm: 'Supprimer définitivement',
+    deleteConfirm: 'Supprimer pour de bon',
     deleted: 'Fiche supprimée\u00a0: {{name}}',
     missingTitle: 'Cette fiche n’est plus dans votre flotte',
     missingMessage: 'Elle a été supprimée.',

@@ -48,7 +48,7 @@ export const insights: typeof en.insights = {
     'Diagramme à barres des revenus par semaine. Maximum, du {{highestWeek}}\u00a0: {{highestAmount}}. Minimum, du {{lowestWeek}}\u00a0: {{lowestAmount}}.',
   expenseChart: 'Diagramme en anneau des dépenses par catégorie, {{total}} en tout. Les montants suivent.',
   remainingCategories: 'Toutes les autres',
-  paidToDrivers: 'Paie {{amount}}',
+  paidToDrivers: 'Paie\u00a0{{amount}}',
   marginOfBilled: '{{percentage}} de {{amount}}',
   noMarginTitle: 'Ajoutez les prix clients manquants',
   noMarginMessage: 'Les voyages approuvés ensuite montreront ce que rapportent chaque client et chaque trajet.',

@@ -35,7 +35,7 @@ function RevokeButton({ invite }: { invite: InviteRecord }): ReactNode {
   const navigation = useAppNavigation();
   const buttonProps = useCommandButton({
     confirmation: {
-      title: t('fleet.invite.revokeTitle', { code: formatInviteCode(invite.code) }),
+      title: t('fleet.invite.revokeTitle', { code: formatInviteCode(invite.code).replace(' ', '\u00a0') }),
       message: t('fleet.invite.revokeMessage'),
       confirmLabel: t('fleet.invite.revokeConfirm'),
       isDestructive: true,

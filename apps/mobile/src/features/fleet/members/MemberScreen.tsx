@@ -98,7 +98,7 @@ function MemberProfile({ member }: { member: UserRecord }): ReactNode {
           {!member.isErased && (
             <ActionTile
               icon={Pencil}
-              label={t('fleet.member.editTitle')}
+              label={t('fleet.member.edit')}
               onPress={() => navigation.navigate('MemberForm', params)}
             />
           )}

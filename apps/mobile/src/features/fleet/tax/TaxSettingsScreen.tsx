@@ -50,7 +50,11 @@ function RegisteredDriversRow({ history }: { history: TaxHistory }): ReactNode {
     <ListRow
       leading={<IconTile icon={Users} />}
       title={t('fleet.tax.registeredDrivers')}
-      subtitle={t('fleet.tax.registeredCount', { count, total: drivers.length })}
+      subtitle={
+        drivers.length === 0
+          ? t('fleet.segment.driver.emptyTitle')
+          : t('fleet.tax.registeredCount', { count, total: drivers.length })
+      }
       onPress={() => navigation.popTo('Tabs', { screen: 'Fleet', params: { segment: 'driver' } })}
     />
   );
