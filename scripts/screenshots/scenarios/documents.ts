@@ -2,6 +2,7 @@ import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/se
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { requestDocuments } from '../../../apps/server/src/modules/documents/document-reminders.service.ts';
 import { t } from '../language.ts';
+import { waitForToastToClose } from '../load-steps.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -28,13 +29,13 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('edit');
     await phone.pressButton(t('common.cancel'));
     await phone.setSwitch('airplaneMode', true);
-    await phone.pressButton('Valid until');
+    await phone.pressButton(t('documents.detail.validUntil', { date: '' }));
     await phone.waitForText(t('documents.file.unavailable'));
     await captureScreen('replaced-offline');
     await phone.pressButton(t('common.back'));
     await phone.pressButton(t('common.back'));
 
-    await phone.pressButton('Replace WHMIS');
+    await phone.pressButton(t('documents.replaceNamed', { title: t('documents.type.whmis') }));
     await phone.pressButton(t('documents.form.save'));
     await choosePdf(phone, 'Not a PDF');
     await phone.waitForText(t('documents.file.unsupported'));
@@ -50,6 +51,13 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('documents.type.whmis'));
     await phone.pressButton(t('documents.detail.delete'));
     await captureScreen('delete-confirmation');
+  },
+
+  async loading({ phone, captureScreen }) {
+    await phone.launchAs(DRIVER_NAME);
+    await phone.setSwitch('stalledQueries', true);
+    await phone.openTab(t('tabs.Documents'));
+    await captureScreen('list-loading');
   },
 
   async newDriver({ phone, captureScreen, demo, server }) {
@@ -72,17 +80,19 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('dashboard.documentsExpiring'));
     await phone.waitForText(t('documents.needsAttention'));
     await captureScreen('compliance');
-    await phone.pressButton(/^Remind \d+ drivers/);
+    await phone.pressButton(t('documents.reminder.remind'));
     await captureScreen('remind-confirmation');
     await phone.pressButton(t('common.cancel'));
-    await phone.pressButton('Marc Tremblay, WHMIS');
-    await phone.page.getByLabel('Open photo 1').waitFor();
+    await phone.pressButton(
+      t('documents.compliance.cell', { name: DRIVER_NAME, title: t('documents.type.whmis'), state: '' }),
+    );
+    await phone.page.getByLabel(t('photos.open', { number: 1 })).waitFor();
     await captureScreen('broker-detail');
     await phone.pressButton(t('documents.reminder.remind'));
-    await phone.waitForText('Reminder sent');
+    await waitForToastToClose(phone, t('documents.reminder.sent', { count: 1 }));
     await phone.pressButton(t('common.back'));
-    await phone.pressButton(/^Marc Tremblay$/);
-    await phone.waitForText('Last reminder');
+    await phone.pressButton(DRIVER_NAME, { exact: true });
+    await phone.waitForText(t('documents.reminder.lastSent', { time: '' }));
     await captureScreen('driver-documents');
     await phone.pressButton(t('common.back'));
     await phone.fillField(t('common.search'), 'nobody');
@@ -91,7 +101,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('documents.compliance.filter.truck'), { exact: true });
     await captureScreen('compliance-trucks');
     await phone.setSwitch('airplaneMode', true);
-    await phone.pressButton(/^Unit 209$/);
+    await phone.pressButton(t('common.unit', { unitNumber: '209' }), { exact: true });
     await phone.waitForText(t('documents.type.safety_inspection'));
     await captureScreen('truck-documents-offline');
   },

@@ -1,21 +1,15 @@
 import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { t } from '../language.ts';
+import { fillNewLoad, takePhoto } from '../load-steps.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
 const RENDER_ERROR_MESSAGE = 'Simulated render error';
 
-async function fillNewLoad(phone: PreviewPhone): Promise<void> {
-  await phone.launchAs(DRIVER_NAME);
-  await phone.pressButton(t('loads.newLoad'));
-  await phone.pressButton('→');
-  await phone.fillField(t('loads.bolNumber'), 'BL-30931');
-  await phone.fillField(t('loads.litres'), '48200');
-}
-
 async function queueLoad(phone: PreviewPhone): Promise<void> {
   await phone.page.route('**/sync/push', (route) => route.abort());
+  await phone.launchAs(DRIVER_NAME);
   await fillNewLoad(phone);
   await phone.pressButton(t('loads.form.save'));
   await phone.waitForText(t('status.syncState.local'));
@@ -34,24 +28,26 @@ export const SCENARIOS: Scenarios = {
       });
       document.querySelectorAll<HTMLElement>('[role=tab]')[1]?.click();
     }, RENDER_ERROR_MESSAGE);
-    await phone.waitForText('unsent item');
+    await phone.waitForText(t('recovery.unsentTitle', { count: 1 }));
     // React logs each error that a boundary catches.
     phone.problems.push(...phone.problems.splice(0).filter((problem) => !problem.includes(RENDER_ERROR_MESSAGE)));
     await captureScreen('render-error');
+    await phone.pressButton(t('recovery.signOut'));
+    await captureScreen('sign-out-confirmation');
   },
 
   async updateRequired({ phone, captureScreen, server }) {
     await queueLoad(phone);
     server.dependencies.settings.minimumAppVersion = '9.2.0';
     await phone.launchApp();
-    await phone.waitForText('unsent item');
+    await phone.waitForText(t('recovery.unsentTitle', { count: 1 }));
     await captureScreen('update-required');
   },
 
   async storageFull({ phone, captureScreen }) {
+    await phone.launchAs(DRIVER_NAME);
     await fillNewLoad(phone);
-    await phone.pressButton(t('photos.camera'));
-    await phone.page.getByLabel('Open photo 1').waitFor();
+    await takePhoto(phone);
     await phone.setSwitch('storageFull', true);
     await phone.pressButton(t('loads.form.save'));
     await phone.waitForText(t('errors.STORAGE_FULL'));
