@@ -143,3 +143,13 @@ describe('leaving an unsaved edit', () => {
     expect(await screen.findByText('30,000 L')).toBeOnTheScreen();
   });
 });
+
+test('a push for a load that the offline phone has not pulled says so', async () => {
+  const device = await renderApp(fleet.driver);
+  device.network.setAirplaneMode(true);
+  const { id } = await submitLoad(fleet, { bolNumber: 'BL-200' });
+
+  device.services.pushService.tapPush({ type: 'load', id });
+
+  expect(await screen.findByText('This hasn’t reached your phone yet')).toBeOnTheScreen();
+});

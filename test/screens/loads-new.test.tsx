@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { AccessibilityInfo } from 'react-native';
-import { findLoadDraft } from '../../apps/mobile/src/data/mutations/load-draft.ts';
+import { findLoadDraft, saveLoadDraft } from '../../apps/mobile/src/data/mutations/load-draft.ts';
+import { createEmptyFormValues } from '../../apps/mobile/src/features/load-form/load-form-schema.ts';
 import {
   fillField,
   fireEvent,
@@ -115,6 +117,17 @@ test('a 30-character BOL number has no line limit in the form, the list or the d
   expect(await screen.findByText(bolNumber)).not.toHaveProp('numberOfLines');
 });
 
+test('a load saved offline adds its estimate to the pay awaiting approval', async () => {
+  await setRate(fleet, { basis: 'per_litre', amount: '0.0055' });
+  const device = await renderApp(fleet.driver);
+  device.network.setAirplaneMode(true);
+  await fillNewLoad('48200');
+
+  await pressText('Save load');
+
+  expect(await screen.findByText('+$265.10 awaiting approval')).toBeOnTheScreen();
+});
+
 describe('the pay preview', () => {
   test('applies the rate of the route', async () => {
     await setRate(fleet, { basis: 'per_litre', amount: '0.0055' });
@@ -135,6 +148,35 @@ describe('the pay preview', () => {
 });
 
 describe('the draft', () => {
+  async function openYesterdaysDraft(overrides) {
+    const { account } = await renderApp(fleet.driver);
+    const values = createEmptyFormValues(account.userId, new Map(), [], '2027-01-07T15:00:00.000Z');
+    await saveLoadDraft(account.drafts, { loadId: randomUUID(), values: { ...values, ...overrides } });
+    await pressText('New load');
+  }
+
+  test('keeps its time when it has a BOL number', async () => {
+    await openYesterdaysDraft({ bolNumber: 'BL-20931' });
+
+    expect(await screen.findByRole('button', { name: /^Loaded/ })).toHaveTextContent(/Yesterday/);
+  });
+
+  test('takes the current time when it has only a terminal', async () => {
+    await openYesterdaysDraft({ terminalId: fleet.terminal.id });
+
+    expect(await screen.findByRole('button', { name: /^Loaded/ })).toHaveTextContent(/Today/);
+  });
+
+  test('reopens from a banner on the Loads tab', async () => {
+    await renderApp(fleet.driver);
+    await fillNewLoad();
+    await pressText('Cancel');
+
+    await pressText('A load isn’t saved yet');
+
+    expect(await screen.findByLabelText('BOL number')).toHaveDisplayValue('BL-20931');
+  });
+
   test('returns with its photo after the app is killed while the camera is open', async () => {
     const device = await renderApp(fleet.driver);
     await fillNewLoad();

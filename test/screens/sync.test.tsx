@@ -60,6 +60,20 @@ test('Sync now without a connection says why nothing was sent', async () => {
   expect(await screen.findByText('Can’t reach the server. Check your connection and try again.')).toBeOnTheScreen();
 });
 
+test('the sync screen leads to sign-in when the session has expired', async () => {
+  const fleet = await createFleet(server);
+  const device = await renderApp(fleet.driver);
+  device.network.setAirplaneMode(true);
+  await saveLoad(device, fleet);
+  await pressText('Offline');
+  await fleet.driver.fetchBody('POST', '/auth/sign-out');
+  device.network.setAirplaneMode(false);
+
+  await pressButton('Sign in to sync');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
+
 test('Retry sends a refused load once the cause is fixed', async () => {
   const fleet = await openRefusedLoad();
   await fleet.broker.fetchBody('PUT', `/trucks/${fleet.truck.id}`, { ...fleet.truck, capacityLitres: 61_000 });

@@ -54,9 +54,11 @@ export const SCENARIOS: Scenarios = {
   },
 
   async loading({ phone, captureScreen }) {
-    await phone.launchAs(DRIVER_NAME);
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.pressButton(t('dashboard.documentsExpiring'));
+    await phone.waitForText(t('documents.needsAttention'));
     await phone.setSwitch('stalledQueries', true);
-    await phone.openTab(t('tabs.Documents'));
+    await phone.pressButton(DRIVER_NAME, { exact: true });
     await captureScreen('list-loading');
   },
 

@@ -34,7 +34,11 @@ export const SCENARIOS: Scenarios = {
 
   async detail({ phone, captureScreen }) {
     await phone.launchAs(DRIVER_NAME);
+    await phone.waitForText(t('loads.status.approved'));
+    await phone.setSwitch('stalledQueries', true);
     await phone.pressButton(t('loads.status.approved'));
+    await captureScreen('detail-loading');
+    await phone.setSwitch('stalledQueries', false);
     await phone.waitForText(t('loads.detail.approvedNote'));
     await captureScreen('detail-approved');
     await phone.pressButton(t('photos.open', { number: 1 }));
@@ -73,9 +77,9 @@ export const SCENARIOS: Scenarios = {
     await phone.locateText(t('loads.form.duplicateTitle')).scrollIntoViewIfNeeded();
     await captureScreen('new-warnings');
     await phone.launchApp();
-    await phone.waitForText(t('status.syncState.synced'));
+    await phone.waitForText(t('loads.draftTitle'));
     await captureScreen('list-draft');
-    await phone.pressButton(t('loads.newLoad'));
+    await phone.pressButton(t('loads.draftTitle'));
     await phone.waitForText(t('loads.form.startOver'));
     await captureScreen('new-draft');
     await phone.pressButton(t('loads.form.startOver'));
@@ -122,12 +126,6 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('list-loading');
     await phone.pressButton(t('loads.newLoad'));
     await captureScreen('new-loading');
-    await phone.pressButton(t('common.cancel'));
-    await phone.setSwitch('stalledQueries', false);
-    await phone.waitForText(t('loads.status.approved'));
-    await phone.setSwitch('stalledQueries', true);
-    await phone.pressButton(t('loads.status.approved'));
-    await captureScreen('detail-loading');
   },
 
   async empty({ phone, captureScreen, demo, server }) {

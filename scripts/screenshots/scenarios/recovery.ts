@@ -44,6 +44,13 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('update-required');
   },
 
+  async updateRequiredSignedOut({ phone, captureScreen, server }) {
+    server.dependencies.settings.minimumAppVersion = '9.2.0';
+    await phone.launchApp();
+    await phone.waitForText(t('recovery.updateTitle'));
+    await captureScreen('update-required-signed-out');
+  },
+
   async storageFull({ phone, captureScreen }) {
     await phone.launchAs(DRIVER_NAME);
     await fillNewLoad(phone);

@@ -81,8 +81,12 @@ export const SCENARIOS: Scenarios = {
     await demo.dependencies.database.runTenantTransaction(demo.broker.orgId, ({ transaction }) =>
       transaction.updateTable('sessions').set({ revokedAt: clock.getNow() }).execute(),
     );
-    await phone.pressButton(t('sync.syncNow'));
-    await phone.waitForText(t('errors.SESSION_EXPIRED'));
+    await phone.launchApp();
+    await phone.waitForText(t('status.sessionExpired'));
+    await captureScreen('loads-session-expired');
+    await phone.pressButton(t('common.settings'));
+    await phone.pressButton(t('accounts.settings.unsentCount', { count: 1 }));
+    await phone.waitForText(t('sync.signIn'));
     await captureScreen('session-expired');
   },
 

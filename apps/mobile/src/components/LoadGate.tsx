@@ -7,12 +7,13 @@ import { useReport } from '../data/api/use-report.ts';
 import { useLoad, useLoadViews, type LoadView } from '../data/queries/loads.ts';
 import { useAccount } from '../data/session/session-context.ts';
 import { useAppNavigation } from '../routes/routes.ts';
-import { Button } from '../ui/Button.tsx';
+import { Button, TextButton } from '../ui/Button.tsx';
 import { EmptyState } from '../ui/EmptyState.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { ScreenHeader } from '../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../ui/ScrollContent.tsx';
 import { ListSkeleton } from '../ui/Skeleton.tsx';
+import { AbsentRecordScreen } from './AbsentRecordScreen.tsx';
 import { ErrorState } from './ErrorState.tsx';
 
 interface LoadGateProps {
@@ -70,6 +71,7 @@ function ServerLoadGate(props: LoadGateProps): ReactNode {
  */
 export function LoadGate(props: LoadGateProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { role } = useAccount();
   const load = useLoad(props.loadId);
   if (load) {
@@ -82,13 +84,12 @@ export function LoadGate(props: LoadGateProps): ReactNode {
     return <ServerLoadGate {...props} />;
   }
   return (
-    <StateScreen {...props}>
-      <EmptyState
-        icon={FileX}
-        tone="neutral"
-        title={t('loads.detail.missingTitle')}
-        message={t('loads.detail.missingMessage')}
-      />
-    </StateScreen>
+    <AbsentRecordScreen
+      recordId={props.loadId}
+      title={props.title}
+      missingState={{ icon: FileX, title: t('loads.detail.missingTitle'), message: t('loads.detail.missingMessage') }}
+    >
+      <TextButton label={t('loads.detail.seeAll')} onPress={() => navigation.popTo('Tabs', { screen: 'Loads' })} />
+    </AbsentRecordScreen>
   );
 }

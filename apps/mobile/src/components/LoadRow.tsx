@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   rowAfterLeading: { paddingLeft: 0 },
   row: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   line: { rowGap: SPACING.xxs },
-  lineStart: { flexShrink: 1, gap: 6 },
+  lineStart: { flexShrink: 1, columnGap: 6 },
   text: { flexShrink: 1 },
 });

@@ -30,7 +30,7 @@ export function FormContent({ submitCount = 0, children }: FormContentProps): Re
   useEffect(() => {
     const content = contentRef.current;
     const errorViews = [...visibleErrors].flatMap((errorRef) => errorRef.current ?? []);
-    if (content !== null && errorViews.length > 0) {
+    if (submitCount > 0 && content !== null && errorViews.length > 0) {
       void Promise.all(errorViews.map((view) => measureTop(view, content))).then((tops) =>
         scrollRef.current?.scrollTo({ y: Math.max(Math.min(...tops) - ERROR_SCROLL_MARGIN, 0) }),
       );

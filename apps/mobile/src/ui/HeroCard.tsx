@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, type LayoutProps } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
-import { RADIUS, SPACING } from './tokens.ts';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from './tokens.ts';
 
 /** The longest text that the display size fits at a width of 320 dp. */
 const MAX_DISPLAY_LENGTH = 10;
@@ -29,7 +29,7 @@ export function HeroFigure({ label, value, size = 'figure', isNegative }: HeroFi
   const variant = size === 'display' && value.length > MAX_DISPLAY_LENGTH ? 'title' : size;
   return (
     <Column accessible aria-label={t('common.labelAndValue', { label, value })} style={styles.figure}>
-      <Text variant="secondary" color="onHeroSecondary">
+      <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </Text>
       <Text

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../routes/routes.ts';
 import { ActionTile } from '../../ui/ActionTile.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { EqualColumns, Row } from '../../ui/layout.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { createStyles, useIsCompactLayout } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { Photo } from './Photo.tsx';
@@ -24,6 +24,7 @@ interface PhotoFieldProps {
 export function PhotoField({ photoPaths, maxCount, onChange }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   const navigation = useAppNavigation();
   const capturePhotos = usePhotoCapture();
   const requestConfirmation = useConfirm();
@@ -68,7 +69,7 @@ export function PhotoField({ photoPaths, maxCount, onChange }: PhotoFieldProps):
         </View>
       ))}
       {photoPaths.length < maxCount && (
-        <View style={styles.sources}>
+        <View style={isCompactLayout ? styles.stackedSources : styles.sources}>
           <EqualColumns>
             <ActionTile
               icon={Camera}
@@ -92,6 +93,7 @@ export function PhotoField({ photoPaths, maxCount, onChange }: PhotoFieldProps):
 const useStyles = createStyles((colors) => ({
   photo: { width: 74, height: 74 },
   sources: { flexGrow: 1, flexBasis: 180 },
+  stackedSources: { width: '100%' },
   removeButton: {
     position: 'absolute',
     top: SPACING.xxs,

@@ -26,10 +26,12 @@ export function PhotoPreview({ photoPaths }: { photoPaths: string[] }): ReactNod
     >
       <Photo filePath={firstPath} variant="original" style={styles.photo} />
       <Row gap="xs" style={styles.counter}>
-        <Icon icon={Maximize} color="onHero" size={13} />
-        <Text variant="badge" color="onHero">
-          {t('photos.position', { number: 1, total: photoPaths.length })}
-        </Text>
+        <Icon icon={Maximize} color="onHero" size={16} />
+        {photoPaths.length > 1 && (
+          <Text variant="badge" color="onHero">
+            {t('photos.position', { number: 1, total: photoPaths.length })}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );
@@ -41,6 +43,7 @@ const useStyles = createStyles((colors) => ({
     position: 'absolute',
     right: SPACING.sm,
     bottom: SPACING.sm,
+    minHeight: 32,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.badge,

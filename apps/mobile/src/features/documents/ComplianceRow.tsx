@@ -7,14 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { getDocumentTitle } from '../../components/document-names.ts';
 import type { DocumentView } from '../../data/queries/documents.ts';
 import type { OwnerCompliance } from '../../data/queries/fleet-compliance.ts';
+import { useFormatter } from '../../i18n/formatter-context.ts';
 import { toOwnerParameters } from '../../routes/documents.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Icon, IconTile } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createStyles, useIsCompactLayout } from '../../ui/theme.ts';
-import { SPACING, TONE_COLORS, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
+import { createStyles, useIsCompactLayout, useIsNarrowLayout } from '../../ui/theme.ts';
+import { RADIUS, SPACING, TONE_COLORS, TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { STATUS_TONES } from './document-appearance.ts';
 import { useItemNavigation } from './use-compliance-items.ts';
@@ -38,6 +39,8 @@ function ComplianceCell({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
+  const formatter = useFormatter();
   const openItem = useItemNavigation(compliance.owner);
   const { documentType, document, state } = item;
   const title = getDocumentTitle(t, document ?? item);
@@ -48,17 +51,18 @@ function ComplianceCell({
   return (
     <Touchable
       aria-label={t('documents.compliance.cell', { name: compliance.name, title, state: stateText })}
+      accessibilityHint={
+        document && t('documents.detail.validUntil', { date: formatter.formatDate(document.expiresOn) })
+      }
       onPress={() => openItem(item)}
-      style={[styles.cell, styles[state], isCompactLayout ? styles.wrappingCell : styles.equalCell]}
+      style={[
+        styles.cell,
+        styles[state],
+        isNarrowLayout ? styles.contentWidthCell : styles.equalCell,
+        isCompactLayout && styles.paddedCell,
+      ]}
     >
-      <Text
-        numberOfLines={isCompactLayout ? undefined : 1}
-        adjustsFontSizeToFit={!isCompactLayout}
-        variant="badge"
-        weight="regular"
-        align="center"
-        color={state === 'valid' ? 'textSecondary' : foreground}
-      >
+      <Text variant="badge" weight="regular" align="center" color={state === 'valid' ? 'textSecondary' : foreground}>
         {documentType === 'other' ? title : t(`documents.shortType.${documentType}`)}
       </Text>
       <Text variant="badge" align="center" color={foreground}>
@@ -73,6 +77,7 @@ export function ComplianceRow({ compliance, today }: ComplianceRowProps): ReactN
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const { owner, name, items } = compliance;
   const requiredItems = items.filter((item) => item.documentType !== 'other');
   const urgentOtherItems = listUrgentItems(items).filter((item) => item.documentType === 'other');
@@ -83,7 +88,7 @@ export function ComplianceRow({ compliance, today }: ComplianceRowProps): ReactN
       <IconTile icon={Truck} size={AVATAR_SIZE} />
     );
   return (
-    <Column gap="xs" style={styles.row}>
+    <Column gap="xs" style={[styles.row, isNarrowLayout && styles.narrowRow]}>
       <Touchable aria-label={name} onPress={() => navigation.navigate('OwnerDocuments', toOwnerParameters(owner))}>
         <Row style={styles.heading}>
           {!isCompactLayout && avatar}
@@ -93,7 +98,7 @@ export function ComplianceRow({ compliance, today }: ComplianceRowProps): ReactN
           <Icon icon={ChevronRight} />
         </Row>
       </Touchable>
-      <Row gap="xs" align="stretch" canWrap={isCompactLayout}>
+      <Row gap="xs" align="stretch" canWrap={isNarrowLayout}>
         {requiredItems.map((item) => (
           <ComplianceCell key={item.documentType} compliance={compliance} item={item} today={today} />
         ))}
@@ -109,10 +114,17 @@ export function ComplianceRow({ compliance, today }: ComplianceRowProps): ReactN
 
 const useStyles = createStyles((colors) => ({
   row: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  narrowRow: { paddingHorizontal: SPACING.sm },
   heading: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.sm, marginBottom: -SPACING.xs },
-  cell: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: 10 },
+  cell: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.badge,
+  },
   equalCell: { flex: 1 },
-  wrappingCell: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
+  contentWidthCell: { flexGrow: 1, minWidth: TOUCH_TARGET_SIZE, maxWidth: '100%', paddingHorizontal: 1 },
+  paddedCell: { paddingHorizontal: SPACING.sm },
   valid: { backgroundColor: colors.background },
   expiring: { backgroundColor: colors.warningSoft },
   expired: { backgroundColor: colors.dangerSoft },

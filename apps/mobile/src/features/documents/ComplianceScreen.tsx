@@ -61,12 +61,12 @@ function ComplianceSummary({ fleetCompliance }: { fleetCompliance: OwnerComplian
     <HeroCard>
       <Row gap="md" justify="space-between" canWrap>
         <HeroFigure
-          label={t('documents.state.expired')}
+          label={t('documents.compliance.filter.expired')}
           value={formatter.formatNumber(expiredCount)}
           isNegative={expiredCount > 0}
         />
-        <HeroFigure label={t('documents.state.expiring')} value={formatter.formatNumber(expiringCount)} />
-        <HeroFigure label={t('documents.state.missing')} value={formatter.formatNumber(missingCount)} />
+        <HeroFigure label={t('documents.compliance.filter.expiring')} value={formatter.formatNumber(expiringCount)} />
+        <HeroFigure label={t('documents.compliance.filter.missing')} value={formatter.formatNumber(missingCount)} />
       </Row>
     </HeroCard>
   );
@@ -110,6 +110,7 @@ function ComplianceGrid({ fleetCompliance }: { fleetCompliance: OwnerCompliance[
 
   const allRows = useNamedRows(fleetCompliance);
   const rows = filterBySearch(allRows, query, (row) => row.name).filter((row) => matchesFilter(row, filter));
+  const isOwnerFilter = filter === 'driver' || filter === 'truck';
   const urgentRows = listUrgentRows(rows);
   const validRows = rows.filter((row) => row.mostUrgentItem === undefined);
   const urgentDriverIds = urgentRows.filter((row) => row.owner.kind === 'driver').map((row) => row.owner.id);
@@ -160,7 +161,7 @@ function ComplianceGrid({ fleetCompliance }: { fleetCompliance: OwnerCompliance[
         header={
           <>
             <StatusBanner offlineMessage={t('documents.reminder.offline')} />
-            {query === '' && <ComplianceSummary fleetCompliance={fleetCompliance} />}
+            {query === '' && <ComplianceSummary fleetCompliance={isOwnerFilter ? rows : allRows} />}
           </>
         }
         empty={<NoResults onClear={clearFilters} />}

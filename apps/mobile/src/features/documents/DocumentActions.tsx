@@ -1,5 +1,4 @@
 import { canDeleteDocument, getDocumentOwner, pickDocumentInput } from '@fuel-fleet/domain/documents';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +45,6 @@ export function CurrentDocumentActions({
       secondary={
         <Button
           variant="secondary"
-          icon={BellRing}
           label={t('documents.reminder.remind')}
           isBusy={isSending}
           onPress={() => sendReminder([owner.id])}

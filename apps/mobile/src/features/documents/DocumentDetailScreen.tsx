@@ -106,8 +106,8 @@ export function DocumentDetailScreen({ route }: RouteProps<'DocumentDetail'>): R
     <DocumentGate
       documentId={documentId}
       title={t('documents.detail.title')}
-      renderScreen={(document, allDocuments) => (
-        <DocumentDetail document={document} series={listSeries(allDocuments, document)} />
+      renderScreen={(document, ownerDocuments) => (
+        <DocumentDetail document={document} series={listSeries(ownerDocuments, document)} />
       )}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen.tsx';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
-import { useDocuments, type DocumentView } from '../../data/queries/documents.ts';
+import { useSiblingDocuments, type DocumentView } from '../../data/queries/documents.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { TextButton } from '../../ui/Button.tsx';
@@ -27,13 +27,13 @@ function AllDocumentsButton(): ReactNode {
 interface DocumentGateProps {
   documentId: string;
   title: string;
-  renderScreen: (document: DocumentView, allDocuments: DocumentView[]) => ReactNode;
+  renderScreen: (document: DocumentView, ownerDocuments: DocumentView[]) => ReactNode;
 }
 
 /** Shows the loading and absent states of a screen about one document. */
 export function DocumentGate({ documentId, title, renderScreen }: DocumentGateProps): ReactNode {
   const { t } = useTranslation();
-  const documents = useDocuments();
+  const documents = useSiblingDocuments(documentId);
   if (documents === undefined) {
     return <SkeletonScreen title={title} />;
   }

@@ -14,7 +14,7 @@ import { Badge } from '../../ui/Badge.tsx';
 import { IconTile } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompactLayout } from '../../ui/theme.ts';
+import { useIsCompactLayout, useIsNarrowLayout } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import { DOCUMENT_ICONS, STATUS_TONES, type DocumentStatus } from './document-appearance.ts';
 
@@ -61,25 +61,26 @@ interface DocumentRowProps {
 export function DocumentRow({ documentType, document, state }: DocumentRowProps): ReactNode {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const expiryText = useExpiryText(document?.expiresOn);
+  const badge = <Badge tone={STATUS_TONES[state]} label={t(`documents.state.${state}`)} />;
   return (
     <Row gap="md" style={styles.row}>
       {!isCompactLayout && <IconTile icon={DOCUMENT_ICONS[documentType]} tone={STATUS_TONES[state]} />}
-      <Row gap="xs" justify="space-between" canWrap isFlexible>
-        <Column style={styles.text}>
-          <Text weight="semibold">{getDocumentTitle(t, document ?? { documentType })}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {expiryText}
-          </Text>
-          {document && <SyncNote document={document} />}
-        </Column>
-        <Badge tone={STATUS_TONES[state]} label={t(`documents.state.${state}`)} />
-      </Row>
+      <Column isFlexible>
+        <Text weight="semibold">{getDocumentTitle(t, document ?? { documentType })}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {expiryText}
+        </Text>
+        {document && <SyncNote document={document} />}
+        {isNarrowLayout && <Row style={styles.badgeLine}>{badge}</Row>}
+      </Column>
+      {!isNarrowLayout && badge}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  text: { flexShrink: 1 },
+  badgeLine: { marginTop: SPACING.xs },
 });

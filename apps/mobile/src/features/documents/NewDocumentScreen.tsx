@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { getDocumentTitle, getOwnerName } from '../../components/document-names.ts';
 import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
-import { useDocumentsByOwnerId, type DocumentView } from '../../data/queries/documents.ts';
+import { useOwnerDocuments, type DocumentView } from '../../data/queries/documents.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
@@ -26,19 +26,18 @@ export function NewDocumentScreen({ route, navigation }: RouteProps<'NewDocument
   const { t } = useTranslation();
   const { clock, outbox, role } = useAccount();
   const referenceData = useReferenceData();
-  const documentsByOwnerId = useDocumentsByOwnerId();
+  const ownerDocuments = useOwnerDocuments(owner.id);
   const [documentId] = useState(() => generateUuid());
-  if (documentsByOwnerId === undefined) {
+  if (ownerDocuments === undefined) {
     return <SkeletonScreen isForm title={t(replacedId === undefined ? 'documents.add' : 'documents.replace')} />;
   }
-  const ownerDocuments = documentsByOwnerId.get(owner.id) ?? [];
   const replaced = ownerDocuments.find(({ id }) => id === replacedId);
   const caption = joinDetails(
     role === 'broker' && getOwnerName(t, referenceData, owner),
     replaced && t('documents.form.keepsHistory'),
   );
 
-  function saveDocument(output: DocumentFormOutput): Promise<void> {
+  const saveDocument = (output: DocumentFormOutput): Promise<void> => {
     const isOther = output.documentType === 'other';
     return outbox.saveRecord('compliance_doc', documentId, {
       ...output,
@@ -49,7 +48,7 @@ export function NewDocumentScreen({ route, navigation }: RouteProps<'NewDocument
       seriesId: isOther && replaced ? (replaced.seriesId ?? replaced.id) : null,
       uploadedAt: getNextUploadTime(ownerDocuments, clock.getNow()),
     });
-  }
+  };
 
   return (
     <DocumentForm

@@ -10,35 +10,41 @@ import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import type { RouteProps } from '../../routes/routes.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { AuditExportButton } from './AuditExportButton.tsx';
 import { DocumentChecklist } from './DocumentChecklist.tsx';
 import { useComplianceItems } from './use-compliance-items.ts';
 import { useReminder } from './use-reminder.ts';
 
-function ReminderFooter({ driverId }: { driverId: string }): ReactNode {
+function LastReminderBanner({ driverId }: { driverId: string }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const request = useRecord('document_request', driverId);
+  return (
+    request && (
+      <Banner
+        tone="info"
+        icon={BellRing}
+        title={t('documents.reminder.lastSent', { time: formatter.formatDateTime(request.requestedAt) })}
+      />
+    )
+  );
+}
+
+function ReminderButton({ driverId }: { driverId: string }): ReactNode {
+  const { t } = useTranslation();
   const { sendReminder, isSending } = useReminder();
   return (
-    <>
-      {request && (
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t('documents.reminder.lastSent', { time: formatter.formatDateTime(request.requestedAt) })}
-        </Text>
-      )}
-      <Button
-        icon={BellRing}
-        label={t('documents.reminder.send')}
-        isBusy={isSending}
-        onPress={() => sendReminder([driverId])}
-      />
-    </>
+    <Button
+      icon={BellRing}
+      label={t('documents.reminder.send')}
+      isBusy={isSending}
+      onPress={() => sendReminder([driverId])}
+    />
   );
 }
 
@@ -56,10 +62,11 @@ export function OwnerDocumentsScreen({ route }: RouteProps<'OwnerDocuments'>): R
       header={
         <ScreenHeader title={ownerName} action={<AuditExportButton subjectName={ownerName} query={route.params} />} />
       }
-      footer={canRemind && <ReminderFooter driverId={owner.id} />}
+      footer={canRemind && <ReminderButton driverId={owner.id} />}
     >
       <ScrollContent onRefresh={() => syncEngine.synchronize()}>
         <StatusBanner offlineMessage={t('documents.reminder.offline')} />
+        {canRemind && <LastReminderBanner driverId={owner.id} />}
         <DocumentChecklist owner={owner} items={items} />
       </ScrollContent>
     </Screen>

@@ -6,9 +6,11 @@ import type { Submission } from '../../components/forms/use-submittable-form.ts'
 import { PhotoField } from '../../components/photos/PhotoField.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonPair } from '../../ui/ButtonPair.tsx';
+import { Card } from '../../ui/Card.tsx';
 import { FormContent } from '../../ui/FormContent.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import { AccessorialFields } from './AccessorialFields.tsx';
 import { BolFields } from './BolFields.tsx';
 import type { LoadFormHandle } from './load-form-schema.ts';
@@ -40,16 +42,17 @@ export function LoadFormLayout({
   children,
 }: LoadFormLayoutProps): ReactNode {
   const { field: photoField } = useController({ control: form.control, name: 'photoPaths' });
+  // With large text, a footer that also held the estimate would leave no room for a field above the keyboard.
+  const isCompactLayout = useIsCompactLayout();
+  const payPreview = <PayPreview form={form} />;
+  const submitButton = <Button label={submitLabel} isBusy={submission.isSubmitting} onPress={submission.submitForm} />;
   return (
     <Screen
       header={<ScreenHeader title={title} isForm />}
       footer={
         <>
           <ErrorBanner error={submission.submitError} />
-          <ButtonPair
-            secondary={<PayPreview form={form} />}
-            primary={<Button label={submitLabel} isBusy={submission.isSubmitting} onPress={submission.submitForm} />}
-          />
+          {isCompactLayout ? submitButton : <ButtonPair secondary={payPreview} primary={submitButton} />}
         </>
       }
     >
@@ -60,6 +63,7 @@ export function LoadFormLayout({
         <PhotoField photoPaths={photoField.value} maxCount={MAX_LOAD_PHOTOS} onChange={photoField.onChange} />
         <TripFields form={form} recentLoads={recentLoads} />
         <AccessorialFields form={form} />
+        {isCompactLayout && <Card>{payPreview}</Card>}
       </FormContent>
     </Screen>
   );

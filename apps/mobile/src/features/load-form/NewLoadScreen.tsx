@@ -1,27 +1,19 @@
+import type { Instant } from '@fuel-fleet/domain/calendar';
 import type { LoadInput } from '@fuel-fleet/domain/loads';
 import History from 'lucide-react-native/icons/rotate-ccw';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { defer } from 'rxjs';
 import { v4 as generateUuid } from 'uuid';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
-import {
-  deleteLoadDraft,
-  findUnsavedLoadDraft,
-  saveLoadDraft,
-  type LoadDraft,
-} from '../../data/mutations/load-draft.ts';
+import { SkeletonScreen } from '../../components/SkeletonScreen.tsx';
+import { deleteLoadDraft, saveLoadDraft, type LoadDraft } from '../../data/mutations/load-draft.ts';
+import { hasBolDetails, useUnsavedLoadDraft } from '../../data/queries/load-draft.ts';
 import { useLoads } from '../../data/queries/loads.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
-import { useObservable } from '../../data/queries/use-observable.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { useConfirm } from '../../ui/ConfirmDialog.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { ScrollContent } from '../../ui/ScrollContent.tsx';
-import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { createEmptyFormValues } from './load-form-schema.ts';
 import { LoadFormLayout, RECENT_LOAD_COUNT } from './LoadFormLayout.tsx';
 import { RecentRoutes } from './RouteFields.tsx';
@@ -33,17 +25,20 @@ interface NewLoadFormProps {
   onStartOver: () => void;
 }
 
+/** A form that was abandoned after choosing a route must not backdate the next load, perhaps into another pay week. */
+function refreshDraftTime(draft: LoadDraft, now: Instant): LoadDraft {
+  return hasBolDetails(draft.values) ? draft : { ...draft, values: { ...draft.values, loadedAt: now } };
+}
+
 function NewLoadForm({ restoredDraft, recentLoads, onStartOver }: NewLoadFormProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { clock, drafts, userId } = useAccount();
   const { trucks } = useReferenceData();
-  const [{ loadId, values: defaultValues }] = useState(
-    () =>
-      restoredDraft ?? {
-        loadId: generateUuid(),
-        values: createEmptyFormValues(userId, trucks, recentLoads, clock.getNow()),
-      },
+  const [{ loadId, values: defaultValues }] = useState(() =>
+    restoredDraft === null
+      ? { loadId: generateUuid(), values: createEmptyFormValues(userId, trucks, recentLoads, clock.getNow()) }
+      : refreshDraftTime(restoredDraft, clock.getNow()),
   );
   const [draftError, setDraftError] = useState<unknown>();
   const isDraftStale = draftError !== undefined;
@@ -91,7 +86,7 @@ export function NewLoadScreen(): ReactNode {
   const account = useAccount();
   const requestConfirmation = useConfirm();
   const recentLoads = useLoads({ limit: RECENT_LOAD_COUNT });
-  const draft = useObservable(useMemo(() => defer(() => findUnsavedLoadDraft(account)), [account]));
+  const draft = useUnsavedLoadDraft();
   const [isDraftDiscarded, setIsDraftDiscarded] = useState(false);
 
   async function discardDraft(): Promise<void> {
@@ -108,13 +103,7 @@ export function NewLoadScreen(): ReactNode {
   }
 
   if (draft === undefined || recentLoads === undefined) {
-    return (
-      <Screen header={<ScreenHeader title={t('loads.newLoad')} isForm />}>
-        <ScrollContent>
-          <ListSkeleton heroHeight={130} rowCount={4} />
-        </ScrollContent>
-      </Screen>
-    );
+    return <SkeletonScreen title={t('loads.newLoad')} isForm />;
   }
   return (
     <NewLoadForm

@@ -31,7 +31,7 @@ import { useIsCompactLayout } from '../../ui/theme.ts';
 import { useToast } from '../../ui/Toast.tsx';
 import { LoadNotices } from './LoadNotices.tsx';
 
-function LoadActions({ load }: { load: LoadView }): ReactNode {
+function DeleteLoadButton({ load }: { load: LoadView }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { outbox } = useAccount();
@@ -58,17 +58,25 @@ function LoadActions({ load }: { load: LoadView }): ReactNode {
     }
   }
 
-  return (
-    <ButtonPair
-      secondary={<Button variant="danger" label={t('common.delete')} onPress={() => void deleteLoad()} />}
-      primary={
-        <Button
-          icon={Pencil}
-          label={t(load.status === 'rejected' ? 'loads.detail.fixAndResubmit' : 'common.edit')}
-          onPress={() => navigation.navigate('EditLoad', { loadId: load.id })}
-        />
-      }
+  return <Button variant="danger" label={t('common.delete')} onPress={() => void deleteLoad()} />;
+}
+
+/** In the compact layout, Delete is at the end of the content instead. */
+function LoadActions({ load }: { load: LoadView }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isCompactLayout = useIsCompactLayout();
+  const editButton = (
+    <Button
+      icon={Pencil}
+      label={t(load.status === 'rejected' ? 'loads.detail.fixAndResubmit' : 'common.edit')}
+      onPress={() => navigation.navigate('EditLoad', { loadId: load.id })}
     />
+  );
+  return isCompactLayout ? (
+    editButton
+  ) : (
+    <ButtonPair secondary={<DeleteLoadButton load={load} />} primary={editButton} />
   );
 }
 
@@ -105,12 +113,14 @@ function LoadSummaryCard({ load, payLabel }: { load: LoadView; payLabel: string 
 function LoadDetail({ load }: { load: LoadView }): ReactNode {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
+  const isCompactLayout = useIsCompactLayout();
+  const isEditable = load.status !== 'approved';
   const isOnServer = load.version > 0;
   const payLabel = t(load.status === 'submitted' ? 'loads.estimatedPay' : 'loads.detail.pay');
   return (
     <Screen
       header={<ScreenHeader title={t('loads.detail.title')} />}
-      footer={load.status !== 'approved' && <LoadActions load={load} />}
+      footer={isEditable && <LoadActions load={load} />}
     >
       <ScrollContent onRefresh={() => syncEngine.synchronize()}>
         <LoadSummaryCard load={load} payLabel={payLabel} />
@@ -123,6 +133,7 @@ function LoadDetail({ load }: { load: LoadView }): ReactNode {
         <UnpaidAccessorials load={load} />
         {isOnServer && <LoadHistoryRow loadId={load.id} />}
         <MessageBrokerButton load={load} />
+        {isEditable && isCompactLayout && <DeleteLoadButton load={load} />}
       </ScrollContent>
     </Screen>
   );

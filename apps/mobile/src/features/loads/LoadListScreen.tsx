@@ -1,5 +1,6 @@
 import { groupItems } from '@fuel-fleet/domain/collections';
 import { sumLitres } from '@fuel-fleet/domain/money';
+import { useIsFocused } from '@react-navigation/native';
 import Truck from 'lucide-react-native/icons/truck';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import { FloatingButton } from '../../ui/FloatingButton.tsx';
 import { GroupedList, type ListGroup } from '../../ui/GroupedList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { DraftBanner } from './DraftBanner.tsx';
 import { WeekSummaryCard } from './WeekSummaryCard.tsx';
 
 const PAGE_SIZE = 50;
@@ -59,6 +61,19 @@ function useDayGroups(loads: LoadView[], hasMore: boolean): ListGroup<LoadView>[
   });
 }
 
+function LoadListHeader(): ReactNode {
+  // `DraftBanner` reads the draft when it mounts, which is on each return from the form.
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && <DraftBanner />}
+      <StatusBanner />
+      <AlertBanner />
+      <WeekSummaryCard />
+    </>
+  );
+}
+
 export function LoadListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -77,13 +92,7 @@ export function LoadListScreen(): ReactNode {
         groups={groups}
         getItemKey={(load) => load.id}
         renderItem={(load) => <DriverLoadRow load={load} />}
-        header={
-          <>
-            <StatusBanner />
-            <AlertBanner />
-            <WeekSummaryCard />
-          </>
-        }
+        header={<LoadListHeader />}
         empty={
           loads === undefined ? (
             <ListSkeleton />

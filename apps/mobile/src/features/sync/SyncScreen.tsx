@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
@@ -27,9 +28,7 @@ import { UnsentItemRow } from './UnsentItemRow.tsx';
 function ConnectionRow(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useAppNavigation();
   const { isOffline, errorCode, lastSyncedAt } = useSyncStatus();
-  const isSessionExpired = useSessionStatus() === 'expired';
   const subtitle =
     lastSyncedAt === null ? undefined : t('sync.lastSynced', { time: formatter.formatDateTime(lastSyncedAt) });
 
@@ -42,19 +41,19 @@ function ConnectionRow(): ReactNode {
     return (
       <ListRow
         leading={<IconTile icon={CloudAlert} tone="warning" />}
-        title={t(`errors.${errorCode}`)}
+        title={errorCode === 'SUBSCRIPTION_REQUIRED' ? t('sync.paused') : t(`errors.${errorCode}`)}
         subtitle={subtitle}
-        onPress={isSessionExpired ? () => navigation.navigate('Reauthenticate') : undefined}
       />
     );
   }
   return <ListRow leading={<IconTile icon={Wifi} tone="success" />} title={t('sync.connected')} subtitle={subtitle} />;
 }
 
-export function SyncScreen(): ReactNode {
+function SyncButton(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { syncEngine } = useAccount();
-  const items = useUnsentItems();
+  const isSessionExpired = useSessionStatus() === 'expired';
   const showToast = useToast();
   const manualSync = useMutation({
     mutationFn: () => syncEngine.flushOutbox(),
@@ -66,13 +65,20 @@ export function SyncScreen(): ReactNode {
       }
     },
   });
+  if (isSessionExpired) {
+    return <Button icon={KeyRound} label={t('sync.signIn')} onPress={() => navigation.navigate('Reauthenticate')} />;
+  }
   return (
-    <Screen
-      header={<ScreenHeader title={t('sync.title')} />}
-      footer={
-        <Button icon={RefreshCw} label={t('sync.syncNow')} isBusy={manualSync.isPending} onPress={manualSync.mutate} />
-      }
-    >
+    <Button icon={RefreshCw} label={t('sync.syncNow')} isBusy={manualSync.isPending} onPress={manualSync.mutate} />
+  );
+}
+
+export function SyncScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { syncEngine } = useAccount();
+  const items = useUnsentItems();
+  return (
+    <Screen header={<ScreenHeader title={t('sync.title')} />} footer={<SyncButton />}>
       <GroupedList
         groups={[
           { key: 'refused', title: t('sync.refused'), items: items?.filter((item) => item.refusal !== null) ?? [] },

@@ -86,5 +86,5 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  status: { flexShrink: 1 },
+  status: { flexGrow: 1, flexBasis: 150 },
 });

@@ -3,6 +3,8 @@ export const sync = {
   connected: 'Connected',
   lastSynced: 'Last synced: {{time}}',
   syncNow: 'Sync now',
+  paused: 'Sending is paused',
+  signIn: 'Sign in to sync',
   refused: 'Couldn’t be sent',
   waiting: 'Waiting to send',
   attachment: 'Attachment',

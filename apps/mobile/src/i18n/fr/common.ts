@@ -70,7 +70,7 @@ export const format: typeof en.format = {
   afterNoon: 'p.m.',
   firstDayOfMonth: '1er',
   datePattern: 'do\u00a0LLL',
-  dateWithYearPattern: 'do\u00a0LLL yyyy',
+  dateWithYearPattern: 'do\u00a0LLL\u00a0yyyy',
   weekStartPattern: 'do',
   weekEndPattern: 'do\u00a0LLL',
   week: '{{start}} au {{end}}',
@@ -86,8 +86,8 @@ export const format: typeof en.format = {
 export const status: typeof en.status = {
   offline: 'Hors ligne',
   offlineIdle: 'Vous voyez ce qui est enregistré sur ce téléphone.',
-  offlineWaiting_one: '{{items}} est sur ce téléphone et s’enverra automatiquement.',
-  offlineWaiting_other: '{{items}} sont sur ce téléphone et s’enverront automatiquement.',
+  offlineWaiting_one: '{{items}} s’enverra au retour du réseau.',
+  offlineWaiting_other: '{{items}} s’enverront au retour du réseau.',
   offlineCommand: 'Il faut une connexion. Votre saisie reste ici jusqu’au retour du réseau.',
   offlineReport: 'Mise à jour des chiffres\u00a0: {{time}}',
   waitingCount: {
@@ -124,7 +124,7 @@ export const photos: typeof en.photos = {
   position: '{{number}} / {{total}}',
   open: 'Ouvrir la photo {{number}}',
   remove: 'Retirer la photo {{number}}',
-  removeTitle: 'Retirer la photo {{number}}?',
+  removeTitle: 'Retirer la photo\u00a0{{number}}?',
   removeMessage: 'Vous pourrez en ajouter une autre.',
   removeConfirm: 'Retirer la photo',
   image: 'Photo {{number}} sur {{total}}',
@@ -137,7 +137,7 @@ export const photos: typeof en.photos = {
   failed: 'Impossible d’ajouter cette photo. Réessayez.',
   cameraDeniedTitle: 'L’accès à la caméra est désactivé',
   cameraDeniedMessage:
-    'Fuel Fleet n’utilise la caméra que lorsque vous prenez une photo. Activez-la dans les réglages du téléphone, ou continuez sans photo.',
+    'Elle ne sert qu’à prendre vos photos. Activez-la dans les réglages du téléphone, ou continuez sans photo.',
   photosDeniedTitle: 'L’accès aux photos est désactivé',
   photosDeniedMessage:
     'Fuel Fleet n’utilise que les photos que vous choisissez. Activez l’accès dans les réglages du téléphone, ou continuez sans photo.',

@@ -2,8 +2,11 @@ import type * as en from '../en/loads.ts';
 
 export const loads: typeof en.loads = {
   newLoad: 'Nouveau voyage',
-  emptyTitle: 'Aucun voyage, touchez + pour en inscrire un',
+  emptyTitle: 'Aucun voyage, touchez\u00a0+ pour en inscrire un',
   emptyMessage: 'Les voyages s’enregistrent d’abord sur ce téléphone, même sans réseau.',
+  draftTitle: 'Voyage non enregistré',
+  finishDraft: 'Terminer',
+  awaitingApproval: '{{amount}} en attente',
   count_one: '{{count}} voyage',
   count_other: '{{count}} voyages',
   withBolNumber: 'Voyage {{bolNumber}}',
@@ -29,11 +32,11 @@ export const loads: typeof en.loads = {
   extras: {
     kind: { wait_time: 'Attente', split_drop: 'Livraison partagée', other: 'Autre' },
     waitTimeWithMinutes: 'Attente, {{minutes}}\u00a0min',
-    pricedAtApproval: 'Chiffré à l’approbation',
-    minutes: 'Temps d’attente (minutes)',
+    pricedAtApproval: 'Prix fixé à l’approbation',
+    minutes: 'Attente (minutes)',
     oneMoreStop: 'Un arrêt de plus',
     description: 'Autre extra',
-    descriptionPlaceholder: 'Pompage, péage, chaînes…',
+    descriptionPlaceholder: 'Péage, chaînes…',
     remove: 'Retirer l’extra\u00a0: {{claim}}',
     unpriced: 'À chiffrer',
     declined: 'Refusé',
@@ -46,7 +49,7 @@ export const loads: typeof en.loads = {
     noFleetRecords: 'Demandez à votre courtier d’en faire l’ajout dans Flotte.',
     addProduct: 'Ajouter un produit',
     removeProduct: 'Retirer le produit {{number}}',
-    productLitres: 'Litres, produit {{number}}',
+    productLitres: 'Litres, produit\u00a0{{number}}',
     truckCapacity: 'Capacité\u00a0: {{capacity}}',
     totalOfCapacity: '{{total}} sur {{capacity}}',
     capacityExceeded:
@@ -62,7 +65,8 @@ export const loads: typeof en.loads = {
   detail: {
     title: 'Voyage',
     missingTitle: 'Voyage introuvable',
-    missingMessage: 'Il a été supprimé ou n’est pas encore sur ce téléphone.',
+    missingMessage: 'Il a été supprimé ou appartient à un autre compte.',
+    seeAll: 'Voir tous les voyages',
     pay: 'Votre paie',
     notCounted: 'Non compté',
     rejected: 'Refusé par votre courtier',
