@@ -14,7 +14,7 @@ export const recovery = {
   unsentTitle_other: '{{count}} unsent items are safe on this phone',
   unsentMessage: 'Don’t delete the app, because that erases unsent work.',
   updateTitle: 'Update Fuel Fleet',
-  updateMessage: 'This version is too old to work with your fleet. Updating keeps your sign-in and all your work.',
+  updateMessage: 'This version is too old to work with your fleet. Updating keeps all your work.',
   openAppStore: 'Open the App Store',
   openGooglePlay: 'Open Google Play',
   requiredVersion: 'You have {{version}}. You need {{minimumVersion}} or later.',

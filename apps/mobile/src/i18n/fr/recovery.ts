@@ -18,8 +18,7 @@ export const recovery: typeof en.recovery = {
   unsentTitle_other: '{{count}} éléments non envoyés sont conservés sur ce téléphone',
   unsentMessage: 'Ne supprimez pas l’appli\u00a0: cela effacerait le travail non envoyé.',
   updateTitle: 'Mettez Fuel Fleet à jour',
-  updateMessage:
-    'Cette version est trop ancienne pour votre flotte. La mise à jour conserve votre session et tout votre travail.',
+  updateMessage: 'Cette version est trop ancienne pour votre flotte. La mise à jour conserve tout votre travail.',
   openAppStore: 'Ouvrir l’App Store',
   openGooglePlay: 'Ouvrir Google Play',
   requiredVersion: 'Vous avez la version {{version}}. Il faut au moins la {{minimumVersion}}.',
