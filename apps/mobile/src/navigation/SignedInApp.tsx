@@ -10,6 +10,7 @@ import type { Account } from '../data/session/account.ts';
 import { AccountContext, useAccount } from '../data/session/session-context.ts';
 import { PushListener } from '../features/push/PushListener.tsx';
 import { UpdateGate } from '../features/recovery/UpdateGate.tsx';
+import { ShiftEditQueueProvider } from '../features/schedule/ShiftEditQueueProvider.tsx';
 import { DeactivatedScreen } from '../features/sync/DeactivatedScreen.tsx';
 import { FirstSyncScreen } from '../features/sync/FirstSyncScreen.tsx';
 import { FormatterContext } from '../i18n/formatter-context.ts';
@@ -42,11 +43,12 @@ function AccountScreens(): ReactNode {
   if (useSessionStatus() === 'deactivated') {
     return <DeactivatedScreen />;
   }
-  return (
+  const navigator = (
     <StackNavigator audience={role}>
       <PushListener />
     </StackNavigator>
   );
+  return role === 'broker' ? <ShiftEditQueueProvider>{navigator}</ShiftEditQueueProvider> : navigator;
 }
 
 export function SignedInApp({ account }: { account: Account }): ReactNode {
