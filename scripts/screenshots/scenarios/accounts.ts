@@ -127,6 +127,7 @@ export const SCENARIOS: Scenarios = {
     await phone.waitForText(t('accounts.signOut.confirmUnsent'));
     await captureScreen('sign-out-unsent');
     await phone.pressButton(t('accounts.signOut.cancel'));
+    await phone.locateText(t('accounts.settings.unsentCount', { count: 1 })).scrollIntoViewIfNeeded();
     await captureScreen('settings-driver-unsent');
     clock.advanceTime(91 * DAY_MS);
     await phone.setSwitch('airplaneMode', false);

@@ -102,7 +102,7 @@ export const SCENARIOS: Scenarios = {
   async broker({ phone, captureScreen }) {
     await phone.launchAsNewBroker();
     await phone.pressButton(t('common.settings'));
-    await phone.locateText(t('status.review'), { exact: true }).scrollIntoViewIfNeeded();
+    await phone.locateText(t('privacy.consent.neededBadge'), { exact: true }).scrollIntoViewIfNeeded();
     await captureScreen('settings-consent-needed');
     await phone.pressButton(t('privacy.title'));
     await captureScreen('privacy-broker');

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { useIsCompactLayout } from './theme.ts';
-import { PRIMARY_ACTION_HEIGHT, SPACING } from './tokens.ts';
+import { PRIMARY_ACTION_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from './tokens.ts';
 
 interface ScreenHeaderProps {
   title: string;
@@ -37,10 +37,12 @@ function BackButton({ isForm }: { isForm: boolean }): ReactNode {
 /** The header of a screen that is pushed on the stack. */
 export function ScreenHeader({ title, isForm = false, action }: ScreenHeaderProps): ReactNode {
   const isCompactLayout = useIsCompactLayout();
-  const sideStyle = !isCompactLayout && styles.centeringSide;
+  // A long title moves off centre into a side's unused width before it wraps.
+  const backStyle = !isCompactLayout && [styles.centeringSide, isForm ? styles.buttonSide : styles.arrowSide];
+  const actionStyle = !isCompactLayout && [styles.centeringSide, Boolean(action) && styles.buttonSide];
   return (
     <Row gap={isCompactLayout ? 'xs' : 'sm'} style={styles.header}>
-      <Row style={sideStyle}>
+      <Row style={backStyle}>
         <BackButton isForm={isForm} />
       </Row>
       <Text
@@ -54,7 +56,7 @@ export function ScreenHeader({ title, isForm = false, action }: ScreenHeaderProp
       >
         {title}
       </Text>
-      <Row justify="flex-end" gap="none" style={sideStyle}>
+      <Row justify="flex-end" gap="none" style={actionStyle}>
         {action}
       </Row>
     </Row>
@@ -63,7 +65,9 @@ export function ScreenHeader({ title, isForm = false, action }: ScreenHeaderProp
 
 const styles = StyleSheet.create({
   header: { minHeight: PRIMARY_ACTION_HEIGHT, paddingHorizontal: SPACING.lg },
-  centeringSide: { flexGrow: 1, flexBasis: 0, minWidth: 64 },
+  centeringSide: { flexGrow: 1, flexBasis: 0 },
+  buttonSide: { minWidth: 64 },
+  arrowSide: { minWidth: TOUCH_TARGET_SIZE - SPACING.md },
   title: { flexShrink: 1 },
   backIcon: { marginLeft: -SPACING.md },
 });

@@ -27,8 +27,8 @@ export function SecuritySection(): ReactNode {
         <ListRow
           icon={ShieldCheck}
           title={t('privacy.title')}
-          subtitle={t('accounts.settings.privacySummary')}
-          trailing={needsConsent && <Badge tone="warning" label={t('status.review')} />}
+          subtitle={t(needsConsent ? 'privacy.notice.title' : 'accounts.settings.privacySummary')}
+          trailing={needsConsent && <Badge tone="warning" label={t('privacy.consent.neededBadge')} />}
           onPress={() => navigation.navigate('Privacy')}
         />
       </ListCard>

@@ -120,12 +120,12 @@ export const accounts = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out of Fuel Fleet?',
-    message: 'You’ll need a connection to sign in again as {{email}}.',
+    message: 'You’ll need a connection to sign in again as\n{{email}}',
     unsentTitle_one: '{{count}} item hasn’t been sent',
     unsentTitle_other: '{{count}} items haven’t been sent',
-    unsentMessage_one: 'Nobody else has it yet. It stays on this phone, and sends when you sign in here as {{email}}.',
+    unsentMessage_one: 'Nobody else has it yet. It stays on this phone, and sends when you sign in here as\n{{email}}',
     unsentMessage_other:
-      'Nobody else has them yet. They stay on this phone, and send when you sign in here as {{email}}.',
+      'Nobody else has them yet. They stay on this phone, and send when you sign in here as\n{{email}}',
     confirmUnsent: 'Sign out anyway',
     cancel: 'Stay signed in',
   },

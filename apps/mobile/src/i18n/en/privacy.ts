@@ -7,6 +7,7 @@ export const privacy = {
   consent: {
     agreedAt: 'You agreed: {{time}}',
     needed: 'Please read it and agree',
+    neededBadge: 'Review',
     agree: 'I agree',
     recorded: 'Your consent is recorded',
   },
@@ -27,8 +28,8 @@ export const privacy = {
     withCode: 'With e-mail code',
     currentPassword: 'Current password',
     sendCode: 'E-mail me a code',
-    codeSent: 'We sent a code to {{email}}. It works for {{minuteCount}} minutes.',
-    codeUnsent: 'We’ll send it to {{email}}.',
+    codeSent: 'We sent a code, good for {{minuteCount}}\u00a0minutes,\u00a0to\n{{email}}',
+    codeUnsent: 'We’ll send it to\n{{email}}',
   },
   password: {
     changeTitle: 'Change password',

@@ -8,12 +8,13 @@ export const privacy: typeof en.privacy = {
   consent: {
     agreedAt: 'Votre consentement\u00a0: {{time}}',
     needed: 'Veuillez le lire et l’accepter',
+    neededBadge: 'À lire',
     agree: 'J’accepte',
     recorded: 'Votre consentement est enregistré',
   },
   exports: {
     personal: 'Télécharger mes données',
-    personalSummary: 'Données, messages et fichiers dans un ZIP',
+    personalSummary: 'Données, messages et fichiers (ZIP)',
     personalFileName: 'Fuel Fleet mes données',
     fleetFileName: 'Fuel Fleet données de la flotte',
     fleetSection: 'Données de votre flotte',
@@ -28,8 +29,8 @@ export const privacy: typeof en.privacy = {
     withCode: 'Par courriel',
     currentPassword: 'Mot de passe actuel',
     sendCode: 'Recevoir un code',
-    codeSent: 'Nous avons envoyé un code à {{email}}. Il est valide {{minuteCount}}\u00a0minutes.',
-    codeUnsent: 'Nous l’enverrons à {{email}}.',
+    codeSent: 'Un code valide {{minuteCount}}\u00a0minutes a été envoyé\u00a0à\n{{email}}',
+    codeUnsent: 'Nous l’enverrons à\n{{email}}',
   },
   password: {
     changeTitle: 'Changer le mot de passe',
