@@ -23,21 +23,25 @@ function getMaxFontScale(element: Element): number {
   return outerText ? getMaxFontScale(outerText) : Infinity;
 }
 
+/** A scaled value is a `calc()`, until React replaces it with the size of another text variant. */
+function scaleText(element: HTMLElement, fontScale: number): void {
+  for (const property of ['fontSize', 'lineHeight'] as const) {
+    if (!element.style[property].startsWith('calc(')) {
+      const scale = Math.min(fontScale, getMaxFontScale(element));
+      element.style[property] = `calc(${getComputedStyle(element)[property]} * ${scale})`;
+    }
+  }
+}
+
 /** Imitates the system's text size setting, which a browser does not have. */
 export function simulateFontScale(fontScale: number): void {
   const reportFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
 
-  const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {
-    const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
-    for (const element of elements.filter((candidate) => !scaledElements.has(candidate))) {
-      const scale = Math.min(fontScale, getMaxFontScale(element));
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-      scaledElements.add(element);
+    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
+      scaleText(element, fontScale);
     }
-  }).observe(document.body, { childList: true, subtree: true });
+  }).observe(document.body, { childList: true, subtree: true, attributeFilter: ['style'] });
 }

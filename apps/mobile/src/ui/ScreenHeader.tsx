@@ -8,7 +8,7 @@ import { TextButton } from './Button.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { useIsCompactLayout } from './theme.ts';
+import { useIsCompactLayout, useIsNarrowLayout } from './theme.ts';
 import { PRIMARY_ACTION_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from './tokens.ts';
 
 interface ScreenHeaderProps {
@@ -22,9 +22,9 @@ interface ScreenHeaderProps {
 function BackButton({ isForm }: { isForm: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const label = t(isForm ? 'common.cancel' : 'common.back');
-  if (isForm && !isCompactLayout) {
+  if (isForm && !isNarrowLayout) {
     return <TextButton label={label} onPress={() => navigation.goBack()} />;
   }
   return (
@@ -37,8 +37,9 @@ function BackButton({ isForm }: { isForm: boolean }): ReactNode {
 /** The header of a screen that is pushed on the stack. */
 export function ScreenHeader({ title, isForm = false, action }: ScreenHeaderProps): ReactNode {
   const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   // A long title moves off centre into a side's unused width before it wraps.
-  const backStyle = !isCompactLayout && [styles.centeringSide, isForm ? styles.buttonSide : styles.arrowSide];
+  const backStyle = !isCompactLayout && [styles.centeringSide, isNarrowLayout ? styles.iconSide : styles.buttonSide];
   const actionStyle = !isCompactLayout && [styles.centeringSide, Boolean(action) && styles.buttonSide];
   return (
     <Row gap={isCompactLayout ? 'xs' : 'sm'} style={styles.header}>
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
   header: { minHeight: PRIMARY_ACTION_HEIGHT, paddingHorizontal: SPACING.lg },
   centeringSide: { flexGrow: 1, flexBasis: 0 },
   buttonSide: { minWidth: 64 },
-  arrowSide: { minWidth: TOUCH_TARGET_SIZE - SPACING.md },
+  iconSide: { minWidth: TOUCH_TARGET_SIZE - SPACING.md },
   title: { flexShrink: 1 },
   backIcon: { marginLeft: -SPACING.md },
 });
