@@ -72,13 +72,6 @@ export function observeSiblingDocuments(account: Account, id: string): Observabl
 
 // Each hook returns undefined while reading.
 
-export function useDocuments(): DocumentView[] | undefined {
-  const account = useAccount();
-  return useObservable(
-    useMemo(() => observeDocumentViews(account, () => observeRecords(account.database, 'compliance_doc')), [account]),
-  );
-}
-
 /** Holds current documents only. */
 export function useDocumentsByOwnerId(): Map<string, DocumentView[]> | undefined {
   const account = useAccount();
