@@ -132,6 +132,12 @@ describe('a sign-in by e-mail', () => {
     expect(await isPasswordValid(unverifiedClient, TEST_PASSWORD)).toBe(false);
   });
 
+  test('announces that removal in its e-mail', async () => {
+    await createUserWithMagicLink();
+
+    expect(server.mailer.sentEmails.at(-1).text).toContain('removes the current password');
+  });
+
   test('keeps the session of an earlier sign-in by e-mail', async () => {
     const { user } = await signUpBroker(server);
     const firstClient = await signInByEmail(user.email);
