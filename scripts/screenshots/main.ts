@@ -94,7 +94,7 @@ async function captureArea(area: string): Promise<void> {
     const imagePaths = captures.map(({ name }) => getOutputPath(variant, area, `${name}.png`));
     await writeContactSheets(imagePaths, variant, getOutputPath(variant, area));
   }
-  if (isWholeArea) {
+  if (isWholeArea && language === 'en') {
     // A web page, or a screen outside the navigator, has a title that is not a screen name.
     const titles = new Set(captures.map((capture) => capture.screenName));
     const screenNames = [...titles].filter((title) => /^\w+$/.test(title)).sort();
