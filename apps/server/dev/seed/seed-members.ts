@@ -27,12 +27,7 @@ async function signUpMember(
     privacyNoticeVersion: PRIVACY_NOTICE_VERSION,
   };
   const { accessToken } = await signUp(dependencies, { ...account, ...membership, province: 'ON' });
-  const { caller } = await authenticateAccessToken(dependencies, accessToken);
-  // Otherwise the first sign-in by e-mail would remove the demo password.
-  await dependencies.database.runTenantTransaction(caller.orgId, ({ transaction }) =>
-    transaction.updateTable('users').set({ isEmailVerified: true }).where('id', '=', caller.userId).execute(),
-  );
-  return caller;
+  return (await authenticateAccessToken(dependencies, accessToken)).caller;
 }
 
 export function seedBroker(dependencies: Dependencies): Promise<Caller> {

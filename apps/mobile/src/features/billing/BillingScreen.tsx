@@ -1,4 +1,5 @@
 import { isSubscribed, type BillingStatus } from '@fuel-fleet/domain/billing';
+import { isZeroAmount } from '@fuel-fleet/domain/money';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
@@ -33,7 +34,7 @@ function BillingDetails({
   return (
     <>
       <BillingHero status={status} />
-      {status.subscriptionStatus === 'past_due' && (
+      {!isZeroAmount(status.amountDue) && (
         <Banner tone="primary" icon={Mail} title={t('billing.howToPay')} message={t('billing.howToPayMessage')} />
       )}
       <PlanCard status={status} />

@@ -12,8 +12,6 @@ export interface AccountTables {
     phone: string | null;
     zoneIds: Generated<string[]>;
     passwordHash: string | null;
-    /** False while the password and sessions may belong to someone who cannot read the mailbox. */
-    isEmailVerified: Generated<boolean>;
     active: Generated<boolean>;
     erasedAt: Instant | null;
   };

@@ -26,8 +26,6 @@ export const AUTH_MESSAGES = defineMessages({
         introduction:
           'This address has no Fuel Fleet account yet. If you’re creating one, type this code into the app. If you meant to sign in, try the address that you signed up with.',
       },
-      firstSignInNotice:
-        'This also confirms your address. To protect your account, it signs out any other phone and removes the current password. You can set a new one in Settings.',
       validity: `This e-mail works once, for ${EMAIL_CODE_VALIDITY_MINUTES} minutes. Don’t share it with anyone. If you didn’t ask for it, you can ignore it.`,
     },
     page: {
@@ -67,8 +65,6 @@ export const AUTH_MESSAGES = defineMessages({
         introduction:
           'Cette adresse n’a pas encore de compte Fuel Fleet. Si vous en créez un, entrez ce code dans l’application. Si vous vouliez vous connecter, essayez l’adresse utilisée à votre inscription.',
       },
-      firstSignInNotice:
-        'Vous confirmerez ainsi votre adresse. Pour protéger votre compte, tout autre téléphone sera déconnecté et le mot de passe actuel sera supprimé. Vous pourrez en choisir un nouveau dans Réglages.',
       validity: `Ce courriel ne sert qu’une fois et expire après ${EMAIL_CODE_VALIDITY_MINUTES} minutes. Ne le transmettez à personne. Si vous ne l’avez pas demandé, vous pouvez l’ignorer.`,
     },
     page: {

@@ -7,18 +7,12 @@ export interface Credentials {
   id: string;
   orgId: string;
   passwordHash: string | null;
-  isEmailVerified: boolean;
-}
-
-export interface CredentialChanges {
-  passwordHash: string | null;
-  isEmailVerified?: true;
 }
 
 export function findActiveCredentials({ transaction }: SystemScope, email: string): Promise<Credentials | undefined> {
   return transaction
     .selectFrom('users')
-    .select(['id', 'orgId', 'passwordHash', 'isEmailVerified'])
+    .select(['id', 'orgId', 'passwordHash'])
     .where('email', '=', email)
     .where((builder) => builder.ref('active'))
     .executeTakeFirst();
@@ -48,10 +42,15 @@ export async function insertUser(
   return row?.id;
 }
 
-export async function updateCredentials(
+export async function updatePasswordHash(
   { transaction, orgId }: TenantScope,
   userId: string,
-  changes: CredentialChanges,
+  passwordHash: string | null,
 ): Promise<void> {
-  await transaction.updateTable('users').set(changes).where('orgId', '=', orgId).where('id', '=', userId).execute();
+  await transaction
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .execute();
 }

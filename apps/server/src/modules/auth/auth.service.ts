@@ -18,7 +18,6 @@ interface NewUser {
   email: string;
   fullName: string;
   passwordHash: string | null;
-  isEmailVerified: boolean;
 }
 
 async function createUser(scope: TenantScope, user: NewUser, role: Role): Promise<string> {
@@ -58,8 +57,7 @@ export async function signUp(dependencies: Dependencies, input: SignUpInput): Pr
   const { email, fullName, password, emailCode, inviteCode, organisationName = '', province, deviceName } = input;
   const invite = inviteCode === undefined ? undefined : await getUsableInvite(dependencies, inviteCode);
   const magicLink = emailCode === undefined ? undefined : await verifyEmailCode(dependencies, email, emailCode);
-  const passwordHash = password === undefined ? null : await hashPassword(password);
-  const user = { email, fullName, passwordHash, isEmailVerified: magicLink !== undefined };
+  const user = { email, fullName, passwordHash: password === undefined ? null : await hashPassword(password) };
 
   return dependencies.database.runSystemTransaction(async (systemScope) => {
     if (magicLink !== undefined) {

@@ -12,7 +12,6 @@ const CODE_STYLE =
 interface EmailContent {
   title: string;
   introduction: string;
-  notice?: string;
   link?: { label: string; url: string };
 }
 
@@ -20,14 +19,13 @@ function buildCodeEmail(
   language: Language,
   to: string,
   code: string,
-  { title, introduction, notice, link }: EmailContent,
+  { title, introduction, link }: EmailContent,
 ): Email {
   const messages = AUTH_MESSAGES[language].email;
   const { formatLabelledValue } = COMMON_MESSAGES[language];
-  const paragraphs = [introduction, notice, code, link && formatLabelledValue(link.label, link.url), messages.validity];
+  const paragraphs = [introduction, code, link && formatLabelledValue(link.label, link.url), messages.validity];
   const content = buildHtml`
     <p style="margin:0 0 16px">${introduction}</p>
-    ${notice ? buildHtml`<p style="margin:0 0 16px">${notice}</p>` : ''}
     <p class="code" style="${CODE_STYLE}">${code}</p>
     ${link ? buildEmailButton(link.label, link.url) : ''}
     <p style="margin:0;color:#51616E;font-size:14px">${messages.validity}</p>`;
@@ -46,7 +44,7 @@ export function buildMagicLinkPath(query: MagicLinkQuery): string {
 
 export function buildMagicLinkEmail(
   language: Language,
-  { email, purpose, isEmailVerified }: MagicLinkRequest & { isEmailVerified: boolean },
+  { email, purpose }: MagicLinkRequest,
   code: string,
   token: string,
   publicUrl: string,
@@ -56,9 +54,8 @@ export function buildMagicLinkEmail(
     return buildCodeEmail(language, email, code, messages.confirmation);
   }
   const { linkLabel, ...content } = messages[purpose];
-  const notice = purpose === 'sign_in' && !isEmailVerified ? messages.firstSignInNotice : undefined;
   const url = `${publicUrl.replace(/\/$/, '')}/${buildMagicLinkPath({ token, purpose })}`;
-  return buildCodeEmail(language, email, code, { ...content, notice, link: { label: linkLabel, url } });
+  return buildCodeEmail(language, email, code, { ...content, link: { label: linkLabel, url } });
 }
 
 /** Has no link, because there is no account that it could sign in to. */

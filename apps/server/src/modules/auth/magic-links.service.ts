@@ -55,11 +55,10 @@ export async function sendMagicLink(
     return findActiveCredentials(scope, email);
   });
 
-  const request = { email, purpose, isEmailVerified: credentials?.isEmailVerified ?? false };
   // A deactivated member has no credentials, and can still confirm the deletion of their account.
   const message =
     credentials !== undefined || purpose === 'confirmation'
-      ? buildMagicLinkEmail(language, request, code, token, settings.publicUrl)
+      ? buildMagicLinkEmail(language, { email, purpose }, code, token, settings.publicUrl)
       : buildSignUpEmail(language, email, code);
   await deliverEmail(dependencies, message);
 }

@@ -5,10 +5,10 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { replaceCredentials } from './credentials.service.ts';
 import { listCallerSessions, revokeSessions } from './devices.repository.ts';
 import { confirmIdentity } from './identity.service.ts';
 import { getUnrevokedSession } from './sessions.service.ts';
+import { replacePasswordHash } from './passwords.service.ts';
 
 export async function listDevices({ database, clock }: Dependencies, caller: Caller): Promise<SignedInDeviceList> {
   const now = clock.getNow();
@@ -49,10 +49,9 @@ export async function changePassword(
   const { database, clock } = dependencies;
   await confirmIdentity(dependencies, caller, proof, ipAddress);
   const passwordHash = await hashPassword(newPassword);
-  const isEmailVerified = proof.emailCode === undefined ? undefined : true;
   await database.runTenantTransaction(caller.orgId, async (scope) => {
     await revokeOtherSessions(scope, caller, clock.getNow());
-    await replaceCredentials(scope, caller.userId, { passwordHash, isEmailVerified }, clock.getNow());
+    await replacePasswordHash(scope, caller.userId, passwordHash, clock.getNow());
   });
   await database.events.publishEvent({ kind: 'sessions_ended', userId: caller.userId });
 }

@@ -10,12 +10,12 @@ import { lockOrganisation, type SystemScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { UnauthorizedError, UnprocessableError } from '../../http/errors.ts';
 import { findActiveCredentials, type Credentials } from './auth.repository.ts';
-import { replaceCredentials } from './credentials.service.ts';
 import { verifyPassword } from './identity.service.ts';
 import type { MagicLink } from './magic-links.repository.ts';
 import { consumeMagicLink, verifyEmailCode, verifyLinkToken } from './magic-links.service.ts';
 import { revokeUserSessions } from './sessions.repository.ts';
 import { startSession } from './sessions.service.ts';
+import { replacePasswordHash } from './passwords.service.ts';
 
 function createCredentialsError(): UnauthorizedError {
   return new UnauthorizedError('INVALID_CREDENTIALS', 'email and password do not match an active user');
@@ -31,29 +31,15 @@ async function redeemMagicLink(scope: SystemScope, magicLink: MagicLink): Promis
   return credentials;
 }
 
-/**
- * A `newPasswordHash` replaces the password and ends every earlier session. The first proof of an address removes both
- * without one, because anyone can have signed up with that address.
- */
-async function signInWithMagicLink(
+function signInWithMagicLink(
   dependencies: Dependencies,
   magicLink: MagicLink,
   deviceName: string | undefined,
-  newPasswordHash: string | null = null,
 ): Promise<AuthResponse> {
-  const { database, clock } = dependencies;
-  const session = await database.runSystemTransaction(async (systemScope) => {
-    const { id, orgId, isEmailVerified } = await redeemMagicLink(systemScope, magicLink);
-    const scope = { ...systemScope, orgId };
-    if (newPasswordHash !== null || !isEmailVerified) {
-      await lockOrganisation(scope);
-      await replaceCredentials(scope, id, { passwordHash: newPasswordHash, isEmailVerified: true }, clock.getNow());
-      await revokeUserSessions(scope, id, clock.getNow());
-    }
-    return startSession(dependencies, scope, id, deviceName);
+  return dependencies.database.runSystemTransaction(async (scope) => {
+    const { id, orgId } = await redeemMagicLink(scope, magicLink);
+    return startSession(dependencies, { ...scope, orgId }, id, deviceName);
   });
-  await database.events.publishEvent({ kind: 'sessions_ended', userId: session.user.id });
-  return session;
 }
 
 async function signInWithPassword(
@@ -90,9 +76,21 @@ export async function resetPassword(
   dependencies: Dependencies,
   input: PasswordResetInput | LinkPasswordResetInput,
 ): Promise<AuthResponse> {
+  const { database, clock } = dependencies;
   const magicLink =
     'linkToken' in input
       ? await verifyLinkToken(dependencies, input)
       : await verifyEmailCode(dependencies, input.email, input.emailCode);
-  return signInWithMagicLink(dependencies, magicLink, input.deviceName, await hashPassword(input.newPassword));
+  const passwordHash = await hashPassword(input.newPassword);
+
+  const session = await database.runSystemTransaction(async (systemScope) => {
+    const { id, orgId } = await redeemMagicLink(systemScope, magicLink);
+    const scope = { ...systemScope, orgId };
+    await lockOrganisation(scope);
+    await replacePasswordHash(scope, id, passwordHash, clock.getNow());
+    await revokeUserSessions(scope, id, clock.getNow());
+    return startSession(dependencies, scope, id, input.deviceName);
+  });
+  await database.events.publishEvent({ kind: 'sessions_ended', userId: session.user.id });
+  return session;
 }

@@ -1,7 +1,7 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
 import type { InviteRecord } from '@fuel-fleet/domain/invites';
 import type { SystemScope } from '../../database/database.ts';
-import { updateCredentials } from '../auth/auth.repository.ts';
+import { updatePasswordHash } from '../auth/auth.repository.ts';
 import { issueInvite } from '../invites/invites.service.ts';
 import { applyAccountErasure, applyOrganisationErasure } from '../privacy/deletion.service.ts';
 import { getUser } from '../users/users.repository.ts';
@@ -27,7 +27,7 @@ export async function replayJournalEntry(systemScope: SystemScope, entry: Journa
 
   const member = await getUser(scope, userId);
   if (entry.passwordDigest !== restoredState.passwordDigest) {
-    await updateCredentials(scope, userId, { passwordHash: null });
+    await updatePasswordHash(scope, userId, null);
   }
   if (status !== 'active' && member.active) {
     // The caller is only named in audit entries.
