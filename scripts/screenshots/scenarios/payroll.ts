@@ -1,38 +1,67 @@
-import { getWeekStart } from '@fuel-fleet/domain/calendar';
+import { randomUUID } from 'node:crypto';
+import { getWeekEnd, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
+import { LOCALES } from '@fuel-fleet/domain/language';
+import type { PushControlMessage } from '../../../apps/mobile/dev/preview/push-controls.ts';
+import { Formatter } from '../../../apps/mobile/src/i18n/formatter.ts';
 import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { createAdjustment } from '../../../apps/server/src/modules/payroll/adjustments.service.ts';
-import { t } from '../language.ts';
+import { getLanguage, t } from '../language.ts';
+import type { PreviewPhone } from '../preview-phone.ts';
+import { expireTrial, scrollToButton } from '../scenario-steps.ts';
 import type { Scenarios } from '../scenario.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
 const LONG_NAME = 'Aaliyah Marie-Ève Desrosiers-Vaillancourt de la Chevrotière';
 
+/** Leaves out the year, so the result is a prefix of the app's text for that week. */
+function formatWeek(weekStart: LocalDate): string {
+  return new Formatter(t, LOCALES[getLanguage()], 'UTC', getWeekEnd(weekStart)).formatWeek(weekStart);
+}
+
+async function openPayroll(phone: PreviewPhone): Promise<void> {
+  await phone.launchAs(DEMO_BROKER_NAME);
+  await phone.openTab(t('tabs.Payroll'));
+  await phone.waitForText(t('payroll.fleet.adjustments'));
+}
+
 export const SCENARIOS: Scenarios = {
   async driver({ phone, captureScreen }) {
     await phone.launchAs(DRIVER_NAME);
     await phone.openTab(t('tabs.Pay'));
-    await phone.waitForText(t('payroll.adjustment.labelPlaceholder.bonus'));
+    await phone.waitForText('Weekend bonus');
     await captureScreen('pay');
-    await phone.locateText(t('payroll.statements.yearToDate')).evaluate((element) => element.scrollIntoView());
+    await scrollToButton(phone, t('payroll.statements.yearToDate'));
     await captureScreen('pay-lines');
+    await phone.setSwitch('stalledQueries', true);
+    await phone.pressButton(t('common.previousWeek'));
+    await captureScreen('pay-loading');
+    await phone.setSwitch('stalledQueries', false);
     await phone.pressButton(t('payroll.statements.yearToDate'));
-    await phone.pressButton(/^2026$/);
-    await phone.waitForText('Total for 2026');
+    await phone.pressButton('2026', { exact: true });
+    await phone.waitForText(t('payroll.statements.yearTotal', { year: 2026 }));
     await captureScreen('statements');
-    await phone.pressButton('Dec 14');
+    await phone.pressButton(formatWeek('2026-12-14'));
     await phone.waitForText('Safety bonus');
     await phone.setSwitch('airplaneMode', true);
     await captureScreen('statement-offline');
+    const pushTap: PushControlMessage = {
+      action: 'tapPush',
+      push: { title: '', body: '', payload: { type: 'statement', id: randomUUID() } },
+    };
+    await phone.page.evaluate((message) => window.postMessage(message), pushTap);
+    await phone.waitForText(t('status.unsyncedTitle'));
+    await captureScreen('statement-unsynced');
+    await phone.setSwitch('airplaneMode', false);
+    await phone.waitForText(t('payroll.statement.voidedMessage'));
+    await captureScreen('statement-voided');
   },
 
   async closing({ phone, captureScreen }) {
-    await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.openTab(t('tabs.Payroll'));
-    await phone.waitForText('Estimate for');
+    await openPayroll(phone);
     await captureScreen('payroll');
-    await phone.pressButton('is still open');
-    await phone.pressButton('Close week ·');
+    await phone.pressButton(t('common.previousWeek'));
+    await phone.pressButton(t('payroll.close.actionWithTotal', { total: '' }));
     await captureScreen('close-confirmation');
     await phone.pressButton(t('payroll.close.confirm'));
     await phone.waitForText(t('payroll.markPaid.action'));
@@ -40,21 +69,21 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('payroll.reopen.action'));
     await phone.pressButton(t('payroll.reopen.submit'));
     await captureScreen('reopen-required');
-    await phone.pressButton(t('common.cancel'));
+    await phone.pressButton(t('common.cancel'), { exact: true });
     await phone.pressButton(t('payroll.export.title'));
     await captureScreen('export');
     await phone.pressButton(t('payroll.export.range'));
     await captureScreen('export-range');
     await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('payroll.yearly.title'));
-    await phone.waitForText('Paid in 2026');
+    await phone.waitForText(t('payroll.yearly.total', { year: 2026 }));
     await captureScreen('yearly-totals');
-    await phone.pressButton('marked paid');
+    await phone.pressButton(formatWeek('2026-12-28'));
     await captureScreen('mark-paid');
     await phone.pressButton(t('payroll.markPaid.submit'));
     await phone.pressButton(t('common.back'));
     await phone.pressButton(t('common.back'));
-    await phone.waitForText('Paid Jan 8');
+    await phone.waitForText(t('payroll.markPaid.changeDate'));
     await phone.setSwitch('airplaneMode', true);
     await captureScreen('paid-offline');
     await phone.pressButton(t('common.previousWeek'));
@@ -64,34 +93,50 @@ export const SCENARIOS: Scenarios = {
 
   async adjustments({ phone, captureScreen, demo }) {
     const driver = await seedInvitedMember(demo.dependencies, demo.broker, 'driver', LONG_NAME);
+    const weekStart = getWeekStart(demo.today);
+    const label = 'Lease-to-own instalment for the quad-axle tanker';
     await createAdjustment(demo.dependencies, demo.broker, {
       driverId: driver.userId,
-      weekStart: getWeekStart(demo.today),
+      weekStart,
       kind: 'deduction',
-      label: 'Lease-to-own instalment for the quad-axle tanker',
+      label,
       amount: '1234567.89',
       repeatUntil: '2027-03-31',
     });
-    await phone.launchAs(DEMO_BROKER_NAME);
-    await phone.openTab(t('tabs.Payroll'));
+    await openPayroll(phone);
+    await captureScreen('payroll-extreme');
     await phone.pressButton(t('payroll.adjustment.action'), { exact: true });
     await phone.pressButton(t('payroll.adjustment.add.bonus'));
     await captureScreen('adjustment-required');
     await phone.pressButton(t('common.cancel'));
-    await phone.locateText('is still open').scrollIntoViewIfNeeded();
-    await captureScreen('payroll-extreme');
+    await scrollToButton(phone, LONG_NAME);
+    await captureScreen('payroll-drivers');
     await phone.pressButton(LONG_NAME);
-    await phone.waitForText('Weekly until');
+    await phone.waitForText(label);
     await captureScreen('driver-negative');
-    await phone.pressButton('Weekly until');
+    await phone.pressButton(label);
     await captureScreen('adjustment-edit');
-    await phone.pressButton(t('common.cancel'));
-    await phone.pressButton(t('common.back'));
-    await phone.page.mouse.move(160, 500);
-    await phone.page.mouse.wheel(0, 300);
+    const week = formatWeek(weekStart);
+    await phone.pressButton(t('payroll.adjustment.delete.week_and_later', { week }));
+    await captureScreen('adjustment-delete-confirmation');
+    await phone.page.route('**/pay-adjustments/*', (route) => route.abort());
+    await phone.pressButton(t('payroll.adjustment.deleteConfirm'), { exact: true });
+    await phone.waitForText(t('errors.NETWORK_UNAVAILABLE'));
+    await captureScreen('adjustment-delete-failed');
+  },
+
+  async readOnly(context) {
+    const { phone, captureScreen } = context;
+    await openPayroll(phone);
+    await scrollToButton(phone, 'Ali Hassan');
     await phone.pressButton('Ali Hassan');
     await phone.waitForText('Clean inspection');
     await captureScreen('driver-breakdown');
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.previousWeek'));
+    await expireTrial(context);
+    await phone.waitForText(t('billing.banner.trialEnded'));
+    await captureScreen('payroll-read-only');
   },
 
   async empty({ phone, captureScreen, demo }) {
@@ -109,7 +154,7 @@ export const SCENARIOS: Scenarios = {
     await phone.waitForText(t('payroll.week.emptyTitle'));
     await captureScreen('pay-empty');
     await phone.pressButton(t('payroll.statements.yearToDate'));
-    await phone.waitForText(t('payroll.fleet.closedTotal_zero'));
+    await phone.waitForText(t('payroll.statements.emptyMessage'));
     await captureScreen('statements-empty');
   },
 };

@@ -7,27 +7,31 @@ import { createFleetRecord } from '../../../apps/server/src/modules/fleet/fleet.
 import { setRate } from '../../../apps/server/src/modules/rates/rates.service.ts';
 import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
+import { expireTrial } from '../scenario-steps.ts';
 import type { Scenarios } from '../scenario.ts';
 
 async function openRates(phone: PreviewPhone): Promise<void> {
   await phone.launchAs(DEMO_BROKER_NAME);
-  await phone.openTab(t('tabs.Fleet'));
   await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
   await phone.waitForText('Appleby Line');
 }
 
+function pressCell(phone: PreviewPhone, terminal: string, station: string): Promise<void> {
+  return phone.pressButton(t('fleet.rates.cell', { terminal, station, value: '', detail: '' }));
+}
+
 export const SCENARIOS: Scenarios = {
-  async matrix({ phone, captureScreen }) {
+  async matrix({ phone, captureScreen, demo }) {
     await openRates(phone);
     await captureScreen('matrix');
-    await phone.page.getByPlaceholder(/^Search \d+ stations/).fill('Sarnia');
+    await phone.fillField(t('fleet.rates.search', { count: demo.stations.length }), 'Sarnia');
     await captureScreen('no-results');
     await phone.pressButton(t('common.showAll'));
-    await phone.pressButton('Not set ·');
+    await phone.pressButton(new RegExp(`^${t('fleet.rates.notSet')}`));
     await phone.page.mouse.move(250, 500);
     await phone.page.mouse.wheel(130, 0);
     await captureScreen('not-set-scrolled');
-    await phone.pressButton(': not set');
+    await phone.pressButton(new RegExp(`: ${t('fleet.rates.notSet')}$`, 'i'));
     await phone.pressButton(t('fleet.rates.addon.label'));
     await phone.pressButton(t('fleet.rates.rate.save'));
     await captureScreen('first-rate-errors');
@@ -45,13 +49,16 @@ export const SCENARIOS: Scenarios = {
     const sites = indexById([...terminals, ...stations]);
     const stationName = sites.get(route.stationId)?.name ?? '';
     await openRates(phone);
-    await phone.fillField(`Search ${stations.length} stations`, stationName);
-    await phone.pressButton(`${sites.get(route.terminalId)?.name} to ${stationName}`);
-    await phone.pressButton('Applies from');
+    await phone.fillField(t('fleet.rates.search', { count: stations.length }), stationName);
+    await pressCell(phone, sites.get(route.terminalId)?.name ?? '', stationName);
+    await phone.pressButton(t('fleet.rates.effectiveFrom'));
     await phone.fillField('Picker value', addDays(today, 1));
     await phone.pressButton(/^OK$/);
     await phone.page.getByRole('switch').click();
     await captureScreen('form-earlier-loads');
+    await phone.pressButton(t('fleet.rates.customer_price.name'));
+    await phone.waitForText(t('fleet.rates.customer_price.save'));
+    await captureScreen('form-customer-price');
   },
 
   async extreme({ phone, captureScreen, demo: { dependencies, broker, stations, terminals, today } }) {
@@ -71,9 +78,35 @@ export const SCENARIOS: Scenarios = {
     await openRates(phone);
     await phone.setSwitch('airplaneMode', true);
     await captureScreen('matrix-offline');
-    await phone.pressButton('Hamilton to Aéroport');
+    await pressCell(phone, 'Hamilton', name);
     await captureScreen('form');
     await phone.locateText(t('fleet.versions.fromStart')).scrollIntoViewIfNeeded();
     await captureScreen('form-history');
+    await phone.pressButton(t('fleet.rates.rate.remove', { terms: '' }));
+    await captureScreen('remove-confirmation');
+  },
+
+  async readOnly(context) {
+    const { phone, captureScreen } = context;
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.waitForText(t('dashboard.tiles.Rates'), { exact: true });
+    await phone.setSwitch('stalledQueries', true);
+    await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
+    await captureScreen('matrix-loading');
+    await phone.setSwitch('stalledQueries', false);
+    await phone.pressButton(t('fleet.rates.customer_price.name'));
+    await expireTrial(context);
+    await phone.waitForText(t('billing.banner.trialEnded'));
+    await captureScreen('customer-prices-read-only');
+    await phone.setSwitch('stalledQueries', true);
+    await phone.pressButton('Appleby Line');
+    await captureScreen('form-loading');
+  },
+
+  async empty({ phone, captureScreen }) {
+    await phone.launchAsNewBroker();
+    await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
+    await phone.waitForText(t('fleet.rates.emptyTitle'));
+    await captureScreen('matrix-empty');
   },
 };

@@ -45,7 +45,6 @@ export const payroll = {
     share: 'Save or share the PDF',
     missingTitle: 'This statement isn’t available',
     voidedMessage: 'Its week may have been reopened. A new statement is issued when the week closes again.',
-    unsyncedMessage: 'It hasn’t reached this phone yet. Check your connection and try again.',
   },
   statements: {
     title: 'Statements',

@@ -47,7 +47,6 @@ export const payroll: typeof en.payroll = {
     share: 'Enregistrer ou partager le PDF',
     missingTitle: 'Ce relevé n’est pas disponible',
     voidedMessage: 'Sa semaine a peut-être été rouverte. Un nouveau relevé sera émis à sa fermeture.',
-    unsyncedMessage: 'Il n’est pas encore sur ce téléphone. Vérifiez votre connexion et réessayez.',
   },
   statements: {
     title: 'Relevés',
