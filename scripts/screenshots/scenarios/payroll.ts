@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getWeekEnd, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
+import { addDays, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
 import { LOCALES } from '@fuel-fleet/domain/language';
 import type { PushControlMessage } from '../../../apps/mobile/dev/preview/push-controls.ts';
 import { Formatter } from '../../../apps/mobile/src/i18n/formatter.ts';
@@ -16,7 +16,7 @@ const LONG_NAME = 'Aaliyah Marie-Ève Desrosiers-Vaillancourt de la Chevrotière
 
 /** Leaves out the year, so the result is a prefix of the app's text for that week. */
 function formatWeek(weekStart: LocalDate): string {
-  return new Formatter(t, LOCALES[getLanguage()], 'UTC', getWeekEnd(weekStart)).formatWeek(weekStart);
+  return new Formatter(t, LOCALES[getLanguage()], 'UTC', addDays(weekStart, 6)).formatWeek(weekStart);
 }
 
 async function openPayroll(phone: PreviewPhone): Promise<void> {
