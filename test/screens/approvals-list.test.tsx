@@ -7,7 +7,15 @@ import {
   runBeforeRequest,
   uploadPhoto,
 } from '../support/load-screens.ts';
-import { buildLoad, createFleet, inviteMember, rejectLoad, setRate, submitLoad } from '../support/test-fleet.ts';
+import {
+  buildLoad,
+  createFleet,
+  inviteMember,
+  rejectLoad,
+  setRate,
+  setSubscription,
+  submitLoad,
+} from '../support/test-fleet.ts';
 
 let fleet;
 
@@ -50,6 +58,27 @@ describe('a load without a rate', () => {
     await pressLabel('Set rate for load BL-100');
 
     expect(await screen.findByText('Oakville → Dixie & Derry')).toBeOnTheScreen();
+  });
+});
+
+describe('a read-only organisation', () => {
+  beforeEach(async () => {
+    await submitLoad(fleet, { bolNumber: 'BL-100' });
+    await setSubscription(fleet, 'canceled');
+    await openApprovals(fleet);
+  });
+
+  test('is not offered bulk approval', async () => {
+    await screen.findByText('Ready');
+
+    expect(screen.queryByText('Approve 1 load · $250.00')).not.toBeOnTheScreen();
+  });
+
+  test('is not offered a decision on a load', async () => {
+    await openLoad('BL-100');
+
+    await screen.findByLabelText('Driver pay: $250.00');
+    expect(screen.queryByRole('button', { name: /^(Approve|Reject)$/ })).not.toBeOnTheScreen();
   });
 });
 

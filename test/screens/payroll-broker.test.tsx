@@ -10,6 +10,7 @@ import {
   server,
   waitFor,
 } from '../../apps/mobile/test/support/render-app.tsx';
+import { setSubscription } from '../support/test-fleet.ts';
 import {
   addAdjustment,
   approveLoadOn,
@@ -192,6 +193,27 @@ describe('deleting an adjustment with unsaved edits', () => {
 
     expect(await screen.findByLabelText('Total: $250.00')).toBeOnTheScreen();
   });
+});
+
+test('Export names the supplier credit that a negative statement needs', async () => {
+  const fleet = await createFleetWithLoad();
+  await addAdjustment(fleet, { kind: 'deduction', amount: '300.00' });
+  await closeWeek(fleet);
+  await openPreviousWeek(fleet);
+
+  await pressButton('Export');
+
+  expect(await screen.findByText(/enter a supplier credit for Marc Tremblay \(\$50\.00\)/)).toBeOnTheScreen();
+});
+
+test('a read-only organisation is offered Export and no change', async () => {
+  const fleet = await createFleetWithLoad();
+  await setSubscription(fleet, 'canceled');
+
+  await openPreviousWeek(fleet);
+
+  expect(screen.getByRole('button', { name: 'Export' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Close week|Adjustment)/ })).not.toBeOnTheScreen();
 });
 
 test('offline, a week that was opened before shows its figures with their time', async () => {

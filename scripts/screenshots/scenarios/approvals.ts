@@ -141,6 +141,7 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('list-offline');
     await phone.pressButton(t('approvals.search.title'));
     await phone.waitForText(t('approvals.search.offline'));
+    await phone.waitForText(t('format.today'), { exact: true });
     await captureScreen('search-offline');
     await phone.pressButton(t('common.back'), { exact: true });
     await phone.pressButton(t('approvals.entry.title'));
@@ -160,10 +161,6 @@ export const SCENARIOS: Scenarios = {
     await phone.setSwitch('stalledQueries', true);
     await phone.pressButton(t('approvals.flag.unpriced_accessorials'));
     await captureScreen('review-loading');
-    await phone.pressButton(t('common.back'), { exact: true });
-    await phone.pressButton(t('common.back'), { exact: true });
-    await phone.pressButton(t('dashboard.loadsToApprove'));
-    await captureScreen('list-loading');
   },
 
   async empty({ phone, captureScreen }) {

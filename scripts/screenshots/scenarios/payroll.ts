@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, getWeekStart, type LocalDate } from '@fuel-fleet/domain/calendar';
 import { LOCALES } from '@fuel-fleet/domain/language';
+import type { PayAdjustmentRecord } from '@fuel-fleet/domain/pay-adjustments';
 import type { PushControlMessage } from '../../../apps/mobile/dev/preview/push-controls.ts';
 import { Formatter } from '../../../apps/mobile/src/i18n/formatter.ts';
 import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
+import type { SeedContext } from '../../../apps/server/dev/seed/seed-context.ts';
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { createAdjustment } from '../../../apps/server/src/modules/payroll/adjustments.service.ts';
 import { getLanguage, t } from '../language.ts';
@@ -17,6 +19,15 @@ const LONG_NAME = 'Aaliyah Marie-Ève Desrosiers-Vaillancourt de la Chevrotière
 /** Leaves out the year, so the result is a prefix of the app's text for that week. */
 function formatWeek(weekStart: LocalDate): string {
   return new Formatter(t, LOCALES[getLanguage()], 'UTC', addDays(weekStart, 6)).formatWeek(weekStart);
+}
+
+/** Adds a driver whose only pay line is `deduction`. */
+async function seedNegativePay(
+  { dependencies, broker }: SeedContext,
+  deduction: Pick<PayAdjustmentRecord, 'weekStart' | 'label' | 'amount' | 'repeatUntil'>,
+): Promise<void> {
+  const driver = await seedInvitedMember(dependencies, broker, 'driver', LONG_NAME);
+  await createAdjustment(dependencies, broker, { ...deduction, driverId: driver.userId, kind: 'deduction' });
 }
 
 async function openPayroll(phone: PreviewPhone): Promise<void> {
@@ -57,7 +68,8 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('statement-voided');
   },
 
-  async closing({ phone, captureScreen }) {
+  async closing({ phone, captureScreen, demo }) {
+    await seedNegativePay(demo, { weekStart: '2026-12-28', label: 'Insurance', amount: '185.00', repeatUntil: null });
     await openPayroll(phone);
     await captureScreen('payroll');
     await phone.pressButton(t('common.previousWeek'));
@@ -92,17 +104,9 @@ export const SCENARIOS: Scenarios = {
   },
 
   async adjustments({ phone, captureScreen, demo }) {
-    const driver = await seedInvitedMember(demo.dependencies, demo.broker, 'driver', LONG_NAME);
     const weekStart = getWeekStart(demo.today);
     const label = 'Lease-to-own instalment for the quad-axle tanker';
-    await createAdjustment(demo.dependencies, demo.broker, {
-      driverId: driver.userId,
-      weekStart,
-      kind: 'deduction',
-      label,
-      amount: '1234567.89',
-      repeatUntil: '2027-03-31',
-    });
+    await seedNegativePay(demo, { weekStart, label, amount: '1234567.89', repeatUntil: '2027-03-31' });
     await openPayroll(phone);
     await captureScreen('payroll-extreme');
     await phone.pressButton(t('payroll.adjustment.action'), { exact: true });

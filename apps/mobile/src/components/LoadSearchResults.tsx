@@ -7,9 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../data/api/api-error.ts';
 import { usePagedReport, type PagedReport } from '../data/api/use-paged-report.ts';
 import { useLoads, useLoadViews, type LoadView } from '../data/queries/loads.ts';
-import { useReferenceData } from '../data/queries/reference-data.ts';
 import { useFormatter } from '../i18n/formatter-context.ts';
-import { joinDetails } from '../i18n/formatter.ts';
 import { useAppNavigation } from '../routes/routes.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { GroupedList } from '../ui/GroupedList.tsx';
@@ -18,6 +16,7 @@ import { LoadAmount, LoadRow } from './LoadRow.tsx';
 import { LoadStatusBadge } from './LoadStatusBadge.tsx';
 import { FirstPageState, NextPageState } from './PagedReportStates.tsx';
 import { StatusBanner } from './StatusBanner.tsx';
+import { useBrokerLoadDetails } from './use-broker-load-details.ts';
 
 /** About a week of a large fleet's loads. */
 const OFFLINE_LOAD_COUNT = 1000;
@@ -25,11 +24,11 @@ const OFFLINE_LOAD_COUNT = 1000;
 function ResultRow({ load }: { load: LoadView }): ReactNode {
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const { users } = useReferenceData();
+  const details = useBrokerLoadDetails(load, formatter.formatTime(load.loadedAt));
   return (
     <LoadRow
       load={load}
-      details={joinDetails(users.get(load.driverId)?.fullName, load.bolNumber, formatter.formatTime(load.loadedAt))}
+      details={details}
       amount={<LoadAmount load={load} />}
       badge={<LoadStatusBadge status={load.status} />}
       onPress={() => navigation.navigate('LoadReview', { loadId: load.id })}

@@ -10,16 +10,18 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
+  /** Replaces `label` for screen readers, when the icon carries part of the meaning. */
+  accessibilityLabel?: string;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'neutral', icon, accessibilityLabel }: BadgeProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={14} />}
-      <Text variant="badge" color={foreground} style={styles.label}>
+      <Text variant="badge" color={foreground} aria-label={accessibilityLabel} style={styles.label}>
         {label}
       </Text>
     </Row>

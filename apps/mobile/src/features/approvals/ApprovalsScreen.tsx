@@ -7,6 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadSearchResults } from '../../components/LoadSearchResults.tsx';
+import { useIsReadOnly } from '../../data/queries/current-time.ts';
 import { useLoads, type LoadView } from '../../data/queries/loads.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { EmptyState, NoResults } from '../../ui/EmptyState.tsx';
@@ -62,6 +63,7 @@ function EmptyList({ filter, onClear }: { filter: ApprovalFilter; onClear: () =>
 export function ApprovalsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isReadOnly = useIsReadOnly();
   const [filter, setFilter] = useState<ApprovalFilter>({ status: 'submitted' });
   const { isFlaggedOnly, ...criteria } = filter;
   const showsPendingLoads = filter.status === 'submitted';
@@ -83,7 +85,8 @@ export function ApprovalsScreen(): ReactNode {
       header={<ScreenHeader title={t('approvals.title')} action={<HeaderActions />} />}
       toolbar={<ApprovalFilterChips filter={filter} pendingCount={pendingLoads?.length ?? 0} onChange={setFilter} />}
       footer={
-        firstLoadId && <BulkApprovalFooter bulkApproval={bulkApproval} onStartReview={() => openReview(firstLoadId)} />
+        firstLoadId &&
+        !isReadOnly && <BulkApprovalFooter bulkApproval={bulkApproval} onStartReview={() => openReview(firstLoadId)} />
       }
     >
       {showsPendingLoads ? (

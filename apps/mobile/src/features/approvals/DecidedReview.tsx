@@ -8,6 +8,7 @@ import { UnpaidAccessorials } from '../../components/UnpaidAccessorials.tsx';
 import { LoadHistoryRow } from '../../components/LoadHistoryLinks.tsx';
 import { PayBreakdownCard } from '../../components/PayBreakdownCard.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { useIsReadOnly } from '../../data/queries/current-time.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -22,11 +23,12 @@ export function DecidedReview({ load, header }: { load: LoadView; header: ReactN
   const { t } = useTranslation();
   const week = useFormatter().formatWeek(load.payWeekStart);
   const isClosed = isWeekClosed(load.payWeekStart, useReferenceData().organisation.firstOpenWeekStart);
+  const isReadOnly = useIsReadOnly();
   const isApproved = load.status === 'approved';
   return (
     <Screen
       header={header}
-      footer={isApproved && !isClosed && <ReasonedDecisionButton decision="reopen" load={load} />}
+      footer={isApproved && !isClosed && !isReadOnly && <ReasonedDecisionButton decision="reopen" load={load} />}
     >
       <ScrollContent>
         <StatusBanner />

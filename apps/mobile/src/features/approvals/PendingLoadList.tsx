@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
-import { useToday } from '../../data/queries/current-time.ts';
+import { useIsReadOnly, useToday } from '../../data/queries/current-time.ts';
 import { useHasExpiredDocument } from '../../data/queries/expired-documents.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useAccount } from '../../data/session/session-context.ts';
@@ -26,13 +26,14 @@ export function PendingLoadList(props: PendingLoadListProps): ReactNode {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
   const today = useToday();
+  const isReadOnly = useIsReadOnly();
   const hasExpiredDocument = useHasExpiredDocument();
   const openLoad = useStableHandler(onOpenLoad);
   const toggleLoad = useStableHandler((loadId: string) =>
     selectLoads(selectedIds.includes(loadId) ? selectedIds.filter((id) => id !== loadId) : [...selectedIds, loadId]),
   );
   const hasSelection = selectedIds.length > 0;
-  const selectionButton = (
+  const selectionButton = !isReadOnly && (
     <TextButton
       isCompact
       label={t(hasSelection ? 'approvals.clearSelection' : 'approvals.selectAll')}
@@ -47,6 +48,7 @@ export function PendingLoadList(props: PendingLoadListProps): ReactNode {
         showsDate={load.localDate !== today}
         hasExpiredDocument={[load.driverId, load.truckId].some((id) => hasExpiredDocument(id, load.localDate))}
         isSelected={selectedIds.includes(load.id)}
+        isReadOnly={isReadOnly}
         onToggle={toggleLoad}
         onPress={openLoad}
       />

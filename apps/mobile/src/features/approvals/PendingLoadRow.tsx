@@ -9,10 +9,9 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoadRow } from '../../components/LoadRow.tsx';
+import { useBrokerLoadDetails } from '../../components/use-broker-load-details.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
-import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
-import { joinDetails } from '../../i18n/formatter.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -28,6 +27,8 @@ interface PendingLoadRowProps {
   showsDate: boolean;
   hasExpiredDocument: boolean;
   isSelected: boolean;
+  /** Leaves out the checkbox and "Set rate". */
+  isReadOnly: boolean;
   onToggle: (loadId: string) => void;
   onPress: (loadId: string) => void;
 }
@@ -88,23 +89,30 @@ function ReadyBadge({ load, hasExpiredDocument }: PendingLoadRowProps): ReactNod
   if (load.notes !== null) {
     return <Badge tone="info" icon={NotebookPen} label={t('loads.notes')} />;
   }
-  return <Badge icon={ImageIcon} label={formatter.formatNumber(load.photoPaths.length)} />;
+  const count = load.photoPaths.length;
+  return (
+    <Badge
+      icon={ImageIcon}
+      label={formatter.formatNumber(count)}
+      accessibilityLabel={t('status.waitingCount.photo', { count })}
+    />
+  );
 }
 
 /** A flagged load shows its first flag. A ready load has a checkbox. */
 export const PendingLoadRow = memo(function PendingLoadRow(props: PendingLoadRowProps): ReactNode {
-  const { load, showsDate, onPress } = props;
+  const { load, showsDate, isReadOnly, onPress } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { users } = useReferenceData();
   const [flag] = listReviewFlags(load, load.pay);
   const timeText = showsDate ? formatter.formatDate(load.localDate) : formatter.formatTime(load.loadedAt);
+  const details = useBrokerLoadDetails(load, timeText);
   return (
     <>
       <LoadRow
         load={load}
-        details={joinDetails(users.get(load.driverId)?.fullName, load.bolNumber, timeText)}
-        leading={flag === undefined && <SelectionCheckbox {...props} />}
+        details={details}
+        leading={flag === undefined && !isReadOnly && <SelectionCheckbox {...props} />}
         amount={load.pay && <PendingAmount amount={load.pay.payAmount} />}
         badge={
           flag ? <Badge {...FLAG_APPEARANCES[flag]} label={t(`approvals.flag.${flag}`)} /> : <ReadyBadge {...props} />
@@ -112,7 +120,7 @@ export const PendingLoadRow = memo(function PendingLoadRow(props: PendingLoadRow
         onPress={() => onPress(load.id)}
       />
       {/* VoiceOver cannot focus a control inside the row, which is one accessibility element. */}
-      {load.pay === undefined && <SetRateButton load={load} />}
+      {load.pay === undefined && !isReadOnly && <SetRateButton load={load} />}
     </>
   );
 });

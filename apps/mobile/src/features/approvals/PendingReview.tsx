@@ -7,6 +7,7 @@ import { ExpiredDocumentsBanner } from '../../components/ExpiredDocumentsBanner.
 import { LoadHistoryRow } from '../../components/LoadHistoryLinks.tsx';
 import { PayBreakdownCard } from '../../components/PayBreakdownCard.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { useIsReadOnly } from '../../data/queries/current-time.ts';
 import type { LoadView } from '../../data/queries/loads.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
@@ -35,6 +36,7 @@ export function PendingReview(props: PendingReviewProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isReadOnly = useIsReadOnly();
   const { form, submission, pay } = useApprovalForm(load, onDecided);
   const { terminalId, stationId } = load;
   const hasAccessorials = load.accessorials.length > 0;
@@ -64,13 +66,15 @@ export function PendingReview(props: PendingReviewProps): ReactNode {
     <Screen
       header={header}
       footer={
-        <>
-          <ErrorBanner error={submission.submitError} />
-          <ButtonPair
-            secondary={<ReasonedDecisionButton decision="reject" load={load} onDecided={onDecided} />}
-            primary={primaryButton}
-          />
-        </>
+        !isReadOnly && (
+          <>
+            <ErrorBanner error={submission.submitError} />
+            <ButtonPair
+              secondary={<ReasonedDecisionButton decision="reject" load={load} onDecided={onDecided} />}
+              primary={primaryButton}
+            />
+          </>
+        )
       }
     >
       <FormContent submitCount={submission.submitCount}>
@@ -81,7 +85,7 @@ export function PendingReview(props: PendingReviewProps): ReactNode {
           ))}
           <ExpiredDocumentsBanner driverId={load.driverId} truckId={load.truckId} date={load.localDate} />
         </ReviewedLoadDetails>
-        {hasAccessorials && <AccessorialPricing form={form} accessorials={load.accessorials} />}
+        {hasAccessorials && !isReadOnly && <AccessorialPricing form={form} accessorials={load.accessorials} />}
         {pay && <PayBreakdownCard pay={pay} totalLabel={t('approvals.review.driverPay')} />}
         <LoadHistoryRow loadId={load.id} />
       </FormContent>

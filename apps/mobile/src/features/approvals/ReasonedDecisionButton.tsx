@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ErrorBanner } from '../../components/ErrorState.tsx';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
@@ -32,21 +33,24 @@ interface CommonReasonsProps {
 }
 
 function CommonReasons({ reasons, selectedReason, onSelect }: CommonReasonsProps): ReactNode {
+  const { t } = useTranslation();
   return (
-    <ListCard>
-      {reasons.map((reason) => {
-        const isSelected = reason === selectedReason;
-        return (
-          <Touchable key={reason} role="radio" aria-checked={isSelected} onPress={() => onSelect(reason)}>
-            <ListRow
-              icon={isSelected ? CircleCheck : Circle}
-              color={isSelected ? 'primary' : undefined}
-              title={reason}
-            />
-          </Touchable>
-        );
-      })}
-    </ListCard>
+    <View role="radiogroup" aria-label={t('approvals.commonReasons')}>
+      <ListCard>
+        {reasons.map((reason) => {
+          const isSelected = reason === selectedReason;
+          return (
+            <Touchable key={reason} role="radio" aria-checked={isSelected} onPress={() => onSelect(reason)}>
+              <ListRow
+                icon={isSelected ? CircleCheck : Circle}
+                color={isSelected ? 'primary' : undefined}
+                title={reason}
+              />
+            </Touchable>
+          );
+        })}
+      </ListCard>
+    </View>
   );
 }
 

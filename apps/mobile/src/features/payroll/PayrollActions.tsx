@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsReadOnly } from '../../data/queries/current-time.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { ActionTile } from '../../ui/ActionTile.tsx';
 import { EqualColumns } from '../../ui/layout.tsx';
@@ -12,19 +13,22 @@ export type TileAction = ComponentProps<typeof ActionTile>;
 export function PayrollActions({ query, weekAction }: { query: PayrollQuery; weekAction?: TileAction }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isReadOnly = useIsReadOnly();
   return (
     <EqualColumns>
-      <ActionTile
-        icon={Plus}
-        label={t('payroll.adjustment.action')}
-        onPress={() => navigation.navigate('NewAdjustment', query)}
-      />
+      {!isReadOnly && (
+        <ActionTile
+          icon={Plus}
+          label={t('payroll.adjustment.action')}
+          onPress={() => navigation.navigate('NewAdjustment', query)}
+        />
+      )}
       <ActionTile
         icon={Share}
         label={t('payroll.export.title')}
         onPress={() => navigation.navigate('PayrollExport', query)}
       />
-      {weekAction && <ActionTile {...weekAction} />}
+      {weekAction && !isReadOnly && <ActionTile {...weekAction} />}
     </EqualColumns>
   );
 }

@@ -21,6 +21,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { ExportRow } from '../../components/ExportRow.tsx';
+import { SupplierCreditBanner } from './SupplierCreditBanner.tsx';
 
 function WeekExports({ query, driverName }: { query: PayrollQuery; driverName: string | undefined }): ReactNode {
   const { t } = useTranslation();
@@ -89,9 +90,10 @@ export function PayrollExportScreen({ route, navigation }: RouteProps<'PayrollEx
   return (
     <Screen header={<ScreenHeader title={t('payroll.export.title')} />}>
       <ScrollContent>
-        <StatusBanner offlineMessage={t('payroll.export.offline')} />
+        <StatusBanner offlineMessage={t('payroll.export.offline')} worksReadOnly />
         <SectionHeader title={formatter.formatWeek(weekStart)} detail={driverName ?? t('payroll.export.allDrivers')} />
         <WeekExports query={route.params} driverName={driverName} />
+        <SupplierCreditBanner query={route.params} />
         <SectionHeader title={t('payroll.export.otherPeriods')} />
         <ListCard>
           <ListRow

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/TabHeader.tsx';
 import { WeekPicker } from '../../components/WeekPicker.tsx';
 import { useReport } from '../../data/api/use-report.ts';
-import { useToday } from '../../data/queries/current-time.ts';
+import { useIsReadOnly, useToday } from '../../data/queries/current-time.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -33,6 +33,7 @@ export function PayrollScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
+  const isReadOnly = useIsReadOnly();
   const [weekStart, setWeekStart] = useSelectedWeek(today);
   const query = useReport<Payroll>('/payroll', { weekStart });
   const payroll = query.isSuccess ? query.data.result : undefined;
@@ -63,7 +64,7 @@ export function PayrollScreen(): ReactNode {
           caption={payroll && t(`payroll.status.${payroll.status}`)}
         />
       }
-      footer={renderDueAction()}
+      footer={!isReadOnly && renderDueAction()}
     >
       <ReportGate
         query={query}

@@ -46,7 +46,12 @@ export function RangeExportScreen({ route }: RouteProps<'RangeExport'>): ReactNo
   const selectedRange = useWatch({ control: form.control });
 
   return (
-    <FormScreen title={t('payroll.export.range')} submitLabel={t('payroll.export.exportCsv')} submission={submission}>
+    <FormScreen
+      title={t('payroll.export.range')}
+      submitLabel={t('payroll.export.exportCsv')}
+      submission={submission}
+      worksReadOnly
+    >
       <ChipRow>
         {PRESETS.map((preset) => {
           const range = getPresetRange(preset, today);

@@ -9,6 +9,7 @@ import { useWeeklyPay } from '../../data/queries/weekly-pay.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import type { RouteProps } from '../../routes/routes.ts';
+import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { DriverPayrollView } from './DriverPayrollScreen.tsx';
@@ -24,7 +25,7 @@ function OwnStatement({ weekStart }: { weekStart: LocalDate }): ReactNode {
   );
 }
 
-export function StatementScreen({ route }: RouteProps<'Statement'>): ReactNode {
+export function StatementScreen({ route, navigation }: RouteProps<'Statement'>): ReactNode {
   const { statementId } = route.params;
   const { t } = useTranslation();
   const { role } = useAccount();
@@ -43,7 +44,15 @@ export function StatementScreen({ route }: RouteProps<'Statement'>): ReactNode {
           title: t('payroll.statement.missingTitle'),
           message: t('payroll.statement.voidedMessage'),
         }}
-      />
+      >
+        {role === 'driver' && (
+          <Button
+            variant="secondary"
+            label={t('payroll.statements.yearToDateDetail')}
+            onPress={() => navigation.popTo('Statements')}
+          />
+        )}
+      </AbsentRecordScreen>
     );
   }
   if (role === 'broker') {

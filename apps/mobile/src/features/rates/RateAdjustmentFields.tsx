@@ -10,12 +10,15 @@ import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { EqualColumns, Row } from '../../ui/layout.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import type { RateFormHandle } from './rate-form-schema.ts';
 
 export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'adjustments' });
+  // A button has no icon in the compact layout, so its label must say that it adds a line.
+  const buttonLabelKey = useIsCompactLayout() ? 'newLine' : 'label';
 
   function appendAdjustment(kind: RateAdjustment['kind']): void {
     append({ label: '', amount: '', kind }, { focusName: `adjustments.${fields.length}.label` });
@@ -58,7 +61,7 @@ export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactN
             isCompact
             variant="secondary"
             icon={Plus}
-            label={t('fleet.rates.addon.label')}
+            label={t(`fleet.rates.addon.${buttonLabelKey}`)}
             onPress={() => appendAdjustment('addon')}
             style={styles.button}
           />
@@ -66,7 +69,7 @@ export function RateAdjustmentFields({ form }: { form: RateFormHandle }): ReactN
             isCompact
             variant="secondary"
             icon={Minus}
-            label={t('fleet.rates.deduction.label')}
+            label={t(`fleet.rates.deduction.${buttonLabelKey}`)}
             onPress={() => appendAdjustment('deduction')}
             style={styles.button}
           />

@@ -14,6 +14,8 @@ import type { Matrix, MatrixCell, MatrixRow } from './use-rate-matrix.ts';
 interface RateMatrixProps extends Matrix {
   /** Each change scrolls back to the first row. */
   filterKey: string;
+  /** Scrolls vertically with the rows, above the first one. */
+  banner: ReactNode;
   onPressCell: (cell: MatrixCell) => void;
   onRefresh: RefreshHandler;
 }
@@ -22,7 +24,7 @@ interface RateMatrixProps extends Matrix {
  * One virtualized list inside one horizontal scroll view. The station column stays in place because the native driver
  * translates it by the scroll offset, so scrolling sideways renders nothing.
  */
-export function RateMatrix({ terminals, rows, filterKey, onPressCell, onRefresh }: RateMatrixProps): ReactNode {
+export function RateMatrix({ terminals, rows, filterKey, banner, onPressCell, onRefresh }: RateMatrixProps): ReactNode {
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
   const scale = useMatrixScale();
@@ -39,7 +41,9 @@ export function RateMatrix({ terminals, rows, filterKey, onPressCell, onRefresh 
   const stationWidth = STATION_COLUMN_WIDTH * scale;
   const terminalsWidth = terminals.length * TERMINAL_COLUMN_WIDTH * scale;
   const contentWidth = Math.max(stationWidth + terminalsWidth + SPACING.md, windowWidth - SPACING.lg);
-  const stationColumnStyle = [styles.stationColumn, { width: stationWidth, transform: [{ translateX: scrollOffset }] }];
+  const transform = [{ translateX: scrollOffset }];
+  const stationColumnStyle = [styles.stationColumn, { width: stationWidth, transform }];
+  const bannerStyle = [styles.banner, { width: windowWidth - SPACING.lg, transform }];
 
   function renderRow({ station, cells }: MatrixRow): ReactElement {
     return (
@@ -96,6 +100,7 @@ export function RateMatrix({ terminals, rows, filterKey, onPressCell, onRefresh 
             data={rows}
             keyExtractor={(row) => row.station.id}
             renderItem={({ item }) => renderRow(item)}
+            ListHeaderComponent={<Animated.View style={bannerStyle}>{banner}</Animated.View>}
             contentContainerStyle={{ paddingBottom: contentBottom }}
             refreshControl={refreshControl}
             maintainVisibleContentPosition={{ disabled: true }}
@@ -118,6 +123,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   header: { minHeight: TOUCH_TARGET_SIZE },
+  banner: { paddingHorizontal: SPACING.sm },
   stationColumn: {
     zIndex: 1,
     justifyContent: 'center',

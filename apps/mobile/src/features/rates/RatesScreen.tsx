@@ -17,6 +17,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import { TOUCH_TARGET_SIZE } from '../../ui/tokens.ts';
 import { RateMatrix } from './RateMatrix.tsx';
 import { RatesHeader } from './RatesHeader.tsx';
@@ -47,6 +48,8 @@ function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMat
   const navigation = useAppNavigation();
   const { syncEngine } = useAccount();
   const { companies } = useReferenceData();
+  // At a large font scale, a banner in the toolbar leaves no height for the matrix.
+  const isBannerScrollable = useIsCompactLayout();
   const [query, setQuery] = useState('');
   const [showsUnsetOnly, setShowsUnsetOnly] = useState(false);
   const unsetCount = rows.flatMap(listUnsetCells).length;
@@ -85,6 +88,7 @@ function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMat
       <RateMatrix
         terminals={terminals}
         rows={visibleRows}
+        banner={isBannerScrollable && <StatusBanner />}
         filterKey={`${showsUnsetOnly}:${query}`}
         onPressCell={({ terminal, station }) =>
           navigation.navigate('RateForm', { terminalId: terminal.id, stationId: station.id, type })
@@ -99,7 +103,7 @@ function FilterableMatrix({ terminals, rows, type, onChangeType }: FilterableMat
       header={<RatesHeader type={type} hasRoutes />}
       toolbar={
         <>
-          <StatusBanner />
+          {!isBannerScrollable && <StatusBanner />}
           <SearchField
             placeholder={t('fleet.rates.search', { count: rows.length })}
             value={query}

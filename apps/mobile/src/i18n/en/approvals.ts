@@ -105,6 +105,7 @@ export const approvals = {
     confirm: 'Reopen load',
     done: '{{bolNumber}} reopened',
   },
+  commonReasons: 'Common reasons',
   commonReason: {
     photo: 'The photo is missing or can’t be read',
     litres: 'The litres don’t match the BOL',

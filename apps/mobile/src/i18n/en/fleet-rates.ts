@@ -81,6 +81,7 @@ export const rates = {
   adjustmentSummary: '{{label}} {{amount}}',
   addon: {
     label: 'Add-on',
+    newLine: 'New add-on',
     placeholder: 'e.g. Toll',
     amount: 'Adds ($)',
     labelField: 'Line {{number}}, add-on name',
@@ -88,6 +89,7 @@ export const rates = {
   },
   deduction: {
     label: 'Deduction',
+    newLine: 'New deduction',
     placeholder: 'e.g. Card fee',
     amount: 'Deducts ($)',
     labelField: 'Line {{number}}, deduction name',
