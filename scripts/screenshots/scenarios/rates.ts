@@ -79,6 +79,7 @@ export const SCENARIOS: Scenarios = {
     await phone.setSwitch('airplaneMode', true);
     await captureScreen('matrix-offline');
     await pressCell(phone, 'Hamilton', name);
+    await phone.waitForText(t('fleet.rates.rate.save'));
     await captureScreen('form');
     await phone.locateText(t('fleet.versions.fromStart')).scrollIntoViewIfNeeded();
     await captureScreen('form-history');

@@ -36,13 +36,12 @@ const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     paddingVertical: 14,
     borderRadius: RADIUS.field,
     backgroundColor: colors.surface,
   },
-  horizontalTile: { flexDirection: 'row', gap: SPACING.sm },
+  horizontalTile: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
   label: { flexShrink: 1 },
 }));

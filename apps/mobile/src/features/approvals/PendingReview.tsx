@@ -70,6 +70,7 @@ export function PendingReview(props: PendingReviewProps): ReactNode {
           <>
             <ErrorBanner error={submission.submitError} />
             <ButtonPair
+              wrapsPrimaryLabel
               secondary={<ReasonedDecisionButton decision="reject" load={load} onDecided={onDecided} />}
               primary={primaryButton}
             />

@@ -8,12 +8,12 @@ import { TextButton } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { useIsCompactLayout } from '../../ui/theme.ts';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 
 export function RatesHeader({ type, hasRoutes }: { type: RateType; hasRoutes: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const kind = type === 'rate' ? 'rates' : 'customer-prices';
   const importButton = { label: t('fleet.rates.import'), onPress: () => navigation.navigate('Import', { kind }) };
   return (
@@ -28,7 +28,7 @@ export function RatesHeader({ type, hasRoutes }: { type: RateType; hasRoutes: bo
               onPress={() => navigation.navigate('BulkRateChange', { type })}
             />
           )}
-          {isCompactLayout ? <IconButton icon={FileUp} {...importButton} /> : <TextButton {...importButton} />}
+          {isNarrowLayout ? <IconButton icon={FileUp} {...importButton} /> : <TextButton {...importButton} />}
         </Row>
       }
     />

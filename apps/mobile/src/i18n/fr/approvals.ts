@@ -41,8 +41,8 @@ export const approvals: typeof en.approvals = {
   bulk: {
     approve_one: 'Approuver ({{count}})\u00a0· {{total}}',
     approve_other: 'Approuver ({{count}})\u00a0· {{total}}',
-    confirmTitle_one: 'Approuver {{count}} voyage?',
-    confirmTitle_other: 'Approuver {{count}} voyages?',
+    confirmTitle_one: 'Approuver {{count}}\u00a0voyage?',
+    confirmTitle_other: 'Approuver {{count}}\u00a0voyages?',
     confirmMessage:
       'La paie des chauffeurs augmente de {{total}}. Vous pouvez rouvrir un voyage jusqu’à la fermeture de sa semaine de paie.',
     approved_one: '{{count}} voyage approuvé',
@@ -96,7 +96,7 @@ export const approvals: typeof en.approvals = {
       'Sa semaine de paie, du {{week}}, est fermée. Pour le corriger, ajoutez un ajustement dans une semaine ouverte.',
   },
   reason: 'Motif',
-  reasonPlaceholder: 'Écrivez un motif ou choisissez-en un',
+  reasonPlaceholder: 'Écrivez ou choisissez un motif',
   reasonHint: 'Le chauffeur le verra.',
   reject: {
     action: 'Refuser',

@@ -34,7 +34,7 @@ export const payroll: typeof en.payroll = {
     unratedCount_one: '{{count}} sans tarif',
     unratedCount_other: '{{count}} sans tarif',
     lateLoad: 'Tardif',
-    flatRate: 'Tarif fixe de {{rate}}',
+    flatRate: '{{rate}} fixe',
     addOnTerm: '+\u00a0{{amount}} {{label}}',
     deductionTerm: '−\u00a0{{amount}} {{label}}',
     emptyTitle: 'Aucun voyage cette semaine',
@@ -98,7 +98,7 @@ export const payroll: typeof en.payroll = {
   },
   reopen: {
     action: 'Rouvrir',
-    title: 'Rouvrir la semaine',
+    title: 'Rouvrir la paie',
     warningTitle: 'Les relevés du {{week}} seront annulés',
     warningMessage:
       'La prochaine fermeture émettra de nouveaux numéros. Les voyages tardifs reportés à une autre semaine y restent.',
@@ -110,7 +110,7 @@ export const payroll: typeof en.payroll = {
   markPaid: {
     action: 'Marquer payée',
     changeDate: 'Changer la date',
-    title: 'Inscrire le paiement',
+    title: 'Paiement',
     warningTitle: 'Une fois payée, la semaine du {{week}} ne peut plus être rouverte',
     warningMessage: 'Pour la corriger ensuite, ajoutez une prime ou une retenue dans une semaine ouverte.',
     date: 'Date du paiement',
@@ -182,7 +182,7 @@ export const payroll: typeof en.payroll = {
     exportCsv: 'Exporter le CSV',
   },
   yearly: {
-    title: 'Totaux annuels (T4A)',
+    title: 'Totaux des T4A',
     detail: 'Versé à chaque chauffeur, avant taxes',
     total: 'Versé en {{year}}, avant taxes',
     withTax: 'Avec taxes',
