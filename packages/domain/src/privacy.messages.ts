@@ -4,7 +4,7 @@ import { defineMessages } from './messages.ts';
 export const PRIVACY_NOTICE = defineMessages({
   en: {
     title: 'Privacy notice',
-    headline: 'Stored in Canada. Never sold.',
+    headline: 'Stored in Canada. Never\u00a0sold.',
     summary: 'Fuel Fleet uses your information only to run your fleet. It has no ads and doesn’t track your location.',
     sections: {
       collection: {

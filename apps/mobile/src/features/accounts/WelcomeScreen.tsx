@@ -14,7 +14,7 @@ import { TankerIllustration } from './TankerIllustration.tsx';
 
 /** The narrowest screen on which each sentence of the title fits on one line at the display size. */
 const MIN_DISPLAY_TITLE_WIDTH = 375;
-/** Keeps the message smaller than the title, and the first buttons on a small screen. */
+/** Keeps the messages smaller than the title, and the buttons on a small screen. */
 const MAX_MESSAGE_FONT_SCALE = 1.4;
 
 function WelcomeContent(): ReactNode {
@@ -58,7 +58,12 @@ function WelcomeContent(): ReactNode {
             label={t('accounts.signIn.submit')}
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Text variant="secondary" color="onHeroSecondary" align="center">
+          <Text
+            variant="secondary"
+            color="onHeroSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+          >
             {t('accounts.welcome.terms')}
           </Text>
         </Column>

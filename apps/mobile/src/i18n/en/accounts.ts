@@ -12,7 +12,7 @@ export const accounts = {
     phone: 'Phone (optional)',
     password: 'Password',
     newPassword: 'New password',
-    passwordHint: 'At least {{length}} characters.',
+    passwordHint: 'At least {{length}}\u00a0characters.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     organisationName: 'Fleet name',
@@ -38,7 +38,7 @@ export const accounts = {
   },
   signIn: {
     title: 'Welcome back',
-    message: 'Sign in with the e-mail address that you use for your fleet.',
+    message: 'Sign in with the address that you use for your fleet.',
     submit: 'Sign in',
     forgotPassword: 'Forgot password',
     useCode: 'E-mail me a sign-in link',
