@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createStyles, useIsCompactLayout, useIsNarrowLayout } from './theme.ts';
-import { RADIUS, SPACING } from './tokens.ts';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface TilePickerProps<Value> {
@@ -64,7 +64,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  contentWidth: { flexBasis: 'auto', flexShrink: 1 },
+  contentWidth: { flexBasis: 'auto', flexShrink: 1, minWidth: TOUCH_TARGET_SIZE + SPACING.sm },
   halfWidth: { flexBasis: '40%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
 }));

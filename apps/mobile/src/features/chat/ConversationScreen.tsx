@@ -3,7 +3,7 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen.tsx';
@@ -14,11 +14,11 @@ import { useContacts, type Contact } from '../../data/queries/contacts.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import type { MessagePrefill } from '../../routes/chat.ts';
 import type { RouteProps } from '../../routes/routes.ts';
-import { Banner } from '../../ui/Banner.tsx';
+import { Banner, BannerMessageVisibilityContext } from '../../ui/Banner.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { createStyles, useIsNarrowLayout } from '../../ui/theme.ts';
 import { MAX_FOOTER_FONT_SCALE, SPACING } from '../../ui/tokens.ts';
 import { Composer } from './Composer.tsx';
 import { MessageList } from './MessageList.tsx';
@@ -36,15 +36,16 @@ function Thread({ contactId, contact, conversation, prefill }: ThreadProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const isNarrowLayout = useIsNarrowLayout();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const contactName = getContactName(t, contact);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={SPACING.md - paddingBottom} style={styles.frame}>
       <Screen header={<ScreenHeader title={contactName} />}>
         {/* On a small phone, the banner and the keyboard together leave no room for messages. */}
-        <ScrollView alwaysBounceVertical={false} style={styles.banner}>
-          {!isKeyboardVisible && <StatusBanner />}
-        </ScrollView>
+        <BannerMessageVisibilityContext value={!isNarrowLayout}>
+          <View style={styles.banner}>{!isKeyboardVisible && <StatusBanner />}</View>
+        </BannerMessageVisibilityContext>
         <Column isFlexible>
           <MessageList contactId={contactId} contactName={contactName} conversation={conversation} />
         </Column>
@@ -109,8 +110,7 @@ export function ConversationScreen({ route: { params } }: RouteProps<'Conversati
 
 const useStyles = createStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.surface },
-  // At a large font scale the banner scrolls, so that the messages keep most of the screen.
-  banner: { flexGrow: 0, maxHeight: '25%', marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   composer: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,

@@ -8,7 +8,7 @@ import { IconTile } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompactLayout } from '../../ui/theme.ts';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 import { MAX_FOOTER_FONT_SCALE } from '../../ui/tokens.ts';
 import type { MessageDraft } from './use-message-draft.ts';
 
@@ -21,7 +21,7 @@ interface AttachmentRowProps {
 
 function AttachmentRow({ thumbnail, title, removeLabel, onRemove }: AttachmentRowProps): ReactNode {
   const { t } = useTranslation();
-  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row gap="md">
       {thumbnail}
@@ -29,7 +29,7 @@ function AttachmentRow({ thumbnail, title, removeLabel, onRemove }: AttachmentRo
         <Text weight="semibold" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
           {title}
         </Text>
-        {!isCompactLayout && (
+        {!isNarrowLayout && (
           <Text variant="secondary" color="textSecondary">
             {t('chat.composer.attached')}
           </Text>

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../routes/routes.ts';
 import { Icon, IconTile } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createStyles, useIsCompactLayout } from '../../ui/theme.ts';
+import { createStyles, useIsNarrowLayout } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
@@ -20,7 +20,7 @@ export function MessageLoadLink({ loadLink: { id, bolNumber } }: { loadLink: Loa
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const { role } = useAccount();
   const title = <Text weight="semibold">{t('chat.loadLink', { bolNumber })}</Text>;
   if (role === 'mechanic') {
@@ -33,14 +33,14 @@ export function MessageLoadLink({ loadLink: { id, bolNumber } }: { loadLink: Loa
       style={styles.attachment}
     >
       <Row gap="md" style={styles.loadLink}>
-        {!isCompactLayout && <IconTile icon={Truck} size={40} />}
+        {!isNarrowLayout && <IconTile icon={Truck} size={40} />}
         <Column style={styles.loadText}>
           {title}
           <Text variant="secondary" color="textSecondary">
             {t('chat.thread.viewLoad')}
           </Text>
         </Column>
-        {!isCompactLayout && <Icon icon={ChevronRight} />}
+        {!isNarrowLayout && <Icon icon={ChevronRight} />}
       </Row>
     </Touchable>
   );

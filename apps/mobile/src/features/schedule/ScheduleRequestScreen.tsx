@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { DecisionButtons } from './requests/DecisionButtons.tsx';
 import { AuthorButtons, SwapAnswerButtons } from './requests/DriverRequestButtons.tsx';
+import { MessageDriverButton } from './requests/MessageDriverButton.tsx';
 import type { RequestView } from './requests/request-views.ts';
 import { RequestGate } from './requests/RequestGate.tsx';
 import { RequestSummary } from './requests/RequestSummary.tsx';
@@ -42,6 +43,7 @@ function RequestDetail({ request }: { request: RequestView }): ReactNode {
         <Card>
           <RequestSummary request={request} />
         </Card>
+        {role === 'broker' && <MessageDriverButton driverId={request.driverId} />}
         {role === 'driver' && <OwnDayShifts date={request.date} />}
         {role === 'driver' && isPending && (
           <Banner icon={Info} title={t(`schedule.request.explanation.${request.kind}`)} />

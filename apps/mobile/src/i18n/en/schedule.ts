@@ -43,6 +43,7 @@ export const schedule = {
     ownShifts: 'Your shifts that day',
     missingTitle: 'Request not found',
     missingMessage: 'It was withdrawn, or belongs to another account.',
+    messageDriver: 'Message {{name}}',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw your request for {{date}}?',
     withdrawMessage: 'Your schedule stays as it is.',

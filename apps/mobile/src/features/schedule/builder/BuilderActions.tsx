@@ -7,13 +7,13 @@ import { useAppNavigation } from '../../../routes/routes.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
-import { useIsCompactLayout } from '../../../ui/theme.ts';
+import { useIsNarrowLayout } from '../../../ui/theme.ts';
 import type { WeekBuilder } from './use-week-builder.ts';
 
 export function BuilderActions({ builder }: { builder: WeekBuilder }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   // The server builds the e-mails, so it must have every edit first.
   const saving = useMutation({
     mutationFn: builder.saveEdits,
@@ -27,7 +27,11 @@ export function BuilderActions({ builder }: { builder: WeekBuilder }): ReactNode
   return (
     <Row>
       {builder.canUndo &&
-        (isCompactLayout ? <IconButton {...undoProps} /> : <Button {...undoProps} variant="neutral" />)}
+        (isNarrowLayout ? (
+          <IconButton {...undoProps} color="text" background="surfaceMuted" />
+        ) : (
+          <Button {...undoProps} variant="neutral" />
+        ))}
       <Column isFlexible>
         <Button
           icon={Mail}

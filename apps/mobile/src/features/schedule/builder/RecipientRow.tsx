@@ -8,6 +8,7 @@ import { joinDetails } from '../../../i18n/formatter.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { useIsNarrowLayout } from '../../../ui/theme.ts';
 import type { Tone } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import type { EmailStatus } from './use-schedule-email.ts';
@@ -24,6 +25,7 @@ interface RecipientRowProps {
 
 export function RecipientRow({ driver, shiftCount, status, isSelected, onToggle }: RecipientRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Touchable role="checkbox" aria-checked={isSelected} onPress={() => onToggle()}>
       <ListRow
@@ -35,6 +37,7 @@ export function RecipientRow({ driver, shiftCount, status, isSelected, onToggle 
           status === undefined && t('schedule.shiftCount', { count: shiftCount }),
           formatEmailAddress(driver.email),
         )}
+        isStacked={isNarrowLayout}
         trailing={status && <Badge tone={STATUS_TONES[status]} label={t(`schedule.email.status.${status}`)} />}
       />
     </Touchable>

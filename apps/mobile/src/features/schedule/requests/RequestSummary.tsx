@@ -14,7 +14,7 @@ import { Badge } from '../../../ui/Badge.tsx';
 import { IconTile, type IconComponent } from '../../../ui/Icon.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { useIsCompactLayout } from '../../../ui/theme.ts';
+import { useIsCompactLayout, useIsNarrowLayout } from '../../../ui/theme.ts';
 import type { RequestView } from './request-views.ts';
 import { RequestEffect } from './RequestEffect.tsx';
 import { RequestStatusBadge } from './RequestStatusBadge.tsx';
@@ -37,6 +37,7 @@ export function RequestSummary({ request }: { request: RequestView }): ReactNode
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const { role, userId } = useAccount();
   const { getDriverName, formatSummary } = useRequestFormat();
   const { swapWithId, reason } = request;
@@ -58,10 +59,10 @@ export function RequestSummary({ request }: { request: RequestView }): ReactNode
           <Text variant="secondary" color="textSecondary">
             {capitalizeFirstLetter(formatter.formatWeekdayAndDate(request.date))}
           </Text>
-          {isCompactLayout && statusBadge}
         </Column>
-        {!isCompactLayout && statusBadge}
+        {!isNarrowLayout && statusBadge}
       </Row>
+      {isNarrowLayout && statusBadge && <Row>{statusBadge}</Row>}
       {reason !== undefined && <Text selectable>{t('schedule.request.quotedReason', { reason })}</Text>}
       {swapWithId !== null && (
         <Row>
