@@ -36,7 +36,7 @@ export function MessageLoadLink({ loadLink: { id, bolNumber } }: { loadLink: Loa
         {!isNarrowLayout && <IconTile icon={Truck} size={40} />}
         <Column style={styles.loadText}>
           {title}
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary" color="primary">
             {t('chat.thread.viewLoad')}
           </Text>
         </Column>

@@ -28,7 +28,6 @@ import { useActiveDrivers } from './builder/use-active-drivers.ts';
 import { useShiftTemplates } from './builder/use-shift-templates.ts';
 import { useWeekBuilder } from './builder/use-week-builder.ts';
 import { WeekWarnings } from './builder/Warnings.tsx';
-import { ShiftEditQueueProvider } from './ShiftEditQueueProvider.tsx';
 
 function BuilderHeader({
   isSearching,
@@ -80,7 +79,7 @@ function NoDriversScreen(): ReactNode {
   );
 }
 
-function Builder(): ReactNode {
+export function ScheduleBuilderScreen(): ReactNode {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
   const firstWeekStart = useFirstScheduleWeekStart();
@@ -164,13 +163,5 @@ function Builder(): ReactNode {
         </ScrollContent>
       )}
     </Screen>
-  );
-}
-
-export function ScheduleBuilderScreen(): ReactNode {
-  return (
-    <ShiftEditQueueProvider>
-      <Builder />
-    </ShiftEditQueueProvider>
   );
 }

@@ -127,8 +127,8 @@ export const schedule = {
     day_off: '{{name}} has an approved day off',
     driver_document: '{{name}} has an expired document',
     truck_document: '{{name}} has an expired document',
-    more_one: '{{count}} more warning',
-    more_other: '{{count}} more warnings',
+    more_one: '{{count}}\u00a0more\u00a0warning',
+    more_other: '{{count}}\u00a0more\u00a0warnings',
   },
   editor: {
     title: 'Edit shift',

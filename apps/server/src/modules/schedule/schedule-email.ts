@@ -50,13 +50,17 @@ function listShiftCells(language: Language, schedule: WeekSchedule, shift: Shift
   ];
 }
 
+/** The truck is under the hours, because three columns do not fit a phone. */
 function buildShiftTable(language: Language, rows: string[][]): Html {
   const messages = SCHEDULE_MESSAGES[language];
   const titles = messages.columnTitles.map((title) => buildHtml`<th scope="col" style="${CELL_STYLE}">${title}</th>`);
-  const buildCell = (text: string): Html => buildHtml`<td style="${CELL_STYLE}">${text}</td>`;
+  const buildRow = ([day = '', hours = '', truck = '']: string[]): Html => buildHtml`<tr>
+    <td style="${CELL_STYLE}">${day}</td>
+    <td style="${CELL_STYLE}"><div style="font-weight:600">${hours}</div>${truck}</td>
+  </tr>`;
   return buildHtml`<table style="width:100%;border-collapse:collapse;font-size:15px">
     <thead><tr>${titles}</tr></thead>
-    <tbody>${rows.map((cells) => buildHtml`<tr>${cells.map(buildCell)}</tr>`)}</tbody>
+    <tbody>${rows.map(buildRow)}</tbody>
   </table>
   <p style="color:#51616E;font-size:14px">${messages.footer}</p>`;
 }

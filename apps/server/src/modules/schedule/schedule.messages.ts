@@ -6,7 +6,7 @@ export const SCHEDULE_MESSAGES = defineMessages({
     dayPattern: 'cccc, LLL d',
     weekStartPattern: 'LLL d',
     weekEndPattern: 'LLL d, yyyy',
-    columnTitles: ['Day', 'Hours', 'Truck'],
+    columnTitles: ['Day', 'Shift'],
     footer:
       'Open the attached file to add these shifts to your calendar. To ask for a change, use Schedule in the app.',
     formatSubject: (organisationName: string, week: string): string => `Your ${organisationName} schedule, ${week}`,
@@ -25,7 +25,7 @@ export const SCHEDULE_MESSAGES = defineMessages({
     dayPattern: 'cccc d LLL',
     weekStartPattern: 'd LLL',
     weekEndPattern: 'd LLL yyyy',
-    columnTitles: ['Jour', 'Heures', 'Camion'],
+    columnTitles: ['Jour', 'Quart'],
     footer:
       'Ouvrez le fichier joint pour ajouter ces quarts à votre calendrier. Pour demander un changement, allez à Horaire dans l’application.',
     formatSubject: (organisationName, week) => `Votre horaire chez ${organisationName}, ${week}`,
