@@ -61,10 +61,10 @@ describe('the Billing screen', () => {
     expect(await screen.findByRole('button', { name: expectedAction })).toBeOnTheScreen();
   });
 
-  test('says where the payment instructions are when an amount is due', async () => {
+  test('says where the payment instructions are when an invoice is overdue', async () => {
     await openFakeBilling(new FakeBillingService('past_due'));
 
-    expect(await screen.findByText('The instructions are on the invoice that we e-mailed.')).toBeOnTheScreen();
+    expect(await screen.findByText('The invoice e-mail has the instructions.')).toBeOnTheScreen();
   });
 
   test('leaves the read-only state when the broker subscribes in the browser', async () => {

@@ -17,13 +17,22 @@ export function ExportRow({ icon, title, subtitle, request }: ExportRowProps): R
   const { t } = useTranslation();
   const colors = useColors();
   const { mutate: exportDocument, isPending } = useDocumentExport();
+
+  /** The row stays a button during the export, so a screen reader keeps its focus. */
+  function startExport(): void {
+    if (!isPending) {
+      exportDocument(request);
+    }
+  }
+
   return (
     <ListRow
       leading={<IconTile icon={icon} />}
       title={title}
       subtitle={subtitle}
       trailing={isPending && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
-      onPress={isPending ? undefined : () => exportDocument(request)}
+      hasChevron={!isPending}
+      onPress={startExport}
     />
   );
 }

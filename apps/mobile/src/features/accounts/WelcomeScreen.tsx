@@ -13,7 +13,9 @@ import { Logo } from './Logo.tsx';
 import { TankerIllustration } from './TankerIllustration.tsx';
 
 /** The narrowest screen on which each sentence of the title fits on one line at the display size. */
-const MIN_DISPLAY_TITLE_WIDTH = 375;
+const MIN_FULL_SIZE_WIDTH = 375;
+/** The shortest screen that shows every button below the full-size logo and title. */
+const MIN_FULL_SIZE_HEIGHT = 760;
 /** Keeps the messages smaller than the title, and the buttons on a small screen. */
 const MAX_MESSAGE_FONT_SCALE = 1.4;
 
@@ -22,17 +24,18 @@ function WelcomeContent(): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isFullSize = width >= MIN_FULL_SIZE_WIDTH && height >= MIN_FULL_SIZE_HEIGHT;
   const isFocused = useIsFocused();
   const isCompactLayout = useIsCompactLayout();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Column gap="xl" style={styles.margins}>
-          <Logo size={64} />
+        <Column gap={isFullSize ? 'xl' : 'lg'} style={[styles.margins, isFullSize && styles.fullSizeHeader]}>
+          <Logo size={isFullSize ? 64 : 48} />
           <Column gap="md">
-            <Text variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'} color="onHero" role="heading">
+            <Text variant={isFullSize ? 'display' : 'title'} color="onHero" role="heading">
               {t('accounts.welcome.title')}
             </Text>
             <Text
@@ -87,8 +90,9 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: SPACING.lg,
-    paddingTop: SPACING.xxl,
+    paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
+  fullSizeHeader: { paddingTop: SPACING.lg },
   margins: { paddingHorizontal: SPACING.xl },
 }));

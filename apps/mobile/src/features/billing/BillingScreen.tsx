@@ -1,5 +1,4 @@
 import { isSubscribed, type BillingStatus } from '@fuel-fleet/domain/billing';
-import { isZeroAmount } from '@fuel-fleet/domain/money';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
@@ -34,7 +33,7 @@ function BillingDetails({
   return (
     <>
       <BillingHero status={status} />
-      {!isZeroAmount(status.amountDue) && (
+      {status.subscriptionStatus === 'past_due' && (
         <Banner tone="primary" icon={Mail} title={t('billing.howToPay')} message={t('billing.howToPayMessage')} />
       )}
       <PlanCard status={status} />

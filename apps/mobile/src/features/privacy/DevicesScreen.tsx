@@ -20,7 +20,7 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompactLayout } from '../../ui/theme.ts';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 
 function SignOutButton({ sessionId, name }: { sessionId: string; name: string }): ReactNode {
   const { t } = useTranslation();
@@ -66,12 +66,12 @@ function SignOutOthersButton(): ReactNode {
 function DeviceCard({ device }: { device: SignedInDevice }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const name = device.deviceName ?? t('privacy.devices.unnamed');
   return (
     <Card>
       <Row gap="md" accessible>
-        {!isCompactLayout && <IconTile icon={Smartphone} tone={device.isCurrent ? 'success' : 'neutral'} />}
+        {!isNarrowLayout && <IconTile icon={Smartphone} tone={device.isCurrent ? 'success' : 'neutral'} />}
         <Column isFlexible>
           <Text weight="semibold">{name}</Text>
           {!device.isCurrent && (

@@ -24,10 +24,10 @@ export const accounts = {
   },
   signUp: {
     fleetTitle: 'Set up your fleet',
-    fleetMessage: 'Free for {{dayCount}} days. No card, no contract.',
+    fleetMessage: 'Free for {{dayCount}} days. No\u00a0card, no\u00a0contract.',
     fleetSubmit: 'Start free trial',
     inviteTitle: 'Join your fleet',
-    inviteMessage: 'Use the code that your broker sent you.',
+    inviteMessage: 'Use the code from your broker.',
     inviteSubmit: 'Join fleet',
     consent: 'By continuing, you agree to the <notice>privacy notice</notice>.',
     method: 'How you’ll sign in',
@@ -120,12 +120,13 @@ export const accounts = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out of Fuel Fleet?',
-    message: 'You’ll need a connection to sign in again as\n{{email}}',
+    message: 'You’ll need a connection to sign in again\u00a0as\n{{email}}',
     unsentTitle_one: '{{count}} item hasn’t been sent',
     unsentTitle_other: '{{count}} items haven’t been sent',
-    unsentMessage_one: 'Nobody else has it yet. It stays on this phone, and sends when you sign in here as\n{{email}}',
+    unsentMessage_one:
+      'Nobody else has it yet. It stays on this phone, and sends when you sign in here\u00a0as\n{{email}}',
     unsentMessage_other:
-      'Nobody else has them yet. They stay on this phone, and send when you sign in here as\n{{email}}',
+      'Nobody else has them yet. They stay on this phone, and send when you sign in here\u00a0as\n{{email}}',
     confirmUnsent: 'Sign out anyway',
     cancel: 'Stay signed in',
   },

@@ -18,7 +18,7 @@ export const billing = {
   amountDue: 'Amount due',
   pastDue: 'Your fleet is read-only until your payment is recorded.',
   howToPay: 'How to pay',
-  howToPayMessage: 'The instructions are on the invoice that we e-mailed.',
+  howToPayMessage: 'The invoice e-mail has the instructions.',
   account: 'Account',
   plan: 'Plan',
   noPlan: 'None',

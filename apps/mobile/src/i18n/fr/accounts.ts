@@ -26,7 +26,7 @@ export const accounts: typeof en.accounts = {
   },
   signUp: {
     fleetTitle: 'Créez votre flotte',
-    fleetMessage: 'Gratuit pendant {{dayCount}} jours. Sans carte ni contrat.',
+    fleetMessage: 'Gratuit pendant {{dayCount}}\u00a0jours. Sans carte ni contrat.',
     fleetSubmit: 'Commencer l’essai gratuit',
     inviteTitle: 'Rejoignez votre flotte',
     inviteMessage: 'Utilisez le code envoyé par votre courtier.',
@@ -125,13 +125,13 @@ export const accounts: typeof en.accounts = {
   signOut: {
     label: 'Se déconnecter',
     title: 'Se déconnecter de Fuel Fleet?',
-    message: 'Il faudra du réseau pour vous reconnecter avec\n{{email}}',
+    message: 'Il faudra du réseau pour vous reconnecter\u00a0avec\n{{email}}',
     unsentTitle_one: '{{count}} élément n’a pas été envoyé',
     unsentTitle_other: '{{count}} éléments n’ont pas été envoyés',
     unsentMessage_one:
-      'Personne d’autre ne l’a. Il reste sur ce téléphone et sera envoyé quand vous vous y connecterez avec\n{{email}}',
+      'Personne d’autre ne l’a. Il reste sur ce téléphone et sera envoyé quand vous vous y connecterez\u00a0avec\n{{email}}',
     unsentMessage_other:
-      'Personne d’autre ne les a. Ils restent sur ce téléphone et seront envoyés quand vous vous y connecterez avec\n{{email}}',
+      'Personne d’autre ne les a. Ils restent sur ce téléphone et seront envoyés quand vous vous y connecterez\u00a0avec\n{{email}}',
     confirmUnsent: 'Se déconnecter quand même',
     cancel: 'Garder ma session',
   },

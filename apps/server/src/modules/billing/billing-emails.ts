@@ -9,7 +9,7 @@ import { BILLING_MESSAGES } from './billing.messages.ts';
 import { buildInvoiceContent, type InvoiceRow, type TextSection } from './invoice-content.ts';
 import type { Invoice } from './invoices.repository.ts';
 
-const CELL_STYLE = 'padding:10px 0;border-top:1px solid #DFE5EA;vertical-align:top';
+const CELL_STYLE = 'padding:10px 0;border-top:1px solid #DFE5EA;vertical-align:top;text-wrap:balance';
 
 function buildRow({ label, value }: InvoiceRow): Html {
   return buildHtml`<tr>

@@ -47,7 +47,7 @@ const STYLE_SHEET = buildHtml`<style>
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   th, td { padding: 10px 0; border-top: 1px solid var(--border); overflow-wrap: normal; vertical-align: top; }
   th { color: var(--text-secondary); font-weight: 400; text-align: left; }
-  td { font-weight: 600; text-align: right; }
+  td { font-weight: 600; text-align: right; text-wrap: balance; }
   tfoot th, tfoot td { color: var(--text); font-size: 20px; font-weight: 700; }
   tr { display: flex; }
   tr > * { flex: auto; }
