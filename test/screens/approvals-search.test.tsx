@@ -9,7 +9,7 @@ import {
 import { openLoad, pressLabel } from '../support/load-screens.ts';
 import { approveLoad, createFleet, setRate, submitLoad } from '../support/test-fleet.ts';
 
-const SEARCH_LABEL = 'BOL number, or its last digits';
+const SEARCH_LABEL = 'BOL or last digits';
 const OLD_LOAD = { bolNumber: 'BL-100', loadedAt: '2026-03-03T15:00:00Z' };
 
 let fleet;
@@ -107,7 +107,7 @@ describe('the audit log', () => {
 
     await openAuditLog();
 
-    expect(await screen.findByText('Safety +$150.00')).toBeOnTheScreen();
+    expect(await screen.findByText('Safety +\u2060$150.00')).toBeOnTheScreen();
     expect(screen.getByText('Week of Dec 28 – Jan 3 closed')).toBeOnTheScreen();
   });
 

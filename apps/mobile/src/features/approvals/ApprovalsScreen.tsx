@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 import { ApprovalFilterChips, type ApprovalFilter } from './ApprovalFilterChips.tsx';
 import { BulkApprovalFooter } from './BulkApprovalControls.tsx';
 import { PendingLoadList } from './PendingLoadList.tsx';
@@ -64,6 +65,7 @@ export function ApprovalsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isReadOnly = useIsReadOnly();
+  const title = t(useIsNarrowLayout() ? 'approvals.shortTitle' : 'approvals.title');
   const [filter, setFilter] = useState<ApprovalFilter>({ status: 'submitted' });
   const { isFlaggedOnly, ...criteria } = filter;
   const showsPendingLoads = filter.status === 'submitted';
@@ -82,7 +84,7 @@ export function ApprovalsScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('approvals.title')} action={<HeaderActions />} />}
+      header={<ScreenHeader title={title} action={<HeaderActions />} />}
       toolbar={<ApprovalFilterChips filter={filter} pendingCount={pendingLoads?.length ?? 0} onChange={setFilter} />}
       footer={
         firstLoadId &&

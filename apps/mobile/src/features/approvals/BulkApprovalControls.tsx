@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/ErrorState.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { useIsNarrowLayout } from '../../ui/theme.ts';
 import type { BulkApproval } from './use-bulk-approval.ts';
 
 interface BulkApprovalFooterProps {
@@ -14,6 +15,7 @@ interface BulkApprovalFooterProps {
 
 export function BulkApprovalFooter({ bulkApproval, onStartReview }: BulkApprovalFooterProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   const { selectedIds, totalText, error, isApproving, approveSelection } = bulkApproval;
   if (selectedIds.length === 0) {
     return <Button label={t('approvals.startReview')} onPress={onStartReview} />;
@@ -22,7 +24,7 @@ export function BulkApprovalFooter({ bulkApproval, onStartReview }: BulkApproval
     <>
       <ErrorBanner error={error} />
       <Button
-        icon={Check}
+        icon={isNarrowLayout ? undefined : Check}
         label={t('approvals.bulk.approve', { count: selectedIds.length, total: totalText })}
         isBusy={isApproving}
         onPress={approveSelection}

@@ -3,13 +3,13 @@ import type { AuditEntry, LoadAction } from '@fuel-fleet/domain/audit';
 import type { RateType } from '@fuel-fleet/domain/customer-prices';
 import type { EffectiveDated } from '@fuel-fleet/domain/effective-dates';
 import type { LoadInput } from '@fuel-fleet/domain/loads';
-import { getSignedAmount } from '@fuel-fleet/domain/pay';
 import type { RateRecord } from '@fuel-fleet/domain/rates';
 import type { DriverTaxSettingRecord, TaxRateRecord } from '@fuel-fleet/domain/tax';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
+import { formatAdjustment } from '../../components/format-adjustment.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import type { ChangeDescription, DescriptionContext } from './change-description.ts';
 import { listDecisionLines, LOAD_ACTION_APPEARANCES } from './load-actions.ts';
@@ -36,12 +36,7 @@ function describeRateChange(context: DescriptionContext, type: RateType, entry: 
   const { t, formatter, terminals, stations } = context;
   const rate = entry.details as RateRecord;
   const isDeleted = entry.action === 'deleted';
-  const adjustmentTexts = rate.adjustments.map((adjustment) =>
-    t('approvals.audit.labelledAmount', {
-      label: adjustment.label,
-      amount: formatter.formatSignedMoney(getSignedAmount(adjustment)),
-    }),
-  );
+  const adjustmentTexts = rate.adjustments.map((adjustment) => formatAdjustment(formatter, adjustment));
   return {
     icon: Grid,
     tone: isDeleted ? 'danger' : 'primary',

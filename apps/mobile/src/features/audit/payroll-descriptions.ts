@@ -1,12 +1,12 @@
 import type { AuditEntry } from '@fuel-fleet/domain/audit';
 import type { LocalDate } from '@fuel-fleet/domain/calendar';
 import type { Money } from '@fuel-fleet/domain/money';
-import { getSignedAmount } from '@fuel-fleet/domain/pay';
 import type { PayAdjustmentRecord } from '@fuel-fleet/domain/pay-adjustments';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import { formatAdjustment } from '../../components/format-adjustment.ts';
 import type { ChangeDescription, DescriptionContext } from './change-description.ts';
 
 const WEEK_APPEARANCES = {
@@ -44,13 +44,13 @@ export function describeAdjustmentChange(
 ): ChangeDescription {
   const action = entry.action as 'created' | 'edited' | 'deleted';
   const adjustment = entry.details as PayAdjustmentRecord & { weekCount: number };
-  const { kind, label, driverId, weekStart, weekCount } = adjustment;
+  const { kind, driverId, weekStart, weekCount } = adjustment;
   return {
     icon: Banknote,
     tone: action === 'deleted' ? 'danger' : 'primary',
     title: t(`approvals.audit.${kind}.${action}`, { name: users.get(driverId)?.fullName ?? t('common.removed') }),
     lines: [
-      t('approvals.audit.labelledAmount', { label, amount: formatter.formatSignedMoney(getSignedAmount(adjustment)) }),
+      formatAdjustment(formatter, adjustment),
       t('approvals.audit.adjustedWeeks', { count: weekCount, week: formatter.formatWeek(weekStart) }),
     ],
   };

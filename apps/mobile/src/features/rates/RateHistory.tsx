@@ -1,8 +1,8 @@
 import { RATE_PATHS, type RateVersion } from '@fuel-fleet/domain/customer-prices';
-import { getSignedAmount } from '@fuel-fleet/domain/pay';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAdjustment } from '../../components/format-adjustment.ts';
 import { useCommandButton } from '../../components/use-command-button.ts';
 import { VersionHistory } from '../../components/VersionHistory.tsx';
 import { useFormatter } from '../../i18n/formatter-context.ts';
@@ -52,13 +52,7 @@ export function RateHistory({ rates }: { rates: RateVersion[] }): ReactNode {
   }
 
   function formatAdjustments({ adjustments }: RateVersion): string {
-    const summaries = adjustments.map((adjustment) =>
-      t('fleet.rates.adjustmentSummary', {
-        label: adjustment.label,
-        amount: formatter.formatSignedMoney(getSignedAmount(adjustment)),
-      }),
-    );
-    return joinDetails(...summaries);
+    return joinDetails(...adjustments.map((adjustment) => formatAdjustment(formatter, adjustment)));
   }
 
   return (

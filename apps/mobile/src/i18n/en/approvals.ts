@@ -2,6 +2,7 @@ import { audit, history } from './audit.ts';
 
 export const approvals = {
   title: 'Load approvals',
+  shortTitle: 'Approvals',
   checkFirst: 'Check first',
   ready: 'Ready',
   selectAll: 'Select all',
@@ -143,7 +144,7 @@ export const approvals = {
   },
   search: {
     title: 'Find a load',
-    placeholder: 'BOL number, or its last digits',
+    placeholder: 'BOL or last digits',
     offline: 'Only the newest loads on this phone are searched.',
     emptyTitle: 'No loads yet',
     emptyMessage: 'Every load that your drivers log can be found here.',

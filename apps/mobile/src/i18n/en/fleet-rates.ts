@@ -78,7 +78,6 @@ export const rates = {
   amount: { per_load: 'Dollars per load', per_litre: 'Dollars per litre' },
   centsHint: 'That’s {{cents}} a litre.',
   terms: { per_load: '{{amount}} per load', per_litre: '{{amount}} per litre' },
-  adjustmentSummary: '{{label}} {{amount}}',
   addon: {
     label: 'Add-on',
     newLine: 'New add-on',

@@ -122,7 +122,7 @@ export const payroll = {
     kind: { bonus: 'Bonus', deduction: 'Deduction' },
     noDrivers: 'Invite a driver from the Fleet tab first.',
     label: 'Description',
-    labelPlaceholder: { bonus: 'e.g. Weekend bonus', deduction: 'e.g. Insurance' },
+    labelPlaceholder: { bonus: 'e.g. Referral', deduction: 'e.g. Insurance' },
     labelHint: 'The driver sees this on their statement.',
     amount: 'Amount',
     payWeek: 'Pay week',

@@ -3,6 +3,7 @@ import { audit, history } from './audit.ts';
 
 export const approvals: typeof en.approvals = {
   title: 'Approbations',
+  shortTitle: 'Approbations',
   checkFirst: 'À vérifier',
   ready: 'Prêts',
   selectAll: 'Tout cocher',

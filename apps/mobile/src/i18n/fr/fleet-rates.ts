@@ -81,7 +81,6 @@ export const rates: typeof en.rates = {
   amount: { per_load: 'Dollars par voyage', per_litre: 'Dollars par litre' },
   centsHint: 'Soit {{cents}} le litre.',
   terms: { per_load: '{{amount}} par voyage', per_litre: '{{amount}} le litre' },
-  adjustmentSummary: '{{label}} {{amount}}',
   addon: {
     label: 'Supplément',
     newLine: 'Nouveau supplément',

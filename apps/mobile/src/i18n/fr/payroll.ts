@@ -127,7 +127,7 @@ export const payroll: typeof en.payroll = {
     kind: { bonus: 'Prime', deduction: 'Retenue' },
     noDrivers: 'Invitez d’abord un chauffeur dans l’onglet Flotte.',
     label: 'Description',
-    labelPlaceholder: { bonus: 'Ex.\u00a0: prime de nuit', deduction: 'Ex.\u00a0: assurance' },
+    labelPlaceholder: { bonus: 'Ex.\u00a0: sécurité', deduction: 'Ex.\u00a0: assurance' },
     labelHint: 'Le chauffeur la voit sur son relevé.',
     amount: 'Montant',
     payWeek: 'Semaine de paie',
