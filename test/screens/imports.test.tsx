@@ -64,6 +64,18 @@ test('a grid without a unit is previewed in the unit that the broker chose', asy
   expect(await screen.findByText('0.55¢/L')).toBeOnTheScreen();
 });
 
+test('a changed capacity is previewed in litres', async () => {
+  const broker = await signUpBroker(server);
+  await broker.fetchBody('POST', '/trucks', { unitNumber: '007', plate: 'PA 1', capacityLitres: 58_000 });
+  const device = await openFleet(broker, /^Trucks,/);
+  await pressButton('Import');
+  await chooseFile(device, ['Unit,Plate,Capacity', '007,PA 1,61000']);
+
+  await pressButton('Preview import');
+
+  expect(await screen.findByText(/Capacity in litres: 58,000 L → 61,000 L/)).toBeOnTheScreen();
+});
+
 test('a file that changes nothing ends with Done', async () => {
   const { broker } = await createFleet(server);
   const device = await openFleet(broker, /^Zones,/);

@@ -39,10 +39,18 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('fleet.segment.company.title'));
     await phone.pressButton('Acme Oil');
     await captureScreen('company-form');
+    await phone.pressButton(t('fleet.record.archive'));
+    await captureScreen('archive-confirmation');
+    await phone.pressButton(t('common.cancel'));
     await deleteFleetRecord(dependencies, broker, company);
     await phone.waitForText(t('fleet.record.missingTitle'));
     await captureScreen('record-missing');
     await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('fleet.segment.zone.title'));
+    await phone.pressButton(t('fleet.segment.zone.add'));
+    await phone.pressButton(t('common.save'), { exact: true });
+    await captureScreen('zone-form-error');
+    await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('fleet.segment.truck.title'));
     await phone.setSwitch('airplaneMode', true);
     await captureScreen('trucks-offline');

@@ -1,4 +1,5 @@
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
+import { createFleetRecord } from '../../../apps/server/src/modules/fleet/fleet.service.ts';
 import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
@@ -50,9 +51,12 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('imports.mapping.preview'));
     await captureScreen('mapping-error');
     await phone.fillField(t('imports.mapping.constant', { field: t('imports.field.zone') }), 'GTA West');
-    await phone.pressButton('Tank size');
+    await phone.pressButton('Dixie & Derry');
     await captureScreen('column-picker');
     await phone.pressButton(t('imports.mapping.ignore'));
+    await captureScreen('column-missing');
+    await phone.pressButton('Dixie & Derry');
+    await phone.pressButton(t('imports.field.name'), { exact: true });
     await phone.pressButton(t('imports.mapping.preview'));
     await phone.waitForText(t('imports.preview.ready'));
     await captureScreen('preview');
@@ -88,10 +92,19 @@ export const SCENARIOS: Scenarios = {
   },
 
   async bulk({ phone, captureScreen, server, demo }) {
+    await createFleetRecord(demo.dependencies, demo.broker, 'zone', { name: 'Algoma' });
     await phone.launchAs(DEMO_BROKER_NAME);
     await openRates(phone);
     await phone.pressButton(t('fleet.rates.bulkChange'));
+    await phone.pressButton(t('imports.bulk.zone'));
+    await phone.pressButton('Algoma');
     await phone.fillField(t('imports.bulk.value.percentage'), '3.5');
+    await phone.pressButton(t('imports.bulk.preview'));
+    await phone.locateText(t('imports.bulk.edit')).scrollIntoViewIfNeeded();
+    await captureScreen('bulk-preview-empty');
+    await phone.pressButton(t('imports.bulk.edit'));
+    await phone.pressButton(t('imports.bulk.zone'));
+    await phone.pressButton(t('imports.bulk.allZones'));
     await captureScreen('bulk-form');
     await phone.pressButton(t('imports.bulk.preview'));
     await phone.waitForText(t('imports.bulk.routes'), { exact: true });

@@ -18,11 +18,13 @@ export const SCENARIOS: Scenarios = {
   async dashboard({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
     await phone.waitForText(t('dashboard.income'));
+    await phone.waitForText(t('dashboard.loadsToApprove'));
     await captureScreen('dashboard');
     await phone.pressButton(t('dashboard.tiles.Rates'), { exact: true });
     await phone.pressButton(t('fleet.rates.customer_price.name'));
     await captureScreen('price-matrix');
     await phone.pressButton(/Hamilton.+Appleby Line/);
+    await phone.waitForText(t('fleet.rates.customer_price.save'));
     await captureScreen('price-form');
     await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('common.back'));
@@ -87,6 +89,9 @@ export const SCENARIOS: Scenarios = {
     await phone.setSwitch('airplaneMode', true);
     await phone.pressButton(t('insights.showAll.weeks'));
     await captureScreen('all-weeks-offline');
+    await phone.pressButton('$');
+    await phone.waitForText(t('common.retry'));
+    await captureScreen('week-loads-offline');
   },
 
   async expenses({ phone, captureScreen, server, demo }) {
@@ -109,6 +114,7 @@ export const SCENARIOS: Scenarios = {
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
     await phone.launchApp();
     await phone.waitForText(t('status.readOnlyBroker'));
+    await phone.waitForText(t('dashboard.loadsToApprove'));
     await captureScreen('dashboard-read-only');
   },
 

@@ -7,12 +7,13 @@ import { useRecordOptions } from '../../components/use-record-options.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { MAX_FOOTER_FONT_SCALE } from '../../ui/tokens.ts';
 import { UNIT_CHOICES, type MappingFormHandle } from './mapping-form.ts';
 
 export function MissingColumnBanner({ field }: { field: ImportField }): ReactNode {
   const { t } = useTranslation();
   const title = t('imports.mapping.missingColumn', { field: t(`imports.field.${field}`) });
-  return <Banner tone="warning" icon={TriangleAlert} title={title} />;
+  return <Banner tone="warning" icon={TriangleAlert} title={title} maxFontScale={MAX_FOOTER_FONT_SCALE} />;
 }
 
 /** Asks for one value for all rows, for each of the required `fields` that has no column. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RateChangeFigure, type RateAmount } from '../../components/RateChangeFigure.tsx';
 import { getValidationMessage } from '../../i18n/error-messages.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
-import { joinDetails } from '../../i18n/formatter.ts';
+import { joinDetails, type Formatter } from '../../i18n/formatter.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 
 /** The fields that an update can change, other than a rate's amount. */
@@ -25,12 +25,27 @@ function findRateAmount({ basis, amount }: ImportValues = {}): RateAmount | unde
   return amount === undefined ? undefined : { basis: rateBasisSchema.parse(basis), amount };
 }
 
-function listChangeLines(t: TFunction, values: ImportValues, previousValues: ImportValues): string[] {
+function formatFieldValue(t: TFunction, formatter: Formatter, field: ImportField, value: string | undefined): string {
+  if (!value) {
+    return t('imports.preview.none');
+  }
+  if (field === 'active') {
+    return t(value === 'no' ? 'imports.preview.no' : 'imports.preview.yes');
+  }
+  return field === 'capacityLitres' ? formatter.formatLitres(Number(value)) : value;
+}
+
+function listChangeLines(
+  t: TFunction,
+  formatter: Formatter,
+  values: ImportValues,
+  previousValues: ImportValues,
+): string[] {
   return UPDATABLE_FIELDS.filter((field) => values[field] !== previousValues[field]).map((field) =>
     t('imports.preview.change', {
       field: t(`imports.field.${field}`),
-      previous: previousValues[field] || t('imports.preview.none'),
-      value: values[field] || t('imports.preview.none'),
+      previous: formatFieldValue(t, formatter, field, previousValues[field]),
+      value: formatFieldValue(t, formatter, field, values[field]),
     }),
   );
 }
@@ -62,7 +77,7 @@ export function ChangedRow({ row: { rowNumber, values, previousValues } }: { row
       subtitle={
         previousValues === undefined
           ? joinDetails(location, ...details)
-          : [location, ...listChangeLines(t, values, previousValues)].join('\n')
+          : [location, ...listChangeLines(t, formatter, values, previousValues)].join('\n')
       }
       trailing={rate && <RateChangeFigure rate={rate} previous={findRateAmount(previousValues)} />}
     />

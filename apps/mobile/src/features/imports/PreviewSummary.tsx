@@ -80,5 +80,5 @@ export function PreviewSummary({ result }: { result: ImportResult }): ReactNode 
 
 const styles = StyleSheet.create({
   outcomes: { columnGap: 0, rowGap: SPACING.md },
-  halfWidth: { width: '50%' },
+  halfWidth: { minWidth: '50%' },
 });

@@ -63,7 +63,7 @@ function IncomeLoadRow({ load }: { load: IncomeLoad }): ReactNode {
   return (
     <LoadRow
       load={load}
-      details={joinDetails(terminals.get(load.terminalId)?.name, users.get(load.driverId)?.fullName, load.bolNumber)}
+      details={joinDetails(load.bolNumber, terminals.get(load.terminalId)?.name, users.get(load.driverId)?.fullName)}
       amount={
         load.billedAmount === null ? (
           <Badge tone="info" label={t('insights.noPrice')} />

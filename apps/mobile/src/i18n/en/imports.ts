@@ -175,6 +175,8 @@ export const imports = {
     conflict: 'Row {{number}} has other values for the same entry. Keep one of them, or tell them apart.',
     change: '{{field}}: {{previous}} → {{value}}',
     none: 'none',
+    yes: 'yes',
+    no: 'no',
     from: 'From {{date}}',
     newZones_one: 'Also creates {{count, number}} zone',
     newZones_other: 'Also creates {{count, number}} zones',
@@ -191,7 +193,7 @@ export const imports = {
     backToColumns: 'Back to columns',
     apply_one: 'Import {{count, number}} entry',
     apply_other: 'Import {{count, number}} entries',
-    applied: 'Imported: {{createdCount, number}} new, {{updatedCount, number}} updated',
+    applied: 'Imported: {{createdCount, number}} new, {{updatedCount, number}}\u00a0updated',
   },
 };
 

@@ -179,6 +179,8 @@ export const imports: typeof en.imports = {
     conflict: 'La ligne {{number}} donne d’autres valeurs pour la même entrée. Gardez-en une ou distinguez-les.',
     change: '{{field}}\u00a0: {{previous}} → {{value}}',
     none: 'vide',
+    yes: 'oui',
+    no: 'non',
     from: 'Dès le {{date}}',
     newZones_one: 'Crée aussi {{count, number}} zone',
     newZones_other: 'Crée aussi {{count, number}} zones',
