@@ -20,7 +20,7 @@ import { Row } from '../../ui/layout.tsx';
 import { SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsNarrowLayout } from '../../ui/theme.ts';
-import { RADIUS } from '../../ui/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE, RADIUS } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { Sparkline } from './Sparkline.tsx';
 
@@ -38,7 +38,12 @@ function GrowthLine({ totals, trend }: DashboardIncome): ReactNode {
   return (
     <Row>
       <Icon icon={icon} color={GROWTH_COLORS[direction]} size={16} />
-      <Text variant="secondary" color={GROWTH_COLORS[direction]} isFlexible>
+      <Text
+        variant="secondary"
+        color={GROWTH_COLORS[direction]}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        isFlexible
+      >
         {t(`dashboard.growth.${direction}`, { percentage })}
       </Text>
     </Row>
@@ -47,7 +52,7 @@ function GrowthLine({ totals, trend }: DashboardIncome): ReactNode {
 
 function HeroNote({ text }: { text: string }): ReactNode {
   return (
-    <Text variant="secondary" color="onHeroSecondary">
+    <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
       {text}
     </Text>
   );
@@ -57,7 +62,7 @@ function InsightsLabel(): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="xxs">
-      <Text variant="secondary" weight="semibold" color="onHero">
+      <Text variant="secondary" weight="semibold" color="onHero" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {t('insights.title')}
       </Text>
       <Icon icon={ChevronRight} color="onHero" size={16} />

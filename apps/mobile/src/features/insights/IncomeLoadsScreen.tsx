@@ -7,6 +7,7 @@ import { AmountText } from '../../components/AmountRow.tsx';
 import { LoadRow } from '../../components/LoadRow.tsx';
 import { FirstPageState, NextPageState } from '../../components/PagedReportStates.tsx';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
+import { getErrorCode } from '../../data/api/api-error.ts';
 import { usePagedReport } from '../../data/api/use-paged-report.ts';
 import { useReport } from '../../data/api/use-report.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
@@ -101,7 +102,7 @@ export function IncomeLoadsScreen({ route }: RouteProps<'IncomeLoads'>): ReactNo
         renderItem={(load) => <IncomeLoadRow load={load} />}
         header={
           <>
-            <StatusBanner />
+            {getErrorCode(report.error) !== 'NETWORK_UNAVAILABLE' && <StatusBanner />}
             {groups.length > 0 && totalsQuery.isSuccess && (
               <IncomeSummary filter={filter} totals={totalsQuery.data.result} />
             )}

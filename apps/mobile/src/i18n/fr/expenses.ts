@@ -25,7 +25,7 @@ export const expenses: typeof en.expenses = {
   optional: 'Facultatif',
   newTitle: 'Nouvelle dépense',
   editTitle: 'Dépense',
-  save: 'Enregistrer la dépense',
+  save: 'Enregistrer',
   saved: 'Dépense enregistrée',
   fromRepairTitle: 'Facture de réparation de {{amount}}',
   fromRepairMessage: 'Ouvrez la réparation pour changer le montant ou le camion.',

@@ -22,6 +22,7 @@ import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { ScrollContent } from '../../../ui/ScrollContent.tsx';
 import { SectionHeader } from '../../../ui/SectionHeader.tsx';
 import { Text } from '../../../ui/Text.tsx';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/tokens.ts';
 import { useTaxHistory } from './use-tax-history.ts';
 
 function OrganisationRow(): ReactNode {
@@ -83,7 +84,7 @@ export function TaxSettingsScreen(): ReactNode {
             label={t('fleet.tax.currentRate', { kind: t(`common.taxKind.${currentRate.taxKind}`) })}
             value={formatter.formatPercentage(currentRate.hstRate)}
           />
-          <Text variant="secondary" color="onHeroSecondary">
+          <Text variant="secondary" color="onHeroSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {t('fleet.tax.currentRateNote')}
           </Text>
         </HeroCard>
