@@ -2,6 +2,7 @@ import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
 import { createFleetRecord } from '../../../apps/server/src/modules/fleet/fleet.service.ts';
 import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
+import { expireTrial } from '../scenario-steps.ts';
 import type { Scenarios } from '../scenario.ts';
 
 const STATION_LINES = [
@@ -91,7 +92,8 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('grid-preview');
   },
 
-  async bulk({ phone, captureScreen, server, demo }) {
+  async bulk(context) {
+    const { phone, captureScreen, demo } = context;
     await createFleetRecord(demo.dependencies, demo.broker, 'zone', { name: 'Algoma' });
     await phone.launchAs(DEMO_BROKER_NAME);
     await openRates(phone);
@@ -109,8 +111,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('imports.bulk.preview'));
     await phone.waitForText(t('imports.bulk.routes'), { exact: true });
     await captureScreen('bulk-preview');
-    const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
-    await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
+    await expireTrial(context);
     await phone.waitForText(t('status.readOnlyBroker'));
     await captureScreen('bulk-preview-read-only');
   },

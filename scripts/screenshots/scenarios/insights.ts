@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DEMO_BROKER_NAME } from '../../../apps/server/dev/seed/demo-data.ts';
 import { t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
+import { expireTrial } from '../scenario-steps.ts';
 import type { Scenarios } from '../scenario.ts';
 
 function scrollToText(phone: PreviewPhone, text: string): Promise<void> {
@@ -94,7 +95,8 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('week-loads-offline');
   },
 
-  async expenses({ phone, captureScreen, server, demo }) {
+  async expenses(context) {
+    const { phone, captureScreen } = context;
     await phone.launchAs(DEMO_BROKER_NAME);
     await phone.pressButton(t('dashboard.tiles.Expenses'), { exact: true });
     await phone.waitForText(t('common.unit', { unitNumber: '' }));
@@ -110,8 +112,7 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('expense-form');
     await phone.pressButton(t('insights.expenses.delete'));
     await captureScreen('delete-confirmation');
-    const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
-    await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
+    await expireTrial(context);
     await phone.launchApp();
     await phone.waitForText(t('status.readOnlyBroker'));
     await phone.waitForText(t('dashboard.loadsToApprove'));

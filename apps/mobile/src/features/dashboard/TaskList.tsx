@@ -16,7 +16,7 @@ import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompactLayout } from '../../ui/theme.ts';
+import { useIsCompactLayout, useIsNarrowLayout } from '../../ui/theme.ts';
 import type { Tone } from '../../ui/tokens.ts';
 
 interface TaskRowProps {
@@ -32,6 +32,7 @@ interface TaskRowProps {
 function TaskRow({ icon, tone, title, subtitle, count, showsZeroCounts, onPress }: TaskRowProps): ReactNode {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const figure = (count > 0 || showsZeroCounts) && <Text variant="figure">{count}</Text>;
   return (
     <ListRow
@@ -44,6 +45,7 @@ function TaskRow({ icon, tone, title, subtitle, count, showsZeroCounts, onPress 
       title={title}
       subtitle={subtitle}
       trailing={!isCompactLayout && figure}
+      hasChevron={!isNarrowLayout}
       accessibilityLabel={t('dashboard.countLabel', { title, count })}
       accessibilityHint={subtitle}
       onPress={onPress}

@@ -67,7 +67,7 @@ export const member = {
   deactivatedNotice: 'They can’t sign in. Their history is kept.',
   reactivate: 'Reactivate',
   reactivateTitle: 'Reactivate {{name}}?',
-  reactivateMessage: 'They can sign in again as {{email}}.',
+  reactivateMessage: 'They can sign in again as\n{{email}}',
   reactivateConfirm: 'Let them sign in',
   reactivated: '{{name}} reactivated',
 };

@@ -74,7 +74,7 @@ export const member: typeof en.member = {
   deactivatedNotice: 'Cette personne ne peut plus se connecter. Son historique est conservé.',
   reactivate: 'Réactiver',
   reactivateTitle: 'Réactiver {{name}}?',
-  reactivateMessage: 'La personne pourra se reconnecter avec {{email}}.',
+  reactivateMessage: 'La personne pourra se reconnecter avec\n{{email}}',
   reactivateConfirm: 'Rétablir l’accès',
   reactivated: 'Compte réactivé\u00a0: {{name}}',
 };
