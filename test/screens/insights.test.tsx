@@ -144,7 +144,7 @@ describe('Insights', () => {
     await pressButton(/^Ali Hassan/);
 
     expect(await screen.findByLabelText('Margin: $150.00')).toBeOnTheScreen();
-    expect(screen.getByText(/BL-\d/)).toHaveTextContent('Oakville · Ali Hassan · BL-3');
+    expect(screen.getByText(/BL-\d/)).toHaveTextContent('BL-3 · Oakville · Ali Hassan');
   });
 
   test('the export goes to the share sheet', async () => {

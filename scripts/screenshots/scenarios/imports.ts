@@ -112,7 +112,7 @@ export const SCENARIOS: Scenarios = {
     await phone.waitForText(t('imports.bulk.routes'), { exact: true });
     await captureScreen('bulk-preview');
     await expireTrial(context);
-    await phone.waitForText(t('status.readOnlyBroker'));
+    await phone.waitForText(t('billing.banner.trialEnded'));
     await captureScreen('bulk-preview-read-only');
   },
 };

@@ -114,7 +114,7 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('delete-confirmation');
     await expireTrial(context);
     await phone.launchApp();
-    await phone.waitForText(t('status.readOnlyBroker'));
+    await phone.waitForText(t('billing.banner.trialEnded'));
     await phone.waitForText(t('dashboard.loadsToApprove'));
     await captureScreen('dashboard-read-only');
   },
