@@ -38,7 +38,8 @@ async function subscribeForTwoMonths(context: ScenarioContext): Promise<void> {
     province: 'ON',
     postalCode: 'L5T 1A1',
   });
-  await RECORD_PAYMENT_COMMAND.runCommand(dependencies, ['1001', '168.37']);
+  const operatorDependencies = { ...dependencies, openFileStorage: () => dependencies.fileStorage };
+  await RECORD_PAYMENT_COMMAND.runCommand(operatorDependencies, ['1001', '168.37']);
   await runBillingJob(context, '2027-02-08');
 }
 

@@ -34,7 +34,7 @@ function BillingDetails({
     <>
       <BillingHero status={status} />
       {status.subscriptionStatus === 'past_due' && (
-        <Banner tone="primary" icon={Mail} title={t('billing.howToPay')} message={t('billing.howToPayMessage')} />
+        <Banner tone="info" icon={Mail} title={t('billing.howToPay')} message={t('billing.howToPayMessage')} />
       )}
       <PlanCard status={status} />
       {hasInvoices && <RecentInvoices invoices={status.recentInvoices} />}

@@ -129,9 +129,9 @@ export const accounts: typeof en.accounts = {
     unsentTitle_one: '{{count}} élément n’a pas été envoyé',
     unsentTitle_other: '{{count}} éléments n’ont pas été envoyés',
     unsentMessage_one:
-      'Personne d’autre ne l’a. Il reste sur ce téléphone et sera envoyé quand vous vous y connecterez\u00a0avec\n{{email}}',
+      'Personne d’autre ne l’a. Il reste sur ce téléphone et sera envoyé à votre connexion\u00a0avec\n{{email}}',
     unsentMessage_other:
-      'Personne d’autre ne les a. Ils restent sur ce téléphone et seront envoyés quand vous vous y connecterez\u00a0avec\n{{email}}',
+      'Personne d’autre ne les a. Ils restent sur ce téléphone et seront envoyés à votre connexion\u00a0avec\n{{email}}',
     confirmUnsent: 'Se déconnecter quand même',
     cancel: 'Garder ma session',
   },
