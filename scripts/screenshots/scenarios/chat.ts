@@ -68,6 +68,7 @@ export const SCENARIOS: Scenarios = {
     await deactivateMember(demo.dependencies, demo.broker, pickItem(demo.drivers, 1).userId);
     await phone.setSwitch('airplaneMode', false);
     await phone.waitForText(t('chat.thread.contactLeftMessage'));
+    await phone.waitForText(t('chat.status.failed'), { exact: true });
     await captureScreen('thread-failed');
     await phone.pressButton(t('common.delete'), { exact: true });
     await captureScreen('message-delete-confirmation');

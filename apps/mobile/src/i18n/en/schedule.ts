@@ -8,8 +8,8 @@ export const schedule = {
   overnightDays: '{{startDay}} into {{endDay}}',
   off: 'Off',
   noShift: 'No shift',
-  shiftCount_one: '{{count}} shift',
-  shiftCount_other: '{{count}} shifts',
+  shiftCount_one: '{{count}}\u00a0shift',
+  shiftCount_other: '{{count}}\u00a0shifts',
   formerDriver: 'Former driver',
   driver: {
     upNext: 'Up next',

@@ -55,8 +55,8 @@ function buildShiftTable(language: Language, rows: string[][]): Html {
   const messages = SCHEDULE_MESSAGES[language];
   const titles = messages.columnTitles.map((title) => buildHtml`<th scope="col" style="${CELL_STYLE}">${title}</th>`);
   const buildRow = ([day = '', hours = '', truck = '']: string[]): Html => buildHtml`<tr>
-    <td style="${CELL_STYLE}">${day}</td>
-    <td style="${CELL_STYLE}"><div style="font-weight:600">${hours}</div>${truck}</td>
+    <td style="${CELL_STYLE};width:30%">${day}</td>
+    <td style="${CELL_STYLE};padding-right:0">${hours}<br>${truck}</td>
   </tr>`;
   return buildHtml`<table style="width:100%;border-collapse:collapse;font-size:15px">
     <thead><tr>${titles}</tr></thead>

@@ -21,7 +21,14 @@ import { GridRow } from './GridRow.tsx';
 import { CELL_TOP_PADDING, ShiftCell, type CellHandlers } from './ShiftCell.tsx';
 import type { WeekSchedule } from './use-week-builder.ts';
 
-const STICKY_ROW_INDICES = [0];
+type ListItem = 'header' | 'dates' | UserRecord;
+
+/**
+ * FlashList pins an item at offset 0 at once, and keeps it over a `ListHeaderComponent` that grows later. So the
+ * header is an item, and is never empty.
+ */
+const LEADING_ITEMS: ListItem[] = ['header', 'dates'];
+const STICKY_ROW_INDICES = [LEADING_ITEMS.indexOf('dates')];
 
 interface ScheduleGridProps extends CellHandlers {
   weekStart: LocalDate;
@@ -79,7 +86,16 @@ export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers
     );
   }
 
-  function renderRow(row: UserRecord | 'dates'): ReactElement {
+  function renderRow(row: ListItem): ReactElement {
+    if (row === 'header') {
+      return (
+        // The empty view turns the column's gap into a bottom margin, which an empty header does not get.
+        <Column gap="md" style={[styles.header, { width: windowWidth }]}>
+          {header}
+          <View />
+        </Column>
+      );
+    }
     if (row === 'dates') {
       const renderHeading = (date: LocalDate): ReactNode => <DayHeading date={date} isToday={date === today} />;
       return (
@@ -107,18 +123,11 @@ export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers
       contentContainerStyle={{ width: Math.max(windowWidth, MIN_WEEK_WIDTH) }}
     >
       <FlashList
-        data={['dates' as const, ...drivers]}
-        keyExtractor={(row) => (row === 'dates' ? row : row.id)}
-        getItemType={(row) => (row === 'dates' ? row : 'driver')}
+        data={[...LEADING_ITEMS, ...drivers]}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemType={(row) => (typeof row === 'string' ? row : 'driver')}
         renderItem={({ item }) => renderRow(item)}
         stickyHeaderIndices={STICKY_ROW_INDICES}
-        ListHeaderComponent={
-          // The empty view turns the column's gap into a bottom margin, which an empty header does not get.
-          <Column gap="md" style={[styles.header, { width: windowWidth }]}>
-            {header}
-            <View />
-          </Column>
-        }
         ListFooterComponent={
           <>
             <GridRow
@@ -143,7 +152,7 @@ export function ScheduleGrid({ weekStart, schedule, drivers, header, ...handlers
 }
 
 const useStyles = createStyles((colors) => ({
-  header: { paddingHorizontal: SPACING.lg },
+  header: { minHeight: 1, paddingHorizontal: SPACING.lg },
   stickyBackground: { backgroundColor: colors.background },
   firstRow: { paddingTop: SPACING.xs, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastRow: {
