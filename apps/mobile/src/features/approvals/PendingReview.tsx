@@ -49,7 +49,7 @@ export function PendingReview(props: PendingReviewProps): ReactNode {
 
   const primaryButton = pay ? (
     <Button
-      icon={Check}
+      icon={hasAccessorials ? undefined : Check}
       label={
         hasAccessorials
           ? t('approvals.review.approveAmount', { pay: formatter.formatMoney(pay.payAmount) })
@@ -70,7 +70,7 @@ export function PendingReview(props: PendingReviewProps): ReactNode {
           <>
             <ErrorBanner error={submission.submitError} />
             <ButtonPair
-              wrapsPrimaryLabel
+              wrapsPrimaryLabel={hasAccessorials}
               secondary={<ReasonedDecisionButton decision="reject" load={load} onDecided={onDecided} />}
               primary={primaryButton}
             />
