@@ -41,6 +41,14 @@ test('the Expiring filter keeps only the owners of an expiring document', async 
   await waitFor(() => expect(listOwnerNames()).toEqual(['Marc Tremblay']));
 });
 
+test('the Drivers filter leaves a truck’s document out of the summary', async () => {
+  await openCompliance();
+
+  await pressButton('Drivers');
+
+  expect(await screen.findByLabelText('Expired: 0')).toBeOnTheScreen();
+});
+
 test('a search without a match says so', async () => {
   await openCompliance();
 

@@ -31,10 +31,10 @@ test('no French sentence ends in a date, whose abbreviated month has its own per
 });
 
 test.each([
-  [0, '0 voyage'],
-  [1, '1 voyage'],
-  [2, '2 voyages'],
-  [1_000_000, '1\u00a0000\u00a0000 voyages'],
+  [0, '0\u00a0voyage'],
+  [1, '1\u00a0voyage'],
+  [2, '2\u00a0voyages'],
+  [1_000_000, '1\u00a0000\u00a0000\u00a0voyages'],
 ])('a count of %i reads "%s"', (count, expectedText) => {
   expect(i18n.t('insights.loadCount', { lng: 'fr-CA', count })).toBe(expectedText);
 });

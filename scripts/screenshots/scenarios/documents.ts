@@ -2,7 +2,7 @@ import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/se
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { requestDocuments } from '../../../apps/server/src/modules/documents/document-reminders.service.ts';
 import { t } from '../language.ts';
-import { waitForToastToClose } from '../load-steps.ts';
+import { openUnknownRecord, waitForToastToClose } from '../driver-steps.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -69,6 +69,10 @@ export const SCENARIOS: Scenarios = {
     await phone.openTab(t('tabs.Documents'));
     await phone.waitForText(t('documents.reminder.received'));
     await captureScreen('list-empty');
+    await openUnknownRecord(phone, 'doc_expiry');
+    await phone.waitForText(t('documents.detail.missingTitle'));
+    await captureScreen('detail-missing');
+    await phone.pressButton(t('documents.detail.seeAll'));
     const url = `/dev/organisations/${driver.orgId}/subscription`;
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
     await phone.pressButton(t('documents.addAnother'));

@@ -1,7 +1,7 @@
 import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { t } from '../language.ts';
-import { fillNewLoad, saveLoad, takePhoto } from '../load-steps.ts';
+import { fillNewLoad, openUnknownRecord, saveLoad, takePhoto } from '../driver-steps.ts';
 import type { Scenarios } from '../scenario.ts';
 
 const [DRIVER_NAME] = DEMO_DRIVER_NAMES;
@@ -133,6 +133,10 @@ export const SCENARIOS: Scenarios = {
     await phone.launchAs('Zoe Arsenault');
     await phone.waitForText(t('loads.emptyTitle'));
     await captureScreen('list-empty');
+    await openUnknownRecord(phone, 'load');
+    await phone.waitForText(t('loads.detail.missingTitle'));
+    await captureScreen('detail-missing');
+    await phone.pressButton(t('loads.detail.seeAll'));
     const url = `/dev/organisations/${demo.broker.orgId}/subscription`;
     await server.app.inject({ method: 'PUT', url, payload: { subscriptionStatus: 'canceled' } });
     await phone.waitForText(t('status.readOnlyMember'));
@@ -140,5 +144,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('loads.newLoad'));
     await phone.waitForText(t('loads.choose.terminal'));
     await captureScreen('new-read-only');
+    await phone.pressButton(t('loads.truck'));
+    await captureScreen('truck-picker');
   },
 };

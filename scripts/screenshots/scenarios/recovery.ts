@@ -1,6 +1,6 @@
 import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { t } from '../language.ts';
-import { fillNewLoad, takePhoto } from '../load-steps.ts';
+import { fillNewLoad, takePhoto } from '../driver-steps.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 

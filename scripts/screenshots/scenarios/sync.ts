@@ -2,7 +2,7 @@ import { DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { pickItem } from '../../../apps/server/dev/seed/seed-context.ts';
 import { approveLoad } from '../../../apps/server/src/modules/approvals/approvals.service.ts';
 import { t } from '../language.ts';
-import { fillNewLoad, saveLoad, takePhoto } from '../load-steps.ts';
+import { fillNewLoad, saveLoad, takePhoto } from '../driver-steps.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
 
@@ -83,6 +83,7 @@ export const SCENARIOS: Scenarios = {
     );
     await phone.launchApp();
     await phone.waitForText(t('status.sessionExpired'));
+    await phone.waitForText(t('common.thisWeek'));
     await captureScreen('loads-session-expired');
     await phone.pressButton(t('common.settings'));
     await phone.pressButton(t('accounts.settings.unsentCount', { count: 1 }));

@@ -51,7 +51,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     <Row gap={isCompactLayout ? 'sm' : 'md'} style={[styles.row, isCompactLayout && styles.compactRow]}>
       {icon && !(isCompactLayout && showsChevron) && <Icon icon={icon} color={color} />}
       {!isCompactLayout && leading}
-      <Column isFlexible>
+      <Column isFlexible style={styles.labels}>
         {isCompactLayout && leading}
         <Text weight={icon ? 'regular' : 'semibold'} color={color}>
           {title}
@@ -111,7 +111,9 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
 const styles = StyleSheet.create({
   row: { minHeight: PRIMARY_ACTION_HEIGHT - SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   compactRow: { paddingRight: SPACING.sm },
-  accessory: { maxWidth: '55%' },
+  // A long value wraps before a one-word title breaks.
+  labels: { minWidth: 64 },
+  accessory: { flexShrink: 1, maxWidth: '55%' },
   stackedAccessory: { marginTop: SPACING.xs },
   value: { flexShrink: 1 },
 });

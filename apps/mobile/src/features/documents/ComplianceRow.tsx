@@ -88,7 +88,7 @@ export function ComplianceRow({ compliance, today }: ComplianceRowProps): ReactN
       <IconTile icon={Truck} size={AVATAR_SIZE} />
     );
   return (
-    <Column gap="xs" style={[styles.row, isNarrowLayout && styles.narrowRow]}>
+    <Column gap="xs" style={[styles.row, isNarrowLayout && !isCompactLayout && styles.narrowRow]}>
       <Touchable aria-label={name} onPress={() => navigation.navigate('OwnerDocuments', toOwnerParameters(owner))}>
         <Row style={styles.heading}>
           {!isCompactLayout && avatar}

@@ -11,11 +11,14 @@ import { getValidationMessage } from '../../i18n/error-messages.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { joinDetails } from '../../i18n/formatter.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { PickerSheet } from '../../ui/PickerSheet.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import type { LoadFormHandle } from './load-form-schema.ts';
 import { useEmptyPickerMessage } from './use-empty-picker-message.ts';
 
 const MAX_RECENT_CHOICES = 6;
+const MAX_STACKED_ROUTES = 3;
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 interface RouteFieldsProps {
@@ -26,6 +29,7 @@ interface RouteFieldsProps {
 
 export function RecentRoutes({ form, recentLoads }: RouteFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
   const { terminals, stations } = useReferenceData();
   const [terminalId, stationId] = useWatch({ control: form.control, name: ['terminalId', 'stationId'] });
   const usableLoads = recentLoads.filter(
@@ -43,21 +47,19 @@ export function RecentRoutes({ form, recentLoads }: RouteFieldsProps): ReactNode
     form.setFocus('bolNumber');
   }
 
-  return (
-    <ChipRow>
-      {latestRouteLoads.slice(0, MAX_RECENT_CHOICES).map((load) => (
-        <Chip
-          key={buildRouteKey(load)}
-          label={t('common.route', {
-            terminal: terminals.get(load.terminalId)?.name,
-            station: stations.get(load.stationId)?.name,
-          })}
-          isSelected={load.terminalId === terminalId && load.stationId === stationId}
-          onPress={() => selectRoute(load)}
-        />
-      ))}
-    </ChipRow>
-  );
+  const chips = latestRouteLoads.slice(0, MAX_RECENT_CHOICES).map((load) => (
+    <Chip
+      key={buildRouteKey(load)}
+      label={t('common.route', {
+        terminal: terminals.get(load.terminalId)?.name,
+        station: stations.get(load.stationId)?.name,
+      })}
+      isSelected={load.terminalId === terminalId && load.stationId === stationId}
+      onPress={() => selectRoute(load)}
+    />
+  ));
+  // With large text one chip fills the width, and nothing would show that the row scrolls.
+  return isCompactLayout ? <Row canWrap>{chips.slice(0, MAX_STACKED_ROUTES)}</Row> : <ChipRow>{chips}</ChipRow>;
 }
 
 function StopPicker({

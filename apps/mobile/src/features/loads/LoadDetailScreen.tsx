@@ -66,10 +66,11 @@ function LoadActions({ load }: { load: LoadView }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isCompactLayout = useIsCompactLayout();
+  const isRejected = load.status === 'rejected';
   const editButton = (
     <Button
-      icon={Pencil}
-      label={t(load.status === 'rejected' ? 'loads.detail.fixAndResubmit' : 'common.edit')}
+      icon={isRejected ? undefined : Pencil}
+      label={t(isRejected ? 'loads.detail.fixAndResubmit' : 'common.edit')}
       onPress={() => navigation.navigate('EditLoad', { loadId: load.id })}
     />
   );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { t } from './language.ts';
 import type { PreviewPhone } from './preview-phone.ts';
 
@@ -18,6 +19,12 @@ export async function takePhoto(phone: PreviewPhone, number = 1): Promise<void> 
 export async function waitForToastToClose(phone: PreviewPhone, text: string): Promise<void> {
   await phone.waitForText(text);
   await phone.locateText(text).waitFor({ state: 'hidden' });
+}
+
+/** Taps a push that names a record which does not exist. */
+export function openUnknownRecord(phone: PreviewPhone, type: 'load' | 'doc_expiry'): Promise<void> {
+  const push = { payload: { type, id: randomUUID() } };
+  return phone.page.evaluate((message) => window.postMessage(message), { action: 'tapPush', push });
 }
 
 export async function saveLoad(phone: PreviewPhone): Promise<void> {
