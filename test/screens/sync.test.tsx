@@ -131,7 +131,7 @@ test('a deactivated driver can share an unsent load', async () => {
 
   await waitFor(() =>
     expect(device.services.shareSheet.sharedTexts).toEqual([
-      'BOL number BL-100\nOakville → Dixie & Derry, Mississauga\n30,000\u00a0L Diesel\nJan 8, 2027, 6:42\u00a0a.m.\nUnit 214',
+      'BOL number BL-100\nOakville → Dixie & Derry, Mississauga\n30,000\u00a0L Diesel\nJan\u00a08,\u00a02027, 6:42\u00a0a.m.\nUnit 214',
     ]),
   );
 });

@@ -136,8 +136,7 @@ export const photos: typeof en.photos = {
   unavailableMessage: 'Son envoi est en cours, ou ce téléphone est hors ligne.',
   failed: 'Impossible d’ajouter cette photo. Réessayez.',
   cameraDeniedTitle: 'L’accès à la caméra est désactivé',
-  cameraDeniedMessage:
-    'Elle ne sert qu’à prendre vos photos. Activez-la dans les réglages du téléphone, ou continuez sans photo.',
+  cameraDeniedMessage: 'Elle ne sert qu’à prendre vos photos. Activez-la dans les réglages, ou continuez sans photo.',
   photosDeniedTitle: 'L’accès aux photos est désactivé',
   photosDeniedMessage:
     'Fuel Fleet n’utilise que les photos que vous choisissez. Activez l’accès dans les réglages du téléphone, ou continuez sans photo.',
