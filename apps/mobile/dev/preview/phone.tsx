@@ -40,8 +40,14 @@ const services: Services = {
 simulateFullDisk(services, () => isSwitchOn('storageFull'));
 simulateStalledQueries(services, () => isSwitchOn('stalledQueries'));
 
+let isAirplaneMode = false;
+
 function applySwitches(): void {
-  fakes.transport.setAirplaneMode(isSwitchOn('airplaneMode'));
+  // Setting the mode closes every socket, so a change of another switch must not set it again.
+  if (isSwitchOn('airplaneMode') !== isAirplaneMode) {
+    isAirplaneMode = isSwitchOn('airplaneMode');
+    fakes.transport.setAirplaneMode(isAirplaneMode);
+  }
   for (const permission of ['camera', 'photos', 'notifications'] as const) {
     const status = isSwitchOn(permission) ? 'blocked' : 'granted';
     fakes.permissions.statuses[permission] = status;
