@@ -6,7 +6,7 @@ import type { Caller } from '../../http/caller.ts';
 import { ForbiddenError, parseInput, type HttpError } from '../../http/errors.ts';
 import { insertAuditEntries, type NewAuditEntry } from '../audit/audit.repository.ts';
 import { addFileReferences, claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { toRefusal, type PushContext, type PushedEdit, type WriteOutcome } from '../sync/record-writer.ts';
 import { isRejectionUnseen, resolveLoadEdit, type LoadEdit, type LoadEditContext } from './load-edits.ts';
 import { listVisibleLoadRecords } from './load-records.ts';
@@ -46,7 +46,7 @@ export async function fetchEditContext(
   return {
     caller,
     now,
-    timeZone: (await getOrganisation(scope)).timeZone,
+    timeZone: await getTimeZone(scope),
     references: await fetchLoadReferences(scope, inputs),
     fileClaims: await claimFiles(scope, caller.userId, photoPaths, now),
   };

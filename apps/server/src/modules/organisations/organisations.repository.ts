@@ -47,3 +47,12 @@ export async function updateOrganisation(
   }
   await transaction.updateTable('organisations').set(values).where('id', '=', orgId).execute();
 }
+
+export async function getTimeZone({ transaction, orgId }: TenantScope): Promise<string> {
+  const { timeZone } = await transaction
+    .selectFrom('organisations')
+    .select('timeZone')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return timeZone;
+}

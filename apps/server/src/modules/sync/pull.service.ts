@@ -63,16 +63,15 @@ async function readChangePage(
   query: PullQuery,
   now: Instant,
 ): Promise<PullResponse> {
+  const collections = query.collection === undefined ? collectionSchema.options : [query.collection];
   const feed = {
     channels: listCallerChannels(caller),
     historyLimitedChannels: listHistoryLimitedChannels(caller),
-    collections: query.collection === undefined ? collectionSchema.options : [query.collection],
+    collections: collections.filter((collection) => collection !== 'loads'),
   };
   const cursor = query.since ? await resumeCursor(scope, query.since) : await createInitialCursor(scope, feed, now);
   const channelChanges = await readChannelChanges(scope, caller, feed, cursor, query.limit);
-  const loadChanges = feed.collections.includes('loads')
-    ? await readLoadChanges(scope, caller, cursor, query.limit)
-    : [];
+  const loadChanges = collections.includes('loads') ? await readLoadChanges(scope, caller, cursor, query.limit) : [];
   const changes = [...channelChanges, ...loadChanges]
     .sort((first, second) => first.sequence - second.sequence)
     .slice(0, query.limit);

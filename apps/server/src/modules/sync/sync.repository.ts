@@ -41,6 +41,9 @@ export async function listChanges(
   cursor: Cursor,
   limit: number,
 ): Promise<Change[]> {
+  if (feed.collections.length === 0) {
+    return [];
+  }
   const { rows } = await sql<Change>`
     select changes.*
     from unnest(${feed.channels}::text[]) as feed_channel, unnest(${feed.collections}::text[]) as feed_collection,
