@@ -65,7 +65,7 @@ export function ScreenHeader({ title, isForm = false, action }: ScreenHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: PRIMARY_ACTION_HEIGHT, paddingHorizontal: SPACING.lg },
+  header: { minHeight: PRIMARY_ACTION_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   centeringSide: { flexGrow: 1, flexBasis: 0 },
   buttonSide: { minWidth: 64 },
   iconSide: { minWidth: TOUCH_TARGET_SIZE - SPACING.md },

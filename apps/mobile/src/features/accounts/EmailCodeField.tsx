@@ -8,7 +8,7 @@ import { FieldError } from '../../ui/FieldFrame.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { RADIUS } from '../../ui/tokens.ts';
+import { RADIUS, SPACING } from '../../ui/tokens.ts';
 
 interface EmailCodeFieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
@@ -47,7 +47,7 @@ export function EmailCodeField<Values extends FieldValues>({
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <View>
         <Row aria-hidden>
           {Array.from({ length: EMAIL_CODE_LENGTH }, (_, index) => (
@@ -78,7 +78,11 @@ export function EmailCodeField<Values extends FieldValues>({
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      <FieldError message={error} />
+      {error !== undefined && (
+        <View style={styles.message}>
+          <FieldError message={error} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -96,6 +100,7 @@ const useStyles = createStyles((colors) => ({
   },
   invalid: { borderColor: colors.danger },
   focused: { borderColor: colors.primary },
+  message: { paddingHorizontal: SPACING.xs },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },
 }));
