@@ -4,13 +4,14 @@ import { buildHtml, type Html } from './html.ts';
 const BUTTON_STYLE =
   'display:block;margin:0 0 16px;padding:16px;border-radius:16px;background:#FFB020;color:#231500;font-weight:600;text-align:center;text-decoration:none';
 
-/** Overrides the inline colours in a client that keeps style sheets. Content can use the class `code`. */
+/** Overrides the inline colours in a client that keeps style sheets. Content can use the classes `code` and `note`. */
 const DARK_STYLE_SHEET = buildHtml`<style>
   @media (prefers-color-scheme: dark) {
     body { background: #0A1217 !important; }
     .content { background: #141F26 !important; }
     .content * { color: #EDF3F6 !important; border-color: #26363F !important; }
     .content .code { background: #12343C !important; color: #62CDDB !important; }
+    .content .note { color: #9DB0BC !important; }
     .content .button { color: #231500 !important; }
   }
 </style>`;

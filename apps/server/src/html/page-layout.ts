@@ -31,7 +31,7 @@ const STYLE_SHEET = buildHtml`<style>
   a { color: var(--primary); }
   :focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }
   .button {
-    display: grid; place-items: center; min-height: 56px; padding: 8px 16px; border: 0; border-radius: 16px;
+    display: grid; place-items: center; min-height: 56px; padding: 12px 16px; border: 0; border-radius: 16px;
     background: #FFB020; color: #231500; font: inherit; font-size: 17px; font-weight: 600; text-decoration: none;
     text-align: center;
   }

@@ -28,7 +28,7 @@ function buildCodeEmail(
     <p style="margin:0 0 16px">${introduction}</p>
     <p class="code" style="${CODE_STYLE}">${code}</p>
     ${link ? buildEmailButton(link.label, link.url) : ''}
-    <p style="margin:0;color:#51616E;font-size:14px">${messages.validity}</p>`;
+    <p class="note" style="margin:0;color:#51616E;font-size:14px">${messages.validity}</p>`;
   return {
     to,
     subject: messages.formatSubject(code),
