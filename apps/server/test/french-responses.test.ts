@@ -123,7 +123,7 @@ describe('pages', () => {
 
   test.each([
     ['/auth/link?token=unknown&purpose=sign_in', 'Ce lien a expiré'],
-    ['/invite/C4D3PC94', 'Joignez-vous à votre flotte'],
+    ['/invite/C4D3PC94', 'Rejoignez votre flotte'],
     ['/invite/x', 'Ce lien d’invitation est incomplet'],
     ['/privacy', 'Avis de confidentialité'],
     ['/delete-account', 'Supprimer votre compte'],

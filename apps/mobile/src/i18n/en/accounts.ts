@@ -68,7 +68,7 @@ export const accounts = {
   },
   newPassword: {
     title: 'Choose a new password',
-    message: 'A new password signs you out on your other phones.',
+    message: 'A new password signs you out on your other devices.',
     submit: 'Save and sign in',
   },
   magicLink: {

@@ -181,7 +181,7 @@ export const commonValidation = {
   TOO_MANY: 'That’s too many.',
   TEXT_INVALID: 'This has a character that can’t be saved.',
   EMAIL_INVALID: 'Enter an e-mail address like name@example.com.',
-  PHONE_INVALID: 'Enter a phone number like 905 555 0142.',
+  PHONE_INVALID: 'Enter a phone number like 905\u00a0555\u00a00142.',
   DATE_INVALID: 'Choose a valid date.',
   WEEK_START_INVALID: 'Choose a week that starts on Monday.',
   AMOUNT_INVALID: 'That amount is too large.',

@@ -73,7 +73,7 @@ export const accounts: typeof en.accounts = {
   },
   newPassword: {
     title: 'Nouveau mot de passe',
-    message: 'Vos autres téléphones seront déconnectés.',
+    message: 'Vos autres appareils seront déconnectés.',
     submit: 'Enregistrer et se connecter',
   },
   magicLink: {

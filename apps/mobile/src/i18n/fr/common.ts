@@ -177,7 +177,7 @@ export const commonValidation: typeof en.commonValidation = {
   TOO_MANY: 'Il y en a trop.',
   TEXT_INVALID: 'Un caractère ne peut pas être enregistré.',
   EMAIL_INVALID: 'Entrez un courriel comme nom@example.com.',
-  PHONE_INVALID: 'Entrez un numéro comme 514 555-0142.',
+  PHONE_INVALID: 'Entrez un numéro comme 514\u00a0555-\u20600142.',
   DATE_INVALID: 'Choisissez une date valide.',
   WEEK_START_INVALID: 'Choisissez une semaine qui commence un lundi.',
   AMOUNT_INVALID: 'Ce montant est trop élevé.',

@@ -71,7 +71,7 @@ export const privacy: typeof en.privacy = {
       submit: 'Supprimer mon compte',
       confirmTitle: 'Supprimer le compte «\u00a0{{name}}\u00a0»?',
       confirmMessage:
-        'C’est irréversible. Tous vos appareils seront déconnectés, et la copie de ce téléphone sera effacée.',
+        'C’est irréversible. Tous vos appareils seront déconnectés, et la copie sur ce téléphone sera effacée.',
       cancel: 'Garder mon compte',
       done: 'Votre compte est supprimé',
     },

@@ -26,7 +26,7 @@ export const AUTH_MESSAGES = defineMessages({
         introduction:
           'This address has no Fuel Fleet account yet. If you’re creating one, type this code into the app. If you meant to sign in, try the address that you signed up with.',
       },
-      validity: `This e-mail works once, for ${EMAIL_CODE_VALIDITY_MINUTES} minutes. Don’t share it with anyone. If you didn’t ask for it, you can ignore it.`,
+      validity: `This e-mail works once, for ${EMAIL_CODE_VALIDITY_MINUTES}\u00a0minutes. Don’t share it with anyone. If you didn’t ask for it, you can ignore it.`,
     },
     page: {
       openApp: 'Open Fuel Fleet',
@@ -34,10 +34,10 @@ export const AUTH_MESSAGES = defineMessages({
       linkIntroduction: 'Continue in the app on this phone.',
       linkNote: 'Is Fuel Fleet on another phone? Type the code from the same e-mail into the app there.',
       expiredLinkTitle: 'This link has expired',
-      expiredLinkIntroduction: `A link works once, for ${EMAIL_CODE_VALIDITY_MINUTES} minutes. Ask for a new one in the app.`,
+      expiredLinkIntroduction: `A link works once, for ${EMAIL_CODE_VALIDITY_MINUTES}\u00a0minutes. Ask for a new one in the app.`,
       inviteTitle: 'Join your fleet',
       inviteIntroduction: 'Your broker has invited you to Fuel Fleet. This is your invite code.',
-      inviteNote: `No app yet? Install Fuel Fleet, tap “I have an invite code” and type this code. It works once, within ${INVITE_VALIDITY_DAYS} days of the invitation.`,
+      inviteNote: `No app yet? Install Fuel Fleet, tap “I have an invite code” and type this code. It works once, within ${INVITE_VALIDITY_DAYS}\u00a0days of the invitation.`,
       malformedInviteTitle: 'This invite link is incomplete',
       malformedInviteIntroduction: 'Ask your broker to send it again, or type the invite code into the app.',
     },
@@ -65,7 +65,7 @@ export const AUTH_MESSAGES = defineMessages({
         introduction:
           'Cette adresse n’a pas encore de compte Fuel Fleet. Si vous en créez un, entrez ce code dans l’application. Si vous vouliez vous connecter, essayez l’adresse utilisée à votre inscription.',
       },
-      validity: `Ce courriel ne sert qu’une fois et expire après ${EMAIL_CODE_VALIDITY_MINUTES} minutes. Ne le transmettez à personne. Si vous ne l’avez pas demandé, vous pouvez l’ignorer.`,
+      validity: `Ce courriel ne sert qu’une fois et expire après ${EMAIL_CODE_VALIDITY_MINUTES}\u00a0minutes. Ne le transmettez à personne. Si vous ne l’avez pas demandé, vous pouvez l’ignorer.`,
     },
     page: {
       openApp: 'Ouvrir Fuel Fleet',
@@ -73,10 +73,10 @@ export const AUTH_MESSAGES = defineMessages({
       linkIntroduction: 'Continuez dans l’application sur ce téléphone.',
       linkNote: 'Fuel Fleet est sur un autre téléphone? Entrez-y le code du même courriel.',
       expiredLinkTitle: 'Ce lien a expiré',
-      expiredLinkIntroduction: `Un lien ne sert qu’une fois et expire après ${EMAIL_CODE_VALIDITY_MINUTES} minutes. Demandez-en un nouveau dans l’application.`,
-      inviteTitle: 'Joignez-vous à votre flotte',
+      expiredLinkIntroduction: `Un lien ne sert qu’une fois et expire après ${EMAIL_CODE_VALIDITY_MINUTES}\u00a0minutes. Demandez-en un nouveau dans l’application.`,
+      inviteTitle: 'Rejoignez votre flotte',
       inviteIntroduction: 'Votre courtier vous invite sur Fuel Fleet. Voici votre code d’invitation.',
-      inviteNote: `Vous n’avez pas l’application? Installez Fuel Fleet, touchez «\u00a0J’ai un code d’invitation\u00a0» et entrez ce code. Il ne sert qu’une fois, dans les ${INVITE_VALIDITY_DAYS} jours suivant l’invitation.`,
+      inviteNote: `Vous n’avez pas l’application? Installez Fuel Fleet, touchez «\u00a0J’ai un code d’invitation\u00a0» et entrez ce code. Il ne sert qu’une fois, dans les ${INVITE_VALIDITY_DAYS}\u00a0jours suivant l’invitation.`,
       malformedInviteTitle: 'Ce lien d’invitation est incomplet',
       malformedInviteIntroduction:
         'Demandez à votre courtier de le renvoyer, ou entrez le code d’invitation dans l’application.',

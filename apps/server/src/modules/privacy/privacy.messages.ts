@@ -26,7 +26,7 @@ export const PRIVACY_MESSAGES = defineMessages({
       requestCode: 'E-mail me a code',
       codeTitle: 'Check your e-mail',
       formatCodeIntroduction: (email: string): string =>
-        `We sent a code to ${email}. It works for ${EMAIL_CODE_VALIDITY_MINUTES} minutes.`,
+        `We sent a code to ${email}. It works for ${EMAIL_CODE_VALIDITY_MINUTES}\u00a0minutes.`,
       code: 'Code from the e-mail',
       codeInvalid: 'That code is wrong or has expired.',
       accountNotFound: 'No account uses this e-mail address.',
@@ -76,7 +76,7 @@ export const PRIVACY_MESSAGES = defineMessages({
       requestCode: 'Recevoir un code',
       codeTitle: 'Vérifiez vos courriels',
       formatCodeIntroduction: (email) =>
-        `Nous avons envoyé un code à ${email}. Il expire après ${EMAIL_CODE_VALIDITY_MINUTES} minutes.`,
+        `Nous avons envoyé un code à ${email}. Il expire après ${EMAIL_CODE_VALIDITY_MINUTES}\u00a0minutes.`,
       code: 'Code reçu par courriel',
       codeInvalid: 'Ce code est incorrect ou expiré.',
       accountNotFound: 'Aucun compte n’utilise cette adresse courriel.',
@@ -99,7 +99,7 @@ export const PRIVACY_MESSAGES = defineMessages({
       accountDeletedTitle: 'Votre compte est supprimé',
       organisationDeletedTitle: 'Votre flotte est supprimée',
       deletedIntroduction:
-        'Pour effacer la copie d’un téléphone, déconnectez-vous de Fuel Fleet sur celui-ci ou désinstallez l’application.',
+        'Pour effacer la copie gardée sur un téléphone, déconnectez-vous de Fuel Fleet sur celui-ci ou désinstallez l’application.',
     },
   },
 });
