@@ -35,6 +35,12 @@ describe('Dashboard', () => {
     expect(await screen.findByText('1 of 5 steps done')).toBeOnTheScreen();
   });
 
+  test('a new fleet is told that no document is expiring', async () => {
+    await renderApp(await signUpBroker(server));
+
+    expect(await screen.findByText('None within 30 days')).toBeOnTheScreen();
+  });
+
   test('the checklist opens the rate form of a fleet’s only route', async () => {
     const fleet = await createFleet(server);
 

@@ -33,7 +33,8 @@ function TaskRow({ icon, tone, title, subtitle, count, showsZeroCounts, onPress 
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
   const isNarrowLayout = useIsNarrowLayout();
-  const figure = (count > 0 || showsZeroCounts) && <Text variant="figure">{count}</Text>;
+  const showsCount = count > 0 || showsZeroCounts;
+  const figure = showsCount && <Text variant="figure">{count}</Text>;
   return (
     <ListRow
       leading={
@@ -45,7 +46,7 @@ function TaskRow({ icon, tone, title, subtitle, count, showsZeroCounts, onPress 
       title={title}
       subtitle={subtitle}
       trailing={!isCompactLayout && figure}
-      hasChevron={!isNarrowLayout}
+      hasChevron={!(isNarrowLayout && showsCount)}
       accessibilityLabel={t('dashboard.countLabel', { title, count })}
       accessibilityHint={subtitle}
       onPress={onPress}
@@ -85,7 +86,7 @@ export function TaskList({ showsZeroCounts }: Pick<TaskRowProps, 'showsZeroCount
         tone="warning"
         title={t('dashboard.documentsExpiring')}
         subtitle={joinDetails(
-          t('dashboard.withinThirtyDays'),
+          t(expiringCount + expiredCount > 0 ? 'dashboard.withinThirtyDays' : 'dashboard.noneExpiring'),
           expiredCount > 0 && t('dashboard.plusExpired', { count: expiredCount }),
         )}
         showsZeroCounts={showsZeroCounts}

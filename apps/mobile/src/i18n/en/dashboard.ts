@@ -7,6 +7,7 @@ export const dashboard = {
   nothingWaiting: 'Nothing waiting',
   documentsExpiring: 'Documents expiring',
   withinThirtyDays: 'Within 30 days',
+  noneExpiring: 'None within 30 days',
   plusExpired_one: 'plus {{count}} expired',
   plusExpired_other: 'plus {{count}} expired',
   openRequests: 'Open requests',

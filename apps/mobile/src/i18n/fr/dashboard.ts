@@ -9,6 +9,7 @@ export const dashboard: typeof en.dashboard = {
   nothingWaiting: 'Rien en attente',
   documentsExpiring: 'Documents à renouveler',
   withinThirtyDays: 'D’ici 30 jours',
+  noneExpiring: 'Aucun d’ici 30 jours',
   plusExpired_one: 'plus\u00a0{{count}}\u00a0expiré',
   plusExpired_other: 'plus\u00a0{{count}}\u00a0expirés',
   openRequests: 'Demandes en attente',
