@@ -50,12 +50,12 @@ function useStatusGroups(segment: Segment, items: FleetItem[]): ListGroup<FleetI
     { key: 'invited', title: t('fleet.invite.pending'), items: itemsByStatus.get('invited') ?? [] },
     {
       key: 'active',
-      title: itemsByStatus.has('invited') ? t('fleet.active') : undefined,
+      title: itemsByStatus.has('invited') ? t('fleet.group.active') : undefined,
       items: itemsByStatus.get('active') ?? [],
     },
     {
       key: 'inactive',
-      title: t(isRole(segment) ? 'fleet.deactivated' : 'fleet.archived'),
+      title: t(isRole(segment) ? 'fleet.group.deactivated' : 'fleet.group.archived'),
       items: itemsByStatus.get('inactive') ?? [],
     },
   ];

@@ -4,7 +4,7 @@ import { rates, tax, versions } from './fleet-rates.ts';
 export const fleet = {
   search: 'Search the fleet',
   segmentWithCount: '{{title}}, {{count}}',
-  active: 'Active',
+  group: { active: 'Active', archived: 'Archived', deactivated: 'Deactivated' },
   archived: 'Archived',
   deactivated: 'Deactivated',
   stationCount_one: '{{count}} station',

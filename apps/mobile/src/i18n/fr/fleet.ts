@@ -5,7 +5,7 @@ import { rates, tax, versions } from './fleet-rates.ts';
 export const fleet: typeof en.fleet = {
   search: 'Rechercher',
   segmentWithCount: '{{title}}, {{count}}',
-  active: 'Actifs',
+  group: { active: 'Actifs', archived: 'Archives', deactivated: 'Désactivés' },
   archived: 'Archivé',
   deactivated: 'Désactivé',
   stationCount_one: '{{count}} station',
@@ -96,7 +96,8 @@ export const fleet: typeof en.fleet = {
     saved: 'Fiche enregistrée\u00a0: {{name}}',
     archive: 'Archiver',
     archiveTitle: 'Archiver {{name}}?',
-    archiveMessage: 'La fiche disparaît des listes de choix, mais reste dans l’historique. Vous pourrez la restaurer.',
+    archiveMessage:
+      'Une fiche archivée quitte les listes de choix, mais reste dans l’historique. Vous pourrez la restaurer.',
     archived: 'Fiche archivée\u00a0: {{name}}',
     archivedNotice: 'Cette fiche reste dans l’historique, mais ne peut plus être choisie.',
     inUseTitle: 'La fiche {{name}} est utilisée et ne peut pas être supprimée',
