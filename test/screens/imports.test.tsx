@@ -121,3 +121,15 @@ test('a bulk change per litre is typed in cents', async () => {
 
   expect(await screen.findByRole('button', { name: 'Oakville to Dixie & Derry: 0.50¢ per L' })).toBeOnTheScreen();
 });
+
+test('the preview of a bulk change names the terminal that the routes start from', async () => {
+  const fleet = await createFleet(server);
+  await setRate(fleet, { basis: 'per_litre', amount: '0.0055' });
+  await openFleet(fleet.broker, 'Rates');
+  await pressButton('Bulk change');
+
+  await fillField('Percentage', '3');
+  await pressButton('Preview change');
+
+  expect(await screen.findByText('From Oakville')).toBeOnTheScreen();
+});

@@ -71,16 +71,17 @@ function RouteChangeRow({ change }: { change: RouteRateChange }): ReactNode {
 }
 
 function useTerminalGroups(changes: RouteRateChange[]): ListGroup<RouteRateChange>[] {
+  const { t } = useTranslation();
   const formatter = useFormatter();
   const { terminals, stations } = useReferenceData();
   return useMemo(() => {
     const groups = [...groupItems(changes, (change) => change.terminalId)].map(([terminalId, items]) => ({
       key: terminalId,
-      title: terminals.get(terminalId)?.name ?? '',
+      title: t('imports.fromTerminal', { terminal: terminals.get(terminalId)?.name ?? t('common.removed') }),
       items: formatter.sortByName(items, (change) => stations.get(change.stationId)?.name ?? ''),
     }));
     return formatter.sortByName(groups, (group) => group.title);
-  }, [changes, formatter, terminals, stations]);
+  }, [changes, formatter, t, terminals, stations]);
 }
 
 export function BulkRateChangePreviewScreen({ navigation, route }: RouteProps<'BulkRateChangePreview'>): ReactNode {

@@ -37,7 +37,7 @@ function useTargetOptions(kind: ImportKind): PickerOption[] {
     ...listImportFields(kind).map((field) => ({ value: field, label: t(`imports.field.${field}`) })),
     ...gridTerminals.map(({ id, name, city }) => ({
       value: id,
-      label: t('imports.mapping.terminalColumn', { terminal: name }),
+      label: t('imports.fromTerminal', { terminal: name }),
       detail: city,
     })),
   ];
