@@ -47,9 +47,11 @@ export function ListRow(props: ListRowProps): ReactNode {
       {trailing}
     </Row>
   );
+  // The compact layout gives the icon's width to the text. Beside a title alone, the icon can be a radio mark.
+  const showsIcon = !isCompactLayout || !(subtitle || accessory || showsChevron);
   const content = (
     <Row gap={isCompactLayout ? 'sm' : 'md'} style={[styles.row, isCompactLayout && styles.compactRow]}>
-      {icon && !(isCompactLayout && showsChevron) && <Icon icon={icon} color={color} />}
+      {icon && showsIcon && <Icon icon={icon} color={color} />}
       {!isCompactLayout && leading}
       <Column isFlexible style={styles.labels}>
         {isCompactLayout && leading}
