@@ -1,5 +1,5 @@
 import { countTrialDaysLeft } from '@fuel-fleet/domain/organisation';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/queries/current-time.ts';
@@ -16,7 +16,7 @@ export function BillingRow(): ReactNode {
   const isInTrial = subscriptionStatus === 'trial' && trialDaysLeft > 0;
   return (
     <ListRow
-      icon={ReceiptText}
+      icon={CreditCard}
       title={t('billing.title')}
       subtitle={
         isInTrial ? t('billing.trialSummary', { count: trialDaysLeft }) : t(`billing.statuses.${subscriptionStatus}`)
