@@ -122,7 +122,7 @@ export const BILLING_MESSAGES = defineMessages({
       REQUIRED: 'Ce champ est obligatoire.',
       TOO_LONG: 'C’est trop long.',
       EMAIL_INVALID: 'Entrez une adresse courriel comme nom@example.com.',
-      POSTAL_CODE_INVALID: 'Entrez un code postal comme H2X 1Y4.',
+      POSTAL_CODE_INVALID: 'Entrez un code postal comme H2X\u00a01Y4.',
     },
     defaultFieldError: 'Vérifiez cette valeur.',
     backToOverview: 'Retour à l’abonnement',
