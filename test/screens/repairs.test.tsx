@@ -188,7 +188,7 @@ describe('a broker', () => {
     const { broker } = await openRepairRequest();
     await pressButton('Mark done');
 
-    await fillField('Invoice amount', typedAmount);
+    await fillField('Invoice amount ($)', typedAmount);
     await pressButton('Mark done');
 
     await screen.findByText('Marked done');

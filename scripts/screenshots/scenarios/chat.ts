@@ -116,11 +116,14 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton('ABS light');
     await phone.waitForText(t('chat.repairs.detail.sendInChat'));
     await captureScreen('repair-open');
+    await phone.pressButton(t('common.edit'));
+    await captureScreen('repair-form-edit');
+    await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('chat.repairs.detail.delete'));
     await captureScreen('repair-delete-confirmation');
     await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('chat.repairs.detail.markDone'));
-    await phone.fillField(t('chat.repairs.invoiceAmount'), '1,240.50');
+    await phone.fillField(t('chat.repairs.completion.invoiceLabel'), '1,240.50');
     await captureScreen('repair-completion');
     await phone.pressButton(t('chat.repairs.detail.markDone'));
     await phone.waitForText(t('chat.repairs.detail.completed'));

@@ -1,5 +1,4 @@
 import { buildRecordKey } from '@fuel-fleet/domain/records';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +31,7 @@ export function FailedMessageActions({ message }: { message: MessageView }): Rea
   async function discardMessage(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('chat.thread.deleteTitle'),
-      message: formatMessagePreview(t, message),
+      message: t('chat.thread.deleteMessage', { preview: formatMessagePreview(t, message) }),
       confirmLabel: t('chat.thread.deleteConfirm'),
       isDestructive: true,
     });
@@ -64,7 +63,6 @@ export function FailedMessageActions({ message }: { message: MessageView }): Rea
         <Button
           isCompact
           variant="secondary"
-          icon={RotateCw}
           label={t('common.retry')}
           isBusy={retry.isPending}
           onPress={retry.mutate}

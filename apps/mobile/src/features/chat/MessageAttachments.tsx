@@ -22,9 +22,12 @@ export function MessageLoadLink({ loadLink: { id, bolNumber } }: { loadLink: Loa
   const navigation = useAppNavigation();
   const isNarrowLayout = useIsNarrowLayout();
   const { role } = useAccount();
-  const title = <Text weight="semibold">{t('chat.loadLink', { bolNumber })}</Text>;
   if (role === 'mechanic') {
-    return <Row style={styles.loadLink}>{title}</Row>;
+    return (
+      <Row style={styles.loadLink}>
+        <Text weight="semibold">{t('chat.loadLink', { bolNumber })}</Text>
+      </Row>
+    );
   }
   return (
     <Touchable
@@ -35,7 +38,7 @@ export function MessageLoadLink({ loadLink: { id, bolNumber } }: { loadLink: Loa
       <Row gap="md" style={styles.loadLink}>
         {!isNarrowLayout && <IconTile icon={Truck} size={40} />}
         <Column style={styles.loadText}>
-          {title}
+          <Text weight="semibold">{bolNumber}</Text>
           <Text variant="secondary" color="primary">
             {t('chat.thread.viewLoad')}
           </Text>

@@ -43,7 +43,7 @@ function RepairCompletionForm({ request }: { request: RepairRequestRecord }): Re
       <FormTextField
         form={form}
         name="invoiceAmount"
-        label={t('chat.repairs.invoiceAmount')}
+        label={t('chat.repairs.completion.invoiceLabel')}
         hint={t('chat.repairs.completion.invoiceHint')}
         inputMode="decimal"
         isFigure

@@ -48,6 +48,7 @@ const repairs = {
   },
   completion: {
     title: 'Finish repair',
+    invoiceLabel: 'Invoice amount\u00a0($)',
     invoiceHint: 'Optional. It’s added to your expenses, now or when the invoice arrives.',
     invoiceSaved: 'Invoice amount saved',
   },
@@ -104,6 +105,7 @@ export const chat = {
     openLoad: 'Open load {{bolNumber}}',
     viewLoad: 'View load',
     deleteTitle: 'Delete this unsent message?',
+    deleteMessage: '“{{preview}}”',
     deleteConfirm: 'Delete message',
   },
   composer: {

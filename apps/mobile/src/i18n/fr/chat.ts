@@ -50,6 +50,7 @@ const repairs: typeof en.chat.repairs = {
   },
   completion: {
     title: 'Fin de la réparation',
+    invoiceLabel: 'Montant facturé\u00a0($)',
     invoiceHint: 'Facultatif. Il s’ajoute à vos dépenses, maintenant ou à la réception de la facture.',
     invoiceSaved: 'Montant facturé enregistré',
   },
@@ -107,6 +108,7 @@ export const chat: typeof en.chat = {
     openLoad: 'Ouvrir le voyage {{bolNumber}}',
     viewLoad: 'Voir le voyage',
     deleteTitle: 'Supprimer ce message non envoyé?',
+    deleteMessage: '«\u00a0{{preview}}\u00a0»',
     deleteConfirm: 'Supprimer le message',
   },
   composer: {
