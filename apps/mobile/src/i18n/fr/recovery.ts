@@ -2,7 +2,7 @@ import type * as en from '../en/recovery.ts';
 
 export const recovery: typeof en.recovery = {
   title: 'Un problème est survenu',
-  message: 'Fuel Fleet a eu un problème. Tout ce que vous avez enregistré est encore là.',
+  message: 'Fuel Fleet a dû s’arrêter. Tout ce que vous avez enregistré est encore là.',
   storageFullTitle: 'Le stockage est plein',
   storageFullMessage:
     'Fuel Fleet a besoin d’espace sur ce téléphone. Supprimez quelques vidéos ou d’autres applis, puis rouvrez l’appli.',
