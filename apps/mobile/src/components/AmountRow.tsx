@@ -55,7 +55,7 @@ export function AmountRow({ label, amount, kind = 'line' }: AmountProps & { labe
   return (
     <Row
       gap="md"
-      align="flex-start"
+      align="baseline"
       canWrap={isCompactLayout}
       accessible
       aria-label={t('common.labelAndValue', { label, value: amountText })}

@@ -2,6 +2,7 @@ import type { LoadInput } from '@fuel-fleet/domain/loads';
 import { useTranslation } from 'react-i18next';
 import { useReferenceData } from '../data/queries/reference-data.ts';
 import { useFormatter } from '../i18n/formatter-context.ts';
+import { joinDetails } from '../i18n/formatter.ts';
 import { getAccessorialLabel } from './accessorial-label.ts';
 
 /** Each name is also the key of the field's label under `loads` in the catalogue. */
@@ -44,7 +45,7 @@ export function useLoadFields(): (load: LoadInput) => LoadFieldTexts {
       terminal: terminals.get(load.terminalId)?.name ?? removed,
       station: station ? `${station.name}, ${station.city}` : removed,
       truck: t('common.unit', { unitNumber: trucks.get(load.truckId)?.unitNumber ?? removed }),
-      accessorials: formatter.formatList(load.accessorials.map((accessorial) => getAccessorialLabel(t, accessorial))),
+      accessorials: joinDetails(...load.accessorials.map((accessorial) => getAccessorialLabel(t, accessorial))),
       notes: load.notes ?? '',
     };
   };

@@ -30,7 +30,7 @@ function ColumnHeader({ title, load }: { title: string; load: LoadRecord }): Rea
       </Text>
       {firstPath === undefined ? (
         <Column justify="center" style={styles.photo}>
-          <Text variant="secondary" color="textSecondary" align="center">
+          <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('approvals.noPhoto')}
           </Text>
         </Column>
@@ -55,7 +55,7 @@ function FieldRow({ label, values }: { label: string; values: [string, string] }
   }
   return (
     <Column accessible style={[styles.row, isDifferent && styles.differentRow]}>
-      <Text variant="badge" color={isDifferent ? 'warning' : 'textSecondary'}>
+      <Text variant="badge" color={isDifferent ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {joinDetails(label, isDifferent && t('approvals.comparison.differs'))}
       </Text>
       <Row gap="md" align="flex-start">

@@ -19,6 +19,9 @@ import { useToast } from '../../ui/Toast.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useSendDecision } from './use-send-decision.ts';
 
+/** Keeps a BOL number on one line when the sheet's title wraps. */
+const NO_BREAK_HYPHEN = '\u2011';
+
 const reasonFormSchema = reasonedDecisionSchema.pick({ reason: true });
 
 const DECISIONS = {
@@ -86,7 +89,7 @@ export function ReasonedDecisionButton({ decision, load, onDecided }: ReasonedDe
       <Button variant={variant} icon={icon} label={t(`approvals.${decision}.action`)} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet
-          title={t(`approvals.${decision}.title`, { bolNumber })}
+          title={t(`approvals.${decision}.title`, { bolNumber: bolNumber.replaceAll('-', NO_BREAK_HYPHEN) })}
           onClose={() => setIsOpen(false)}
           footer={
             <>

@@ -12,6 +12,7 @@ import { joinDetails } from '../../i18n/formatter.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { ListCard } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 
 /** The photo above the typed figures. `children` are the notices between the two. */
@@ -33,7 +34,9 @@ export function ReviewedLoadDetails({ load, children }: { load: LoadRecord; chil
           title={t('common.route', { terminal, station })}
           subtitle={`${joinDetails(driverName, truck)}\n${formatter.formatDateTime(load.loadedAt)}`}
         />
-        {notes !== '' && <ListRow icon={NotebookPen} title={t('loads.notes')} subtitle={notes} />}
+        {notes !== '' && (
+          <ListRow leading={<IconTile icon={NotebookPen} tone="neutral" />} title={t('loads.notes')} subtitle={notes} />
+        )}
       </ListCard>
     </>
   );

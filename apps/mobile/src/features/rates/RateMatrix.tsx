@@ -123,7 +123,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   header: { minHeight: TOUCH_TARGET_SIZE },
-  banner: { paddingHorizontal: SPACING.sm },
+  banner: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
   stationColumn: {
     zIndex: 1,
     justifyContent: 'center',
