@@ -132,16 +132,25 @@ describe('when storage is full', () => {
   });
 });
 
-test('a photo that cannot be downloaded for lack of space says why', async () => {
-  await submitLoad(fleet, { photoPaths: [await uploadPhoto(fleet.driver)] });
-  const device = createDevice();
-  device.services.fileStorage.downloadFile = () => Promise.reject(new StorageFullError());
-  await renderApp(fleet.driver, device);
+describe('a photo that cannot be downloaded for lack of space', () => {
+  beforeEach(async () => {
+    await submitLoad(fleet, { photoPaths: [await uploadPhoto(fleet.driver)] });
+    const device = createDevice();
+    device.services.fileStorage.downloadFile = () => Promise.reject(new StorageFullError());
+    await renderApp(fleet.driver, device);
+    await pressText(/Dixie & Derry/);
+    await pressLabel('Open photo 1');
+  });
 
-  await pressText(/Dixie & Derry/);
-  await pressLabel('Open photo 1');
+  test('says why', async () => {
+    expect(await screen.findByText(STORAGE_FULL_MESSAGE)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(STORAGE_FULL_MESSAGE)).toBeOnTheScreen();
+  test('cannot be zoomed', async () => {
+    await screen.findByText(STORAGE_FULL_MESSAGE);
+
+    expect(screen.getByRole('button', { name: 'Zoom in' })).toBeDisabled();
+  });
 });
 
 /** Answers `GET /config` with a minimum version above the app's, and drops every other request. */

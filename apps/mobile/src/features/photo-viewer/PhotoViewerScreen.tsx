@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -21,11 +22,11 @@ import { DARK_COLORS } from '../../ui/tokens.ts';
 import { MAX_ZOOM, ZoomableImage } from './ZoomableImage.tsx';
 
 function ViewedPhoto({
-  filePath,
+  fileQuery,
   ...imageProps
-}: { filePath: string } & Omit<ComponentProps<typeof ZoomableImage>, 'uri'>): ReactNode {
+}: { fileQuery: UseQueryResult<string> } & Omit<ComponentProps<typeof ZoomableImage>, 'uri'>): ReactNode {
   const { t } = useTranslation();
-  const { data: uri, error, refetch } = useFileUri(filePath, 'original');
+  const { data: uri, error, refetch } = fileQuery;
   if (error) {
     return (
       <ScrollContent>
@@ -56,6 +57,7 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>): ReactNo
   const { t } = useTranslation();
   const [index, setIndex] = useState(initialIndex);
   const [zoom, setZoom] = useState(1);
+  const fileQuery = useFileUri(photoPaths[index] ?? '', 'original');
   const position = { number: index + 1, total: photoPaths.length };
 
   function showAdjacentPhoto(indexOffset: number): void {
@@ -87,7 +89,7 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>): ReactNo
             <IconButton
               icon={ZoomIn}
               label={t('photos.zoomIn')}
-              isDisabled={zoom === MAX_ZOOM}
+              isDisabled={!fileQuery.isSuccess || zoom === MAX_ZOOM}
               onPress={() => setZoom(Math.min(zoom + 1, MAX_ZOOM))}
             />
             <IconButton
@@ -101,7 +103,7 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>): ReactNo
       >
         <ViewedPhoto
           key={index}
-          filePath={photoPaths[index] ?? ''}
+          fileQuery={fileQuery}
           label={t('photos.image', position)}
           zoom={zoom}
           onZoomChange={setZoom}
