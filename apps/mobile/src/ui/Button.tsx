@@ -106,7 +106,8 @@ export function TextButton({
         variant={isCompact ? 'secondary' : 'body'}
         weight="semibold"
         color={color}
-        align="center"
+        // A wrapped label stays beside `icon`.
+        align={icon ? undefined : 'center'}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >

@@ -152,7 +152,7 @@ export function BolFields({ form, loadId }: { form: LoadFormHandle; loadId: stri
         {lines.fields.length < MAX_PRODUCT_LINES && (
           <TextButton isCompact icon={Plus} label={t('loads.form.addProduct')} onPress={addProductLine} />
         )}
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.capacityHint}>
           {capacity.hint}
         </Text>
       </Row>
@@ -162,4 +162,5 @@ export function BolFields({ form, loadId }: { form: LoadFormHandle; loadId: stri
 
 const styles = StyleSheet.create({
   footer: { marginVertical: -SPACING.xs, paddingHorizontal: SPACING.xs, rowGap: 0 },
+  capacityHint: { flexShrink: 1 },
 });

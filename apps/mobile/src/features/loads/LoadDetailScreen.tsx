@@ -97,7 +97,10 @@ function LoadSummaryCard({ load, payLabel }: { load: LoadView; payLabel: string 
               {t(load.status === 'rejected' ? 'loads.detail.notCounted' : 'loads.rateNotSet')}
             </Text>
           ) : (
-            <Text variant="title" color={isNegativeAmount(load.pay.payAmount) ? 'danger' : 'text'}>
+            <Text
+              variant={isCompactLayout ? 'display' : 'title'}
+              color={isNegativeAmount(load.pay.payAmount) ? 'danger' : 'text'}
+            >
               {formatter.formatMoney(load.pay.payAmount)}
             </Text>
           )}

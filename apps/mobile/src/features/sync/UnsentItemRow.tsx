@@ -14,6 +14,7 @@ import { IconTile } from '../../ui/Icon.tsx';
 import { Column, EqualColumns, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import { discardUnsentItem, isFileRefusal, type UnsentItem } from './unsent-items.ts';
 
@@ -24,6 +25,7 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
   const requestConfirmation = useConfirm();
   const showError = useErrorToast();
   const buildLabel = useOutboxLabel();
+  const isCompactLayout = useIsCompactLayout();
   const { edit, uploads, refusal } = item;
   const label: OutboxLabel = item.input
     ? buildLabel(item.type, item.input)
@@ -69,7 +71,12 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
         </Column>
       ) : (
         <Row justify="space-between" canWrap style={styles.actions}>
-          <Text variant="secondary" weight="medium" color="warning" style={styles.status}>
+          <Text
+            variant="secondary"
+            weight="medium"
+            color="warning"
+            style={isCompactLayout ? styles.fullWidthStatus : styles.status}
+          >
             {joinDetails(
               edit && t(edit.isDeleted ? 'sync.deletionWaiting' : 'sync.editWaiting'),
               uploads.length > 0 && t('sync.uploadsWaiting', { count: uploads.length }),
@@ -87,4 +94,5 @@ export function UnsentItemRow({ item }: { item: UnsentItem }): ReactNode {
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   status: { flexGrow: 1, flexBasis: 150 },
+  fullWidthStatus: { width: '100%' },
 });

@@ -47,7 +47,7 @@ export const loads = {
     noFleetRecords: 'Ask your broker to add it in Fleet.',
     addProduct: 'Add another product',
     removeProduct: 'Remove product {{number}}',
-    productLitres: 'Litres, product {{number}}',
+    productLitres: 'Litres, product\u00a0{{number}}',
     truckCapacity: 'Truck holds {{capacity}}',
     totalOfCapacity: '{{total}} of {{capacity}}',
     capacityExceeded:

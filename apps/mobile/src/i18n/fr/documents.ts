@@ -22,7 +22,7 @@ export const documents: typeof en.documents = {
     soon_one: 'Expire le {{date}} · demain',
     soon_other: 'Expire le {{date}} · dans\u00a0{{count}}\u00a0jours',
     recent_one: 'Expiré le {{date}} · hier',
-    recent_other: 'Expiré le {{date}} · il\u00a0y\u00a0a {{count}}\u00a0jours',
+    recent_other: 'Expiré le {{date}} · il\u00a0y\u00a0a\u00a0{{count}}\u00a0jours',
     past: 'Expiré le {{date}}',
   },
   needsAttention: 'À régler',
