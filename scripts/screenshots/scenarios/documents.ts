@@ -1,3 +1,4 @@
+import type { DocumentType } from '@fuel-fleet/domain/documents';
 import { DEMO_BROKER_NAME, DEMO_DRIVER_NAMES } from '../../../apps/server/dev/seed/demo-data.ts';
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { requestDocuments } from '../../../apps/server/src/modules/documents/document-reminders.service.ts';
@@ -13,6 +14,11 @@ async function choosePdf(phone: PreviewPhone, content: string): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.pressButton(t('documents.file.choosePdf'), { exact: true });
   await (await fileChooser).setFiles({ name: 'card.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) });
+}
+
+function pressComplianceCell(phone: PreviewPhone, documentType: DocumentType): Promise<void> {
+  const title = t(`documents.type.${documentType}`);
+  return phone.pressButton(t('documents.compliance.cell', { name: DRIVER_NAME, title, state: '' }));
 }
 
 export const SCENARIOS: Scenarios = {
@@ -60,6 +66,12 @@ export const SCENARIOS: Scenarios = {
     await phone.setSwitch('stalledQueries', true);
     await phone.pressButton(DRIVER_NAME, { exact: true });
     await captureScreen('list-loading');
+    await phone.pressButton(t('common.back'));
+    await pressComplianceCell(phone, 'whmis');
+    await captureScreen('detail-loading');
+    await phone.pressButton(t('common.back'));
+    await pressComplianceCell(phone, 'cfa');
+    await captureScreen('form-loading');
   },
 
   async newDriver({ phone, captureScreen, demo, server }) {
@@ -89,9 +101,7 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('documents.reminder.remind'));
     await captureScreen('remind-confirmation');
     await phone.pressButton(t('common.cancel'));
-    await phone.pressButton(
-      t('documents.compliance.cell', { name: DRIVER_NAME, title: t('documents.type.whmis'), state: '' }),
-    );
+    await pressComplianceCell(phone, 'whmis');
     await phone.page.getByLabel(t('photos.open', { number: 1 })).waitFor();
     await captureScreen('broker-detail');
     await phone.pressButton(t('documents.reminder.remind'));

@@ -43,6 +43,18 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('empty');
   },
 
+  async pendingUpload({ phone, captureScreen }) {
+    await phone.launchAs(DRIVER_NAME);
+    await phone.page.route('**/api/files/*', () => undefined);
+    await fillNewLoad(phone);
+    await takePhoto(phone);
+    await Promise.all([phone.page.waitForResponse('**/sync/push'), saveLoad(phone)]);
+    await phone.pressButton(t('common.settings'));
+    await phone.pressButton(t('accounts.settings.unsentCount', { count: 1 }));
+    await phone.waitForText(t('sync.waiting'));
+    await captureScreen('pending-upload');
+  },
+
   async overruledEdit({ phone, captureScreen, demo }) {
     await phone.launchAs(DRIVER_NAME);
     await fillNewLoad(phone);
