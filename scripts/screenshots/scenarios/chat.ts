@@ -136,6 +136,21 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('repair-offline');
   },
 
+  /** A cached request has no skeleton, so this relaunches the app and opens one from its expense. */
+  async repairLoading({ phone, captureScreen }) {
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.waitForText(t('dashboard.tiles.Expenses'));
+    await phone.launchApp();
+    await phone.pressButton(t('dashboard.tiles.Expenses'), { exact: true });
+    await phone.pressButton(t('insights.expenses.category'), { exact: true });
+    await phone.pressButton(t('insights.expenses.categories.repairs'), { exact: true });
+    await phone.pressButton('Replace both steer tires');
+    await phone.waitForText(t('insights.expenses.fromRepairMessage'));
+    await phone.setSwitch('stalledQueries', true);
+    await phone.pressButton(t('insights.expenses.fromRepairMessage'));
+    await captureScreen('repair-loading');
+  },
+
   async mechanic({ phone, captureScreen, server }) {
     await phone.launchAs(DEMO_MECHANIC_NAME);
     await phone.waitForText(t('chat.repairs.home.latestMessages'));
