@@ -6,13 +6,15 @@ import {
   pressButton,
   pressText,
   quitApp,
+  renderApp,
   screen,
   server,
   waitFor,
 } from '../../apps/mobile/test/support/render-app.tsx';
 import { openBuilder } from '../support/schedule-screens.ts';
-import { createFleet, setSubscription } from '../support/test-fleet.ts';
+import { createFleet, inviteMember, setSubscription } from '../support/test-fleet.ts';
 import { createShift, createTwoDriverFleet } from '../support/test-schedule.ts';
+import { signInDevice } from '../support/test-sessions.ts';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -76,6 +78,20 @@ describe('a tap made offline', () => {
     return { fleet, device };
   }
 
+  async function pressSignOut() {
+    await pressButton('Back');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+  }
+
+  async function signOutAndReconnect(device) {
+    await pressSignOut();
+    await pressButton('Sign out anyway');
+    await screen.findByText('I run a fleet');
+    await quitApp(device);
+    device.network.setAirplaneMode(false);
+  }
+
   test('is sent after reconnecting, with the builder closed', async () => {
     const { fleet, device } = await pressCellOffline();
     await pressButton('Back');
@@ -103,6 +119,35 @@ describe('a tap made offline', () => {
     await launchApp(device);
 
     await waitForShifts(fleet, [{ date: '2027-01-09' }]);
+  });
+
+  test('is counted in the sign-out warning', async () => {
+    await pressCellOffline();
+
+    await pressSignOut();
+
+    expect(await screen.findByText('1 item hasn’t been sent')).toBeOnTheScreen();
+  });
+
+  test('is sent when its broker returns after a sign-out', async () => {
+    const { fleet, device } = await pressCellOffline();
+    await signOutAndReconnect(device);
+
+    await renderApp(await signInDevice(fleet.broker), device);
+
+    await waitForShifts(fleet, [{ date: '2027-01-09' }]);
+  });
+
+  test('is not sent with the taps of another broker after a sign-out', async () => {
+    const { fleet, device } = await pressCellOffline();
+    const otherBroker = await inviteMember(fleet.broker, 'broker');
+    await signOutAndReconnect(device);
+
+    await renderApp(otherBroker, device);
+    await pressButton('Schedule');
+    await pressCell('Sunday');
+
+    await waitForShifts(fleet, [{ date: '2027-01-10' }]);
   });
 });
 

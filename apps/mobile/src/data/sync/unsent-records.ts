@@ -1,4 +1,6 @@
 import { groupItems } from '@fuel-fleet/domain/collections';
+import { listUnsentShiftEdits } from '../mutations/unsent-shift-edits.ts';
+import type { Account } from '../session/account.ts';
 import type { OutboxEntry } from './outbox-entry.ts';
 import { getRecordKey } from './outbox.ts';
 
@@ -15,4 +17,10 @@ export function groupUnsentWork(entries: OutboxEntry[]): Map<string, OutboxEntry
 /** A record and its files count as one. */
 export function countUnsentRecords(entries: OutboxEntry[]): number {
   return groupUnsentWork(entries).size;
+}
+
+/** Counts the outbox's records and the schedule builder's edits. */
+export async function countUnsentItems({ outbox, drafts }: Account): Promise<number> {
+  const [entries, shiftEdits] = await Promise.all([outbox.listEntries(), listUnsentShiftEdits(drafts)]);
+  return countUnsentRecords(entries) + shiftEdits.length;
 }

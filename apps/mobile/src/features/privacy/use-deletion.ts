@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
-import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
+import { countUnsentItems } from '../../data/sync/unsent-records.ts';
 import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
 import { useToast } from '../../ui/Toast.tsx';
 
@@ -34,7 +34,7 @@ export function useDeletion(kind: DeletionKind): (body: IdentityProof) => Promis
   }
 
   return async function confirmDeletion(body) {
-    const unsentCount = countUnsentRecords(await account.outbox.listEntries());
+    const unsentCount = await countUnsentItems(account);
     if (await requestConfirmation(buildConfirmation(unsentCount))) {
       await account.api.sendRequest('DELETE', `/${kind}`, { body, timeoutMs: DELETION_TIMEOUT_MS });
       await sessionManager.signOutDeletedAccount(account);

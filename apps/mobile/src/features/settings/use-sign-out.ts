@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
-import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
+import { countUnsentItems } from '../../data/sync/unsent-records.ts';
 import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
 
@@ -14,7 +14,7 @@ export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOu
   const requestConfirmation = useConfirm();
   const showErrorToast = useErrorToast();
   const sessionManager = useSessionManager();
-  const { outbox } = useAccount();
+  const account = useAccount();
   const email = formatEmailAddress(useReferenceData().currentUser.email);
   const signOut = useMutation({
     mutationFn: () => sessionManager.signOut(),
@@ -39,7 +39,7 @@ export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOu
   }
 
   async function confirmSignOut(): Promise<void> {
-    const confirmation = buildConfirmation(countUnsentRecords(await outbox.listEntries()));
+    const confirmation = buildConfirmation(await countUnsentItems(account));
     if (
       await requestConfirmation({ ...confirmation, cancelLabel: t('accounts.signOut.cancel'), isDestructive: true })
     ) {

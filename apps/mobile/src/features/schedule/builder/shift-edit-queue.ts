@@ -3,8 +3,7 @@ import type { ShiftEdit } from '@fuel-fleet/domain/shifts';
 import { Mutex } from 'async-mutex';
 import { BehaviorSubject } from 'rxjs';
 import type { LocalValues } from '../../../data/database/local-values.ts';
-
-const STORAGE_KEY = 'shiftEdits';
+import { listUnsentShiftEdits, saveUnsentShiftEdits } from '../../../data/mutations/unsent-shift-edits.ts';
 
 export interface QueueState {
   /** The latest edit of each shift that the replica may not include yet. */
@@ -67,14 +66,12 @@ export class ShiftEditQueue {
   }
 
   private async restoreEdits(): Promise<void> {
-    const storedEdits = await this.storage.findValue<ShiftEdit[]>(STORAGE_KEY);
-    if (storedEdits !== undefined) {
-      this.setEdits([...storedEdits, ...this.state.value.edits]);
-    }
+    const storedEdits = await listUnsentShiftEdits(this.storage);
+    this.setEdits([...storedEdits, ...this.state.value.edits]);
   }
 
   private async storeEdits(): Promise<void> {
     await this.restoration;
-    await this.storage.setValue(STORAGE_KEY, this.state.value.edits).catch(() => undefined);
+    await saveUnsentShiftEdits(this.storage, this.state.value.edits).catch(() => undefined);
   }
 }
