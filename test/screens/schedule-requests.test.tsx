@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   fillField,
   openTab,
@@ -168,4 +169,18 @@ test('a broker denies a request after confirming', async () => {
 
   await screen.findByText('No requests to decide');
   await waitForRequests(fleet, [{ status: 'denied' }]);
+});
+
+test.each([
+  ['driver', 'Up next'],
+  ['broker', 'On shift'],
+])('a missing request leads a %s to the schedule', async (role, expectedText) => {
+  const fleet = await createFleet(server);
+  const device = await renderApp(fleet[role]);
+  device.services.pushService.tapPush({ type: 'request', id: randomUUID() });
+  await screen.findByText('Request not found');
+
+  await pressButton('Open schedule');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

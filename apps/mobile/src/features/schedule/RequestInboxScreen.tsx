@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useFirstScheduleWeekStart } from '../../data/queries/pending-requests.ts';
 import { useAccount } from '../../data/session/session-context.ts';
-import { useAppNavigation } from '../../routes/routes.ts';
-import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { GroupedList, type ListGroup } from '../../ui/GroupedList.tsx';
@@ -14,6 +12,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { DecisionButtons } from './requests/DecisionButtons.tsx';
+import { OpenScheduleButton } from './requests/OpenScheduleButton.tsx';
 import { useRequestViews, type RequestView } from './requests/request-views.ts';
 import { RequestRow } from './requests/RequestRow.tsx';
 import { RequestSummary } from './requests/RequestSummary.tsx';
@@ -45,7 +44,6 @@ function renderRequest(request: RequestView): ReactNode {
 
 export function RequestInboxScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { syncEngine } = useAccount();
   const [filter, setFilter] = useState<Filter>('pending');
   const requests = useRequestViews(useFirstScheduleWeekStart());
@@ -76,11 +74,7 @@ export function RequestInboxScreen(): ReactNode {
               title={t(`schedule.inbox.emptyTitle.${filter}`)}
               message={t('schedule.inbox.emptyMessage')}
             >
-              <Button
-                variant="secondary"
-                label={t('schedule.inbox.openBuilder')}
-                onPress={() => navigation.popTo('ScheduleBuilder')}
-              />
+              <OpenScheduleButton />
             </EmptyState>
           )
         }

@@ -77,7 +77,7 @@ export const schedule = {
     filter: { pending: 'To decide', decided: 'Decided' },
     emptyTitle: { pending: 'No requests to decide', decided: 'No decisions yet' },
     emptyMessage: 'Drivers ask for days off, changes and swaps from their Schedule tab.',
-    openBuilder: 'Open schedule',
+    openSchedule: 'Open schedule',
     effectTitle: 'If you approve',
     shiftRemoved: '{{name}} is taken off this shift',
     shiftReassigned: '{{name}} takes this shift',

@@ -78,7 +78,7 @@ export const schedule: typeof en.schedule = {
     filter: { pending: 'À traiter', decided: 'Traitées' },
     emptyTitle: { pending: 'Aucune demande à traiter', decided: 'Aucune demande traitée' },
     emptyMessage: 'Les chauffeurs demandent congés, changements et échanges dans leur onglet Horaire.',
-    openBuilder: 'Ouvrir l’horaire',
+    openSchedule: 'Ouvrir l’horaire',
     effectTitle: 'Si vous approuvez',
     shiftRemoved: '{{name}} ne fait plus ce quart',
     shiftReassigned: '{{name}} prend ce quart',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AbsentRecordScreen } from '../../../components/AbsentRecordScreen.tsx';
 import { SkeletonScreen } from '../../../components/SkeletonScreen.tsx';
+import { OpenScheduleButton } from './OpenScheduleButton.tsx';
 import { useRequestView, type RequestView } from './request-views.ts';
 
 interface RequestGateProps {
@@ -29,6 +30,8 @@ export function RequestGate({ requestId, renderScreen }: RequestGateProps): Reac
         title: t('schedule.request.missingTitle'),
         message: t('schedule.request.missingMessage'),
       }}
-    />
+    >
+      <OpenScheduleButton />
+    </AbsentRecordScreen>
   );
 }
