@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import type { AlertFormHandle } from './alert-form.ts';
 import { AlertTypePicker } from './AlertTypePicker.tsx';
 
 export function AlertContentFields({ form }: { form: AlertFormHandle }): ReactNode {
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
   const alertType = useWatch({ control: form.control, name: 'alertType' });
+  const titlePrompt = t(`alerts.editor.titlePrompt.${alertType}`);
   return (
     <>
       <AlertTypePicker form={form} />
@@ -16,7 +19,8 @@ export function AlertContentFields({ form }: { form: AlertFormHandle }): ReactNo
         name="title"
         nextName="body"
         label={t('alerts.editor.title')}
-        placeholder={t(`alerts.editor.titlePlaceholder.${alertType}`)}
+        // A single-line input clips its placeholder, whereas a hint wraps.
+        {...(isCompactLayout ? { hint: titlePrompt } : { placeholder: titlePrompt })}
       />
       <FormTextField
         form={form}

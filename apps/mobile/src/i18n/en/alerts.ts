@@ -12,7 +12,7 @@ export const alerts = {
   unreadNew: 'New',
   unreadUpdated: 'Updated',
   newAlert: 'New alert',
-  age: { now: 'Just now', minutes: '{{count}}\u00a0min\u00a0ago', hours: '{{count}}\u00a0h\u00a0ago' },
+  age: { now: 'Just\u00a0now', minutes: '{{count}}\u00a0min\u00a0ago', hours: '{{count}}\u00a0h\u00a0ago' },
   expiry: {
     today: 'Until {{time}}',
     tomorrow: 'Until tomorrow, {{time}}',
@@ -58,7 +58,7 @@ export const alerts = {
     editTitle: 'Edit alert',
     type: 'Type of alert',
     title: 'Title',
-    titlePlaceholder: {
+    titlePrompt: {
       rack_down: 'Which rack, at which terminal',
       arm_issue: 'Which arm, at which terminal',
       road_closure: 'Which road, and where',
@@ -91,10 +91,10 @@ export const alerts = {
     withoutZones_other: '{{roles}}, including {{count}} who have no zones',
     driver_one: '{{count}} driver',
     driver_other: '{{count}} drivers',
-    mechanic_one: '{{count}} mechanic',
-    mechanic_other: '{{count}} mechanics',
-    broker_one: '{{count}} other broker',
-    broker_other: '{{count}} other brokers',
+    mechanic_one: '{{count}}\u00a0mechanic',
+    mechanic_other: '{{count}}\u00a0mechanics',
+    broker_one: '{{count}}\u00a0other broker',
+    broker_other: '{{count}}\u00a0other brokers',
   },
   push: {
     explanationTitle: 'Hear about it right away',

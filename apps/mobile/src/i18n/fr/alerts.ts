@@ -15,7 +15,7 @@ export const alerts: typeof en.alerts = {
   unreadUpdated: 'Modifiée',
   newAlert: 'Nouvelle alerte',
   age: {
-    now: 'À l’instant',
+    now: 'À\u00a0l’instant',
     minutes: 'Il\u00a0y\u00a0a\u00a0{{count}}\u00a0min',
     hours: 'Il\u00a0y\u00a0a\u00a0{{count}}\u00a0h',
   },
@@ -64,7 +64,7 @@ export const alerts: typeof en.alerts = {
     editTitle: 'Modifier l’alerte',
     type: 'Type d’alerte',
     title: 'Titre',
-    titlePlaceholder: {
+    titlePrompt: {
       rack_down: 'Quelle rampe, à quel terminal',
       arm_issue: 'Quel bras, à quel terminal',
       road_closure: 'Quelle route, et où',

@@ -49,7 +49,8 @@ export function useShiftFormat(): ShiftFormat {
 
   function formatTruck(truckId: string | null): string | undefined {
     const truck = truckId === null ? undefined : trucks.get(truckId);
-    return truck && t('common.unit', { unitNumber: truck.unitNumber });
+    // The no-break space keeps the unit number from wrapping onto a line of its own.
+    return truck && t('common.unit', { unitNumber: truck.unitNumber }).replace(' ', '\u00a0');
   }
 
   return { formatTime, formatHours, formatDayShifts, formatShiftDays, formatTruck };
