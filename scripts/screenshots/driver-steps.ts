@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { PushPayload } from '@fuel-fleet/domain/push';
 import { t } from './language.ts';
 import type { PreviewPhone } from './preview-phone.ts';
 
@@ -22,7 +23,7 @@ export async function waitForToastToClose(phone: PreviewPhone, text: string): Pr
 }
 
 /** Taps a push that names a record which does not exist. */
-export function openUnknownRecord(phone: PreviewPhone, type: 'load' | 'doc_expiry'): Promise<void> {
+export function openUnknownRecord(phone: PreviewPhone, type: PushPayload['type']): Promise<void> {
   const push = { payload: { type, id: randomUUID() } };
   return phone.page.evaluate((message) => window.postMessage(message), { action: 'tapPush', push });
 }

@@ -50,7 +50,10 @@ export const SCENARIOS: Scenarios = {
 
   async broker({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
+    await phone.setSwitch('stalledQueries', true);
     await phone.openTab(t('tabs.Alerts'));
+    await captureScreen('active-loading');
+    await phone.setSwitch('stalledQueries', false);
     await phone.waitForText('Use racks 1 and 3');
     await captureScreen('active');
     await phone.pressButton('Use racks 1 and 3');

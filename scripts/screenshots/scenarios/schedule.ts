@@ -10,6 +10,7 @@ import {
 import { seedInvitedMember } from '../../../apps/server/dev/seed/seed-members.ts';
 import { emailSchedule } from '../../../apps/server/src/modules/schedule/schedule-email.service.ts';
 import { createShift } from '../../../apps/server/src/modules/schedule/shifts.service.ts';
+import { openUnknownRecord } from '../driver-steps.ts';
 import { getLanguage, t } from '../language.ts';
 import type { PreviewPhone } from '../preview-phone.ts';
 import type { Scenarios } from '../scenario.ts';
@@ -77,7 +78,7 @@ export const SCENARIOS: Scenarios = {
     );
     await phone.launchAs(DEMO_BROKER_NAME);
     await openBuilder(phone);
-    await phone.waitForText(LONG_DRIVER_NAME);
+    await phone.waitForText(t('schedule.warnings.driver_document', { name: DRIVER_NAME }));
     await captureScreen('builder-long-name');
     await phone.pressButton(t('schedule.email.title'));
     await captureScreen('email');
@@ -118,7 +119,11 @@ export const SCENARIOS: Scenarios = {
   async inbox({ phone, captureScreen }) {
     await phone.launchAs(DEMO_BROKER_NAME);
     await openBuilder(phone);
+    await phone.waitForText(t('schedule.builder.onShift'));
+    await phone.setSwitch('stalledQueries', true);
     await phone.pressButton(t('schedule.inbox.open', { count: 3 }));
+    await captureScreen('inbox-loading');
+    await phone.setSwitch('stalledQueries', false);
     await phone.waitForText(t('schedule.inbox.effectTitle'));
     await captureScreen('inbox');
     await phone.pressButton(t('schedule.inbox.deny'), { exact: true });
@@ -167,6 +172,17 @@ export const SCENARIOS: Scenarios = {
     await phone.page.getByRole('radio', { name: t('schedule.request.kind.swap') }).click();
     await phone.pressButton(t('schedule.form.submit'));
     await captureScreen('request-required');
+  },
+
+  async unknownRequest({ phone, captureScreen }) {
+    await phone.launchAs(DRIVER_NAME);
+    await phone.setSwitch('stalledQueries', true);
+    await openUnknownRecord(phone, 'request');
+    await phone.waitForText(t('schedule.request.title'), { exact: true });
+    await captureScreen('request-loading');
+    await phone.setSwitch('stalledQueries', false);
+    await phone.waitForText(t('schedule.request.missingTitle'));
+    await captureScreen('request-missing');
   },
 
   async emptyDriver({ phone, captureScreen, demo }) {
