@@ -181,7 +181,6 @@ describe('an expired session', () => {
     await fleet.driver.fetchBody('POST', '/auth/sign-out');
     const { id } = buildLoad(fleet);
     await device.account.outbox.saveRecord('load', id, buildLoadInput(fleet));
-    // The list's first row remounts the banner, which would drop a press.
     await screen.findByText('Local');
 
     await pressText('Sign in again to sync');

@@ -172,3 +172,15 @@ test('an archived company can be restored', async () => {
   await screen.findByText('Lakeshore Fuels restored');
   expect(await broker.pullRecords('company')).toEqual([company]);
 });
+
+test('the segment buttons stay mounted when an empty list gets its first row', async () => {
+  const { broker } = await createFleet(server);
+  await openSegment(broker, 'Mechanics');
+  await screen.findByText('No mechanics yet');
+  const trucksButton = screen.getByRole('button', { name: /^Trucks,/ });
+
+  await pressButton(/^Companies,/);
+  await screen.findByText('Lakeshore Fuels');
+
+  expect(trucksButton).toBeOnTheScreen();
+});

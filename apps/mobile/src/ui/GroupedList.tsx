@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Divider } from './Card.tsx';
 import { Column } from './layout.tsx';
 import { useScreenInsets } from './Screen.tsx';
-import { ScrollContent } from './ScrollContent.tsx';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader.tsx';
 import { createStyles } from './theme.ts';
 import { RADIUS, SPACING } from './tokens.ts';
@@ -80,15 +79,6 @@ export function GroupedList<Item>({
     );
   }
 
-  if (cells.length === 0) {
-    return (
-      <ScrollContent onRefresh={onRefresh}>
-        {header}
-        {empty}
-        {footer}
-      </ScrollContent>
-    );
-  }
   return (
     <FlashList
       data={cells}
@@ -103,10 +93,14 @@ export function GroupedList<Item>({
         </Column>
       }
       ListFooterComponent={
-        <Column gap="md" style={[styles.margins, { paddingBottom: contentBottom }]}>
+        // `empty` shares this column with `footer` for its gap, and can centre itself in the free height.
+        <Column gap="md" style={[styles.margins, styles.fill, { paddingBottom: contentBottom }]}>
+          {cells.length === 0 && empty}
           {footer}
         </Column>
       }
+      ListFooterComponentStyle={styles.fill}
+      contentContainerStyle={styles.fill}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       // A new first row must appear, not push the scroll position down.
@@ -118,6 +112,7 @@ export function GroupedList<Item>({
 }
 
 const useStyles = createStyles((colors) => ({
+  fill: { flexGrow: 1 },
   margins: { paddingHorizontal: SPACING.lg },
   heading: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   item: { marginHorizontal: SPACING.lg, backgroundColor: colors.surface },
