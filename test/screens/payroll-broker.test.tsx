@@ -112,7 +112,7 @@ test('a weekly deduction lowers the total of each week up to its end date', asyn
   await pressText('Driver');
   await pressText('Marc Tremblay');
   await fillField('Description', 'Insurance');
-  await fillField('Amount', '$85,50');
+  await fillField('Amount ($)', '$85,50');
   await fireEvent(screen.getByLabelText('Repeat weekly'), 'valueChange', true);
   await pressText('Until');
   await pickDateTime('2027-01-05');
@@ -129,7 +129,7 @@ test('an adjustment that fails offline keeps what was typed', async () => {
   await screen.findByLabelText('Total: $250.00');
   await pressButton('Adjustment');
   await fillField('Description', 'Holiday shift');
-  await fillField('Amount', '200');
+  await fillField('Amount ($)', '200');
   device.network.setAirplaneMode(true);
 
   await pressButton('Add bonus');
@@ -145,7 +145,7 @@ test('an edit of a series applies from the chosen week', async () => {
   await pressText('Marc Tremblay');
   await pressText('Safety bonus');
 
-  await fillField('Amount', '40');
+  await fillField('Amount ($)', '40');
   await pressButton('Next week');
   await pressButton('Save');
 
@@ -175,7 +175,7 @@ describe('deleting an adjustment with unsaved edits', () => {
     device = await openPreviousWeek(fleet);
     await pressText('Marc Tremblay');
     await pressText('Safety bonus');
-    await fillField('Amount', '40');
+    await fillField('Amount ($)', '40');
     await pressButton('Delete');
   });
 
@@ -185,7 +185,7 @@ describe('deleting an adjustment with unsaved edits', () => {
     await pressButton('Delete adjustment');
 
     await screen.findByText(/^Can’t reach the server/);
-    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
+    expect(screen.getByLabelText('Amount ($)')).toHaveDisplayValue('40');
   });
 
   test('closes the form without asking about the edits', async () => {

@@ -10,6 +10,7 @@ import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { GroupedList } from '../../ui/GroupedList.tsx';
+import { useIsCompactLayout } from '../../ui/theme.ts';
 import type { RefreshHandler } from '../../ui/use-refresh-control.tsx';
 import { AmountListRow } from './AmountListRow.tsx';
 
@@ -17,11 +18,14 @@ function DriverRow({ driver, onPress }: { driver: DriverPayroll; onPress: () => 
   const { t } = useTranslation();
   const taxName = driver.isZeroRated ? t('payroll.fleet.zeroRated') : t(`common.taxKind.${driver.taxKind}`);
   const detail = driver.statement ? formatStatementNumber(driver.statement.number) : driver.hstRegistered && taxName;
+  const loadCountText = t('loads.count', { count: driver.loadCount });
+  // In the compact layout the statement number starts a line, so it does not wrap at its hyphen.
+  const isDetailStacked = useIsCompactLayout() && Boolean(driver.statement);
   return (
     <AmountListRow
       leading={<Avatar fullName={driver.fullName} />}
       title={driver.fullName}
-      subtitle={joinDetails(t('loads.count', { count: driver.loadCount }), detail)}
+      subtitle={isDetailStacked ? `${loadCountText}\n${detail}` : joinDetails(loadCountText, detail)}
       amount={driver.total}
       onPress={onPress}
     />

@@ -124,7 +124,7 @@ export const payroll = {
     label: 'Description',
     labelPlaceholder: { bonus: 'e.g. Referral', deduction: 'e.g. Insurance' },
     labelHint: 'The driver sees this on their statement.',
-    amount: 'Amount',
+    amount: 'Amount ($)',
     payWeek: 'Pay week',
     firstWeek: 'First week',
     appliesFrom: 'Change applies from',

@@ -129,7 +129,7 @@ export const payroll: typeof en.payroll = {
     label: 'Description',
     labelPlaceholder: { bonus: 'Ex.\u00a0: sécurité', deduction: 'Ex.\u00a0: assurance' },
     labelHint: 'Le chauffeur la voit sur son relevé.',
-    amount: 'Montant',
+    amount: 'Montant ($)',
     payWeek: 'Semaine de paie',
     firstWeek: 'Première semaine',
     appliesFrom: 'Entrée en vigueur',
