@@ -1,4 +1,5 @@
 import type { Instant } from '@fuel-fleet/domain/calendar';
+import { listUniqueValues } from '@fuel-fleet/domain/collections';
 import type { FileFormat } from '@fuel-fleet/domain/file-format';
 import { buildFilePath, getFileId } from '@fuel-fleet/domain/files';
 import type { RecordType } from '@fuel-fleet/domain/records';
@@ -44,14 +45,14 @@ export interface RecordFiles {
   filePaths: string[];
 }
 
-/** Gives claimed files the access rules of their records. */
+/** Gives claimed files the access rules of their records, which must have no references yet. */
 export async function addFileReferences(
   scope: TenantScope,
   recordType: RecordType,
   records: RecordFiles[],
 ): Promise<void> {
   const references = records.flatMap(({ id, filePaths }) =>
-    filePaths.map((filePath) => ({ recordType, recordId: id, fileId: getFileId(filePath) })),
+    listUniqueValues(filePaths).map((filePath) => ({ recordType, recordId: id, fileId: getFileId(filePath) })),
   );
   await insertFileReferences(scope, references);
 }

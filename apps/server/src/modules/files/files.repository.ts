@@ -99,7 +99,5 @@ export async function insertFileReferences(
     return;
   }
   const rows = references.map((reference) => ({ orgId: scope.orgId, ...reference }));
-  await buildBulkInsert(scope, 'fileReferences', rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await buildBulkInsert(scope, 'fileReferences', rows).execute();
 }
