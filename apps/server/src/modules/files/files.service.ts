@@ -59,7 +59,9 @@ export async function uploadFile(
     }
     await markFileUploaded(scope, fileId, { uploadedAt: clock.getNow(), contentHash, contentType });
     for (const record of await listFileReferences(scope, fileId)) {
-      await (record.type === 'load' ? markLoadPhotoUploaded(scope, record.id, fileId) : markRecordChanged(scope, record));
+      await (record.type === 'load'
+        ? markLoadPhotoUploaded(scope, record.id, fileId)
+        : markRecordChanged(scope, record));
     }
   });
   return { path };

@@ -149,7 +149,7 @@ export function listIncomeLoads(
   return database.runTenantQuery(caller.orgId, async (scope) => {
     const { items, nextCursor } = await getIncomeLoadPage(scope, query);
     const storedLoads = indexById(items);
-    const incomeLoads = (items.map(toLoadRecord)).map((record) => ({
+    const incomeLoads = items.map(toLoadRecord).map((record) => ({
       ...record,
       payAmount: record.payAmount ?? ZERO_MONEY,
       billedAmount: storedLoads.get(record.id)?.billedAmount ?? null,

@@ -35,11 +35,7 @@ function getReference(references: LoadReferences, input: LoadInput, field: Refer
  */
 export function checkLoadReferences(input: LoadInput, references: LoadReferences, editedAt: Instant): ReviewFlag[] {
   const truck = getReference(references, input, 'truckId');
-  const rows = [
-    truck,
-    getReference(references, input, 'terminalId'),
-    getReference(references, input, 'stationId'),
-  ];
+  const rows = [truck, getReference(references, input, 'terminalId'), getReference(references, input, 'stationId')];
 
   const exceedsCapacity = input.litres > Number(truck.capacityLitres);
   if (exceedsCapacity && input.litres > Number(truck.previousCapacityLitres)) {

@@ -7,7 +7,10 @@ import type { Tables } from '../../database/tables.ts';
 
 type LoadRow = Selectable<Tables['loads']>;
 
-export type StoredLoad = Omit<LoadRow, 'litres' | 'normalizedBolNumber' | 'reversedBolNumber' | 'companyId' | 'syncSequence'> & {
+export type StoredLoad = Omit<
+  LoadRow,
+  'litres' | 'normalizedBolNumber' | 'reversedBolNumber' | 'companyId' | 'syncSequence'
+> & {
   litres: number;
 };
 
