@@ -218,5 +218,5 @@ export function capitalizeFirstLetter(text: string): string {
 
 /** Joins the non-empty parts of a detail line: "Oakville · BL-20931 · 6:42 a.m." */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }

@@ -186,7 +186,8 @@ export const commonValidation = {
   WEEK_START_INVALID: 'Choose a week that starts on Monday.',
   AMOUNT_INVALID: 'That amount is too large.',
   NUMBER_INVALID: 'Enter a number, using digits only.',
-  NUMBER_AMBIGUOUS: 'That separator could mean thousands or decimals. Leave it out for thousands.',
+  NUMBER_AMBIGUOUS:
+    'That separator could mean thousands or decimals. Leave it out for thousands, or add a 0 at the end for decimals.',
   NUMBER_TOO_PRECISE: 'That has too many decimals.',
   LITRES_NOT_POSITIVE: 'Litres must be more than 0.',
   LITRES_TOO_LARGE: 'Litres can’t be more than 200,000.',

@@ -62,7 +62,7 @@ function buildShiftTable(language: Language, rows: string[][]): Html {
     <thead><tr>${titles}</tr></thead>
     <tbody>${rows.map(buildRow)}</tbody>
   </table>
-  <p style="color:#51616E;font-size:14px">${messages.footer}</p>`;
+  <p class="note" style="color:#51616E;font-size:14px">${messages.footer}</p>`;
 }
 
 function buildCalendarAttachment(
