@@ -164,10 +164,10 @@ test('a duplicate that is too old to be on the phone is compared side by side', 
 
   await screen.findByText('31,000 L Diesel');
   expect(screen.getAllByText(/Differs$/).map((label) => label.props.children)).toEqual([
-    'Status · Differs',
-    'Driver · Differs',
-    'Loaded · Differs',
-    'Litres · Differs',
+    'Status\u00a0· Differs',
+    'Driver\u00a0· Differs',
+    'Loaded\u00a0· Differs',
+    'Litres\u00a0· Differs',
   ]);
 });
 
