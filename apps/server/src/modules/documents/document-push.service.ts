@@ -12,7 +12,7 @@ import type { TenantScope } from '../../database/database.ts';
 import { ConflictError, ForbiddenError, parseInput, UnprocessableError } from '../../http/errors.ts';
 import { assertFilesOwned, claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
 import { listFleetRows } from '../fleet/fleet.repository.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { isEditNewer, type EditStamp } from '../sync/edit-order.ts';
 import type { PushContext, PushedEdit } from '../sync/record-writer.ts';
 import { listUsers } from '../users/users.repository.ts';
@@ -121,7 +121,7 @@ async function correctDocument(context: PushContext, edit: PushedEdit, stored: S
 
 async function deleteDocument(context: PushContext, edit: PushedEdit, stored: StoredDocument): Promise<void> {
   const { scope, caller, now } = context;
-  const { timeZone } = await getOrganisation(scope);
+  const timeZone = await getTimeZone(scope);
   if (!canDeleteDocument(caller, stored, now, timeZone)) {
     throw new ConflictError('DOCUMENT_RETAINED', `role=${caller.role} can no longer delete document id=${stored.id}`);
   }

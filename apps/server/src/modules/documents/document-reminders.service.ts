@@ -13,7 +13,7 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { findOrganisation, getOrganisation } from '../organisations/organisations.repository.ts';
+import { findOrganisation, getTimeZone } from '../organisations/organisations.repository.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { listUsers } from '../users/users.repository.ts';
 import { insertNewReminders, upsertDocumentRequests, type Reminder } from './document-reminders.repository.ts';
@@ -89,7 +89,7 @@ export function requestDocuments(
       throw new NotFoundError('userIds includes an id that is not a driver of this organisation');
     }
     const now = clock.getNow();
-    const today = getLocalDate(now, (await getOrganisation(scope)).timeZone);
+    const today = getLocalDate(now, await getTimeZone(scope));
     const documentsByOwnerId = groupByOwnerId(await listCurrentStoredDocuments(scope));
 
     const remindedIds: string[] = [];

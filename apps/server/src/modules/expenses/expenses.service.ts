@@ -9,7 +9,7 @@ import type { Caller } from '../../http/caller.ts';
 import { ConflictError, NotFoundError, ValidationError } from '../../http/errors.ts';
 import { assertFilesOwned, claimFiles, replaceFileReferences } from '../files/file-references.service.ts';
 import { listFleetRows } from '../fleet/fleet.repository.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { deleteExpense, listExpenses, upsertExpense, upsertRepairExpense } from './expenses.repository.ts';
 
 const REPAIR_CATEGORY: StandardExpenseCategory = 'repairs';
@@ -94,7 +94,7 @@ export async function reconcileRepairExpense(scope: TenantScope, request: Repair
     }
     return;
   }
-  const { timeZone } = await getOrganisation(scope);
+  const timeZone = await getTimeZone(scope);
   await upsertRepairExpense(scope, {
     repairRequestId,
     truckId,

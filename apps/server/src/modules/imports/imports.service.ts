@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import type { Download } from '../../http/send-download.ts';
 import { listFleetRecords } from '../fleet/fleet.service.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { ImportReport } from './import-report.ts';
 import { driverImporter } from './importers/driver-importer.ts';
 import { createFleetImporter } from './importers/fleet-importer.ts';
@@ -35,7 +35,7 @@ interface ImportRequest {
 
 async function buildContext({ clock }: Dependencies, caller: Caller, scope: TenantScope): Promise<ImportContext> {
   const now = clock.getNow();
-  const { timeZone } = await getOrganisation(scope);
+  const timeZone = await getTimeZone(scope);
   return { scope, caller, now, today: getLocalDate(now, timeZone) };
 }
 

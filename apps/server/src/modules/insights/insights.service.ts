@@ -31,7 +31,7 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { toLoadRecord } from '../loads/load-records.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { listIncomeGroups, type IncomeGroupRow } from './income-summaries.repository.ts';
 import {
   findFirstIncomeWeekStart,
@@ -83,7 +83,7 @@ function mergeCategorySpellings(totals: CategoryTotal[]): CategoryTotal[] {
 }
 
 export async function fetchCurrentWeekStart(scope: TenantScope, now: Instant): Promise<LocalDate> {
-  const { timeZone } = await getOrganisation(scope);
+  const timeZone = await getTimeZone(scope);
   return getWeekStart(getLocalDate(now, timeZone));
 }
 

@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { selectAsField } from '../../database/column-names.ts';
 import type { TenantScope } from '../../database/database.ts';
+import type { Caller } from '../../http/caller.ts';
 import type { Cursor } from '../sync/cursor.ts';
 import { SYNCED_LOAD_COLUMNS, type SyncedLoad } from './loads.repository.ts';
 
@@ -13,19 +14,18 @@ const CHANGED_LOAD_COLUMNS = [...SYNCED_LOAD_COLUMNS, 'syncSequence'].map((colum
   typeof column === 'string' ? selectAsField(column) : column,
 );
 
-export async function getLatestLoadSequence({ transaction, orgId }: TenantScope): Promise<number> {
-  const { sequence } = await transaction
-    .selectFrom('loads')
-    .select(({ fn }) => fn.max('syncSequence').as('sequence'))
-    .where('orgId', '=', orgId)
-    .executeTakeFirstOrThrow();
-  return Number(sequence ?? 0);
+function matchCallerLoads({ role, orgId, userId }: Caller): RawBuilder<boolean> {
+  return role === 'broker' ? sql`org_id = ${orgId}` : sql`org_id = ${orgId} and driver_id = ${userId}`;
 }
 
-/** Without `driverId`, lists the whole organisation's loads except its old history. Includes deleted loads. */
+export function selectLatestLoadSequence(caller: Caller): RawBuilder<string> {
+  return sql`(select coalesce(max(sync_sequence), 0) from loads where ${matchCallerLoads(caller)})`;
+}
+
+/** Includes deleted loads. A broker's first pull skips old history. */
 export function listChangedLoads(
-  { transaction, orgId }: TenantScope,
-  driverId: string | undefined,
+  { transaction }: TenantScope,
+  caller: Caller,
   cursor: Cursor,
   limit: number,
 ): Promise<ChangedLoad[]> {
@@ -38,9 +38,9 @@ export function listChangedLoads(
     .selectFrom('loads')
     .select(CHANGED_LOAD_COLUMNS)
     .$castTo<ChangedLoad>()
-    .where('orgId', '=', orgId)
+    .where(matchCallerLoads(caller))
     .where('syncSequence', '>', cursor.sequence)
-    .where(driverId === undefined ? isOutsideSkippedHistory : sql<boolean>`driver_id = ${driverId}`)
+    .$if(caller.role === 'broker', (query) => query.where(isOutsideSkippedHistory))
     .orderBy('syncSequence')
     .limit(limit)
     .execute();

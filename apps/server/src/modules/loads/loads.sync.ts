@@ -27,7 +27,7 @@ export async function readLoadChanges(
   cursor: Cursor,
   limit: number,
 ): Promise<RecordChange[]> {
-  const loads = await listChangedLoads(scope, caller.role === 'broker' ? undefined : caller.userId, cursor, limit);
+  const loads = await listChangedLoads(scope, caller, cursor, limit);
   return loads.map((load) => ({
     sequence: Number(load.syncSequence),
     record: isLoadVisible(load, caller) ? toLoadRecord(load) : { type: 'load', id: load.id, deleted: true },

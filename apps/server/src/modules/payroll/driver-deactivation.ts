@@ -2,7 +2,7 @@ import { getLocalDate, getWeekStart, type Instant } from '@fuel-fleet/domain/cal
 import { groupItems } from '@fuel-fleet/domain/collections';
 import type { TenantScope } from '../../database/database.ts';
 import type { Caller } from '../../http/caller.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { listAdjustmentsAfterWeek } from './adjustments.repository.ts';
 import { deleteSeriesRows } from './adjustments.service.ts';
 
@@ -13,7 +13,7 @@ export async function deleteLaterAdjustments(
   driverId: string,
   now: Instant,
 ): Promise<void> {
-  const { timeZone } = await getOrganisation(scope);
+  const timeZone = await getTimeZone(scope);
   const adjustments = await listAdjustmentsAfterWeek(scope, driverId, getWeekStart(getLocalDate(now, timeZone)));
   for (const seriesRows of groupItems(adjustments, (adjustment) => adjustment.seriesId).values()) {
     await deleteSeriesRows(scope, caller, seriesRows, now);

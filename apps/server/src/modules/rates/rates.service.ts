@@ -9,7 +9,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { insertAuditEntries } from '../audit/audit.repository.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import {
   clearRateDate,
   deleteRates,
@@ -88,7 +88,7 @@ export function setRate(
 ): Promise<RateVersion> {
   return database.runTenantTransaction(caller.orgId, async (scope) => {
     const context = { scope, caller, now: clock.getNow() };
-    const { timeZone } = await getOrganisation(scope);
+    const timeZone = await getTimeZone(scope);
     const isFirstRate = (await listRouteRates(scope, type, [input])).length === 0;
     const requestedDate = input.effectiveFrom ?? getLocalDate(context.now, timeZone);
     const startDate = includesEarlierLoads

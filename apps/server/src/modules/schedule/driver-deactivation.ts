@@ -2,7 +2,7 @@ import { getLocalDate, type Instant } from '@fuel-fleet/domain/calendar';
 import { getShiftInterval } from '@fuel-fleet/domain/shifts';
 import type { TenantScope } from '../../database/database.ts';
 import type { Caller } from '../../http/caller.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { denyPendingRequests } from './requests.repository.ts';
 import { deleteShifts, listDriverShifts } from './shifts.repository.ts';
@@ -14,7 +14,7 @@ export async function deleteFutureSchedule(
   driverId: string,
   now: Instant,
 ): Promise<void> {
-  const { timeZone } = await getOrganisation(scope);
+  const timeZone = await getTimeZone(scope);
   const shifts = await listDriverShifts(scope, [driverId], getLocalDate(now, timeZone));
   const futureIds = shifts.filter((shift) => getShiftInterval(shift, timeZone).startsAt > now).map((shift) => shift.id);
   await deleteShifts(scope, futureIds);

@@ -2,7 +2,7 @@ import { getLocalDate, getWeekStart, MINUTE_MS, type Instant, type LocalDate } f
 import { getShiftEndDate, pickShiftInput, type Shift } from '@fuel-fleet/domain/shifts';
 import type { TenantScope } from '../../database/database.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { enqueuePush, type PushEvent } from '../push/enqueue-push.ts';
 import { listUsers } from '../users/users.repository.ts';
 
@@ -27,7 +27,7 @@ export async function enqueueShiftPushes(
   nextShifts: Shift[],
   now: Instant,
 ): Promise<void> {
-  const today = getLocalDate(now, (await getOrganisation(scope)).timeZone);
+  const today = getLocalDate(now, await getTimeZone(scope));
   const changedShifts = [...subtractShifts(previousShifts, nextShifts), ...subtractShifts(nextShifts, previousShifts)];
 
   const payloadsByKey = new Map<string, ShiftChangePayload>();

@@ -6,36 +6,36 @@ import type { TenantScope } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/caller.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { getOrganisation } from '../organisations/organisations.repository.ts';
+import { getTimeZone } from '../organisations/organisations.repository.ts';
 import { recordMemberSync } from '../users/member-syncs.service.ts';
 import { findMemberSync } from '../users/member-syncs.repository.ts';
 import { listCallerChannels, listHistoryLimitedChannels } from './channels.ts';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
 import { readVisibleRecords } from './record-readers.ts';
-import { getLatestSequence, getSyncEpoch, listChanges, type ChangeFeed } from './sync.repository.ts';
-import { getLatestLoadSequence } from '../loads/load-feed.repository.ts';
+import { getLatestSequence, getSyncState, listChanges, type ChangeFeed, type SyncState } from './sync.repository.ts';
 import { readLoadChanges } from '../loads/loads.sync.ts';
 import type { RecordChange } from './record-reader.ts';
 
 const HISTORY_WEEKS = 13;
 
-async function getHistorySequence(scope: TenantScope, feed: ChangeFeed): Promise<string> {
-  return String(Math.max(Number(await getLatestSequence(scope, feed)), await getLatestLoadSequence(scope)));
-}
-
-async function createInitialCursor(scope: TenantScope, feed: ChangeFeed, now: Instant): Promise<Cursor> {
-  const { timeZone } = await getOrganisation(scope);
+async function createInitialCursor(
+  scope: TenantScope,
+  feed: ChangeFeed,
+  state: SyncState,
+  now: Instant,
+): Promise<Cursor> {
+  const latestSequence = Math.max(Number(await getLatestSequence(scope, feed)), state.latestLoadSequence);
   return {
-    epoch: await getSyncEpoch(scope),
+    epoch: state.epoch,
     sequence: '0',
-    historySequence: await getHistorySequence(scope, feed),
-    historyStart: addWeeks(getLocalDate(now, timeZone), -HISTORY_WEEKS),
+    historySequence: String(latestSequence),
+    historyStart: addWeeks(getLocalDate(now, await getTimeZone(scope)), -HISTORY_WEEKS),
   };
 }
 
-async function resumeCursor(scope: TenantScope, encodedCursor: string): Promise<Cursor> {
+function resumeCursor(encodedCursor: string, state: SyncState): Cursor {
   const cursor = decodeCursor(encodedCursor);
-  if (cursor.epoch !== (await getSyncEpoch(scope))) {
+  if (cursor.epoch !== state.epoch) {
     throw new ConflictError('CURSOR_EPOCH_CHANGED', `Cursor epoch=${cursor.epoch} is not current; pull without since`);
   }
   return cursor;
@@ -69,9 +69,11 @@ async function readChangePage(
     historyLimitedChannels: listHistoryLimitedChannels(caller),
     collections: collections.filter((collection) => collection !== 'loads'),
   };
-  const cursor = query.since ? await resumeCursor(scope, query.since) : await createInitialCursor(scope, feed, now);
+  const state = await getSyncState(scope, caller);
+  const cursor = query.since ? resumeCursor(query.since, state) : await createInitialCursor(scope, feed, state, now);
+  const hasLoadChanges = collections.includes('loads') && state.latestLoadSequence > Number(cursor.sequence);
+  const loadChanges = hasLoadChanges ? await readLoadChanges(scope, caller, cursor, query.limit) : [];
   const channelChanges = await readChannelChanges(scope, caller, feed, cursor, query.limit);
-  const loadChanges = collections.includes('loads') ? await readLoadChanges(scope, caller, cursor, query.limit) : [];
   const changes = [...channelChanges, ...loadChanges]
     .sort((first, second) => first.sequence - second.sequence)
     .slice(0, query.limit);

@@ -2,6 +2,8 @@ import type { RecordReference } from '@fuel-fleet/domain/records';
 import type { CollectionName } from '@fuel-fleet/domain/sync';
 import { sql } from 'kysely';
 import type { TenantScope } from '../../database/database.ts';
+import type { Caller } from '../../http/caller.ts';
+import { selectLatestLoadSequence } from '../loads/load-feed.repository.ts';
 import type { Cursor } from './cursor.ts';
 
 export interface Change extends RecordReference {
@@ -14,13 +16,19 @@ export interface ChangeFeed {
   collections: CollectionName[];
 }
 
-export async function getSyncEpoch({ transaction, orgId }: TenantScope): Promise<string> {
-  const { syncEpoch } = await transaction
+export interface SyncState {
+  epoch: string;
+  /** The newest change to a load of the caller's feed. */
+  latestLoadSequence: number;
+}
+
+export async function getSyncState({ transaction, orgId }: TenantScope, caller: Caller): Promise<SyncState> {
+  const { syncEpoch, sequence } = await transaction
     .selectFrom('organisations')
-    .select('syncEpoch')
+    .select(['syncEpoch', selectLatestLoadSequence(caller).as('sequence')])
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
-  return syncEpoch;
+  return { epoch: syncEpoch, latestLoadSequence: Number(sequence) };
 }
 
 export async function getLatestSequence({ transaction, orgId }: TenantScope, feed: ChangeFeed): Promise<string> {
