@@ -47,7 +47,7 @@ import { registerExpenseRoutes } from './modules/expenses/expenses.routes.ts';
 
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
-/** On sync pages, a higher quality takes twice the time to save about 1% of the bytes. */
+/** On sync pages, quality 1 sends up to 9% more bytes, and quality 4 takes 60% more time to save 4%. */
 const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 2 } };
 /** The time to receive a request. It exceeds the app's upload timeout of 5 minutes. */
 const REQUEST_TIMEOUT_MS = 6 * MINUTE_MS;

@@ -3,7 +3,10 @@ import type { Caller } from '../../http/caller.ts';
 import { isBrokerOrOwner } from '../sync/record-reader.ts';
 import type { SyncedLoad } from './loads.repository.ts';
 
-/** Lists each field, so that a new column never reaches a driver by accident. */
+/**
+ * Lists each field, so that a new column never reaches a driver by accident. The fields that repeat between loads are
+ * adjacent, which compresses better.
+ */
 export function toLoadRecord(load: SyncedLoad): LoadRecord {
   const reviewFlags = [...load.entryFlags];
   if (load.isDuplicateBol) {
@@ -17,31 +20,31 @@ export function toLoadRecord(load: SyncedLoad): LoadRecord {
   }
   return {
     type: 'load',
-    id: load.id,
     orgId: load.orgId,
     driverId: load.driverId,
     truckId: load.truckId,
+    status: load.status,
+    rejectReason: load.rejectReason,
+    notes: load.notes,
+    accessorials: load.accessorials,
+    accessorialAmounts: load.accessorialAmounts,
+    reviewFlags,
+    version: load.version,
+    payWeekStart: load.payWeekStart,
+    localDate: load.localDate,
+    loadedAt: load.loadedAt,
+    updatedAt: load.updatedAt,
+    id: load.id,
     terminalId: load.terminalId,
     stationId: load.stationId,
     bolNumber: load.bolNumber,
     litres: load.litres,
     product: load.product,
     productLines: load.productLines,
-    loadedAt: load.loadedAt,
-    notes: load.notes,
     photoPaths: load.photoPaths,
-    accessorials: load.accessorials,
-    localDate: load.localDate,
-    payWeekStart: load.payWeekStart,
-    status: load.status,
-    rejectReason: load.rejectReason,
+    missingFileIds: load.missingFileIds,
     payAmount: load.payAmount,
     payBreakdown: load.payBreakdown,
-    accessorialAmounts: load.accessorialAmounts,
-    reviewFlags,
-    missingFileIds: load.missingFileIds,
-    version: load.version,
-    updatedAt: load.updatedAt,
   };
 }
 
