@@ -20,6 +20,16 @@ test('a new shift reaches its driver', async () => {
   expect(await fleet.driver.pullRecords('shift')).toEqual([shift]);
 });
 
+test('a retry with the same newId creates one shift', async () => {
+  const fleet = await createFleet(server);
+  const newId = randomUUID();
+
+  await createShift(fleet, { newId });
+  await createShift(fleet, { newId });
+
+  expect(await fleet.driver.pullRecords('shift')).toMatchObject([{ id: newId }]);
+});
+
 test.each([
   [{ end: '05:00' }, { end: 'SHIFT_END_EQUALS_START' }],
   [{ end: '05:00:30' }, { end: 'SHIFT_END_EQUALS_START' }],

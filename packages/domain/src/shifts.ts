@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { addDays, type Instant, type LocalDate } from './calendar.ts';
 import { indexById } from './collections.ts';
-import { idSchema, localDateSchema } from './fields.ts';
+import { creationSchema, idSchema, localDateSchema } from './fields.ts';
 import { timeOfDaySchema, type TimeOfDay } from './time-of-day.ts';
 
 export const MAX_SHIFT_TEMPLATES = 8;
@@ -19,6 +19,9 @@ export const shiftInputSchema = shiftHoursSchema.safeExtend({
   truckId: idSchema.nullable().default(null),
 });
 export type ShiftInput = z.infer<typeof shiftInputSchema>;
+
+export const newShiftSchema = shiftInputSchema.safeExtend(creationSchema.shape);
+export type NewShift = z.infer<typeof newShiftSchema>;
 
 /** Creates or replaces the shift `id`, or deletes it when `shift` is null. Applying an edit twice changes nothing. */
 export const shiftEditSchema = z.object({ id: idSchema, shift: shiftInputSchema.nullable() });

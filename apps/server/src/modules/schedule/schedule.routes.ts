@@ -5,7 +5,7 @@ import {
   requestDecisionSchema,
   swapAnswerInputSchema,
 } from '@fuel-fleet/domain/schedule-requests';
-import { shiftBatchSchema, shiftInputSchema, shiftTemplatesSchema } from '@fuel-fleet/domain/shifts';
+import { newShiftSchema, shiftBatchSchema, shiftTemplatesSchema } from '@fuel-fleet/domain/shifts';
 import type { Dependencies } from '../../dependencies.ts';
 import { BROKERS, DRIVERS } from '../../http/access-rules.ts';
 import type { App } from '../../http/app-type.ts';
@@ -16,7 +16,7 @@ import { createShift, replaceShiftTemplates, saveShiftEdits } from './shifts.ser
 export function registerScheduleRoutes(app: App, dependencies: Dependencies): void {
   const config = { access: BROKERS };
 
-  app.post('/shifts', { config, schema: { body: shiftInputSchema } }, (request) =>
+  app.post('/shifts', { config, schema: { body: newShiftSchema } }, (request) =>
     createShift(dependencies, request.caller, request.body),
   );
 

@@ -3,9 +3,9 @@ import type { Instant } from '@fuel-fleet/domain/calendar';
 import { indexById, listUniqueValues } from '@fuel-fleet/domain/collections';
 import {
   applyShiftEdits,
+  type NewShift,
   type ShiftEdit,
   type ShiftHours,
-  type ShiftInput,
   type ShiftRecord,
   type ShiftTemplateRecord,
 } from '@fuel-fleet/domain/shifts';
@@ -41,8 +41,11 @@ export function saveShiftEdits({ database, clock }: Dependencies, caller: Caller
   return database.runTenantTransaction(caller.orgId, (scope) => writeShiftEdits(scope, edits, clock.getNow()));
 }
 
-export async function createShift(dependencies: Dependencies, caller: Caller, shift: ShiftInput): Promise<ShiftRecord> {
-  const id = randomUUID();
+export async function createShift(
+  dependencies: Dependencies,
+  caller: Caller,
+  { newId: id = randomUUID(), ...shift }: NewShift,
+): Promise<ShiftRecord> {
   await saveShiftEdits(dependencies, caller, [{ id, shift }]);
   return { type: 'shift', id, orgId: caller.orgId, ...shift };
 }
