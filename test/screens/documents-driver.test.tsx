@@ -59,6 +59,15 @@ test('a replacement saved offline survives a restart and reaches the broker with
   );
 });
 
+test('the form says offline that it can be finished', async () => {
+  const { device } = await openDocuments();
+  device.network.setAirplaneMode(true);
+
+  await pressButton('Replace Medical');
+
+  expect(await screen.findByText('You can still finish this. It will send by itself.')).toBeOnTheScreen();
+});
+
 test('the offline banner counts a document and its PDF as one document', async () => {
   const { device } = await openDocuments();
   device.network.setAirplaneMode(true);

@@ -78,6 +78,12 @@ describe('a tap made offline', () => {
     return { fleet, device };
   }
 
+  async function openSyncScreen() {
+    await pressButton('Back');
+    await pressButton('Settings');
+    await pressText('1 unsent');
+  }
+
   async function pressSignOut() {
     await pressButton('Back');
     await pressButton('Settings');
@@ -119,6 +125,43 @@ describe('a tap made offline', () => {
     await launchApp(device);
 
     await waitForShifts(fleet, [{ date: '2027-01-09' }]);
+  });
+
+  test('is counted in the offline banner of other screens', async () => {
+    await pressCellOffline();
+
+    await pressButton('Back');
+    await pressButton('Settings');
+
+    expect(await screen.findByText(/^1 shift change is saved on this phone/)).toBeOnTheScreen();
+  });
+
+  test('is listed on the Sync screen', async () => {
+    await pressCellOffline();
+
+    await openSyncScreen();
+
+    expect(await screen.findByText('1 shift change')).toBeOnTheScreen();
+    expect(screen.queryByText('Everything is sent')).toBeNull();
+  });
+
+  test('opens in the builder from the Sync screen', async () => {
+    await pressCellOffline();
+    await openSyncScreen();
+
+    await pressText('1 shift change');
+
+    expect(await findCell('Saturday', '5:00')).toBeOnTheScreen();
+  });
+
+  test('leaves the Sync screen once it is sent', async () => {
+    const { device } = await pressCellOffline();
+    await openSyncScreen();
+    await screen.findByText('1 shift change');
+
+    device.network.setAirplaneMode(false);
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
 
   test('is counted in the sign-out warning', async () => {

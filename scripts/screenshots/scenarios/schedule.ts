@@ -63,6 +63,20 @@ export const SCENARIOS: Scenarios = {
     await captureScreen('builder-no-results');
   },
 
+  async unsentEdits({ phone, captureScreen }) {
+    await phone.launchAs(DEMO_BROKER_NAME);
+    await openBuilder(phone);
+    await phone.pressButton(t('common.nextWeek'));
+    await phone.setSwitch('airplaneMode', true);
+    await phone.pressButton(`${COLLEAGUE_NAME}, ${formatDay('2027-01-11')}`);
+    await phone.pressButton(`${COLLEAGUE_NAME}, ${formatDay('2027-01-12')}`);
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('common.settings'));
+    await phone.pressButton(t('status.waitingCount.shift_edit', { count: 2 }));
+    await phone.waitForText(t('sync.openSchedule'));
+    await captureScreen('unsent-edits');
+  },
+
   async email({ phone, captureScreen, demo }) {
     const { dependencies, broker, today } = demo;
     const { userId } = await seedInvitedMember(dependencies, broker, 'driver', LONG_DRIVER_NAME);

@@ -14,12 +14,14 @@ import { useWaitingMessage } from './use-waiting-message.ts';
 interface StatusBannerProps {
   /** Replaces the list of waiting work on a screen whose action needs a connection. */
   offlineMessage?: string;
+  /** Shown offline while no work is waiting. */
+  offlineIdleMessage?: string;
   /** Hides the read-only banner on a screen whose actions need no subscription. */
   worksReadOnly?: boolean;
 }
 
 /** The most urgent of: session expired, read-only, refused work, offline, trial ending. Every screen shows it. */
-export function StatusBanner({ offlineMessage, worksReadOnly }: StatusBannerProps): ReactNode {
+export function StatusBanner({ offlineMessage, offlineIdleMessage, worksReadOnly }: StatusBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOffline } = useSyncStatus();
@@ -64,7 +66,7 @@ export function StatusBanner({ offlineMessage, worksReadOnly }: StatusBannerProp
         isAnnounced
         icon={CloudOff}
         title={t('status.offline')}
-        message={waitingMessage}
+        message={waitingMessage ?? offlineIdleMessage ?? t('status.offlineIdle')}
         onPress={openSyncScreen}
       />
     );

@@ -51,6 +51,7 @@ export function FormScreen({
       <FormContent submitCount={submission.submitCount}>
         <StatusBanner
           offlineMessage={worksOffline ? undefined : t('status.offlineCommand')}
+          offlineIdleMessage={t('status.offlineForm')}
           worksReadOnly={worksReadOnly}
         />
         {children}

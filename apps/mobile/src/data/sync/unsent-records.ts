@@ -1,5 +1,6 @@
 import { groupItems } from '@fuel-fleet/domain/collections';
-import { listUnsentShiftEdits } from '../mutations/unsent-shift-edits.ts';
+import { combineLatest, type Observable } from 'rxjs';
+import { observeUnsentShiftEditCount } from '../mutations/unsent-shift-edits.ts';
 import type { Account } from '../session/account.ts';
 import type { OutboxEntry } from './outbox-entry.ts';
 import { getRecordKey } from './outbox.ts';
@@ -14,13 +15,10 @@ export function groupUnsentWork(entries: OutboxEntry[]): Map<string, OutboxEntry
   return groupItems(listUnsentWork(entries), getRecordKey);
 }
 
-/** A record and its files count as one. */
-export function countUnsentRecords(entries: OutboxEntry[]): number {
-  return groupUnsentWork(entries).size;
-}
-
-/** Counts the outbox's records and the schedule builder's edits. */
-export async function countUnsentItems({ outbox, drafts }: Account): Promise<number> {
-  const [entries, shiftEdits] = await Promise.all([outbox.listEntries(), listUnsentShiftEdits(drafts)]);
-  return countUnsentRecords(entries) + shiftEdits.length;
+/** Counts the outbox's records and the schedule builder's edits. A record and its files count as one. */
+export function observeUnsentItemCount({ outbox, drafts }: Account): Observable<number> {
+  return combineLatest(
+    [outbox.observeEntries(), observeUnsentShiftEditCount(drafts)],
+    (entries, shiftEditCount) => groupUnsentWork(entries).size + shiftEditCount,
+  );
 }

@@ -13,8 +13,7 @@ import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { hiddenFieldSchema } from '../../components/forms/hidden-field-schema.ts';
 import { useSubmittableForm } from '../../components/forms/use-submittable-form.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
-import { useOutboxEntries } from '../../data/queries/sync-status.ts';
-import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
+import { useUnsentItemCount } from '../../data/queries/sync-status.ts';
 import type { RouteProps } from '../../routes/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -93,7 +92,7 @@ export function DeleteOrganisationScreen(): ReactNode {
 export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
   const { currentUser, users, organisation } = useReferenceData();
-  const unsentCount = countUnsentRecords(useOutboxEntries() ?? []);
+  const unsentCount = useUnsentItemCount() ?? 0;
 
   if (isLastBroker(currentUser, [...users.values()])) {
     return (

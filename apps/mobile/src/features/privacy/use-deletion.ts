@@ -2,9 +2,10 @@ import type { IdentityProof } from '@fuel-fleet/domain/auth';
 import type { DeletionKind } from '@fuel-fleet/domain/privacy.messages';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { firstValueFrom } from 'rxjs';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
-import { countUnsentItems } from '../../data/sync/unsent-records.ts';
+import { observeUnsentItemCount } from '../../data/sync/unsent-records.ts';
 import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
 import { useToast } from '../../ui/Toast.tsx';
 
@@ -34,7 +35,7 @@ export function useDeletion(kind: DeletionKind): (body: IdentityProof) => Promis
   }
 
   return async function confirmDeletion(body) {
-    const unsentCount = await countUnsentItems(account);
+    const unsentCount = await firstValueFrom(observeUnsentItemCount(account));
     if (await requestConfirmation(buildConfirmation(unsentCount))) {
       await account.api.sendRequest('DELETE', `/${kind}`, { body, timeoutMs: DELETION_TIMEOUT_MS });
       await sessionManager.signOutDeletedAccount(account);

@@ -4,19 +4,17 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { catchError, defer, EMPTY } from 'rxjs';
 import { useObservable, useSubjectValue } from '../../data/queries/use-observable.ts';
+import type { Account } from '../../data/session/account.ts';
 import { useSessionManager } from '../../data/session/session-context.ts';
-import type { Outbox } from '../../data/sync/outbox.ts';
-import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
+import { observeUnsentItemCount } from '../../data/sync/unsent-records.ts';
 import { Banner } from '../../ui/Banner.tsx';
 
 /** Renders nothing when everything is sent. */
-function OutboxBanner({ outbox }: { outbox: Outbox }): ReactNode {
+function UnsentCountBanner({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();
   // The database may be what failed, and no error boundary surrounds the recovery screen.
-  const entries = useObservable(
-    useMemo(() => defer(() => outbox.observeEntries()).pipe(catchError(() => EMPTY)), [outbox]),
-  );
-  const count = countUnsentRecords(entries ?? []);
+  const counts = useMemo(() => defer(() => observeUnsentItemCount(account)).pipe(catchError(() => EMPTY)), [account]);
+  const count = useObservable(counts) ?? 0;
   return (
     count > 0 && (
       <Banner
@@ -33,9 +31,5 @@ function OutboxBanner({ outbox }: { outbox: Outbox }): ReactNode {
 export function UnsentWorkBanner(): ReactNode {
   const { t } = useTranslation();
   const { account } = useSubjectValue(useSessionManager().state);
-  return account ? (
-    <OutboxBanner outbox={account.outbox} />
-  ) : (
-    <Banner icon={Info} title={t('recovery.unsentMessage')} />
-  );
+  return account ? <UnsentCountBanner account={account} /> : <Banner icon={Info} title={t('recovery.unsentMessage')} />;
 }

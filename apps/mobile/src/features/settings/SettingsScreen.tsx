@@ -13,9 +13,8 @@ import appConfig from '../../../app.json';
 import { StatusBanner } from '../../components/StatusBanner.tsx';
 import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
-import { useOutboxEntries, useSyncStatus } from '../../data/queries/sync-status.ts';
+import { useSyncStatus, useUnsentItemCount } from '../../data/queries/sync-status.ts';
 import { useAccount } from '../../data/session/session-context.ts';
-import { countUnsentRecords } from '../../data/sync/unsent-records.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
 import { Badge } from '../../ui/Badge.tsx';
@@ -111,7 +110,7 @@ function SyncSection(): ReactNode {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const { lastSyncedAt } = useSyncStatus();
-  const unsentCount = countUnsentRecords(useOutboxEntries() ?? []);
+  const unsentCount = useUnsentItemCount() ?? 0;
   return (
     <>
       <SectionHeader title={t('accounts.settings.phone')} />

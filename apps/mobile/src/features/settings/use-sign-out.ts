@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
+import { firstValueFrom } from 'rxjs';
 import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useReferenceData } from '../../data/queries/reference-data.ts';
 import { useAccount, useSessionManager } from '../../data/session/session-context.ts';
-import { countUnsentItems } from '../../data/sync/unsent-records.ts';
+import { observeUnsentItemCount } from '../../data/sync/unsent-records.ts';
 import { formatEmailAddress } from '../../i18n/format-email-address.ts';
 import { useConfirm, type Confirmation } from '../../ui/ConfirmDialog.tsx';
 
@@ -39,7 +40,7 @@ export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOu
   }
 
   async function confirmSignOut(): Promise<void> {
-    const confirmation = buildConfirmation(await countUnsentItems(account));
+    const confirmation = buildConfirmation(await firstValueFrom(observeUnsentItemCount(account)));
     if (
       await requestConfirmation({ ...confirmation, cancelLabel: t('accounts.signOut.cancel'), isDestructive: true })
     ) {

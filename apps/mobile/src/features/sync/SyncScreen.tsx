@@ -8,7 +8,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
-import { useSessionStatus, useSyncStatus } from '../../data/queries/sync-status.ts';
+import { useSessionStatus, useSyncStatus, useUnsentShiftEditCount } from '../../data/queries/sync-status.ts';
 import { useAccount } from '../../data/session/session-context.ts';
 import { useFormatter } from '../../i18n/formatter-context.ts';
 import { useAppNavigation } from '../../routes/routes.ts';
@@ -22,8 +22,12 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { useToast } from '../../ui/Toast.tsx';
-import { useUnsentItems } from './unsent-items.ts';
+import { useUnsentItems, type UnsentItem } from './unsent-items.ts';
 import { UnsentItemRow } from './UnsentItemRow.tsx';
+import { UnsentShiftEditsRow } from './UnsentShiftEditsRow.tsx';
+
+/** One row stands for all of the schedule builder's edits. */
+type SyncRow = UnsentItem | 'shiftEdits';
 
 function ConnectionRow(): ReactNode {
   const { t } = useTranslation();
@@ -77,15 +81,20 @@ export function SyncScreen(): ReactNode {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
   const items = useUnsentItems();
+  const shiftEditCount = useUnsentShiftEditCount();
+  const waitingItems = items?.filter((item) => item.refusal === null) ?? [];
+  const waitingRows: SyncRow[] = shiftEditCount ? [...waitingItems, 'shiftEdits'] : waitingItems;
   return (
     <Screen header={<ScreenHeader title={t('sync.title')} />} footer={<SyncButton />}>
       <GroupedList
         groups={[
           { key: 'refused', title: t('sync.refused'), items: items?.filter((item) => item.refusal !== null) ?? [] },
-          { key: 'waiting', title: t('sync.waiting'), items: items?.filter((item) => item.refusal === null) ?? [] },
+          { key: 'waiting', title: t('sync.waiting'), items: waitingRows },
         ]}
-        getItemKey={(item) => item.recordKey}
-        renderItem={(item) => <UnsentItemRow item={item} />}
+        getItemKey={(row) => (row === 'shiftEdits' ? row : row.recordKey)}
+        renderItem={(row) =>
+          row === 'shiftEdits' ? <UnsentShiftEditsRow count={shiftEditCount ?? 0} /> : <UnsentItemRow item={row} />
+        }
         header={
           <>
             <ReadOnlyBanner />
@@ -95,7 +104,7 @@ export function SyncScreen(): ReactNode {
           </>
         }
         empty={
-          items === undefined ? (
+          items === undefined || shiftEditCount === undefined ? (
             <ListSkeleton rowCount={3} />
           ) : (
             <EmptyState

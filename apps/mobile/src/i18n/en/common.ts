@@ -91,6 +91,7 @@ export const status = {
   offlineIdle: 'You’re seeing what was saved on this phone.',
   offlineWaiting_one: '{{items}} is saved on this phone and will send by itself.',
   offlineWaiting_other: '{{items}} are saved on this phone and will send by themselves.',
+  offlineForm: 'You can still finish this. It will send by itself.',
   offlineCommand: 'This needs a connection. What you enter stays here until you’re back online.',
   offlineReport: 'Figures as of: {{time}}',
   waitingCount: {
@@ -102,6 +103,8 @@ export const status = {
     compliance_doc_other: '{{count}} documents',
     schedule_request_one: '{{count}} request',
     schedule_request_other: '{{count}} requests',
+    shift_edit_one: '{{count}} shift change',
+    shift_edit_other: '{{count}} shift changes',
     message_one: '{{count}} message',
     message_other: '{{count}} messages',
     deletion_one: '{{count}} deletion',

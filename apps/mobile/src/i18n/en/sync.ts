@@ -12,6 +12,7 @@ export const sync = {
   deletionWaiting: 'Deletion not sent yet',
   uploadsWaiting_one: '{{count}} file to upload',
   uploadsWaiting_other: '{{count}} files to upload',
+  openSchedule: 'Review in the schedule',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'Anything you save with no signal waits here and sends by itself.',
   discardTitle: 'Discard “{{name}}”?',

@@ -88,6 +88,7 @@ export const status: typeof en.status = {
   offlineIdle: 'Vous voyez ce qui est enregistré sur ce téléphone.',
   offlineWaiting_one: '{{items}} s’enverra au retour du réseau.',
   offlineWaiting_other: '{{items}} s’enverront au retour du réseau.',
+  offlineForm: 'Vous pouvez continuer. L’envoi se fera au retour du réseau.',
   offlineCommand: 'Il faut une connexion. Votre saisie reste ici jusqu’au retour du réseau.',
   offlineReport: 'Mise à jour des chiffres\u00a0: {{time}}',
   waitingCount: {
@@ -99,6 +100,8 @@ export const status: typeof en.status = {
     compliance_doc_other: '{{count}} documents',
     schedule_request_one: '{{count}} demande',
     schedule_request_other: '{{count}} demandes',
+    shift_edit_one: '{{count}} changement de quart',
+    shift_edit_other: '{{count}} changements de quart',
     message_one: '{{count}} message',
     message_other: '{{count}} messages',
     deletion_one: '{{count}} suppression',

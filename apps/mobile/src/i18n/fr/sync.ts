@@ -14,6 +14,7 @@ export const sync: typeof en.sync = {
   deletionWaiting: 'Suppression pas encore envoyée',
   uploadsWaiting_one: '{{count}}\u00a0fichier à envoyer',
   uploadsWaiting_other: '{{count}}\u00a0fichiers à envoyer',
+  openSchedule: 'Voir dans l’horaire',
   emptyTitle: 'Tout est envoyé',
   emptyMessage: 'Ce que vous enregistrez sans réseau attend ici et s’envoie automatiquement.',
   discardTitle: 'Abandonner «\u00a0{{name}}\u00a0»?',
