@@ -18,9 +18,10 @@ function RootView({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
-        <ToastProvider>
-          <ConfirmDialogProvider>{children}</ConfirmDialogProvider>
-        </ToastProvider>
+        {/* The outer provider draws on top, so a toast cannot cover a dialog's title. */}
+        <ConfirmDialogProvider>
+          <ToastProvider>{children}</ToastProvider>
+        </ConfirmDialogProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -33,8 +33,10 @@ export const SCENARIOS: Scenarios = {
     await phone.pressButton(t('common.edit'));
     await phone.waitForText(t('documents.form.expiresOn'));
     await captureScreen('edit');
-    await phone.pressButton(t('common.cancel'));
     await phone.setSwitch('airplaneMode', true);
+    await phone.waitForText(t('status.offlineForm'));
+    await captureScreen('edit-offline');
+    await phone.pressButton(t('common.cancel'));
     await phone.pressButton(t('documents.detail.validUntil', { date: '' }));
     await phone.waitForText(t('documents.file.unavailable'));
     await captureScreen('replaced-offline');

@@ -45,7 +45,7 @@ export const loads: typeof en.loads = {
     editTitle: 'Modifier le voyage',
     save: 'Enregistrer',
     resubmit: 'Soumettre',
-    saved: 'Voyage enregistré · {{pay}}',
+    saved: 'Voyage enregistré\u00a0· {{pay}}',
     noFleetRecords: 'Demandez à votre courtier d’en faire l’ajout dans Flotte.',
     addProduct: 'Ajouter un produit',
     removeProduct: 'Retirer le produit {{number}}',
