@@ -58,6 +58,19 @@ describe('with the network reported offline and the server reachable', () => {
   });
 });
 
+test('a pull that finishes after the signal is lost keeps the offline state', async () => {
+  const { device } = await createDriverDevice(server);
+  interceptRequests(device, '/sync/changes', async ({ forwardRequest }) => {
+    const response = await forwardRequest();
+    device.network.setAirplaneMode(true);
+    return response;
+  });
+
+  await device.account.syncEngine.synchronize();
+
+  expect(device.account.syncEngine.status.value.isOffline).toBe(true);
+});
+
 test('a load stays local when a captive portal answers 200 with HTML, and is sent afterwards', async () => {
   const { fleet, device } = await createDriverDevice(server);
   interceptRequests(device, '/', async () => new Response('<html>Accept the terms</html>'));

@@ -43,6 +43,8 @@ export class SyncEngine {
   );
   private isForeground = true;
   private hasSessionEnded = false;
+  /** A cycle can succeed with a response that arrived just before the signal was lost. */
+  private wasSignalLostDuringCycle = false;
 
   constructor(context: SyncContext, services: Services) {
     this.context = context;
@@ -76,6 +78,7 @@ export class SyncEngine {
         if (isOnline) {
           this.setConnected(true);
         } else {
+          this.wasSignalLostDuringCycle = true;
           this.updateStatus({ isOffline: true });
         }
       }),
@@ -123,9 +126,10 @@ export class SyncEngine {
   }
 
   private async runCycle(): Promise<void> {
+    this.wasSignalLostDuringCycle = false;
     try {
       await this.pushAndPull();
-      this.updateStatus({ isOffline: false, errorCode: null });
+      this.updateStatus({ isOffline: this.wasSignalLostDuringCycle, errorCode: null });
     } catch (error) {
       const errorCode = getErrorCode(error);
       this.updateStatus({ isOffline: errorCode === 'NETWORK_UNAVAILABLE', errorCode });
